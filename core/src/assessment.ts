@@ -1,0 +1,100 @@
+import { z } from 'zod';
+
+import { keySchema, timestampSchema } from './primitives';
+
+export const PART_IDS = ['P1', 'P2'] as const;
+export const partIdSchema = z.enum(PART_IDS);
+export type PartId = z.infer<typeof partIdSchema>;
+
+const questionSchema = z.object({
+  id: z.string(),
+  partId: partIdSchema,
+  sectionId: z.string(),
+  /** From 1, through the whole part. */
+  order: z.int(),
+  text: z.string(),
+  options: z.array(z.object({ key: z.string(), text: z.string() })),
+});
+export type Question = z.infer<typeof questionSchema>;
+
+const partSchema = z.object({
+  id: partIdSchema,
+  title: z.string(),
+  durationSec: z.int().positive(),
+  sections: z.array(z.object({ id: z.string(), title: z.string(), questionCount: z.int() })),
+  questions: z.array(questionSchema),
+});
+export type AssessmentPart = z.infer<typeof partSchema>;
+
+/** The set that the student started Part 1 with or, before that, the newest. */
+export const assessmentSchema = z.object({
+  questionSetId: z.string(),
+  parts: z.array(partSchema),
+});
+export type Assessment = z.infer<typeof assessmentSchema>;
+
+const answerSchema = z.object({
+  attemptId: z.string(),
+  questionId: z.string(),
+  optionKey: z.string(),
+  savedAt: timestampSchema,
+});
+export type Answer = z.infer<typeof answerSchema>;
+
+/** A part that is not started has no attempt. */
+const attemptSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  partId: partIdSchema,
+  questionSetId: z.string(),
+  state: z.enum(['in_progress', 'submitted']),
+  startedAt: timestampSchema,
+  endsAt: timestampSchema,
+  /** Equal to `endsAt` when the time ran out. */
+  submittedAt: timestampSchema.nullable(),
+  answeredCount: z.int(),
+  answers: z.array(answerSchema),
+});
+export type Attempt = z.infer<typeof attemptSchema>;
+
+export const serverTimeSchema = z.object({ serverTime: timestampSchema });
+export const attemptReplySchema = serverTimeSchema.extend({ attempt: attemptSchema });
+export const attemptListSchema = serverTimeSchema.extend({ items: z.array(attemptSchema) });
+
+export const pickSchema = z.object({ optionKey: keySchema, savedAt: timestampSchema.optional() });
+
+/** What scoring finds. All of it is empty unless the result is ready, but `failureReason`. */
+const findingsSchema = z.object({
+  aim: z.string(),
+  specialtyRanks: z.array(z.object({ specialty: z.string(), score: z.number(), rank: z.int() })),
+  /** In order: caveats, close-call note, each `topThree` line, next step, disclaimer. */
+  suggestions: z.array(z.string()),
+  caveats: z.array(z.string()),
+  /** `line` is the specialty's entry in `suggestions`; `reason` is that line without the name. */
+  topThree: z.array(
+    z.object({
+      specialty: z.string(),
+      line: z.string(),
+      reason: z.string(),
+      courseNames: z.array(z.string()),
+    })
+  ),
+  failureReason: z.string().nullable(),
+});
+export type Findings = z.infer<typeof findingsSchema>;
+
+export const NO_FINDINGS: Findings = {
+  aim: '',
+  specialtyRanks: [],
+  suggestions: [],
+  caveats: [],
+  topThree: [],
+  failureReason: null,
+};
+
+export const resultSchema = findingsSchema.extend({
+  userId: z.string(),
+  state: z.enum(['pending', 'ready', 'failed']),
+  readyAt: timestampSchema.nullable(),
+});
+export type Result = z.infer<typeof resultSchema>;

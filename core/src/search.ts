@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { MANAGEMENTS } from './directory';
+import { MAX_FILTER_VALUES, MAX_RANK, MAX_SEARCH_NAME_LENGTH } from './limits';
+import { formatNumber, parseWholeNumber } from './numbers';
+import { keySchema, plainTextSchema, timestampSchema, yearSchema } from './primitives';
+import { DEFAULT_QUOTAS, STUDENT_CATEGORIES } from './seats';
+
+const RANK_RANGE = `Enter a whole number from 1 to ${formatNumber(MAX_RANK)}`;
+
+const rankSchema = z.int(RANK_RANGE).min(1, RANK_RANGE).max(MAX_RANK, RANK_RANGE);
+
+/** A rank as a student types or pastes it. */
+export const typedRankSchema = z.string(RANK_RANGE).transform(parseWholeNumber).pipe(rankSchema);
+
+/** `unknown` selects the colleges whose management is not known. */
+export const MANAGEMENT_FILTERS = [...MANAGEMENTS, 'unknown'] as const;
+export type ManagementFilter = (typeof MANAGEMENT_FILTERS)[number];
+
+const keysSchema = z.array(keySchema).max(MAX_FILTER_VALUES);
+
+/** What decides which seats a student can take. */
+export const eligibilitySchema = z.object({
+  category: z.enum(STUDENT_CATEGORIES).default('General'),
+  pwd: z.boolean().default(false),
+  quotas: keysSchema.min(1, 'Choose at least one quota').default(() => [...DEFAULT_QUOTAS]),
+  stray: z.boolean().default(false),
+});
+export type Eligibility = z.infer<typeof eligibilitySchema>;
+
+/** An empty `states`, `managements` or `courseCodes` means all. */
+export const searchSchema = eligibilitySchema.extend({
+  rank: rankSchema,
+  year: yearSchema,
+  states: keysSchema.default([]),
+  managements: z.array(z.enum(MANAGEMENT_FILTERS)).max(MAX_FILTER_VALUES).default([]),
+  courseCodes: keysSchema.default([]),
+});
+export type Search = z.infer<typeof searchSchema>;
+
+const NAME_LENGTH = `Use 1 to ${MAX_SEARCH_NAME_LENGTH} characters`;
+
+export const searchNameSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .refine((name) => name !== '' && [...name].length <= MAX_SEARCH_NAME_LENGTH, NAME_LENGTH)
+    .pipe(plainTextSchema),
+});
+
+export const newSavedSearchSchema = searchSchema.extend(searchNameSchema.shape);
+export type NewSavedSearch = z.infer<typeof newSavedSearchSchema>;
+
+export const savedSearchSchema = searchSchema.extend({
+  id: z.string(),
+  userId: z.string(),
+  name: z.string(),
+  createdAt: timestampSchema,
+});
+export type SavedSearch = z.infer<typeof savedSearchSchema>;
+
+/** Newest first. */
+export const savedSearchListSchema = z.object({ items: z.array(savedSearchSchema) });
