@@ -8,7 +8,14 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'core', include: ['core/test/**/*.test.ts'] } },
-      { test: { name: 'server', include: ['server/test/**/*.test.ts'], ...timeouts } },
+      {
+        test: {
+          name: 'server',
+          include: ['server/test/**/*.test.ts'],
+          globalSetup: 'server/test/support/globalSetup.ts',
+          ...timeouts,
+        },
+      },
       {
         resolve: { alias: { '~': fileURLToPath(new URL('app/src', import.meta.url)) } },
         test: {
