@@ -1,0 +1,13 @@
+import frame from './data/frame.json';
+import key from './data/key.json';
+import questions from './data/questions.json';
+import { type QuestionSet, frameSchema } from './questionSet';
+import { fromTables } from './tables';
+
+// The built-in tables pass the same checks as those that faculty edit.
+const reading = fromTables(frameSchema.parse(frame), { questions, key });
+if (!reading.ok) {
+  throw new Error(`The built-in assessment is faulty: ${JSON.stringify(reading.problems)}`);
+}
+
+export const builtInQuestionSet: QuestionSet = reading.set;
