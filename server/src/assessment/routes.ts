@@ -1,0 +1,152 @@
+import { z } from 'zod';
+
+import {
+  type Attempt,
+  assessmentSchema,
+  attemptListSchema,
+  attemptReplySchema,
+  keySchema,
+  partIdSchema,
+  pickSchema,
+  resultSchema,
+  serverTimeSchema,
+} from '@mcg/core';
+
+import { studentIdOf } from '../auth/access';
+import { batched } from '../database/batch';
+import { type PreparedReply, prepareReply, sendPrepared } from '../http/preparedReply';
+import { Refusal } from '../http/refusal';
+import { repeat } from '../http/repeat';
+import { type Routes, toTimestamp } from '../http/services';
+import { type ArrivedPick, saveAnswers } from './answers';
+import { type Start, readAttempts, startParts } from './attempts';
+import { closeOverdue, submitAttempt } from './closing';
+import { loadQuestionSet, questionSetIdFor } from './questionSets';
+import { readResult, scorePending } from './results';
+
+const config = { access: ['assessment'] } as const;
+
+/** An offset can carry a valid time out of the years that ISO 8601 writes in four digits. */
+const toInstant = (timestamp: string) =>
+  Math.min(Math.max(Date.parse(timestamp), 0), Date.UTC(9999, 0));
+
+export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, services, done) => {
+  const { db, now, isScoringHeld } = services;
+  const serverTime = () => toTimestamp(now());
+  const startPart = batched((starts: Start[]) => startParts(services, starts));
+  const saveAnswer = batched((picks: ArrivedPick[]) => saveAnswers(db, picks));
+  const preparedSets = new Map<string, Promise<PreparedReply>>();
+
+  const settleSoon = repeat(app, { name: 'closing and scoring', everyMs: 500 }, async () => {
+    if (await closeOverdue(services)) return true;
+    return !isScoringHeld() && scorePending(services, app.log);
+  });
+
+  async function attemptReply(studentId: string, wanted: (attempt: Attempt) => boolean) {
+    const attempt = (await readAttempts(services, studentId)).find(wanted);
+    if (!attempt) throw new Refusal('not_found');
+    return { attempt, serverTime: serverTime() };
+  }
+
+  app.get(
+    '/assessment/parts',
+    {
+      config,
+      compress: false,
+      schema: { summary: 'Both parts with their questions', response: { 200: assessmentSchema } },
+    },
+    async (request, reply) => {
+      const id = await questionSetIdFor(db, studentIdOf(request));
+      const { parts } = await loadQuestionSet(db, id);
+      const prepared =
+        preparedSets.get(id) ?? prepareReply(id, JSON.stringify({ questionSetId: id, parts }));
+      preparedSets.set(id, prepared);
+      return sendPrepared(reply, await prepared);
+    }
+  );
+
+  app.post(
+    '/assessment/:partId/start',
+    {
+      config,
+      schema: {
+        summary: 'Start a part, or get the attempt that has begun',
+        params: z.object({ partId: partIdSchema }),
+        response: { 200: attemptReplySchema },
+      },
+    },
+    async (request) => {
+      const start = { ...request.params, studentId: studentIdOf(request) };
+      await startPart(start);
+      return attemptReply(start.studentId, ({ partId }) => partId === start.partId);
+    }
+  );
+
+  app.get(
+    '/attempts',
+    {
+      config,
+      schema: {
+        summary: "The student's attempts and answers",
+        response: { 200: attemptListSchema },
+      },
+    },
+    async (request) => ({
+      items: await readAttempts(services, studentIdOf(request)),
+      serverTime: serverTime(),
+    })
+  );
+
+  app.put(
+    '/attempts/:id/answers/:questionId',
+    {
+      config,
+      compress: false,
+      schema: {
+        summary: 'Save an answer',
+        params: z.object({ id: keySchema, questionId: keySchema }),
+        body: pickSchema,
+        response: { 200: serverTimeSchema },
+      },
+    },
+    async (request) => {
+      const { id: attemptId, questionId } = request.params;
+      const { optionKey } = request.body;
+      const arrivedAt = now();
+      const savedAt = request.body.savedAt ? toInstant(request.body.savedAt) : arrivedAt;
+      const answer = { attemptId, questionId, optionKey, savedAt };
+      await saveAnswer({ studentId: studentIdOf(request), answer, arrivedAt });
+      return { serverTime: serverTime() };
+    }
+  );
+
+  app.post(
+    '/attempts/:id/submit',
+    {
+      config,
+      schema: {
+        summary: 'Submit a part; repeating it changes nothing',
+        params: z.object({ id: keySchema }),
+        response: { 200: attemptReplySchema },
+      },
+    },
+    async (request) => {
+      const studentId = studentIdOf(request);
+      await submitAttempt(services, studentId, request.params.id);
+      settleSoon();
+      return attemptReply(studentId, ({ id }) => id === request.params.id);
+    }
+  );
+
+  app.get(
+    '/result',
+    { config, schema: { summary: "The student's result", response: { 200: resultSchema } } },
+    async (request) => {
+      const result = await readResult(services, studentIdOf(request));
+      if (!result) throw new Refusal('not_found', { message: 'Part 2 is not submitted yet' });
+      if (result.state === 'pending') settleSoon();
+      return result;
+    }
+  );
+  done();
+};

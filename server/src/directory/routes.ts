@@ -1,0 +1,102 @@
+import { z } from 'zod';
+
+import {
+  collegeDetailSchema,
+  collegeListSchema,
+  courseListSchema,
+  cutoffListSchema,
+  directorySchema,
+  keySchema,
+  packedCutoffsSchema,
+  yearSchema,
+} from '@mcg/core';
+
+import { sendPrepared } from '../http/preparedReply';
+import { Refusal } from '../http/refusal';
+import { type Routes, toTimestamp } from '../http/services';
+import { createDownloadCache } from './downloadCache';
+import {
+  collegesJson,
+  coursesJson,
+  cutoffsJson,
+  directoryJson,
+  packedCutoffsJson,
+} from './downloads';
+import { readCollege } from './queries';
+
+const config = { access: ['colleges', 'rankScope'] } as const;
+
+const LISTS = [
+  ['/directory', 'All that the app caches but the cutoffs', directorySchema, directoryJson],
+  ['/colleges', 'Every college', collegeListSchema, collegesJson],
+  ['/courses', 'Every course', courseListSchema, coursesJson],
+] as const;
+
+const cutoffQuerySchema = z.object({
+  year: z.preprocess((text) => (text ? Number(text) : undefined), yearSchema.optional()),
+  format: z.literal('packed').optional(),
+});
+
+export const directoryRoutes: Routes = (app, { db }, done) => {
+  const download = createDownloadCache(db, app.log);
+
+  for (const [name, summary, schema, toJson] of LISTS) {
+    app.get(
+      name,
+      { config, compress: false, schema: { summary, response: { 200: schema } } },
+      async (_request, reply) => {
+        const prepared = await download((versions) => ({
+          name,
+          version: versions.version,
+          toJson: () => toJson(db, versions),
+        }));
+        return sendPrepared(reply, prepared);
+      }
+    );
+  }
+
+  app.get(
+    '/cutoffs',
+    {
+      config,
+      compress: false,
+      schema: {
+        summary: "One year's closing ranks, by default the latest",
+        querystring: cutoffQuerySchema,
+        response: { 200: z.union([cutoffListSchema, packedCutoffsSchema]) },
+      },
+    },
+    async ({ query: { year: wanted, format } }, reply) => {
+      const prepared = await download(({ years, version, updatedAt }) => {
+        const held = years.find(({ year }) => wanted === undefined || year === wanted);
+        if (held) {
+          const toJson = format ? packedCutoffsJson : cutoffsJson;
+          const name = `/cutoffs ${held.year} ${format ?? 'plain'}`;
+          return { name, version: held.version, toJson: () => toJson(db, held) };
+        }
+        if (format) throw new Refusal('not_found', { message: 'No cutoffs for that year' });
+        const none = JSON.stringify({ items: [], updatedAt: toTimestamp(updatedAt) });
+        return { name: '/cutoffs none', version, toJson: () => Promise.resolve(none) };
+      });
+      return sendPrepared(reply, prepared);
+    }
+  );
+
+  app.get(
+    '/colleges/:id',
+    {
+      config: { access: ['colleges'] },
+      schema: {
+        summary: 'One college with its courses and seats',
+        params: z.object({ id: keySchema }),
+        response: { 200: collegeDetailSchema },
+      },
+    },
+    async ({ params }) => {
+      const college = await readCollege(db, params.id);
+      if (!college) throw new Refusal('not_found');
+      return { ...college, updatedAt: toTimestamp(college.updatedAt) };
+    }
+  );
+  done();
+};

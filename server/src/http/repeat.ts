@@ -1,0 +1,47 @@
+import type { FastifyInstance } from 'fastify';
+
+/**
+ * Runs background work while the server is up: at the start, at each interval, and whenever the
+ * returned function is called. Runs never overlap, and a failed one is left to the next interval.
+ * `work` returns true when it has more to do.
+ */
+export function repeat(
+  app: FastifyInstance,
+  { name, everyMs }: { name: string; everyMs: number },
+  work: () => Promise<boolean>
+): () => void {
+  let timer: NodeJS.Timeout | undefined;
+  let running: Promise<void> | undefined;
+  let wanted = false;
+
+  async function runWhileWanted() {
+    while (wanted && timer) {
+      wanted = false;
+      try {
+        if (await work()) wanted = true;
+      } catch (error) {
+        app.log.error({ err: error }, `${name} failed`);
+      }
+      // SQLite answers without yielding, and requests must get their turn.
+      await new Promise((resolve) => setImmediate(resolve));
+    }
+    running = undefined;
+  }
+
+  function wake() {
+    wanted = true;
+    if (timer) running ??= runWhileWanted();
+  }
+
+  app.addHook('onReady', (done) => {
+    timer = setInterval(wake, everyMs).unref();
+    wake();
+    done();
+  });
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    timer = undefined;
+    await running;
+  });
+  return wake;
+}

@@ -1,0 +1,22 @@
+import { DEFAULT_NOTICES_URL, instituteSchema } from '@mcg/core';
+
+import type { Routes } from '../http/services';
+
+export const instituteRoutes: Routes = (app, { db }, done) => {
+  app.get(
+    '/institute',
+    {
+      // "Forgot password" shows the contact to a student who cannot sign in.
+      config: { access: 'public' },
+      schema: {
+        summary: 'How to reach the institute, and where the official notices are',
+        response: { 200: instituteSchema },
+      },
+    },
+    async () => {
+      const row = await db.selectFrom('institute').selectAll().executeTakeFirstOrThrow();
+      return { ...row, noticesUrl: row.noticesUrl ?? DEFAULT_NOTICES_URL };
+    }
+  );
+  done();
+};

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+
+import { MAX_SAVED_SEARCHES, type NewSavedSearch, type SavedSearch, searchSchema } from '@mcg/core';
+
+import type { Database, Tables } from '../database/tables';
+import { Refusal } from '../http/refusal';
+import { type Services, toTimestamp } from '../http/services';
+
+interface OwnSearch {
+  id: string;
+  studentId: string;
+}
+
+const toSavedSearch = (row: Tables['savedSearches']): SavedSearch => ({
+  ...searchSchema.parse(JSON.parse(row.search)),
+  id: row.id,
+  userId: row.studentId,
+  name: row.name,
+  createdAt: toTimestamp(row.createdAt),
+});
+
+export async function listSearches(db: Database, studentId: string): Promise<SavedSearch[]> {
+  const rows = await db
+    .selectFrom('savedSearches')
+    .selectAll()
+    .where('studentId', '=', studentId)
+    .orderBy('createdAt', 'desc')
+    .execute();
+  return rows.map(toSavedSearch);
+}
+
+export function saveSearch(
+  { db, now }: Services,
+  studentId: string,
+  { name, ...search }: NewSavedSearch
+): Promise<SavedSearch> {
+  return db.transaction().execute(async (trx) => {
+    // Simultaneous saves take turns here, so each counts the others' rows.
+    await trx
+      .selectFrom('students')
+      .select('id')
+      .where('id', '=', studentId)
+      .forNoKeyUpdate()
+      .execute();
+    const held = await trx
+      .selectFrom('savedSearches')
+      .select('createdAt')
+      .where('studentId', '=', studentId)
+      .execute();
+    if (held.length >= MAX_SAVED_SEARCHES) throw new Refusal('limit_reached');
+
+    // Two saves in one millisecond still list newest first.
+    const createdAt = Math.max(now(), ...held.map((earlier) => earlier.createdAt + 1));
+    const row = { id: randomUUID(), studentId, name, search: JSON.stringify(search), createdAt };
+    await trx.insertInto('savedSearches').values(row).execute();
+    return toSavedSearch(row);
+  });
+}
+
+export async function renameSearch(
+  db: Database,
+  own: OwnSearch,
+  name: string
+): Promise<SavedSearch> {
+  const row = await db
+    .updateTable('savedSearches')
+    .set({ name })
+    .where((eb) => eb.and(own))
+    .returningAll()
+    .executeTakeFirst();
+  if (!row) throw new Refusal('not_found');
+  return toSavedSearch(row);
+}
+
+export async function deleteSearch(db: Database, own: OwnSearch): Promise<void> {
+  const { numDeletedRows } = await db
+    .deleteFrom('savedSearches')
+    .where((eb) => eb.and(own))
+    .executeTakeFirst();
+  if (numDeletedRows === 0n) throw new Refusal('not_found');
+}
