@@ -1,0 +1,42 @@
+import type { ExpoConfig } from 'expo/config';
+
+const isDevelopment = process.env.APP_VARIANT === 'development';
+const identifier = `${process.env.APP_ID ?? 'org.medicalcollegeguide.app'}${isDevelopment ? '.dev' : ''}`;
+const PRIMARY = '#C62E3E';
+
+const config: ExpoConfig = {
+  name: `Medical College Guide${isDevelopment ? ' (dev)' : ''}`,
+  slug: 'medical-college-guide',
+  version: '1.0.0',
+  scheme: 'medicalcollegeguide',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  platforms: ['android', 'ios', 'web'],
+  ios: { bundleIdentifier: identifier, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: identifier,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: PRIMARY },
+    // Expo's template and libraries ask for these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 200, backgroundColor: PRIMARY },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,26 @@
+import { REFUSALS, type RefusalCode } from '@mcg/core';
+
+const TRANSPORT_FAILURES = {
+  offline: 'No connection',
+  timeout: 'The server took too long to answer. Try again.',
+  /** Also a proxy's or a Wi-Fi login page's reply, whose status says nothing of our request. */
+  bad_reply: 'The server’s reply could not be read. Try again.',
+};
+
+export type FailureCode = RefusalCode | keyof typeof TRANSPORT_FAILURES;
+
+export const isRefusalCode = (code: string): code is RefusalCode => code in REFUSALS;
+
+/** A failed call. Its message is fit to show to the student. */
+export class ApiError extends Error {
+  readonly code: FailureCode;
+
+  constructor(code: FailureCode, message?: string) {
+    super(message ?? (isRefusalCode(code) ? REFUSALS[code].message : TRANSPORT_FAILURES[code]));
+    this.name = 'ApiError';
+    this.code = code;
+  }
+}
+
+export const failedWith = (error: unknown, ...codes: FailureCode[]): error is ApiError =>
+  error instanceof ApiError && codes.includes(error.code);

@@ -1,0 +1,71 @@
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: 'primary' | 'secondary' | 'plain';
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button(props: ButtonProps) {
+  const { label, onPress, variant = 'primary', icon, busy = false, disabled = false } = props;
+  const { colors } = useAppearance();
+  const grounds = { primary: colors.primary, secondary: colors.accentTint, plain: undefined };
+  const enabledColor = variant === 'primary' ? 'onPrimary' : 'accent';
+  const color = disabled ? 'quiet' : enabledColor;
+  const backgroundColor = disabled && variant !== 'plain' ? colors.quietTint : grounds[variant];
+  return (
+    <Tappable
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-label={label}
+      aria-busy={busy}
+      style={[styles.button, { backgroundColor }, props.style]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {!busy && icon && <Icon name={icon} size={18} color={color} />}
+      <Text weight="medium" color={color} centered style={styles.label}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+interface IconButtonProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+export function IconButton({ label, icon, onPress }: IconButtonProps) {
+  return (
+    <Tappable aria-label={label} onPress={onPress} style={styles.iconButton}>
+      <Icon name={icon} size={22} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: metrics.gap,
+    paddingHorizontal: 18,
+    paddingVertical: metrics.gap,
+    borderRadius: metrics.pillRadius,
+  },
+  label: { flexShrink: 1 },
+  iconButton: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,80 @@
+import { StyleSheet } from 'react-native';
+
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
+
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  active: boolean;
+  onPress: () => void;
+  /** A `button` chip opens a picker. */
+  role?: 'button' | 'radio' | 'checkbox';
+}
+
+export function Chip({ label, active, onPress, role = 'button' }: ChipProps) {
+  const { colors } = useAppearance();
+  const opensPicker = role === 'button';
+  const color = active ? 'accent' : 'text';
+  return (
+    <Tappable
+      role={role}
+      aria-checked={opensPicker ? undefined : active}
+      onPress={onPress}
+      style={[
+        styles.chip,
+        active
+          ? { borderColor: colors.primary, backgroundColor: colors.accentTint }
+          : { borderColor: colors.border },
+      ]}
+    >
+      {active && !opensPicker && <Icon name="check" size={14} color={color} />}
+      <Text size="small" weight="medium" color={color} style={styles.label}>
+        {label}
+      </Text>
+      {opensPicker && <Icon name="chevron-down" size={16} color={color} />}
+    </Tappable>
+  );
+}
+
+interface ChipChoiceProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One of a few short options, all in view. */
+export function ChipChoice<Value>({ label, options, value, onChange }: ChipChoiceProps<Value>) {
+  return (
+    <Row wrap role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          active={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: '100%',
+    gap: 4,
+    paddingHorizontal: 12,
+    borderWidth: metrics.border,
+    borderRadius: metrics.pillRadius,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,114 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
+
+import { IconButton } from './Button';
+import { Overlay } from './Overlay';
+import { Heading } from './Text';
+
+const TALLEST_SHARE = 0.9;
+const HANDLE_HEIGHT = 16;
+const OPENING = { duration: 180 };
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays in view under the title, such as a search box. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Opens at full height whatever it holds, so that the keyboard cannot cover its header. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+const Handle = () => {
+  const { colors } = useAppearance();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor: colors.outline }]} />
+    </View>
+  );
+};
+
+/** A bottom sheet that fits its content and scrolls the rest. It is open while it is rendered. */
+export function Sheet({ title, onClose, header, footer, tall = false, children }: SheetProps) {
+  const { colors } = useAppearance();
+  const insets = useSafeAreaInsets();
+  const tallest = (useWindowDimensions().height - insets.top) * TALLEST_SHARE;
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const needed = HANDLE_HEIGHT + headerHeight + contentHeight + footerHeight;
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <BottomSheet
+        snapPoints={[tall ? tallest : Math.min(needed, tallest)]}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        enableOverDrag={false}
+        animationConfigs={OPENING}
+        onClose={onClose}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={Handle}
+        backgroundComponent={null}
+        style={[styles.sheet, { backgroundColor: colors.background }]}
+      >
+        <View
+          style={styles.header}
+          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+        >
+          <View style={styles.titleRow}>
+            <Heading maxScale={1.4} style={styles.title}>
+              {title}
+            </Heading>
+            <IconButton label="Close" icon="x" onPress={onClose} />
+          </View>
+          {header}
+        </View>
+        <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+          <View
+            style={styles.content}
+            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        <View
+          style={[styles.footer, { paddingBottom: insets.bottom + metrics.gap }]}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer}
+        </View>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+const column = {
+  width: '100%',
+  maxWidth: metrics.maxWidth,
+  alignSelf: 'center',
+  paddingHorizontal: metrics.margin,
+  gap: metrics.gap,
+} as const;
+
+const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: metrics.containerRadius,
+    borderTopRightRadius: metrics.containerRadius,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
+  grip: { width: 36, height: 4, borderRadius: 2 },
+  header: { ...column, paddingBottom: metrics.gap },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  content: column,
+  footer: { ...column, paddingTop: metrics.gap },
+});

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAppearance } from '~/styles/appearance';
+import { type Tone, metrics } from '~/styles/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface TagProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Tag({ label, tone = 'quiet', icon }: TagProps) {
+  const { colors } = useAppearance();
+  return (
+    <View style={[styles.tag, { backgroundColor: colors[`${tone}Tint`] }]}>
+      {icon && <Icon name={icon} size={13} color={tone} />}
+      <Text size="tiny" weight="medium" color={tone} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: 4,
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: metrics.tagRadius,
+  },
+  label: { flexShrink: 1 },
+});

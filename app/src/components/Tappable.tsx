@@ -1,0 +1,29 @@
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { metrics } from '~/styles/theme';
+
+interface TappableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that takes a tap: large enough for a thumb, and dimmed while pressed. */
+export function Tappable({ style, role = 'button', ...props }: TappableProps) {
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: metrics.target, minWidth: metrics.target },
+  pressed: { opacity: 0.6 },
+});

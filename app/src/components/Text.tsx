@@ -1,0 +1,41 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useAppearance } from '~/styles/appearance';
+import { type Tone, fonts, textSizes } from '~/styles/theme';
+
+interface TextProps extends NativeTextProps {
+  size?: keyof typeof textSizes;
+  weight?: keyof typeof fonts;
+  color?: Tone | 'text' | 'onPrimary';
+  centered?: boolean;
+  /** Caps the student's text size, for a label that has no room to grow. */
+  maxScale?: number;
+}
+
+export function Text(props: TextProps) {
+  const { size = 'body', weight = 'regular', color = 'text', ...rest } = props;
+  const { centered, maxScale = Infinity, style, ...native } = rest;
+  const { colors, fontScale } = useAppearance();
+  const fontSize = textSizes[size] * Math.min(fontScale, maxScale);
+  return (
+    <NativeText
+      {...native}
+      allowFontScaling={false}
+      style={[
+        {
+          fontSize,
+          lineHeight: Math.round(fontSize * 1.35),
+          fontFamily: fonts[weight],
+          color: colors[color],
+          textAlign: centered ? 'center' : undefined,
+        },
+        style,
+      ]}
+    />
+  );
+}
+
+/** The title of a section within a screen. */
+export const Heading = (props: TextProps) => (
+  <Text role="heading" aria-level={2} size="large" weight="bold" {...props} />
+);

@@ -1,0 +1,105 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { useAppearance } from '~/styles/appearance';
+import { fonts, metrics, textSizes } from '~/styles/theme';
+
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface InputProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+function InputBox(props: InputProps & { leading?: ReactNode; trailing?: ReactNode }) {
+  const { label, error, leading, trailing, ...input } = props;
+  const { colors, fontScale } = useAppearance();
+  const [focused, setFocused] = useState(false);
+  const restingBorder = focused ? colors.text : colors.border;
+  return (
+    <View
+      style={[
+        styles.box,
+        { backgroundColor: colors.card, borderColor: error ? colors.accent : restingBorder },
+      ]}
+    >
+      {leading}
+      <TextInput
+        {...input}
+        aria-label={label}
+        allowFontScaling={false}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        placeholderTextColor={colors.quiet}
+        cursorColor={colors.primary}
+        style={[styles.input, { color: colors.text, fontSize: textSizes.body * fontScale }]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+export function TextField(props: InputProps & { trailing?: ReactNode }) {
+  return (
+    <View style={styles.field}>
+      <Text size="small" weight="medium" aria-hidden>
+        {props.label}
+      </Text>
+      <InputBox {...props} />
+      {props.error && (
+        <Text size="small" color="accent" role="alert">
+          {props.error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface SearchBoxProps {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchBox(props: SearchBoxProps) {
+  return (
+    <InputBox
+      {...props}
+      placeholder={props.label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      returnKeyType="search"
+      leading={<Icon name="search" size={18} color="quiet" />}
+      trailing={
+        props.value !== '' && (
+          <IconButton label="Clear search" icon="x" onPress={() => props.onChangeText('')} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: metrics.gap,
+    paddingLeft: 12,
+    borderWidth: metrics.border,
+    borderRadius: metrics.cardRadius,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: metrics.target,
+    paddingVertical: metrics.gap,
+    fontFamily: fonts.regular,
+    // The box's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,12 @@
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}
+
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_API_URL?: string;
+    APP_VARIANT?: string;
+    APP_ID?: string;
+  }
+}

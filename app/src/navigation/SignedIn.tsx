@@ -1,0 +1,34 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+
+import type { User } from '@mcg/core';
+
+import { StudentContext } from '~/hooks/student';
+import { onWakeUp } from '~/platform/wakeUps';
+import { createQueryClient } from '~/queries/client';
+import type { Student } from '~/session/sessions';
+
+interface SignedInProps {
+  student: Student;
+  user: User;
+  children: ReactNode;
+}
+
+/** What runs for as long as one student is signed in. Their queries go when they do. */
+export function SignedIn({ student, user, children }: SignedInProps) {
+  const [queryClient] = useState(createQueryClient);
+  const signedIn = useMemo(() => ({ student, user }), [student, user]);
+
+  useEffect(() => {
+    // A refusal signs the student out; any other failure leaves the stored account in force.
+    const renew = () => void student.api.refresh().catch(() => undefined);
+    renew();
+    return onWakeUp(renew);
+  }, [student]);
+
+  return (
+    <StudentContext value={signedIn}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </StudentContext>
+  );
+}

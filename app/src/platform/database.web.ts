@@ -1,0 +1,28 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { Database } from '~/storage/Database';
+
+/** Long enough for the page before a reload to let go. */
+const LOCK_WAIT_MS = 3000;
+
+let lock: Promise<void> | null = null;
+
+/** Only one tab can open the browser's SQLite files. This tab holds the lock until it closes. */
+function claimForThisTab(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    navigator.locks
+      .request('database', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
+        resolve();
+        return new Promise(() => undefined);
+      })
+      .catch(() => {
+        lock = null;
+        reject(new Error('The app is open in another tab. Close that tab, then try again.'));
+      });
+  });
+}
+
+export async function openDatabase(name: string): Promise<Database> {
+  await (lock ??= claimForThisTab());
+  return openDatabaseAsync(name);
+}

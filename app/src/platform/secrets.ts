@@ -1,0 +1,9 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+
+import type { KeyValueStore } from '~/storage/KeyValueStore';
+
+export const secrets: KeyValueStore = {
+  getItem: getItemAsync,
+  setItem: setItemAsync,
+  removeItem: deleteItemAsync,
+};

@@ -1,0 +1,18 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+/** Calls `listener` when the app returns to the foreground or the network seems to be back. */
+export function onWakeUp(listener: () => void): () => void {
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  let wasDown = false;
+  const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
+    if (wasDown && isConnected) listener();
+    wasDown = isConnected === false;
+  });
+  return () => {
+    foreground.remove();
+    stopWatchingNetwork();
+  };
+}

@@ -1,0 +1,67 @@
+import { useRef } from 'react';
+import { Image, StyleSheet, type TextInput, View } from 'react-native';
+
+import { credentialsSchema } from '@mcg/core';
+
+import { Button } from '~/components/Button';
+import { Notice } from '~/components/Notice';
+import { Screen } from '~/components/Screen';
+import { Text } from '~/components/Text';
+import { useServices } from '~/hooks/services';
+import { useAppSelector } from '~/hooks/student';
+import { useForm } from '~/hooks/useForm';
+import type { StackProps } from '~/navigation/types';
+import { useInstitute } from '~/queries/institute';
+import { metrics } from '~/styles/theme';
+
+import icon from '../../../assets/icon.png';
+import { EmailField, PasswordField } from './components/fields';
+
+export function SignInScreen({ navigation }: StackProps<'SignIn'>) {
+  const { sessions } = useServices();
+  const institute = useInstitute();
+  const notice = useAppSelector(({ account }) => account.notice);
+  const password = useRef<TextInput>(null);
+  const form = useForm({
+    schema: credentialsSchema,
+    initialValues: { email: '', password: '' },
+    onSubmit: sessions.signIn,
+  });
+  const failure = form.failure ?? (form.busy ? null : notice);
+
+  return (
+    <Screen title="Medical College Guide">
+      <View style={styles.welcome}>
+        <Image source={icon} alt="" style={styles.icon} />
+        <Text color="quiet" centered>
+          Use the account that {institute.name ?? 'your institute'} gave you at enrollment.
+        </Text>
+      </View>
+      <EmailField
+        {...form.field('email')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => password.current?.focus()}
+      />
+      <PasswordField
+        {...form.field('password')}
+        ref={password}
+        label="Password"
+        autoComplete="current-password"
+        onSubmitEditing={form.submit}
+      />
+      {failure && <Notice tone="accent" text={failure} />}
+      <Button label="Sign in" busy={form.busy} onPress={form.submit} />
+      <Button
+        label="Forgot password"
+        variant="plain"
+        onPress={() => navigation.navigate('ForgotPassword')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  welcome: { alignItems: 'center', gap: 16, paddingVertical: 24 },
+  icon: { width: 96, height: 96, borderRadius: metrics.containerRadius },
+});

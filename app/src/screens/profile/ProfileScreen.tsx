@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+
+import { ENTITLEMENTS } from '@mcg/core';
+
+import { Button } from '~/components/Button';
+import { Card } from '~/components/Card';
+import { Fact } from '~/components/Fact';
+import { NoticesLink } from '~/components/NoticesLink';
+import { Row } from '~/components/Row';
+import { Screen } from '~/components/Screen';
+import { Tag } from '~/components/Tag';
+import { Heading, Text } from '~/components/Text';
+import { useServices } from '~/hooks/services';
+import { useStudent, useUser } from '~/hooks/student';
+import { useInstitute } from '~/queries/institute';
+import { FEATURE_NAMES } from '~/text/features';
+
+export function ProfileScreen() {
+  const { sessions } = useServices();
+  const { api } = useStudent();
+  const user = useUser();
+  const institute = useInstitute();
+
+  return (
+    <Screen title="Profile" onRefresh={api.refresh}>
+      <Card>
+        <Heading size="title">{user.name}</Heading>
+        <Fact icon="hash" text={`Enrollment ID ${user.enrollmentId}`} />
+        <Fact icon="mail" text={user.email} />
+      </Card>
+      <Card>
+        <Heading>Your enrollment</Heading>
+        {ENTITLEMENTS.map((feature) => (
+          <Row key={feature} wrap style={styles.feature}>
+            <Text>{FEATURE_NAMES[feature]}</Text>
+            {user.entitlements.includes(feature) ? (
+              <Tag label="Included" tone="good" icon="check" />
+            ) : (
+              <Tag label="Not included" icon="lock" />
+            )}
+          </Row>
+        ))}
+      </Card>
+      <Card>
+        {institute.name && <Fact icon="home" text={institute.name} />}
+        {institute.contact && <Fact icon="phone" text={institute.contact} />}
+        <Text size="small" color="quiet">
+          Only the counselling authority’s notices are final on seats, dates and allotments.
+        </Text>
+        <NoticesLink />
+      </Card>
+      <Button
+        label="Sign out"
+        variant="secondary"
+        icon="log-out"
+        onPress={() => void sessions.signOut()}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ feature: { justifyContent: 'space-between' } });

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+
+import { type Credentials, type User, userSchema } from '@mcg/core';
+
+import type { Api, StudentApi } from '~/api/Api';
+import { signedOut, userConfirmed } from '~/redux/accountSlice';
+import type { AppStore } from '~/redux/store';
+import type { Database } from '~/storage/Database';
+import { type KeyValueStore, parseStored } from '~/storage/KeyValueStore';
+import { type Snapshots, createSnapshots } from '~/storage/snapshots';
+
+import { guardSession } from './guardSession';
+
+const USER_KEY = 'user';
+const TOKEN_KEY = 'token';
+const storedTokenSchema = z.object({ userId: z.string(), token: z.string() });
+
+/** One student's stay, from sign-in to sign-out. */
+export interface Student {
+  id: string;
+  api: StudentApi;
+  snapshots: Snapshots;
+}
+
+export interface Sessions {
+  current: () => Student | null;
+  signIn: (credentials: Credentials) => Promise<void>;
+  signOut: () => Promise<void>;
+}
+
+interface Dependencies {
+  api: Api;
+  store: AppStore;
+  settings: KeyValueStore;
+  secrets: KeyValueStore;
+  studentDb: Database;
+}
+
+/** Resumes the stored session, with no network. */
+export async function loadSessions(dependencies: Dependencies): Promise<Sessions> {
+  const { api, store, settings, secrets, studentDb } = dependencies;
+  let current: Student | null = null;
+
+  async function end(notice: string | null): Promise<void> {
+    current = null;
+    store.dispatch(signedOut(notice));
+    await Promise.all([secrets.removeItem(TOKEN_KEY), settings.removeItem(USER_KEY)]);
+  }
+
+  function begin(user: User, token: string): void {
+    const student: Student = {
+      id: user.id,
+      snapshots: createSnapshots(studentDb, user.id),
+      api: guardSession(api.withToken(token), {
+        onRenewed(session) {
+          if (current !== student) return;
+          store.dispatch(userConfirmed(session.user));
+          void settings.setItem(USER_KEY, JSON.stringify(session.user));
+        },
+        onEnded(reason) {
+          if (current === student) void end(reason);
+        },
+      }),
+    };
+    current = student;
+    store.dispatch(userConfirmed(user));
+  }
+
+  const storedUser = parseStored(userSchema, await settings.getItem(USER_KEY));
+  const stored = parseStored(storedTokenSchema, await secrets.getItem(TOKEN_KEY));
+  // The iOS keychain outlives the app, so a token without its user is an earlier install's.
+  if (storedUser && stored?.userId === storedUser.id) begin(storedUser, stored.token);
+  else await end(null);
+
+  return {
+    current: () => current,
+    async signIn(credentials) {
+      const { user, token } = await api.signIn(credentials);
+      await secrets.setItem(TOKEN_KEY, JSON.stringify({ userId: user.id, token }));
+      await settings.setItem(USER_KEY, JSON.stringify(user));
+      begin(user, token);
+    },
+    async signOut() {
+      // With no connection the token cannot be revoked. It is erased here, and then expires.
+      current?.api.signOut().catch(() => undefined);
+      await end(null);
+    },
+  };
+}

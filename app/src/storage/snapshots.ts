@@ -1,0 +1,29 @@
+import type { z } from 'zod';
+
+import type { Database } from './Database';
+import { parseStored } from './KeyValueStore';
+
+/** The server's last replies to one student, kept for reading offline. */
+export interface Snapshots {
+  read: <T>(name: string, schema: z.ZodType<T>) => Promise<T | null>;
+  write: (name: string, value: unknown) => Promise<void>;
+}
+
+export function createSnapshots(db: Database, userId: string): Snapshots {
+  return {
+    async read(name, schema) {
+      const [row] = await db.getAllAsync<{ json: string }>(
+        'SELECT json FROM snapshots WHERE user_id = ? AND name = ?',
+        [userId, name]
+      );
+      return parseStored(schema, row?.json);
+    },
+    async write(name, value) {
+      await db.runAsync('INSERT OR REPLACE INTO snapshots (user_id, name, json) VALUES (?, ?, ?)', [
+        userId,
+        name,
+        JSON.stringify(value),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
+
+import { App } from '~/App';
+import { createFakeServer } from '~/api/fake/fakeServer';
+import { thisDevice } from '~/platform/device';
+import { openServices } from '~/services';
+
+import { smallContent } from './content';
+import { nodeDevice } from './nodeDevice';
+
+/** A fake server with one student, and a phone on which that student is signed in. */
+export async function signedInPhone({ content = smallContent(), user = {} } = {}) {
+  const server = createFakeServer(content);
+  const account = server.addStudent(user);
+  const device = nodeDevice(server.connect);
+  const { sessions } = await openServices(device);
+  await sessions.signIn({ email: account.user.email, password: account.password });
+  return { server, account, device };
+}
+
+/** Starts the whole app on `device`, by a deep link such as `colleges/C1` if one is given. */
+export function launch(device, path = '') {
+  jest.mocked(thisDevice).mockReturnValue(device);
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockResolvedValue(path ? `medicalcollegeguide://${path}` : null);
+  return render(<App />);
+}
+
+export const tap = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export function returnToForeground() {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  calls.forEach(([event, listener], index) => {
+    const removed = results[index].value.remove.mock.calls.length > 0;
+    if (event === 'change' && !removed) listener('active');
+  });
+}

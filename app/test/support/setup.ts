@@ -1,0 +1,36 @@
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('~/platform/device', () => ({ thisDevice: jest.fn() }));
+// FlashList lays out nothing until it has measured its window.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+}));
+// A query that waits to be collected would keep Jest running.
+jest.mock('~/queries/client', () => ({
+  createQueryClient() {
+    const client = jest.requireActual('~/queries/client').createQueryClient();
+    const { queries, mutations } = client.getDefaultOptions();
+    client.setDefaultOptions({
+      queries: { ...queries, gcTime: Infinity },
+      mutations: { ...mutations, gcTime: Infinity },
+    });
+    return client;
+  },
+}));

@@ -1,0 +1,64 @@
+// Builds the named targets, or the server and the web build, into dist/. It skips what is current.
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { root, whenChanged } from './stamp.js';
+
+const require = createRequire(join(root, 'package.json'));
+const SHARED_INPUTS = ['package-lock.json', 'scripts/build.js', 'core/src'];
+const APP_INPUTS = ['src', 'assets', 'index.ts', 'app.config.ts', 'metro.config.js'].map(
+  (name) => `app/${name}`
+);
+
+function exportApp(outputDir, ...options) {
+  execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'export', '--output-dir', outputDir, ...options],
+    {
+      cwd: join(root, 'app'),
+      // Standard output belongs to the command that the build comes before.
+      stdio: ['ignore', 2, 2],
+      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    }
+  );
+}
+
+const targets = {
+  server: () =>
+    whenChanged('dist/.server-stamp', [...SHARED_INPUTS, 'server/src'], async () => {
+      await require('esbuild').build({
+        absWorkingDir: root,
+        entryPoints: { 'medical-college-guide': 'server/src/main.ts' },
+        outdir: 'dist',
+        bundle: true,
+        format: 'esm',
+        platform: 'node',
+        target: 'node20',
+        // The package's own dependencies are its native modules, which cannot be bundled.
+        external: Object.keys(require('./package.json').dependencies),
+        banner: {
+          js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+        },
+      });
+    }),
+
+  web: () =>
+    whenChanged('dist/.web-stamp', [...SHARED_INPUTS, ...APP_INPUTS], () =>
+      exportApp(join(root, 'dist/web'), '--platform', 'web')
+    ),
+
+  /** Proves that the app bundles for both phones. The store builds make their own bundles. */
+  phones() {
+    const outputDir = mkdtempSync(join(tmpdir(), 'phone-bundles-'));
+    // Hermes's compiler has no build for Arm Linux.
+    const options = process.arch === 'x64' ? [] : ['--no-bytecode'];
+    exportApp(outputDir, '--platform', 'android', '--platform', 'ios', ...options);
+    rmSync(outputDir, { recursive: true });
+  },
+};
+
+const wanted = process.argv.length > 2 ? process.argv.slice(2) : ['server', 'web'];
+for (const name of wanted) await targets[name]();
