@@ -45,7 +45,7 @@ export interface Config {
 }
 
 /** An empty variable counts as unset. An error never repeats a value, which may hold a password. */
-export function readConfig(environment: NodeJS.ProcessEnv = process.env): Config {
+export function readConfig(environment = process.env): Config {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim()]);
   const parsed = environmentSchema.safeParse(
     Object.fromEntries(given.filter(([, value]) => value))

@@ -52,9 +52,9 @@ function writeLatest(trx: DatabaseTransaction, answers: AnswerRow[]) {
     .onConflict((conflict) =>
       conflict
         .columns(['attemptId', 'questionId'])
-        .doUpdateSet(({ ref }) => ({
-          optionKey: ref('excluded.optionKey'),
-          savedAt: ref('excluded.savedAt'),
+        .doUpdateSet((eb) => ({
+          optionKey: eb.ref('excluded.optionKey'),
+          savedAt: eb.ref('excluded.savedAt'),
         }))
         .whereRef('excluded.savedAt', '>=', 'answers.savedAt')
         .where((eb) =>

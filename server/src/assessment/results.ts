@@ -88,10 +88,10 @@ async function scoreStudents(
     .insertInto('results')
     .values(scored)
     .onConflict((conflict) =>
-      conflict.column('studentId').doUpdateSet(({ ref }) => ({
-        state: ref('excluded.state'),
-        findings: ref('excluded.findings'),
-        readyAt: ref('excluded.readyAt'),
+      conflict.column('studentId').doUpdateSet((eb) => ({
+        state: eb.ref('excluded.state'),
+        findings: eb.ref('excluded.findings'),
+        readyAt: eb.ref('excluded.readyAt'),
       }))
     )
     .execute();

@@ -58,3 +58,13 @@ export async function signedIn(server: TestServer, details?: StudentDetails) {
 }
 
 export type Client = ReturnType<typeof clientOf>;
+
+/** Runs `count` calls at once. */
+export const times = <T>(count: number, call: (index: number) => Promise<T>) =>
+  Promise.all(Array.from({ length: count }, (_, index) => call(index)));
+
+export function countStatuses(replies: { status: number }[]) {
+  const counts: Record<number, number> = {};
+  for (const { status } of replies) counts[status] = (counts[status] ?? 0) + 1;
+  return counts;
+}
