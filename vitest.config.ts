@@ -21,6 +21,7 @@ export default defineConfig({
         test: {
           name: 'e2e',
           include: ['e2e/**/*.test.ts'],
+          globalSetup: 'e2e/support/globalSetup.ts',
           expect: { poll: { timeout: 15_000 } },
           ...timeouts,
         },

@@ -23,6 +23,8 @@ export function Text(props: TextProps) {
       allowFontScaling={false}
       style={[
         {
+          // On the web, a long word would otherwise widen its row instead of breaking.
+          minWidth: 0,
           fontSize,
           lineHeight: Math.round(fontSize * 1.35),
           fontFamily: fonts[weight],
