@@ -40,8 +40,8 @@ export interface Tables {
   quotas: { name: string };
   /** One row for each year that has cutoffs. `markDirectoryChanged` keeps it. */
   cutoffYears: { year: number; version: string; updatedAt: Instant };
-  /** Always one row. `markDirectoryChanged` keeps it. */
-  directory: { id: 1; version: string; updatedAt: Instant; sample: Flag };
+  /** Always one row. `markDirectoryChanged` keeps it. A retired sample is never put back. */
+  directory: { id: 1; version: string; updatedAt: Instant; sample: Flag; sampleRetired: Flag };
 
   /** A set's content never changes. New attempts get the one with the highest `position`. */
   questionSets: { id: string; position: number; content: Json };

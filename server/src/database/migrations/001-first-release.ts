@@ -114,6 +114,7 @@ async function createDirectory({ schema }: Kysely<unknown>) {
     .addColumn('version', 'text', required)
     .addColumn('updatedAt', 'bigint', required)
     .addColumn('sample', 'integer', required)
+    .addColumn('sampleRetired', 'integer', required)
     .execute();
 }
 
@@ -164,5 +165,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await createDirectory(db);
   await createAssessment(db);
   await sql`insert into institute (id) values (1)`.execute(db);
-  await sql`insert into directory values (1, ${randomUUID()}, ${Date.now()}, 0)`.execute(db);
+  await sql`insert into directory values (1, ${randomUUID()}, ${Date.now()}, 0, 0)`.execute(db);
 }
