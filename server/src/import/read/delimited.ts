@@ -1,0 +1,72 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { CsvError, type Options, parse } from 'csv-parse/sync';
+import { chardet } from 'jschardet';
+
+import { HEADER_SEARCH_ROWS, type Sheet } from './sheet';
+
+/** What Excel and other spreadsheets write. */
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
+const DELIMITERS = [',', ';', '\t', '|'];
+const LINE_END = /\r\n?/g;
+const CSV: Options = {
+  record_delimiter: '\n',
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+};
+
+function decode(bytes: Buffer): string {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: bytes.length || 1,
+  });
+  if (!encoding) throw new Error('this is not a text file. Save it as CSV or as .xlsx.');
+  return legacyHookDecode(bytes, encoding);
+}
+
+const linesIn = (cells: string[]) =>
+  cells.reduce(
+    (lines, cell) => (cell.includes('\n') ? lines + cell.split('\n').length - 1 : lines),
+    1
+  );
+
+function startingLines(rows: string[][]): number[] {
+  let next = 1;
+  return rows.map((cells) => {
+    const line = next;
+    next += linesIn(cells);
+    return line;
+  });
+}
+
+function parseAll(text: Buffer, delimiter: string): string[][] {
+  try {
+    return parse(text, { ...CSV, delimiter });
+  } catch (cause) {
+    if (!(cause instanceof CsvError)) throw cause;
+    // The parser names the line on which it gave up, which for an open quote is the last.
+    const sound = parse(text, { ...CSV, delimiter, skip_records_with_error: true }).slice(
+      0,
+      Number(cause.records)
+    );
+    const line = sound.reduce((sum, cells) => sum + linesIn(cells), 1);
+    throw new Error(`the quotation marks in line ${line} do not pair up.`, { cause });
+  }
+}
+
+/** The separator is the one that makes the best header of one of the first rows. */
+export function readDelimited(
+  source: string,
+  bytes: Buffer,
+  rateHeader: (cells: string[]) => number
+): Sheet {
+  const text = Buffer.from(decode(bytes).replace(LINE_END, '\n'));
+  const start = text.subarray(0, 64 * 1024);
+  const rated = DELIMITERS.map((delimiter) => {
+    const options = { ...CSV, delimiter, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
+    return { delimiter, rating: Math.max(0, ...parse(start, options).map(rateHeader)) };
+  });
+  const best = rated.reduce((a, b) => (b.rating > a.rating ? b : a));
+  const rows = best.rating > 0 ? parseAll(text, best.delimiter) : [];
+  return { source, rows, lines: startingLines(rows) };
+}

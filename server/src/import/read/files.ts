@@ -1,0 +1,60 @@
+import { readdir, stat } from 'node:fs/promises';
+import { extname, join } from 'node:path';
+
+export const MEGABYTE = 1024 * 1024;
+/** For all the files of one import together, which are held in memory. */
+export const MAX_IMPORT_BYTES = 50 * MEGABYTE;
+
+/** Older workbooks are read too, only to tell staff how to save them. */
+const TABLE_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx', '.xlsm', '.xls', '.ods'];
+/** Hidden files, and the lock file that Excel keeps beside an open workbook. */
+const NOT_DATA = /^(\.|~\$)/;
+
+export interface InputFile {
+  path: string;
+  size: number;
+  /** A file that was only found in a folder may turn out to be something else. */
+  named: boolean;
+}
+
+async function statOf(path: string) {
+  try {
+    return await stat(path);
+  } catch (cause) {
+    if ((cause as NodeJS.ErrnoException).code !== 'ENOENT') throw cause;
+    throw new Error(`${path}: there is no such file or folder.`, { cause });
+  }
+}
+
+export function refuseOversize(files: readonly Pick<InputFile, 'path' | 'size'>[]): void {
+  const total = files.reduce((sum, { size }) => sum + size, 0);
+  if (total <= MAX_IMPORT_BYTES) return;
+  const largest = files.reduce((a, b) => (b.size > a.size ? b : a));
+  throw new Error(
+    `One import takes at most ${MAX_IMPORT_BYTES / MEGABYTE} MB, and this is ` +
+      `${Math.ceil(total / MEGABYTE)} MB (the largest file is ${largest.path}). ` +
+      'Import one year at a time.'
+  );
+}
+
+/** The files that the paths name or hold. Subfolders are not entered. */
+export async function listFiles(paths: readonly string[]) {
+  const files: InputFile[] = [];
+  const passedOver: string[] = [];
+  for (const path of paths) {
+    const stats = await statOf(path);
+    if (stats.isFile()) files.push({ path, size: stats.size, named: true });
+    else if (!stats.isDirectory()) throw new Error(`${path} is neither a file nor a folder.`);
+    else {
+      for (const name of (await readdir(path)).sort()) {
+        const inside = join(path, name);
+        const isTable = TABLE_EXTENSIONS.includes(extname(name).toLowerCase());
+        const found = isTable && !NOT_DATA.test(name) ? await statOf(inside) : undefined;
+        if (found?.isFile()) files.push({ path: inside, size: found.size, named: false });
+        else passedOver.push(inside);
+      }
+    }
+  }
+  refuseOversize(files);
+  return { files, passedOver };
+}

@@ -1,0 +1,66 @@
+import { type Command, Option } from 'commander';
+
+import { type Column, kindsWith } from '../../import/kinds';
+import { MAX_IMPORT_BYTES, MEGABYTE } from '../../import/read/files';
+import { summarise } from '../../import/summary';
+import { type Context, inColumns, withDatabase, withExamples } from '../context';
+
+interface Options {
+  dryRun?: boolean;
+  keepMissing?: boolean;
+  replace?: boolean;
+  passwords?: string;
+  details?: boolean;
+}
+
+function columnsHelp(): string {
+  const kinds = Object.entries(kindsWith([])).map(([kind, columns]) => [
+    `  ${kind}`,
+    Object.entries<Column>(columns)
+      .map(([name, { required }]) => (required ? name : `[${name}]`))
+      .join(', '),
+  ]);
+  return `\nA file's kind is told by its columns ([optional]):\n${inColumns(kinds)}`;
+}
+
+export function addImportCommand(program: Command, context: Context): void {
+  const command = program
+    .command('import')
+    .summary('load colleges, courses, seats, cutoffs and students from files')
+    .description(
+      `Load CSV, TSV or XLSX files, up to ${MAX_IMPORT_BYTES / MEGABYTE} MB at a time, in any order and all or nothing. ` +
+        'New rows are added and known rows are corrected. A cutoff is removed only when a file ' +
+        'repeats the rows around it and leaves it out; the summary lists it, and a copy is saved.'
+    )
+    .argument('<path...>', 'files, or folders of files')
+    .option('--dry-run', 'check the files and show what would change, but save nothing')
+    .option('--keep-missing', 'remove no cutoff or seat row')
+    .addOption(
+      new Option(
+        '--replace',
+        "remove all that the files leave out of each year's round and quota that they have rows for, and out of each college's seats"
+      ).conflicts('keepMissing')
+    )
+    .option('--passwords <file>', 'where to write generated passwords (default: in DATA_DIR)')
+    .option('--details', 'list every changed, removed and kept row')
+    .addHelpText('after', columnsHelp)
+    .action(async (paths: string[], options: Options) => {
+      const { importPaths } = await import('../../import/importPaths');
+      const report = await withDatabase(context, (db, { dataDir }) =>
+        importPaths(db, paths, {
+          dataDir,
+          dryRun: options.dryRun,
+          passwordsFile: options.passwords,
+          leftOut: options.replace ? 'replace' : options.keepMissing ? 'keep' : 'correct',
+          onProgress: context.report,
+        })
+      );
+      context.print(summarise(report, options));
+    });
+  withExamples(
+    command,
+    'import data/',
+    'import --dry-run cutoffs-2025-round-2.xlsx',
+    'import class-2027.csv --passwords class-2027-passwords.csv'
+  );
+}

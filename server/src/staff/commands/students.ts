@@ -1,0 +1,182 @@
+import type { Command } from 'commander';
+
+import { type Entitlement, type User, formatCount } from '@mcg/core';
+
+import { resetAssessment } from '../../assessment/reset';
+import { issueResetCode } from '../../auth/resetCodes';
+import { joinEntitlements } from '../../auth/students';
+import * as cells from '../../import/cells';
+import { newAccount } from '../../import/plan/students';
+import { type Context, inColumns, parseWith, withDatabase, withExamples } from '../context';
+import { findStudent, listStudents, refuseTaken, updateStudents } from '../students';
+
+const WHO = 'an e-mail address or enrollment ID';
+const FEATURES = 'some of colleges, rankScope and assessment; or all, or none';
+
+const email = parseWith(cells.email);
+const name = parseWith(cells.text);
+const enrollmentId = parseWith(cells.identifier);
+const entitlements = parseWith(cells.entitlements);
+
+const tableOf = (students: User[]) =>
+  inColumns([
+    ['E-mail', 'Name', 'Enrollment ID', 'Account', 'Entitlements'],
+    ...students.map((student) => [
+      student.email,
+      student.name,
+      student.enrollmentId,
+      student.active ? 'active' : 'disabled',
+      student.entitlements.join(' ') || 'none',
+    ]),
+  ]);
+
+function addList(students: Command, context: Context) {
+  const command = students
+    .command('list')
+    .description('list the students')
+    .argument('[text]', 'only those whose e-mail, name or enrollment ID holds this', '')
+    .action(async (text: string) => {
+      const found = (await withDatabase(context, listStudents)).filter((student) =>
+        [student.email, student.name, student.enrollmentId].some((fact) =>
+          fact.toLowerCase().includes(text.toLowerCase())
+        )
+      );
+      if (found.length > 0) context.print(tableOf(found));
+      context.print(formatCount(found.length, 'student'));
+    });
+  withExamples(command, 'students list', 'students list 2027-');
+}
+
+function addAdd(students: Command, context: Context) {
+  const command = students
+    .command('add')
+    .description('add one student, and show their new password')
+    .argument('<email>', 'their e-mail address', email)
+    .requiredOption('--name <name>', 'their name', name)
+    .requiredOption('--enrollment-id <id>', 'their enrollment ID', enrollmentId)
+    .requiredOption('--entitlements <list>', FEATURES, entitlements)
+    .action((address: string, facts: Pick<User, 'name' | 'enrollmentId' | 'entitlements'>) =>
+      withDatabase(context, async (db) => {
+        const { row, password } = await newAccount({
+          ...facts,
+          email: address,
+          active: true,
+          password: undefined,
+        });
+        await refuseTaken(db, row);
+        await db.insertInto('students').values(row).execute();
+        context.print(`Added ${address}. Their password, which is not shown again: ${password}`);
+      })
+    );
+  withExamples(
+    command,
+    'students add one@example.com --name "Student One" --enrollment-id 2027-001 --entitlements all'
+  );
+}
+
+function addEdit(students: Command, context: Context) {
+  const command = students
+    .command('edit')
+    .description("correct a student's e-mail, name or enrollment ID")
+    .argument('<student>', WHO)
+    .option('--email <email>', 'the right e-mail address', email)
+    .option('--name <name>', 'the right name', name)
+    .option('--enrollment-id <id>', 'the right enrollment ID', enrollmentId)
+    .action((who: string, facts: Partial<Pick<User, 'email' | 'name' | 'enrollmentId'>>) =>
+      withDatabase(context, async (db) => {
+        if (Object.keys(facts).length === 0)
+          throw new Error('Give --email, --name or --enrollment-id.');
+        await refuseTaken(db, facts, await findStudent(db, who));
+        context.print(tableOf(await updateStudents(db, [who], () => facts)));
+      })
+    );
+  withExamples(command, 'students edit 2027-001 --email uno@example.com');
+}
+
+function addAccess(students: Command, context: Context) {
+  const update = (...change: [who: string[], Parameters<typeof updateStudents>[2]]) =>
+    withDatabase(context, async (db) =>
+      context.print(tableOf(await updateStudents(db, ...change)))
+    );
+
+  const disable = students
+    .command('disable')
+    .description('sign students out and keep them out; their answers and searches stay')
+    .argument('<student...>', WHO)
+    .action((who: string[]) => update(who, () => ({ active: 0 })));
+  withExamples(disable, 'students disable one@example.com 2027-002');
+
+  const enable = students
+    .command('enable')
+    .description('let disabled students sign in again')
+    .argument('<student...>', WHO)
+    .action((who: string[]) => update(who, () => ({ active: 1 })));
+  withExamples(enable, 'students enable one@example.com');
+
+  const entitle = students
+    .command('entitle')
+    .description('set the features that a student has; those not named are locked')
+    .argument('<student>', WHO)
+    .argument('<feature...>', FEATURES, (word, earlier: Entitlement[] | undefined) => [
+      ...(earlier ?? []),
+      ...entitlements(word),
+    ])
+    .action((who: string, held: Entitlement[]) =>
+      update([who], () => ({ entitlements: joinEntitlements(held) }))
+    );
+  withExamples(
+    entitle,
+    'students entitle one@example.com colleges rankScope',
+    'students entitle 2027-001 all'
+  );
+}
+
+function addCode(students: Command, context: Context) {
+  const command = students
+    .command('code')
+    .description('issue a one-time code for "Forgot password"')
+    .argument('<student>', WHO)
+    .action((who: string) =>
+      withDatabase(context, async (db) => {
+        const student = await findStudent(db, who);
+        if (!student.active)
+          throw new Error(`${student.email} is disabled. Run "students enable" first.`);
+        const { code, expiresAt } = await issueResetCode(db, student);
+        const hours = Math.round((expiresAt - Date.now()) / 3_600_000);
+        context.print(
+          `Code for ${student.email}: ${code}\nIt works once, within ${hours} hours, under "Forgot password".`
+        );
+      })
+    );
+  withExamples(command, 'students code one@example.com');
+}
+
+function addReset(students: Command, context: Context) {
+  const command = students
+    .command('reset-assessment')
+    .description("delete a student's answers and result, so that they can start again")
+    .argument('<student>', WHO)
+    .option('--yes', 'do it; this cannot be undone')
+    .action((who: string, { yes }: { yes?: boolean }) =>
+      withDatabase(context, async (db) => {
+        const student = await findStudent(db, who);
+        const whose = `${student.name} (${student.email})`;
+        if (!yes)
+          throw new Error(
+            `This deletes the answers and the result of ${whose}. Add --yes to go ahead.`
+          );
+        const attempts = await resetAssessment(db, student.id);
+        context.print(
+          `Deleted ${formatCount(attempts, 'attempt')}. ${whose} can start Part 1 afresh.`
+        );
+      })
+    );
+  withExamples(command, 'students reset-assessment one@example.com --yes');
+}
+
+export function addStudentCommands(program: Command, context: Context): void {
+  const students = program.command('students').description('list, add and change students');
+  for (const add of [addList, addAdd, addEdit, addAccess, addCode, addReset])
+    add(students, context);
+  withExamples(students, 'students list', 'students code one@example.com', 'students add --help');
+}
