@@ -29,6 +29,8 @@ export async function serve(config: Config, { webRoot }: { webRoot?: string }): 
   closeWithGrace({ delay: SHUTDOWN_LIMIT_MS, logger: app.log }, async ({ err, signal }) => {
     if (err) app.log.fatal({ err }, 'stopping after a fault');
     else app.log.info({ signal }, 'stopping');
+    // A kept-alive connection would otherwise hold the server up after its last reply.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
     await close();
   });
   return url;

@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
 import {
@@ -16,11 +17,43 @@ import {
 
 /** How long a write waits for another process's, such as an import. */
 const BUSY_TIMEOUT_MS = 30_000;
+const BUSY_RETRY_MS = 5;
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'medical-college-guide.db');
 
-/** A plain `begin` fails at its first write if another process has written since its first read. */
-class ImmediateDriver extends SqliteDriver {
+const isBusy = (error: unknown) =>
+  error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+
+/** For a database that the server and the staff commands write at the same time. */
+class SharedFileDriver extends SqliteDriver {
+  constructor(private readonly database: Sqlite.Database) {
+    super({ database });
+  }
+
+  /** SQLite's own wait stops the whole process. This one lets other queries run meanwhile. */
+  private async whenFree<Result>(execute: () => Promise<Result>): Promise<Result> {
+    const deadline = Date.now() + BUSY_TIMEOUT_MS;
+    for (;;) {
+      try {
+        return await execute();
+      } catch (error) {
+        if (!isBusy(error) || this.database.inTransaction || Date.now() > deadline) throw error;
+        await super.releaseConnection();
+        await sleep(BUSY_RETRY_MS);
+        await super.acquireConnection();
+      }
+    }
+  }
+
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    const connection = await super.acquireConnection();
+    return {
+      executeQuery: (query) => this.whenFree(() => connection.executeQuery(query)),
+      streamQuery: (query, chunkSize) => connection.streamQuery(query, chunkSize),
+    };
+  }
+
+  /** After a plain `begin`, a write fails if another process has written since the first read. */
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
     const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
     await connection.executeQuery(CompiledQuery.raw(begin));
@@ -51,13 +84,14 @@ function openFile(dataDir: string) {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  database.pragma('busy_timeout = 1');
   return database;
 }
 
 export function sqliteDialect(dataDir: string): Dialect {
   const database = openFile(dataDir);
   return {
-    createDriver: () => new ImmediateDriver({ database }),
+    createDriver: () => new SharedFileDriver(database),
     createQueryCompiler: () => new NoRowLocksCompiler(),
     createAdapter: () => new TransactionalAdapter(),
     createIntrospector: (db) => new SqliteIntrospector(db),

@@ -1,0 +1,4 @@
+import { readConfig } from '../../src/config';
+import { serve } from '../../src/serve';
+
+await serve(readConfig(), {});
