@@ -14,7 +14,7 @@ type Stored = { [T in DirectoryTable]: Tables[T][] };
 
 const NOTHING: Stored = { colleges: [], courses: [], seats: [], cutoffs: [] };
 
-const SCOPES: { [T in DirectoryTable]?: Scope<Partial<Tables[T]>> } = {
+const SCOPES: { [T in DirectoryTable]?: Scope<Tables[T]> } = {
   seats: { listOf: ({ collegeId = '' }) => collegeId, cutBy: ['courseCode'] },
   cutoffs: {
     listOf: ({ year, round, quota }) => [year, round, quota].join('\n'),
@@ -87,7 +87,7 @@ export async function planDirectory(
 
   function plan<T extends DirectoryTable>(table: T, files: (Place & Partial<Tables[T]>)[][]) {
     const layout = LAYOUTS[table];
-    const scope: Scope<Partial<Tables[T]>> | undefined = SCOPES[table];
+    const scope: Scope<Tables[T]> | undefined = SCOPES[table];
     const { added, changed, unchanged, leftOut } = compare<Tables[T]>(
       stored[table],
       files,
@@ -95,7 +95,7 @@ export async function planDirectory(
       problems
     );
     const { removed, kept } = scope
-      ? settleLeftOut<Partial<Tables[T]>>(leftOut, files, scope, policy)
+      ? settleLeftOut<Tables[T]>(leftOut, files, scope, policy)
       : { removed: [], kept: [] };
     const label: (row: Tables[T]) => string = LABELS[table];
     const whole = (row: Tables[T]) => () =>

@@ -3,7 +3,7 @@ export type LeftOutPolicy = 'correct' | 'keep' | 'replace';
 
 export interface Scope<Row> {
   /** The list that a row is part of. A file never touches a list for which it has no row. */
-  listOf: (row: Row) => string;
+  listOf: (row: Partial<Row>) => string;
   /** The columns by which staff cut a list into several files. */
   cutBy: (keyof Row)[];
 }
@@ -26,7 +26,7 @@ function countBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string) {
  */
 export function settleLeftOut<Row>(
   leftOut: readonly Row[],
-  files: readonly (readonly Row[])[],
+  files: readonly (readonly Partial<Row>[])[],
   { listOf, cutBy }: Scope<Row>,
   policy: LeftOutPolicy
 ): { removed: Row[]; kept: Row[] } {
