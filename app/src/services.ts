@@ -1,5 +1,7 @@
 import { loadServerClock } from '~/answers/serverClock';
 import type { Api, ServerTimeListener } from '~/api/Api';
+import { createDownloader } from '~/cache/download';
+import { DIRECTORY_MIGRATIONS } from '~/cache/schema';
 import { loadStore } from '~/redux/store';
 import { loadSessions } from '~/session/sessions';
 import { type Database, migrate } from '~/storage/Database';
@@ -19,12 +21,14 @@ export async function openServices({ connect, openDatabase, settings, secrets }:
   const studentDb = await openDatabase('student.db');
   const directoryDb = await openDatabase('directory.db');
   await migrate(studentDb, STUDENT_MIGRATIONS);
+  await migrate(directoryDb, DIRECTORY_MIGRATIONS);
+  const downloadDirectory = createDownloader(directoryDb);
 
   const clock = await loadServerClock(settings);
   const store = await loadStore(settings);
   const api = connect(clock.correct);
   const sessions = await loadSessions({ api, store, settings, secrets, studentDb });
-  return { api, clock, store, sessions, settings, studentDb, directoryDb };
+  return { api, clock, store, sessions, settings, studentDb, directoryDb, downloadDirectory };
 }
 
 export type Services = Awaited<ReturnType<typeof openServices>>;

@@ -6,12 +6,18 @@ import type { User } from '@mcg/core';
 import { StudentContext } from '~/hooks/student';
 import { onWakeUp } from '~/platform/wakeUps';
 import { createQueryClient } from '~/queries/client';
+import { useDirectoryUpkeep } from '~/queries/directory';
 import type { Student } from '~/session/sessions';
 
 interface SignedInProps {
   student: Student;
   user: User;
   children: ReactNode;
+}
+
+function DirectoryUpkeep() {
+  useDirectoryUpkeep();
+  return null;
 }
 
 /** What runs for as long as one student is signed in. Their queries go when they do. */
@@ -28,7 +34,10 @@ export function SignedIn({ student, user, children }: SignedInProps) {
 
   return (
     <StudentContext value={signedIn}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        <DirectoryUpkeep />
+        {children}
+      </QueryClientProvider>
     </StudentContext>
   );
 }

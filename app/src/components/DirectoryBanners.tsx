@@ -1,0 +1,22 @@
+import { useDirectory, useDirectorySync } from '~/queries/directory';
+
+import { Notice } from './Notice';
+
+/** What a student must know about the cached data before trusting it. Often nothing. */
+export function DirectoryBanners() {
+  const { data } = useDirectory();
+  const { unchecked, refresh } = useDirectorySync();
+  if (!data) return null;
+  return (
+    <>
+      {unchecked && (
+        <Notice
+          tone="caution"
+          text="Data may be out of date"
+          action={{ label: 'Retry', onPress: () => void refresh() }}
+        />
+      )}
+      {data.sample && <Notice tone="caution" text="Sample data: these colleges are invented" />}
+    </>
+  );
+}

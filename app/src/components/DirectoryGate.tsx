@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { CachedDirectory } from '~/cache/directory';
+import { useDirectory, useDirectorySync, useDownloadProgress } from '~/queries/directory';
+
+import { Card } from './Card';
+import { ProgressBar } from './ProgressBar';
+import { Heading, Text } from './Text';
+import { ErrorState, Skeleton } from './states';
+
+function FirstDownload() {
+  const { error, refresh } = useDirectorySync();
+  const progress = useDownloadProgress();
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
+      {error ? (
+        <ErrorState error={error} onRetry={refresh} />
+      ) : (
+        <Card>
+          <Heading>Downloading college data</Heading>
+          <ProgressBar label="Download" value={progress?.done ?? 0} total={progress?.total ?? 1} />
+          <Text aria-live="polite">
+            {progress ? `Closing ranks of ${progress.year}` : 'Colleges and courses'}
+          </Text>
+          <Text size="small" color="quiet">
+            This happens once. Afterwards, colleges and estimates work without a connection.
+          </Text>
+        </Card>
+      )}
+    </ScrollView>
+  );
+}
+
+interface DirectoryGateProps {
+  children: (directory: CachedDirectory) => ReactNode;
+}
+
+/** Within a `Screen`: the first download's progress or failure, until the cache has data. */
+export function DirectoryGate({ children }: DirectoryGateProps) {
+  const { data, error, refetch } = useDirectory();
+  if (data) return children(data);
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  return data === null ? <FirstDownload /> : <Skeleton />;
+}
+
+const styles = StyleSheet.create({ page: { flexGrow: 1 } });

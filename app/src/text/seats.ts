@@ -1,0 +1,43 @@
+import {
+  type CollegeFacts,
+  type Course,
+  type ManagementFilter,
+  PAID_QUOTA,
+  isStrayRound,
+} from '@mcg/core';
+
+const MANAGEMENT_LABELS: Record<ManagementFilter, string> = {
+  government: 'Government',
+  private: 'Private',
+  deemed: 'Deemed',
+  central: 'Central',
+  unknown: 'Not known',
+};
+
+export const managementLabel = (management: ManagementFilter | null): string =>
+  MANAGEMENT_LABELS[management ?? 'unknown'];
+
+/** `Kochi, Kerala`, or the state alone. */
+export const placeLabel = ({ city, state }: Pick<CollegeFacts, 'city' | 'state'>): string =>
+  city === null || city === state ? state : `${city}, ${state}`;
+
+/** `MD Paediatrics`. A name alone is shared across degrees. */
+export const courseLabel = ({ degree, name }: Pick<Course, 'degree' | 'name'>): string =>
+  `${degree} ${name}`;
+
+export const roundLabel = (round: number): string =>
+  isStrayRound(round) ? `Round ${round} (stray)` : `Round ${round}`;
+
+export const quotaLabel = (quota: string): string =>
+  quota === PAID_QUOTA ? `${quota} (paid seat)` : quota;
+
+const DEGREE_ORDER = ['MD', 'MS', 'MD/MS', 'DNB', 'Diploma', 'DNB-Diploma'];
+const degreePlace = (degree: string) =>
+  DEGREE_ORDER.includes(degree) ? DEGREE_ORDER.indexOf(degree) : DEGREE_ORDER.length;
+const { compare } = new Intl.Collator('en');
+
+/** The common degrees first, and by name within a degree. */
+export const byDegreeAndName = (a: Course, b: Course): number =>
+  degreePlace(a.degree) - degreePlace(b.degree) ||
+  compare(a.degree, b.degree) ||
+  compare(a.name, b.name);
