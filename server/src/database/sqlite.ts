@@ -18,6 +18,7 @@ import {
 /** How long a write waits for another process's, such as an import. */
 const BUSY_TIMEOUT_MS = 30_000;
 const BUSY_RETRY_MS = 5;
+const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'];
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'medical-college-guide.db');
 
@@ -28,6 +29,17 @@ const isBusy = (error: unknown) =>
 class SharedFileDriver extends SqliteDriver {
   constructor(private readonly database: Sqlite.Database) {
     super({ database });
+  }
+
+  override async init() {
+    await super.init();
+    const connection = await this.acquireConnection();
+    try {
+      for (const pragma of PRAGMAS)
+        await connection.executeQuery(CompiledQuery.raw(`pragma ${pragma}`));
+    } finally {
+      await this.releaseConnection();
+    }
   }
 
   /** SQLite's own wait stops the whole process. This one lets other queries run meanwhile. */
@@ -80,12 +92,7 @@ function openFile(dataDir: string) {
   // SQLite gives its journal files this mode too. An existing file is left unopened, since closing
   // it would drop the locks that this process holds on it.
   if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
-  const database = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  database.pragma('busy_timeout = 1');
-  return database;
+  return new Sqlite(file, { timeout: 1 });
 }
 
 export function sqliteDialect(dataDir: string): Dialect {

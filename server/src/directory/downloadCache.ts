@@ -30,7 +30,7 @@ export function createDownloadCache(db: Database, log: FastifyBaseLogger) {
   async function build({ name, version, toJson }: Download, choose: Choice) {
     const json = await toJson();
     if (choose(await readVersions(db)).version !== version) return null;
-    log.debug({ download: name, version }, 'built a download');
+    log.info({ download: name, version }, 'built a download');
     return prepareReply(version, json);
   }
 

@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import { join } from 'node:path';
 
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -47,6 +48,17 @@ test('the embedded database syncs every commit, and only its owner can read it',
   for (const path of [dataDir, sqliteFile(dataDir), `${sqliteFile(dataDir)}-wal`]) {
     expect(statSync(path).mode & 0o077).toBe(0);
   }
+});
+
+test('a new embedded database opens although another process is just creating it', async () => {
+  const { dataDir, remove } = await createLocation('sqlite');
+  onTestFinished(remove);
+  const other = new Sqlite(sqliteFile(dataDir)).exec('begin immediate');
+  setTimeout(() => other.close(), 50);
+
+  const db = await openDatabase({ dataDir });
+  onTestFinished(() => db.destroy());
+  expect((await sql`pragma journal_mode`.execute(db)).rows).toEqual([{ journal_mode: 'wal' }]);
 });
 
 test('while staff write to the embedded database, reads go on and an answer waits', async () => {

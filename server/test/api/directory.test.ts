@@ -110,7 +110,7 @@ describeOnBothDatabases('the directory', (database) => {
   test('builds a download once for each version, whoever asks and in whatever encoding', async () => {
     let builds = 0;
     const logStream = { write: (line) => (builds += Number(line.includes('built a download'))) };
-    const { server, student } = await prepare(database, { logLevel: 'debug', logStream });
+    const { server, student } = await prepare(database, { logLevel: 'info', logStream });
     const encodings = ['gzip', 'gzip, deflate, br', 'identity'];
     const download = () =>
       times(30, (n) => student.get(PACKED_2024, { 'accept-encoding': encodings[n % 3] }));

@@ -5,8 +5,8 @@ import { fileURLToPath } from 'node:url';
 
 import { freePort } from './machine';
 
-const entry = fileURLToPath(new URL('serveOnly.ts', import.meta.url));
-export const SERVE_FROM_SOURCE = [process.execPath, '--import', 'tsx', entry];
+const entry = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
+export const SERVE_FROM_SOURCE = [process.execPath, '--import', 'tsx', entry, 'serve'];
 
 interface ProcessOptions {
   /** `DATA_DIR`, `DATABASE_URL` and any other setting. */

@@ -1,4 +1,0 @@
-import { readConfig } from '../../src/config';
-import { serve } from '../../src/serve';
-
-await serve(readConfig(), {});
