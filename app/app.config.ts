@@ -29,7 +29,8 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
-  experiments: { baseUrl: '/app' },
+  // Set for the web build alone, since it would also move a phone build's assets.
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { issueResetCode } from '../server/src/auth/resetCodes';
 import { accessViolations } from './support/phone';
 import { describeInBrowser } from './support/suite';
 
@@ -27,5 +28,82 @@ describeInBrowser('signing in', ({ site, newPhone }) => {
     await phone.see('Not included in your enrollment');
     expect(asked).toContain('/auth/login');
     expect(asked.filter((path) => /^\/(assessment|attempts|result)/.test(path))).toEqual([]);
+  });
+
+  it('tells a disabled student so', async () => {
+    const phone = await newPhone();
+    await phone.open('sign-in');
+    await phone.submitSignIn(await site().server.addStudent({ active: false }));
+    await phone.see('Account disabled');
+    expect(phone.page.url()).toMatch(/\/app\/sign-in$/);
+  });
+
+  it('names each failure of the network or the server, and works when tried again', async () => {
+    const phone = await newPhone();
+    const student = await site().server.addStudent();
+    await phone.open('sign-in');
+    const failures = {
+      'No connection': (route) => route.abort(),
+      'The server had a problem': (route) => route.fulfill({ status: 500, body: 'Oops' }),
+      'The server is not available': (route) => route.fulfill({ status: 502, body: '<html>' }),
+      'reply could not be read': (route) => route.fulfill({ body: '<html>Wi-Fi login</html>' }),
+      'email: Invalid input': (route) => route.continue({ postData: '{"email":7,"password":"x"}' }),
+      'took too long': () => undefined,
+    };
+    for (const [message, fail] of Object.entries(failures)) {
+      await phone.page.route('/auth/login', fail, { times: 1 });
+      await phone.submitSignIn(student);
+      await phone.see(message);
+    }
+    await phone.submitSignIn(student);
+    await expect.poll(() => phone.tab('Profile').isVisible()).toBe(true);
+  });
+
+  it('sets a new password with a code from staff', async () => {
+    const phone = await newPhone();
+    const { db, clock, addStudent } = site().server;
+    const student = await addStudent({ name: 'Forgetful Student' });
+    const { code } = await issueResetCode(db, student, clock.now());
+    await phone.open('sign-in');
+    await phone.button('Forgot password').click();
+    await phone.see('for a one-time code');
+    await phone.field('E-mail').fill(student.email);
+    await phone.field('One-time code').fill('WRONG');
+    await phone.page.getByLabel('New password', { exact: true }).fill('a longer phrase');
+    await phone.button('Set new password').click();
+    await phone.see('Wrong or expired code');
+    expect(await accessViolations(phone.page)).toEqual([]);
+    await phone.field('One-time code').fill(code.toLowerCase());
+    await phone.button('Set new password').click();
+    await phone.see('Password changed');
+    await phone.button('Back to sign-in').click();
+    await phone.submitSignIn({ ...student, password: 'a longer phrase' });
+    await phone.tab('Profile').click();
+    await phone.see('Forgetful Student');
+  });
+
+  it('revokes the token at sign-out', async () => {
+    const phone = await newPhone();
+    const { db, addStudent } = site().server;
+    const student = await addStudent();
+    const tokens = () =>
+      db.selectFrom('tokens').selectAll().where('studentId', '=', student.id).execute();
+    await phone.signIn(student, 'profile');
+    expect(await tokens()).toHaveLength(1);
+    await phone.button('Sign out').click();
+    await expect.poll(tokens).toEqual([]);
+    await phone.open('profile');
+    await phone.see('Forgot password');
+  });
+
+  it('tells a second tab to wait for the first, and opens once that is closed', async () => {
+    const phone = await newPhone();
+    await phone.signIn(await site().server.addStudent());
+    const second = await phone.context.newPage();
+    await second.goto('/app/profile');
+    await second.getByText('The app is open in another tab').waitFor();
+    await phone.page.close();
+    await second.getByRole('button', { name: 'Try again' }).click();
+    await expect.poll(() => second.getByText('Enrollment ID').isVisible()).toBe(true);
   });
 });

@@ -13,7 +13,7 @@ const APP_INPUTS = ['src', 'assets', 'index.ts', 'app.config.ts', 'metro.config.
   (name) => `app/${name}`
 );
 
-function exportApp(outputDir, ...options) {
+function exportApp(outputDir, options, env = {}) {
   execFileSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'export', '--output-dir', outputDir, ...options],
@@ -21,7 +21,13 @@ function exportApp(outputDir, ...options) {
       cwd: join(root, 'app'),
       // Standard output belongs to the command that the build comes before.
       stdio: ['ignore', 2, 2],
-      env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        ...process.env,
+        ...env,
+        NODE_ENV: 'production',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
     }
   );
 }
@@ -40,14 +46,14 @@ const targets = {
         // The package's own dependencies are its native modules, which cannot be bundled.
         external: Object.keys(require('./package.json').dependencies),
         banner: {
-          js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+          js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
         },
       });
     }),
 
   web: () =>
     whenChanged('dist/.web-stamp', [...SHARED_INPUTS, ...APP_INPUTS], () =>
-      exportApp(join(root, 'dist/web'), '--platform', 'web')
+      exportApp(join(root, 'dist/web'), ['--platform', 'web'], { WEB_BASE_URL: '/app' })
     ),
 
   /** Proves that the app bundles for both phones. The store builds make their own bundles. */
@@ -55,7 +61,7 @@ const targets = {
     const outputDir = mkdtempSync(join(tmpdir(), 'phone-bundles-'));
     // Hermes's compiler has no build for Arm Linux.
     const options = process.arch === 'x64' ? [] : ['--no-bytecode'];
-    exportApp(outputDir, '--platform', 'android', '--platform', 'ios', ...options);
+    exportApp(outputDir, ['--platform', 'android', '--platform', 'ios', ...options]);
     rmSync(outputDir, { recursive: true });
   },
 };

@@ -8,5 +8,6 @@ declare namespace NodeJS {
     EXPO_PUBLIC_API_URL?: string;
     APP_VARIANT?: string;
     APP_ID?: string;
+    WEB_BASE_URL?: string;
   }
 }
