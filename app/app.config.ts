@@ -13,7 +13,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   platforms: ['android', 'ios', 'web'],
-  ios: { bundleIdentifier: identifier, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: identifier,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: identifier,
     allowBackup: false,

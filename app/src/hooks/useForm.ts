@@ -5,7 +5,7 @@ interface FormOptions<Values, Parsed> {
   schema: z.ZodType<Parsed>;
   initialValues: Values;
   /** What this throws becomes the form's `failure`, and the typed values stay. */
-  onSubmit: (parsed: Parsed) => void | Promise<unknown>;
+  onSubmit: (parsed: Parsed) => unknown;
 }
 
 type TextKey<Values> = string &

@@ -7,6 +7,7 @@ import { StudentContext } from '~/hooks/student';
 import { onWakeUp } from '~/platform/wakeUps';
 import { createQueryClient } from '~/queries/client';
 import { useDirectoryUpkeep } from '~/queries/directory';
+import { useInstitute } from '~/queries/institute';
 import type { Student } from '~/session/sessions';
 
 interface SignedInProps {
@@ -15,8 +16,10 @@ interface SignedInProps {
   children: ReactNode;
 }
 
-function DirectoryUpkeep() {
+/** Keeps current what screens read offline, so that opening one makes no request. */
+function Upkeep() {
   useDirectoryUpkeep();
+  useInstitute();
   return null;
 }
 
@@ -35,7 +38,7 @@ export function SignedIn({ student, user, children }: SignedInProps) {
   return (
     <StudentContext value={signedIn}>
       <QueryClientProvider client={queryClient}>
-        <DirectoryUpkeep />
+        <Upkeep />
         {children}
       </QueryClientProvider>
     </StudentContext>
