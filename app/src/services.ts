@@ -27,7 +27,7 @@ export async function openServices({ connect, openDatabase, settings, secrets }:
   const clock = await loadServerClock(settings);
   const store = await loadStore(settings);
   const api = connect(clock.correct);
-  const sessions = await loadSessions({ api, store, settings, secrets, studentDb });
+  const sessions = await loadSessions({ api, clock, store, settings, secrets, studentDb });
   return { api, clock, store, sessions, settings, studentDb, directoryDb, downloadDirectory };
 }
 

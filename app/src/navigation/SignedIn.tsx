@@ -35,6 +35,9 @@ export function SignedIn({ student, user, children }: SignedInProps) {
     return onWakeUp(renew);
   }, [student]);
 
+  useEffect(() => student.sitting.run(), [student]);
+  useEffect(() => onWakeUp(student.sitting.wake), [student]);
+
   return (
     <StudentContext value={signedIn}>
       <QueryClientProvider client={queryClient}>

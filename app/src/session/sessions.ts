@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { type Credentials, type User, userSchema } from '@mcg/core';
 
+import { queueTables } from '~/answers/queueTables';
+import type { ServerClock } from '~/answers/serverClock';
+import { type Sitting, openSitting } from '~/answers/sitting';
 import type { Api, StudentApi } from '~/api/Api';
 import { signedOut, userConfirmed } from '~/redux/accountSlice';
 import type { AppStore } from '~/redux/store';
@@ -20,6 +23,7 @@ export interface Student {
   id: string;
   api: StudentApi;
   snapshots: Snapshots;
+  sitting: Sitting;
 }
 
 export interface Sessions {
@@ -30,6 +34,7 @@ export interface Sessions {
 
 interface Dependencies {
   api: Api;
+  clock: ServerClock;
   store: AppStore;
   settings: KeyValueStore;
   secrets: KeyValueStore;
@@ -38,7 +43,7 @@ interface Dependencies {
 
 /** Resumes the stored session, with no network. */
 export async function loadSessions(dependencies: Dependencies): Promise<Sessions> {
-  const { api, store, settings, secrets, studentDb } = dependencies;
+  const { api, clock, store, settings, secrets, studentDb } = dependencies;
   let current: Student | null = null;
 
   async function end(notice: string | null): Promise<void> {
@@ -47,29 +52,29 @@ export async function loadSessions(dependencies: Dependencies): Promise<Sessions
     await Promise.all([secrets.removeItem(TOKEN_KEY), settings.removeItem(USER_KEY)]);
   }
 
-  function begin(user: User, token: string): void {
-    const student: Student = {
-      id: user.id,
-      snapshots: createSnapshots(studentDb, user.id),
-      api: guardSession(api.withToken(token), {
-        onRenewed(session) {
-          if (current !== student) return;
-          store.dispatch(userConfirmed(session.user));
-          void settings.setItem(USER_KEY, JSON.stringify(session.user));
-        },
-        onEnded(reason) {
-          if (current === student) void end(reason);
-        },
-      }),
-    };
-    current = student;
+  async function begin(user: User, token: string): Promise<void> {
+    const isSignedIn = () => current?.api === studentApi;
+    const studentApi: StudentApi = guardSession(api.withToken(token), {
+      onRenewed(session) {
+        if (!isSignedIn()) return;
+        store.dispatch(userConfirmed(session.user));
+        void settings.setItem(USER_KEY, JSON.stringify(session.user));
+      },
+      onEnded(reason) {
+        if (isSignedIn()) void end(reason);
+      },
+    });
+    const snapshots = createSnapshots(studentDb, user.id);
+    const tables = queueTables(studentDb, user.id);
+    const sitting = await openSitting(studentApi, { tables, snapshots, clock, isSignedIn });
+    current = { id: user.id, api: studentApi, snapshots, sitting };
     store.dispatch(userConfirmed(user));
   }
 
   const storedUser = parseStored(userSchema, await settings.getItem(USER_KEY));
   const stored = parseStored(storedTokenSchema, await secrets.getItem(TOKEN_KEY));
   // The iOS keychain outlives the app, so a token without its user is an earlier install's.
-  if (storedUser && stored?.userId === storedUser.id) begin(storedUser, stored.token);
+  if (storedUser && stored?.userId === storedUser.id) await begin(storedUser, stored.token);
   else await end(null);
 
   return {
@@ -78,7 +83,7 @@ export async function loadSessions(dependencies: Dependencies): Promise<Sessions
       const { user, token } = await api.signIn(credentials);
       await secrets.setItem(TOKEN_KEY, JSON.stringify({ userId: user.id, token }));
       await settings.setItem(USER_KEY, JSON.stringify(user));
-      begin(user, token);
+      await begin(user, token);
     },
     async signOut() {
       // With no connection the token cannot be revoked. It is erased here, and then expires.

@@ -3,7 +3,10 @@ export type SqlValue = string | number | null;
 /** The part of expo-sqlite that works on phones and on the web alike. */
 export interface Database {
   execAsync: (sql: string) => Promise<void>;
-  runAsync: (sql: string, params: SqlValue[]) => Promise<{ changes: number }>;
+  runAsync: (
+    sql: string,
+    params: SqlValue[]
+  ) => Promise<{ changes: number; lastInsertRowId: number }>;
   getAllAsync: <Row>(sql: string, params: SqlValue[]) => Promise<Row[]>;
 }
 

@@ -6,4 +6,20 @@ export const STUDENT_MIGRATIONS = [
      json TEXT NOT NULL,
      PRIMARY KEY (user_id, name)
    ) WITHOUT ROWID`,
+
+  `CREATE TABLE queued_answers (
+     id INTEGER PRIMARY KEY AUTOINCREMENT,
+     user_id TEXT NOT NULL,
+     attempt_id TEXT NOT NULL,
+     question_id TEXT NOT NULL,
+     option_key TEXT NOT NULL,
+     saved_at TEXT NOT NULL,
+     -- The server's code, once it has refused the answer. The row waits for the student to be told.
+     refusal TEXT
+   );
+   CREATE TABLE queued_submits (
+     user_id TEXT NOT NULL,
+     attempt_id TEXT NOT NULL,
+     PRIMARY KEY (user_id, attempt_id)
+   ) WITHOUT ROWID`,
 ];

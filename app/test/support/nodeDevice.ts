@@ -22,7 +22,11 @@ export function nodeDatabase(path = ':memory:'): Database {
   }
   return {
     execAsync: (sql) => later(() => void sqlite.exec(sql)),
-    runAsync: (sql, params) => later(() => sqlite.prepare(sql).run(bindable(params))),
+    runAsync: (sql, params) =>
+      later(() => {
+        const { changes, lastInsertRowid } = sqlite.prepare(sql).run(bindable(params));
+        return { changes, lastInsertRowId: lastInsertRowid };
+      }),
     getAllAsync: (sql, params) => later(() => sqlite.prepare(sql).all(bindable(params))),
   };
 }

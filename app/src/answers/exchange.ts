@@ -1,0 +1,109 @@
+import pLimit from 'p-limit';
+
+import type { PartId } from '@mcg/core';
+
+import type { StudentApi } from '~/api/Api';
+import { type ApiError, failedWith } from '~/api/ApiError';
+
+import type { Ledger } from './ledger';
+import type { QueuedAnswer } from './queueTables';
+import { holdsItsQuestions } from './records';
+
+/** Our own server's word that no retry can help. A proxy's 400 or 404 is a `bad_reply`. */
+const isFinal = (error: unknown): error is ApiError =>
+  failedWith(error, 'answer_too_late', 'invalid_request', 'not_found');
+
+/**
+ * The assessment's calls to the server. They take turns, and each reply is recorded before the
+ * next call leaves, so an old reply can never undo a newer answer, start or submit.
+ */
+export function createExchange(api: StudentApi, ledger: Ledger) {
+  const turns = pLimit(1);
+  /** The server may know something of the attempts that this phone does not. */
+  let inDoubt = false;
+
+  const inTurn = (work: () => Promise<void>) =>
+    turns(async () => {
+      try {
+        await work();
+        ledger.noteFailure(null);
+      } catch (error) {
+        ledger.noteFailure(error instanceof Error ? error : new Error(String(error)));
+        throw error;
+      }
+    });
+
+  async function fetchQuestions() {
+    const records = ledger.read();
+    // Until an attempt fixes the set, staff may replace it.
+    if (records.attempts?.length && holdsItsQuestions(records)) return;
+    await ledger.keepQuestions(await api.assessment());
+  }
+
+  async function fetchAttempts() {
+    const wasInDoubt = inDoubt;
+    inDoubt = false;
+    try {
+      await ledger.keepAttempts(await api.attempts());
+    } catch (error) {
+      inDoubt ||= wasInDoubt;
+      throw error;
+    }
+    await fetchQuestions();
+  }
+
+  async function sendAnswer(row: QueuedAnswer) {
+    try {
+      await api.saveAnswer(row);
+    } catch (error) {
+      if (!isFinal(error)) throw error;
+      inDoubt = true;
+      return ledger.answerRefused(row, error.code);
+    }
+    return ledger.answerAccepted(row);
+  }
+
+  async function sendSubmit(attemptId: string) {
+    const attempt = await api.submitAttempt(attemptId).catch((error: unknown) => {
+      if (!failedWith(error, 'not_found')) throw error;
+      inDoubt = true;
+      return null;
+    });
+    await ledger.submitAnswered(attemptId, attempt);
+  }
+
+  async function start(partId: PartId) {
+    // The timer must not run while the questions download.
+    await fetchQuestions();
+    const attempt = await api.startPart(partId).catch((error: unknown) => {
+      // The reply may be all that was lost, and then the timer is running.
+      inDoubt = true;
+      throw error;
+    });
+    await ledger.keepAttempt(attempt);
+    await fetchQuestions();
+  }
+
+  return {
+    refresh: () => inTurn(fetchAttempts),
+    start: (partId: PartId) => inTurn(() => start(partId)),
+    doubt() {
+      inDoubt = true;
+    },
+    /** Sends the oldest answer or, behind them all, a submit. False when nothing is ready to go. */
+    async sendNext(): Promise<boolean> {
+      const { queued, writing, submits } = ledger.read();
+      const [row] = queued;
+      const [attemptId] = writing.length === 0 ? submits : [];
+      if (row) await inTurn(() => sendAnswer(row));
+      else if (attemptId) await inTurn(() => sendSubmit(attemptId));
+      return Boolean(row ?? attemptId);
+    },
+    needsRefresh(): boolean {
+      const records = ledger.read();
+      return inDoubt || records.overdue.length > 0 || !holdsItsQuestions(records);
+    },
+  };
+}
+
+export type Exchange = ReturnType<typeof createExchange>;

@@ -1,0 +1,66 @@
+import { type AssessmentPart, type Attempt, MIN_ANSWERED_SHARE, type PartId } from '@mcg/core';
+
+import {
+  type Records,
+  countQuestions,
+  holdsItsQuestions,
+  unsentAnswers,
+  withAnswers,
+} from './records';
+
+/** In `submitting` and `timeUp` the part is closed on this phone, and the server has yet to agree. */
+export type Phase = 'locked' | 'ready' | 'open' | 'submitting' | 'timeUp' | 'submitted';
+
+export interface PartProgress {
+  part: AssessmentPart;
+  phase: Phase;
+  attempt: Attempt | null;
+  /** The chosen option's key by question id, with the picks that are not sent yet. */
+  picks: ReadonlyMap<string, string>;
+  /** How many of `picks` the server has not acknowledged. */
+  unsent: number;
+}
+
+export const attemptOf = ({ attempts }: Records, id: PartId): Attempt | null =>
+  attempts?.find(({ partId }) => partId === id) ?? null;
+
+export function phaseOf(records: Records, partId: PartId): Phase {
+  const attempt = attemptOf(records, partId);
+  if (!attempt) {
+    return partId === 'P1' || attemptOf(records, 'P1')?.state === 'submitted' ? 'ready' : 'locked';
+  }
+  if (attempt.state === 'submitted') return 'submitted';
+  if (records.submits.includes(attempt.id)) return 'submitting';
+  return records.overdue.includes(attempt.id) ? 'timeUp' : 'open';
+}
+
+export const isClosed = (phase: Phase): boolean =>
+  phase === 'submitting' || phase === 'timeUp' || phase === 'submitted';
+
+/** Both parts as the student sees them, or null until the phone has what it needs to show them. */
+export function progressOf(records: Records): PartProgress[] | null {
+  if (!records.assessment || !records.attempts || !holdsItsQuestions(records)) return null;
+  return records.assessment.parts.map((part) => {
+    const attempt = attemptOf(records, part.id);
+    const unsent = unsentAnswers(records).filter(({ attemptId }) => attemptId === attempt?.id);
+    const answers = attempt ? withAnswers(attempt, unsent).answers : [];
+    return {
+      part,
+      phase: phaseOf(records, part.id),
+      attempt,
+      picks: new Map(answers.map(({ questionId, optionKey }) => [questionId, optionKey])),
+      unsent: countQuestions(unsent),
+    };
+  });
+}
+
+/**
+ * Whether the parts begun so far hold too few answers to be sure of a result. The phone cannot
+ * tell the reading checks from the scored questions, so it errs towards warning.
+ */
+export function risksNoResult(parts: PartProgress[]): boolean {
+  const begun = parts.filter(({ attempt }) => attempt);
+  const answered = begun.reduce((sum, { picks }) => sum + picks.size, 0);
+  const total = begun.reduce((sum, { part }) => sum + part.questions.length, 0);
+  return answered <= total * MIN_ANSWERED_SHARE;
+}

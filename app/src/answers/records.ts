@@ -1,0 +1,69 @@
+import type { Answer, Assessment, Attempt } from '@mcg/core';
+
+import type { QueuedAnswer } from './queueTables';
+
+/** All that this phone knows of one student's assessment. */
+export interface Records {
+  assessment: Assessment | null;
+  /** The server's last word, with the answers that it has acknowledged since. Null before any. */
+  attempts: Attempt[] | null;
+  /** Picks on their way into SQLite. */
+  writing: Answer[];
+  /** Picks that SQLite did not take, and that the student has not made again. */
+  unwritten: Answer[];
+  /** Picks on their way to the server, oldest first. */
+  queued: QueuedAnswer[];
+  /** Picks that the server refused, until the student has seen so. */
+  refused: QueuedAnswer[];
+  /** The ids of attempts that the student has submitted, until the server has heard. */
+  submits: string[];
+  /** The ids of attempts whose time is up by this phone's clock, until the server has agreed. */
+  overdue: string[];
+  /** Why the last call to the server failed, if it did. */
+  failure: Error | null;
+}
+
+/** Keeps this much of an attempt's last moments free for picks whose time has to be raised. */
+const HEADROOM_MS = 1000;
+
+const timeOf = ({ savedAt }: Answer) => Date.parse(savedAt);
+
+export const isSameQuestion = (a: Answer, b: Answer): boolean =>
+  a.attemptId === b.attemptId && a.questionId === b.questionId;
+
+export const unsentAnswers = ({ queued, writing }: Records): Answer[] => [...queued, ...writing];
+
+/** Several picks for one question are one answer to the student. */
+export const countQuestions = (answers: Answer[]): number =>
+  new Set(answers.map(({ attemptId, questionId }) => `${attemptId} ${questionId}`)).size;
+
+/** The attempt as the server holds it once these picks have arrived: the latest one wins. */
+export function withAnswers(attempt: Attempt, picks: Answer[]): Attempt {
+  const latest = new Map(attempt.answers.map((answer) => [answer.questionId, answer]));
+  for (const { attemptId, questionId, optionKey, savedAt } of picks) {
+    const pick = { attemptId, questionId, optionKey, savedAt };
+    const held = latest.get(questionId);
+    const wins = !held || timeOf(pick) >= timeOf(held);
+    if (attemptId === attempt.id && wins) latest.set(questionId, pick);
+  }
+  return { ...attempt, answers: [...latest.values()], answeredCount: latest.size };
+}
+
+/**
+ * The `savedAt` of a pick made `now`: after every answer of the attempt, and not past its end.
+ * Two picks clamped to the end would tie, and a delayed copy of the first could then replace the
+ * second. So a pick in the last second is dated to that second's start, or just after the latest.
+ */
+export function savedAtFor({ answers, endsAt }: Attempt, now: number): string {
+  const end = Date.parse(endsAt);
+  const afterAll = answers.map((answer) => timeOf(answer) + 1);
+  const raised = Math.max(Math.min(now, end - HEADROOM_MS), ...afterAll);
+  return new Date(Math.min(raised, end)).toISOString();
+}
+
+export const runningAttempts = ({ attempts }: Records): Attempt[] =>
+  attempts?.filter(({ state }) => state === 'in_progress') ?? [];
+
+/** An attempt is never shown with the questions of another set. */
+export const holdsItsQuestions = ({ assessment, attempts }: Records): boolean =>
+  attempts?.every(({ questionSetId }) => questionSetId === assessment?.questionSetId) ?? true;

@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { progressOf } from '~/answers/progress';
+import type { Records } from '~/answers/records';
+import { useStudent } from '~/hooks/student';
+
+/** What the phone holds. It asks the server for nothing. */
+export function useRecords(): Records {
+  const { sitting } = useStudent();
+  return useSyncExternalStore(sitting.subscribe, sitting.read);
+}
+
+/** Both parts from the phone's records, which it refreshes whenever its screen comes in front. */
+export function useAssessment() {
+  const { sitting } = useStudent();
+  const records = useRecords();
+  const { refetch, isFetching } = useQuery({
+    queryKey: ['assessment'],
+    queryFn: () => sitting.refresh().then(() => null),
+    subscribed: useIsFocused(),
+  });
+  const parts = useMemo(() => progressOf(records), [records]);
+  return { records, parts, error: isFetching ? null : records.failure, refetch };
+}
+
+export const useStartPart = () => useMutation({ mutationFn: useStudent().sitting.start });
+export const useSubmitPart = () => useMutation({ mutationFn: useStudent().sitting.submit });
