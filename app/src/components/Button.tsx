@@ -14,6 +14,8 @@ interface ButtonProps {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  /** Caps the label's text size, where buttons share a row. */
+  maxScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,7 +36,7 @@ export function Button(props: ButtonProps) {
     >
       {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!busy && icon && <Icon name={icon} size={18} color={color} />}
-      <Text weight="medium" color={color} centered style={styles.label}>
+      <Text weight="medium" color={color} centered maxScale={props.maxScale} style={styles.label}>
         {label}
       </Text>
     </Tappable>

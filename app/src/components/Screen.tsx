@@ -17,12 +17,14 @@ interface ScreenProps {
   /** Gives the screen pull-to-refresh and, for those who cannot pull, a Refresh button. */
   onRefresh?: () => Promise<unknown>;
   headerRight?: ReactNode;
+  /** Stands large in the middle of the header, under a small title. */
+  headline?: ReactNode;
   /** Stays in view below the content, and above the keyboard. */
   footer?: ReactNode;
 }
 
 export function Screen(props: ScreenProps) {
-  const { title, children, scroll = true, onRefresh, headerRight, footer } = props;
+  const { title, children, scroll = true, onRefresh, headerRight, headline, footer } = props;
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -46,23 +48,25 @@ export function Screen(props: ScreenProps) {
         style={[styles.page, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}
       >
         <View style={styles.header}>
-          <View style={styles.corner}>
+          <View style={headline ? styles.leftHalf : styles.corner}>
             {hasBack && (
               <IconButton label="Back" icon="arrow-left" onPress={() => navigation.goBack()} />
             )}
           </View>
-          <Text
-            role="heading"
-            aria-level={1}
-            size="title"
-            weight="bold"
-            centered
-            maxScale={1.3}
-            style={styles.fill}
-          >
-            {title}
-          </Text>
-          <View style={styles.corner}>
+          <View style={headline ? undefined : styles.fill}>
+            <Text
+              role="heading"
+              aria-level={1}
+              size={headline ? 'tiny' : 'title'}
+              weight="bold"
+              centered
+              maxScale={1.3}
+            >
+              {title}
+            </Text>
+            {headline}
+          </View>
+          <View style={headline ? styles.rightHalf : styles.corner}>
             {headerRight ??
               (onRefresh && <IconButton label="Refresh" icon="refresh-cw" onPress={refresh} />)}
           </View>
@@ -99,6 +103,8 @@ const styles = StyleSheet.create({
   page: { flex: 1, width: '100%', maxWidth: metrics.maxWidth, alignSelf: 'center' },
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
   corner: { minWidth: metrics.target },
+  leftHalf: { flex: 1, alignItems: 'flex-start' },
+  rightHalf: { flex: 1, alignItems: 'flex-end' },
   content: { flexGrow: 1, paddingHorizontal: metrics.margin, paddingBottom: 16, gap: 12 },
   list: { flex: 1, paddingHorizontal: metrics.margin, gap: metrics.gap },
   footer: { paddingHorizontal: metrics.margin, paddingVertical: metrics.gap, gap: metrics.gap },
