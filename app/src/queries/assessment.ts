@@ -25,5 +25,7 @@ export function useAssessment() {
   return { records, parts, error: isFetching ? null : records.failure, refetch };
 }
 
-export const useStartPart = () => useMutation({ mutationFn: useStudent().sitting.start });
-export const useSubmitPart = () => useMutation({ mutationFn: useStudent().sitting.submit });
+export const useStartPart = (onSuccess: () => void) =>
+  useMutation({ mutationFn: useStudent().sitting.start, onSuccess });
+export const useSubmitPart = (onSuccess: () => void) =>
+  useMutation({ mutationFn: useStudent().sitting.submit, onSuccess });

@@ -1,10 +1,69 @@
-import { Screen } from '~/components/Screen';
-import { Skeleton } from '~/components/states';
+import { StyleSheet } from 'react-native';
 
-export function OverviewScreen() {
+import { type PartProgress, isClosed } from '~/answers/progress';
+import { Button } from '~/components/Button';
+import { Card } from '~/components/Card';
+import { Notice } from '~/components/Notice';
+import { Screen } from '~/components/Screen';
+import { Heading, Text } from '~/components/Text';
+import { ErrorState, Skeleton } from '~/components/states';
+import type { TabProps } from '~/navigation/types';
+import { useAssessment } from '~/queries/assessment';
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
+
+import { PartCard } from './components/PartCard';
+import { RefusedNotice } from './components/RefusedNotice';
+
+/** Says where the student stands, and once both parts are over leads to the result. */
+function Lead({ parts, onResult }: { parts: PartProgress[]; onResult: () => void }) {
+  const { colors } = useAppearance();
+  const style = [styles.lead, { backgroundColor: colors.accentTint }];
+  if (parts.every(({ phase }) => isClosed(phase))) {
+    return (
+      <Card style={style}>
+        <Heading>You have finished both parts</Heading>
+        <Text size="small">See your aim, your specialty rankings and what to do next.</Text>
+        <Button label="View result" icon="award" onPress={onResult} />
+      </Card>
+    );
+  }
+  if (parts.some(({ attempt }) => attempt)) return null;
   return (
-    <Screen title="Assessment">
-      <Skeleton />
+    <Card style={style}>
+      <Heading>Find the specialties that suit you</Heading>
+      <Text size="small">
+        Two timed parts, each taken once. You can take a break between them, and answers are kept if
+        your signal drops.
+      </Text>
+    </Card>
+  );
+}
+
+export function OverviewScreen({ navigation }: TabProps<'Assessment'>) {
+  const { parts, error, refetch } = useAssessment();
+
+  return (
+    <Screen title="Assessment" onRefresh={refetch}>
+      <RefusedNotice />
+      {!parts && (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
+      {parts && error && (
+        <Notice
+          tone="caution"
+          text={error.message}
+          action={{ label: 'Retry', onPress: () => void refetch() }}
+        />
+      )}
+      {parts && <Lead parts={parts} onResult={() => navigation.navigate('Result')} />}
+      {parts?.map((progress) => (
+        <PartCard
+          key={progress.part.id}
+          progress={progress}
+          onOpen={() => navigation.navigate('Part', { partId: progress.part.id })}
+        />
+      ))}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ lead: { padding: 18, borderRadius: metrics.containerRadius } });

@@ -1,10 +1,52 @@
-import { Screen } from '~/components/Screen';
-import { Skeleton } from '~/components/states';
+import { partIdSchema } from '@mcg/core';
 
-export function PartScreen() {
-  return (
-    <Screen title="Part">
-      <Skeleton />
-    </Screen>
+import { Screen } from '~/components/Screen';
+import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import type { StackProps } from '~/navigation/types';
+import { useAssessment } from '~/queries/assessment';
+
+import { ClosedPart } from './components/ClosedPart';
+import { OpenPart } from './components/OpenPart';
+import { PART_NAMES } from './wording';
+
+export function PartScreen({ route, navigation }: StackProps<'Part'>) {
+  const { parts, error, refetch } = useAssessment();
+  const partId = partIdSchema.safeParse(route.params.partId).data;
+  const progress = parts?.find(({ part }) => part.id === partId);
+  const toOverview = () => navigation.popTo('Home', { screen: 'Assessment' });
+
+  if (!partId) {
+    return (
+      <Screen title="Assessment">
+        <EmptyState
+          icon="help-circle"
+          title="There is no such part"
+          action={{ label: 'Go to overview', onPress: toOverview }}
+        />
+      </Screen>
+    );
+  }
+  if (!parts || !progress) {
+    return (
+      <Screen title={PART_NAMES[partId]}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+      </Screen>
+    );
+  }
+  const { phase, attempt } = progress;
+  return phase === 'open' && attempt ? (
+    <OpenPart
+      key={attempt.id}
+      progress={progress}
+      attempt={attempt}
+      parts={parts}
+      onSubmitted={toOverview}
+    />
+  ) : (
+    <ClosedPart
+      progress={progress}
+      onOverview={toOverview}
+      onResult={() => navigation.replace('Result')}
+    />
   );
 }

@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 
 import { ENTITLEMENTS } from '@mcg/core';
 
-import { Button } from '~/components/Button';
 import { Card } from '~/components/Card';
 import { Fact } from '~/components/Fact';
 import { NoticesLink } from '~/components/NoticesLink';
@@ -10,13 +9,13 @@ import { Row } from '~/components/Row';
 import { Screen } from '~/components/Screen';
 import { Tag } from '~/components/Tag';
 import { Heading, Text } from '~/components/Text';
-import { useServices } from '~/hooks/services';
 import { useStudent, useUser } from '~/hooks/student';
 import { useInstitute } from '~/queries/institute';
 import { FEATURE_NAMES } from '~/text/features';
 
+import { SignOut } from './components/SignOut';
+
 export function ProfileScreen() {
-  const { sessions } = useServices();
   const { api } = useStudent();
   const user = useUser();
   const institute = useInstitute();
@@ -49,12 +48,7 @@ export function ProfileScreen() {
         </Text>
         <NoticesLink />
       </Card>
-      <Button
-        label="Sign out"
-        variant="secondary"
-        icon="log-out"
-        onPress={() => void sessions.signOut()}
-      />
+      <SignOut />
     </Screen>
   );
 }

@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { Icon } from '~/components/Icon';
+import { Text } from '~/components/Text';
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
+
+import { useSecondsLeft } from '../useSecondsLeft';
+import { formatSeconds } from '../wording';
+
+const LAST_MINUTE_SEC = 60;
+
+/** The only part of a screen that a tick redraws. */
+export function Countdown({ endsAt }: { endsAt: string }) {
+  const { colors } = useAppearance();
+  const seconds = useSecondsLeft(endsAt);
+  const isLastMinute = seconds <= LAST_MINUTE_SEC;
+  const color = isLastMinute ? 'onPrimary' : 'text';
+  const time = formatSeconds(seconds);
+
+  useEffect(() => {
+    if (isLastMinute) AccessibilityInfo.announceForAccessibility('Last minute');
+  }, [isLastMinute]);
+
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={`${isLastMinute ? 'Last minute, ' : ''}${time} left`}
+      style={[styles.pill, isLastMinute && { backgroundColor: colors.primary }]}
+    >
+      <Icon name={isLastMinute ? 'alert-circle' : 'clock'} size={16} color={color} />
+      <Text size="title" weight="bold" color={color} maxScale={1.2} style={styles.digits}>
+        {time}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 10,
+    borderRadius: metrics.pillRadius,
+  },
+  digits: { fontVariant: ['tabular-nums'] },
+});

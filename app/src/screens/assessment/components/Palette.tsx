@@ -1,0 +1,118 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Question } from '@mcg/core';
+
+import type { PartProgress } from '~/answers/progress';
+import { Button } from '~/components/Button';
+import { Icon } from '~/components/Icon';
+import { Row } from '~/components/Row';
+import { Sheet } from '~/components/Sheet';
+import { Tappable } from '~/components/Tappable';
+import { Text } from '~/components/Text';
+import { useAppearance } from '~/styles/appearance';
+import { type Colors, metrics } from '~/styles/theme';
+
+import { PART_NAMES } from '../wording';
+
+const LEGEND = [
+  { label: 'Answered', answered: true, current: false },
+  { label: 'Unanswered', answered: false, current: false },
+  { label: 'Current', answered: false, current: true },
+];
+
+/** Filled when answered, and square when current, so that neither rests on colour. */
+function shapeOf(colors: Colors, answered: boolean, current: boolean) {
+  const edge = answered ? colors.primary : colors.outline;
+  return {
+    backgroundColor: answered ? colors.primary : undefined,
+    borderColor: current ? colors.text : edge,
+    borderWidth: current ? 3 : 1,
+    borderRadius: current ? metrics.tagRadius : metrics.pillRadius,
+  };
+}
+
+interface PaletteProps {
+  progress: PartProgress;
+  current: Question;
+  onChoose: (question: Question) => void;
+  onSubmit: () => void;
+  onClose: () => void;
+}
+
+export function Palette({ progress, current, onChoose, onSubmit, onClose }: PaletteProps) {
+  const { colors } = useAppearance();
+  const { part, picks } = progress;
+  const firstBlank = part.questions.find(({ id }) => !picks.has(id));
+
+  const legend = (
+    <Row wrap style={styles.legend}>
+      {LEGEND.map((entry) => (
+        <Row key={entry.label} style={styles.entry}>
+          <View style={[styles.sample, shapeOf(colors, entry.answered, entry.current)]} />
+          <Text size="tiny" color="quiet" maxScale={1.4}>
+            {entry.label}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+  const footer = firstBlank ? (
+    <Button
+      label="Go to first unanswered"
+      variant="secondary"
+      maxScale={1.3}
+      onPress={() => onChoose(firstBlank)}
+    />
+  ) : (
+    <Button label={`Finish ${PART_NAMES[part.id]}`} maxScale={1.3} onPress={onSubmit} />
+  );
+
+  return (
+    <Sheet title="Question palette" onClose={onClose} header={legend} footer={footer}>
+      {part.sections.map((section) => {
+        const questions = part.questions.filter(({ sectionId }) => sectionId === section.id);
+        const done = questions.filter(({ id }) => picks.has(id)).length;
+        return (
+          <View key={section.id} style={styles.section}>
+            <Row>
+              <Text role="heading" aria-level={3} weight="medium" style={styles.title}>
+                {section.title}
+              </Text>
+              {done === questions.length && <Icon name="check" size={16} color="good" />}
+              <Text size="small" color="quiet">{`${done} of ${questions.length}`}</Text>
+            </Row>
+            <Row wrap style={styles.numbers}>
+              {questions.map((question) => {
+                const answered = picks.has(question.id);
+                const isCurrent = question.id === current.id;
+                const state = `${answered ? 'answered' : 'unanswered'}${isCurrent ? ', current' : ''}`;
+                return (
+                  <Tappable
+                    key={question.id}
+                    aria-label={`Question ${question.order}, ${state}`}
+                    onPress={() => onChoose(question)}
+                    style={[styles.number, shapeOf(colors, answered, isCurrent)]}
+                  >
+                    <Text weight="medium" color={answered ? 'onPrimary' : 'text'} maxScale={1.5}>
+                      {question.order}
+                    </Text>
+                  </Tappable>
+                );
+              })}
+            </Row>
+          </View>
+        );
+      })}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { columnGap: 14, rowGap: 4 },
+  entry: { gap: 5 },
+  sample: { width: 14, height: 14 },
+  section: { gap: metrics.gap, paddingBottom: metrics.gap },
+  title: { flex: 1 },
+  numbers: { gap: 6 },
+  number: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,126 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '@mcg/core';
+
+import type { PartProgress, Phase } from '~/answers/progress';
+import { Button } from '~/components/Button';
+import { Card } from '~/components/Card';
+import { Notice } from '~/components/Notice';
+import { ProgressBar } from '~/components/ProgressBar';
+import { Row } from '~/components/Row';
+import { Tag } from '~/components/Tag';
+import { Heading, Text } from '~/components/Text';
+import { useStartPart } from '~/queries/assessment';
+import { useAppearance } from '~/styles/appearance';
+
+import { useSecondsLeft } from '../useSecondsLeft';
+import {
+  PART_NAMES,
+  describeProgress,
+  describeWaiting,
+  formatDuration,
+  formatSeconds,
+} from '../wording';
+import { UnwrittenNotice } from './UnwrittenNotice';
+
+const TAGS: Record<Phase, ComponentProps<typeof Tag>> = {
+  locked: { label: 'Locked', icon: 'lock' },
+  ready: { label: 'Not started' },
+  open: { label: 'In progress', tone: 'info', icon: 'clock' },
+  submitting: { label: 'Waiting to send', tone: 'caution', icon: 'upload-cloud' },
+  timeUp: { label: 'Time is up', tone: 'caution', icon: 'clock' },
+  submitted: { label: 'Submitted', tone: 'good', icon: 'check' },
+};
+
+function TimeLeft({ endsAt }: { endsAt: string }) {
+  return (
+    <Text size="small" weight="bold" style={styles.digits}>
+      {`${formatSeconds(useSecondsLeft(endsAt))} left`}
+    </Text>
+  );
+}
+
+function Sections({ progress: { part } }: { progress: PartProgress }) {
+  const { colors } = useAppearance();
+  return (
+    <View style={[styles.sections, { borderColor: colors.border }]}>
+      {part.sections.map(({ id, title, questionCount }) => (
+        <Row key={id} wrap style={styles.spread}>
+          <Text size="small">{title}</Text>
+          <Text size="small" color="quiet">
+            {formatCount(questionCount, 'question')}
+          </Text>
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+function Start({ progress: { part }, onOpen }: PartCardProps) {
+  const start = useStartPart(onOpen);
+  return (
+    <>
+      <Notice text="The timer cannot be paused, even if you close the app. There are no right answers: pick what is true of you." />
+      {start.error && <Notice tone="accent" text={`Could not start. ${start.error.message}`} />}
+      <Button
+        label="Start"
+        icon="play"
+        busy={start.isPending}
+        onPress={() => start.mutate(part.id)}
+      />
+    </>
+  );
+}
+
+interface PartCardProps {
+  progress: PartProgress;
+  onOpen: () => void;
+}
+
+export function PartCard({ progress, onOpen }: PartCardProps) {
+  const { part, phase, attempt, picks } = progress;
+  const name = PART_NAMES[part.id];
+  const total = part.questions.length;
+  const waiting = describeWaiting(progress);
+
+  return (
+    <Card role="region" aria-label={name}>
+      <View>
+        <Row wrap style={styles.spread}>
+          <Heading>{name}</Heading>
+          <View>
+            <Tag {...TAGS[phase]} />
+          </View>
+        </Row>
+        <Text weight="medium">{part.title}</Text>
+        <Text size="small" color="quiet">
+          {`${formatCount(total, 'question')} · ${formatDuration(part.durationSec)}`}
+        </Text>
+      </View>
+      <Sections progress={progress} />
+      <Row wrap style={styles.spread}>
+        <Text size="small" weight="medium">
+          {describeProgress(progress)}
+        </Text>
+        {phase === 'open' && attempt && <TimeLeft endsAt={attempt.endsAt} />}
+      </Row>
+      <ProgressBar label={`${name}, answered`} value={picks.size} total={total} />
+      <UnwrittenNotice progress={progress} />
+      {waiting && <Notice tone="caution" text={waiting} />}
+      {phase === 'locked' && (
+        <Text size="small" color="quiet">
+          Opens when Part 1 is submitted.
+        </Text>
+      )}
+      {phase === 'ready' && <Start progress={progress} onOpen={onOpen} />}
+      {phase === 'open' && <Button label="Resume" icon="play" onPress={onOpen} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: { justifyContent: 'space-between', rowGap: 0 },
+  sections: { gap: 4, paddingVertical: 10, borderTopWidth: 1, borderBottomWidth: 1 },
+  digits: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import type { Question } from '@mcg/core';
+
+import { Option } from '~/components/Option';
+import { Heading, Text } from '~/components/Text';
+import { useStudent } from '~/hooks/student';
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
+
+// Screen heights, in units of the student's text size.
+const ROOMY_HEIGHT = 700;
+const CRAMPED_HEIGHT = 520;
+
+interface QuestionPanelProps {
+  question: Question;
+  total: number;
+  chosenKey: string | undefined;
+  /** Shown above the wording, where they move no option. */
+  notices: ReactNode;
+}
+
+/**
+ * The options stand at the bottom and the wording takes what is left, so that no option moves
+ * from one question to the next. Where large text leaves no room for that, the two scroll as one.
+ */
+export function QuestionPanel({ question, total, chosenKey, notices }: QuestionPanelProps) {
+  const { sitting } = useStudent();
+  const { colors, fontScale } = useAppearance();
+  const room = useWindowDimensions().height / fontScale;
+  const roomy = room >= ROOMY_HEIGHT;
+
+  const wording = (
+    <View aria-live="polite" style={styles.wording}>
+      {notices}
+      <Text size={roomy ? 'small' : 'tiny'} weight="medium" color="accent">
+        {`Question ${question.order} of ${total}`}
+      </Text>
+      <Heading size={roomy ? 'title' : 'body'} weight="medium">
+        {question.text}
+      </Heading>
+    </View>
+  );
+  const options = (
+    <View
+      role="radiogroup"
+      aria-label={question.text}
+      style={roomy ? styles.roomyOptions : styles.options}
+    >
+      {question.options.map(({ key, text }) => (
+        <Option
+          key={`${question.id} ${key}`}
+          role="radio"
+          label={text}
+          checked={key === chosenKey}
+          onPress={() => void sitting.pick(question.partId, question.id, key)}
+        />
+      ))}
+    </View>
+  );
+
+  if (room < CRAMPED_HEIGHT) {
+    return (
+      <ScrollView key={question.id} tabIndex={0} contentContainerStyle={styles.together}>
+        {wording}
+        {options}
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <ScrollView
+        tabIndex={0}
+        style={[styles.fill, roomy && [styles.card, { backgroundColor: colors.accentTint }]]}
+        contentContainerStyle={roomy && styles.cardContent}
+      >
+        {wording}
+      </ScrollView>
+      {options}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  card: { marginVertical: 4, borderRadius: metrics.containerRadius },
+  cardContent: { flexGrow: 1, justifyContent: 'center', padding: 18 },
+  wording: { gap: 4 },
+  options: { gap: 4 },
+  roomyOptions: { gap: metrics.gap },
+  together: { flexGrow: 1, justifyContent: 'space-between', gap: 12 },
+});

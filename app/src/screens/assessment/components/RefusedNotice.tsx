@@ -1,0 +1,19 @@
+import { Notice } from '~/components/Notice';
+import { useStudent } from '~/hooks/student';
+import { useRecords } from '~/queries/assessment';
+
+import { describeRefused } from '../wording';
+
+/** Stays, across restarts too, until the student says that they have read it. */
+export function RefusedNotice() {
+  const { sitting } = useStudent();
+  const { refused } = useRecords();
+  if (refused.length === 0) return null;
+  return (
+    <Notice
+      tone="accent"
+      text={describeRefused(refused)}
+      action={{ label: 'OK', onPress: () => void sitting.forgetRefused(refused) }}
+    />
+  );
+}

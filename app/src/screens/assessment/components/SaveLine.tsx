@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { PartProgress } from '~/answers/progress';
+import type { Records } from '~/answers/records';
+import { Icon } from '~/components/Icon';
+import { ProgressBar } from '~/components/ProgressBar';
+import { Row } from '~/components/Row';
+import { Text } from '~/components/Text';
+import { useRecords } from '~/queries/assessment';
+
+import { describeProgress } from '../wording';
+
+/** The state of the least safe answer, so that the words are true of them all. */
+function saveState({ writing, unwritten, failure }: Records, progress: PartProgress) {
+  if (writing.length > 0) return { text: 'Saving…', icon: 'loader', color: 'quiet' } as const;
+  if (unwritten.some(({ attemptId }) => attemptId === progress.attempt?.id)) {
+    return { text: 'Not saved', icon: 'alert-circle', color: 'accent' } as const;
+  }
+  if (progress.unsent > 0) {
+    const color = failure ? 'caution' : 'quiet';
+    return { text: 'Saved on device', icon: 'smartphone', color } as const;
+  }
+  return progress.picks.size > 0
+    ? ({ text: 'Saved', icon: 'check', color: 'good' } as const)
+    : null;
+}
+
+export function SaveLine({ progress }: { progress: PartProgress }) {
+  const state = saveState(useRecords(), progress);
+  return (
+    <View style={styles.block}>
+      <Row style={styles.line}>
+        <Text size="tiny" weight="medium" color="quiet" maxScale={1.5}>
+          {describeProgress(progress)}
+        </Text>
+        {state && (
+          <Row style={styles.state}>
+            <Icon name={state.icon} size={13} color={state.color} />
+            <Text size="tiny" weight="medium" color={state.color} maxScale={1.5}>
+              {state.text}
+            </Text>
+          </Row>
+        )}
+      </Row>
+      <ProgressBar
+        label="Answered"
+        value={progress.picks.size}
+        total={progress.part.questions.length}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: 4 },
+  line: { justifyContent: 'space-between', gap: 0 },
+  state: { gap: 4 },
+});
