@@ -41,6 +41,8 @@ export function useForm<Values extends object, Parsed>(options: FormOptions<Valu
   return {
     values: formik.values,
     set,
+    /** Changes several fields at once. */
+    update: (change: (values: Values) => Values) => void formik.setValues(change),
     errorOf,
     /** The props of the `TextField` for `name`. */
     field: (name: TextKey<Values>) => ({

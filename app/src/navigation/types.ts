@@ -32,8 +32,8 @@ export type StackParams = {
   ForgotPassword: undefined;
   Home: NavigatorScreenParams<TabParams> | undefined;
   College: { id: string; course?: string; quota?: string; year?: string };
-  Results: SearchParams;
-  Compare: SearchParams & { seats?: string };
+  Results: (SearchParams & { show?: string }) | undefined;
+  Compare: (SearchParams & { seats?: string }) | undefined;
   SavedSearches: undefined;
   Part: { partId: string };
   Result: undefined;

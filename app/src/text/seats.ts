@@ -3,6 +3,7 @@ import {
   type Course,
   type ManagementFilter,
   PAID_QUOTA,
+  formatCount,
   isStrayRound,
 } from '@mcg/core';
 
@@ -30,6 +31,13 @@ export const roundLabel = (round: number): string =>
 
 export const quotaLabel = (quota: string): string =>
   quota === PAID_QUOTA ? `${quota} (paid seat)` : quota;
+
+/** How far a student's rank is from a closing rank. */
+export function gapLabel(rank: number, closingRank: number): string {
+  if (rank === closingRank) return 'Closed at your rank';
+  const gap = formatCount(Math.abs(closingRank - rank), 'rank');
+  return rank < closingRank ? `${gap} to spare` : `${gap} short`;
+}
 
 const DEGREE_ORDER = ['MD', 'MS', 'MD/MS', 'DNB', 'Diploma', 'DNB-Diploma'];
 const degreePlace = (degree: string) =>

@@ -1,10 +1,58 @@
-import { Screen } from '~/components/Screen';
-import { Skeleton } from '~/components/states';
+import { MAX_COMPARE_ROWS, MIN_COMPARE_ROWS, type Search, formatNumber } from '@mcg/core';
 
-export function CompareScreen() {
+import type { CachedDirectory } from '~/cache/directory';
+import type { Seat } from '~/cache/seats';
+import { DirectoryBanners } from '~/components/DirectoryBanners';
+import { Disclaimer } from '~/components/Disclaimer';
+import { Screen } from '~/components/Screen';
+import { Text } from '~/components/Text';
+import { ErrorState, Skeleton } from '~/components/states';
+import type { StackProps } from '~/navigation/types';
+import { useComparison } from '~/queries/estimate';
+
+import { readSearch, readSeats, toParams } from './address';
+import { BadAddress } from './components/BadAddress';
+import { CompareTable } from './components/CompareTable';
+import { CutoffsGate } from './components/CutoffsGate';
+import { describeCoverage } from './wording';
+
+const TITLE = 'Compare';
+const TICK_ROWS = `Tick ${MIN_COMPARE_ROWS} to ${MAX_COMPARE_ROWS} rows of the results to compare them`;
+
+function Comparison({ search, seats, years }: { search: Search; seats: Seat[]; years: number[] }) {
+  const { data, error, refetch } = useComparison(search, seats);
+  const usable = data?.filter(
+    ({ quota, closings }) => search.quotas.includes(quota) && closings.length > 0
+  );
+  if (usable && usable.length < seats.length) {
+    const problem = 'One of these seats is not in the data for this category and these quotas';
+    return <BadAddress title={TITLE} params={toParams(search)} problem={problem} />;
+  }
   return (
-    <Screen title="Compare">
-      <Skeleton />
+    <Screen title={TITLE}>
+      <Disclaimer />
+      <DirectoryBanners />
+      <Text size="tiny" color="quiet">
+        <Text size="tiny" weight="bold">
+          Rank {formatNumber(search.rank)}
+        </Text>{' '}
+        · {describeCoverage(search)}
+      </Text>
+      {error && <ErrorState error={error} onRetry={refetch} />}
+      {!error &&
+        (usable ? <CompareTable seats={usable} search={search} years={years} /> : <Skeleton />)}
     </Screen>
   );
+}
+
+export function CompareScreen({ route }: StackProps<'Compare'>) {
+  const { seats: seatList, ...params } = route.params ?? {};
+  const seats = readSeats(seatList);
+
+  function content(directory: CachedDirectory) {
+    const { search, problem = TICK_ROWS } = readSearch(params, directory);
+    if (!search || !seats) return <BadAddress title={TITLE} params={params} problem={problem} />;
+    return <Comparison search={search} seats={seats} years={directory.years} />;
+  }
+  return <CutoffsGate title={TITLE}>{content}</CutoffsGate>;
 }

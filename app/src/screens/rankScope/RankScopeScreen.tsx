@@ -1,10 +1,80 @@
-import { Screen } from '~/components/Screen';
-import { Skeleton } from '~/components/states';
+import { useRef } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 
-export function RankScopeScreen() {
+import { typedRankSchema } from '@mcg/core';
+
+import type { CachedDirectory } from '~/cache/directory';
+import { Button } from '~/components/Button';
+import { DirectoryBanners } from '~/components/DirectoryBanners';
+import { Notice } from '~/components/Notice';
+import { Screen } from '~/components/Screen';
+import type { TabProps } from '~/navigation/types';
+import { useDirectorySync } from '~/queries/directory';
+
+import { toParams } from './address';
+import { CandidateFields } from './components/CandidateFields';
+import { CutoffsGate } from './components/CutoffsGate';
+import { FilterFields } from './components/FilterFields';
+import { MoreOptions } from './components/MoreOptions';
+import { useAdoptSearch } from './useAdoptSearch';
+import { useSearchForm } from './useSearchForm';
+
+const TITLE = 'Rank Scope';
+
+function Form({
+  route,
+  navigation,
+  directory,
+}: TabProps<'RankScope'> & { directory: CachedDirectory }) {
+  const { refresh } = useDirectorySync();
+  const adopt = useAdoptSearch();
+  const form = useSearchForm(directory, route.params, (search) => {
+    adopt(search);
+    // A reload must not bring the preset back over what the student has since chosen.
+    if (route.params) navigation.replaceParams({});
+    navigation.push('Results', toParams(search));
+  });
+  const rankInput = useRef<TextInput>(null);
+
+  function estimate() {
+    // The button stays in view while the field, and so its error, may have scrolled away.
+    if (typedRankSchema.safeParse(form.values.rank).success) Keyboard.dismiss();
+    else rankInput.current?.focus();
+    form.submit();
+  }
+  const refusal = form.errorOf('quotas') ?? form.failure;
+
   return (
-    <Screen title="Rank Scope">
-      <Skeleton />
+    <Screen
+      title={TITLE}
+      onRefresh={refresh}
+      footer={
+        <>
+          {refusal && <Notice tone="accent" text={refusal} />}
+          <Button label="Estimate" onPress={estimate} />
+        </>
+      }
+    >
+      <DirectoryBanners />
+      {form.problems.map((problem) => (
+        <Notice key={problem} tone="accent" text={`Left out of the form: ${problem}`} />
+      ))}
+      <CandidateFields
+        form={form}
+        rankInput={rankInput}
+        onSubmit={estimate}
+        onOpenSaved={() => navigation.navigate('SavedSearches')}
+      />
+      <FilterFields form={form} directory={directory} />
+      <MoreOptions form={form} directory={directory} />
     </Screen>
+  );
+}
+
+export function RankScopeScreen(props: TabProps<'RankScope'>) {
+  return (
+    <CutoffsGate title={TITLE}>
+      {(directory) => <Form {...props} directory={directory} />}
+    </CutoffsGate>
   );
 }

@@ -1,10 +1,43 @@
-import { Screen } from '~/components/Screen';
-import { Skeleton } from '~/components/states';
+import { useMemo } from 'react';
 
-export function ResultsScreen() {
+import type { CachedDirectory } from '~/cache/directory';
+import { MATCH_FILTERS } from '~/cache/estimate';
+import type { StackProps } from '~/navigation/types';
+
+import { readSearch } from './address';
+import { BadAddress } from './components/BadAddress';
+import { CutoffsGate } from './components/CutoffsGate';
+import { Results } from './components/Results';
+
+const TITLE = 'Results';
+
+function AddressedResults({
+  route,
+  directory,
+}: StackProps<'Results'> & { directory: CachedDirectory }) {
+  const { params, show, search, problem } = useMemo(() => {
+    const { show: wanted = 'all', ...params } = route.params ?? {};
+    const show = MATCH_FILTERS.find((filter) => filter === wanted);
+    return { params, show, ...readSearch(params, directory) };
+  }, [route.params, directory]);
+
+  if (!search || !show) {
+    return (
+      <BadAddress
+        title={TITLE}
+        params={params}
+        problem={problem ?? 'Show must be all, within or near'}
+      />
+    );
+  }
+  // A new search starts at the top, with nothing ticked.
+  return <Results key={JSON.stringify(search)} search={search} show={show} directory={directory} />;
+}
+
+export function ResultsScreen(props: StackProps<'Results'>) {
   return (
-    <Screen title="Results">
-      <Skeleton />
-    </Screen>
+    <CutoffsGate title={TITLE}>
+      {(directory) => <AddressedResults {...props} directory={directory} />}
+    </CutoffsGate>
   );
 }

@@ -1,0 +1,66 @@
+import type { Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { STUDENT_CATEGORIES } from '@mcg/core';
+
+import { Button } from '~/components/Button';
+import { Row } from '~/components/Row';
+import { SwitchRow } from '~/components/SwitchRow';
+import { Heading } from '~/components/Text';
+import { TextField } from '~/components/TextField';
+
+import type { SearchForm } from '../useSearchForm';
+import { ChoiceField } from './ChoiceField';
+
+const CATEGORIES = STUDENT_CATEGORIES.map((value) => ({ value, label: value }));
+
+interface CandidateFieldsProps {
+  form: SearchForm;
+  rankInput: Ref<TextInput>;
+  onSubmit: () => void;
+  onOpenSaved: () => void;
+}
+
+export function CandidateFields({ form, rankInput, onSubmit, onOpenSaved }: CandidateFieldsProps) {
+  return (
+    <>
+      <Row wrap style={styles.top}>
+        <Heading>About you</Heading>
+        <Button
+          label="Saved searches"
+          variant="plain"
+          icon="bookmark"
+          onPress={onOpenSaved}
+          style={styles.saved}
+        />
+      </Row>
+      <TextField
+        {...form.field('rank')}
+        ref={rankInput}
+        label="Rank"
+        placeholder="All India Rank"
+        inputMode="numeric"
+        returnKeyType="search"
+        autoComplete="off"
+        onSubmitEditing={onSubmit}
+      />
+      <ChoiceField
+        label="Category"
+        options={CATEGORIES}
+        value={form.values.category}
+        onChange={(category) => form.set('category', category)}
+      />
+      <SwitchRow
+        label="PwD"
+        detail="Adds seats for persons with disability"
+        value={form.values.pwd}
+        onChange={(pwd) => form.set('pwd', pwd)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { justifyContent: 'space-between', rowGap: 0, marginBottom: -12 },
+  saved: { paddingHorizontal: 0, maxWidth: '100%' },
+});

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BUILT_IN_QUOTAS, DEFAULT_QUOTAS } from '@mcg/core';
+
+import type { CachedDirectory } from '~/cache/directory';
+import { estimableQuotas } from '~/cache/seats';
+import { Card } from '~/components/Card';
+import { Icon } from '~/components/Icon';
+import { PickerSheet } from '~/components/PickerSheet';
+import { SwitchRow } from '~/components/SwitchRow';
+import { Tappable } from '~/components/Tappable';
+import { Text } from '~/components/Text';
+import { quotaLabel } from '~/text/seats';
+
+import type { SearchForm } from '../useSearchForm';
+import { describeRounds, shortList } from '../wording';
+import { PickerRow } from './PickerRow';
+
+/** Those with seats in the data, and any that is chosen, so that it can be taken off. */
+function quotaOptions(inData: readonly string[], chosen: readonly string[]) {
+  const offered = new Set([...DEFAULT_QUOTAS, ...inData, ...chosen]);
+  const ordered = new Set([...BUILT_IN_QUOTAS.filter((quota) => offered.has(quota)), ...offered]);
+  return estimableQuotas([...ordered]).map((value) => ({
+    value,
+    label: quotaLabel(value),
+    group: DEFAULT_QUOTAS.includes(value) ? 'Open to all candidates' : 'Only if you are eligible',
+  }));
+}
+
+export function MoreOptions({ form, directory }: { form: SearchForm; directory: CachedDirectory }) {
+  const [open, setOpen] = useState(false);
+  const [picking, setPicking] = useState(false);
+  const { quotas, stray } = form.values;
+  return (
+    <>
+      <Tappable
+        aria-label="More options"
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={styles.toggle}
+      >
+        <View style={styles.words}>
+          <Text weight="medium">More options</Text>
+          {!open && (
+            <Text size="small" color="quiet">
+              {shortList(quotas) || 'No quota'} · {describeRounds(stray)}
+            </Text>
+          )}
+        </View>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} color="quiet" />
+      </Tappable>
+      {open && (
+        <Card style={styles.card}>
+          <PickerRow
+            label="Quotas"
+            value={shortList(quotas)}
+            placeholder="None chosen"
+            onPress={() => setPicking(true)}
+          />
+          <SwitchRow
+            label="Include stray rounds"
+            detail="They fill leftover seats, so they flatter the estimate"
+            value={stray}
+            onChange={(value) => form.set('stray', value)}
+          />
+        </Card>
+      )}
+      {picking && (
+        <PickerSheet
+          title="Quotas"
+          options={quotaOptions(directory.quotas, quotas)}
+          selected={quotas}
+          onChange={(names) => form.set('quotas', names)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
+  card: { gap: 12 },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '~/components/Icon';
+import { Tappable } from '~/components/Tappable';
+import { Text } from '~/components/Text';
+import { metrics } from '~/styles/theme';
+
+interface PickerRowProps {
+  label: string;
+  /** What is chosen. While that is empty, `placeholder` shows. */
+  value: string;
+  placeholder: string;
+  onPress: () => void;
+}
+
+export function PickerRow({ label, value, placeholder, onPress }: PickerRowProps) {
+  return (
+    <Tappable onPress={onPress} style={styles.row}>
+      <View style={styles.words}>
+        <Text>{label}</Text>
+        <Text size="small" weight={value ? 'medium' : 'regular'} color={value ? 'accent' : 'quiet'}>
+          {value || placeholder}
+        </Text>
+      </View>
+      <Icon name="chevron-right" color="quiet" />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: metrics.gap },
+  words: { flex: 1 },
+});

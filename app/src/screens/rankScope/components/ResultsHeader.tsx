@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { type Course, type Search, formatCount, formatNumber } from '@mcg/core';
+
+import type { MatchCounts, MatchFilter } from '~/cache/estimate';
+import { IconButton } from '~/components/Button';
+import { ChipChoice } from '~/components/Chip';
+import { DirectoryBanners } from '~/components/DirectoryBanners';
+import { Disclaimer } from '~/components/Disclaimer';
+import { Row } from '~/components/Row';
+import { Heading, Text } from '~/components/Text';
+import { metrics } from '~/styles/theme';
+
+import { toParams } from '../address';
+import { useEditSearch } from '../useEditSearch';
+import { describeCoverage, describeFilters } from '../wording';
+
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'within', label: 'Within' },
+  { value: 'near', label: 'Near' },
+] as const;
+
+interface ResultsHeaderProps {
+  search: Search;
+  courses: readonly Course[];
+  counts: MatchCounts | null | undefined;
+  show: MatchFilter;
+  onShow: (show: MatchFilter) => void;
+}
+
+export function ResultsHeader({ search, courses, counts, show, onShow }: ResultsHeaderProps) {
+  const edit = useEditSearch();
+  const filters = describeFilters(search, courses);
+  return (
+    <View style={styles.header}>
+      <Disclaimer />
+      <DirectoryBanners />
+      {counts && (
+        <View style={styles.summary}>
+          <Heading size="body">
+            {`${formatCount(counts.matches, 'match', 'matches')} · ${formatNumber(counts.within)} within · ${formatNumber(counts.near)} near`}
+          </Heading>
+          {filters !== '' && (
+            <Text size="tiny" weight="medium">
+              {filters}
+            </Text>
+          )}
+          <Text size="tiny" color="quiet">
+            {describeCoverage(search)}
+          </Text>
+        </View>
+      )}
+      {counts && counts.matches > 0 && (
+        <Row style={styles.controls}>
+          <View style={styles.filters}>
+            <ChipChoice label="Show" options={FILTERS} value={show} onChange={onShow} />
+          </View>
+          <IconButton label="Edit search" icon="sliders" onPress={() => edit(toParams(search))} />
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: metrics.gap, paddingBottom: metrics.gap },
+  summary: { gap: 2 },
+  controls: { alignItems: 'flex-start' },
+  filters: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { type SavedSearch, formatNumber } from '@mcg/core';
+
+import { IconButton } from '~/components/Button';
+import { Card } from '~/components/Card';
+import { Tappable } from '~/components/Tappable';
+import { Text } from '~/components/Text';
+import { useDirectory } from '~/queries/directory';
+import { formatDate } from '~/text/dates';
+
+import { categoryLabel, describeFilters } from '../wording';
+
+interface SavedSearchCardProps {
+  search: SavedSearch;
+  onOpen: () => void;
+  onRename: () => void;
+  onDelete: () => void;
+}
+
+export function SavedSearchCard({ search, onOpen, onRename, onDelete }: SavedSearchCardProps) {
+  const courses = useDirectory().data?.courses ?? [];
+  return (
+    <Card style={styles.card}>
+      <Tappable onPress={onOpen} style={styles.words}>
+        <Text weight="bold">{search.name}</Text>
+        <Text size="small">
+          Rank {formatNumber(search.rank)} · {categoryLabel(search)} · {search.year} data
+        </Text>
+        <Text size="small" color="quiet">
+          {describeFilters(search, courses) || 'All courses and states'}
+        </Text>
+        <Text size="tiny" color="quiet">
+          Saved {formatDate(search.createdAt)}
+        </Text>
+      </Tappable>
+      <View style={styles.actions}>
+        <IconButton label={`Rename ${search.name}`} icon="edit-2" onPress={onRename} />
+        <IconButton label={`Delete ${search.name}`} icon="trash-2" onPress={onDelete} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: 0, gap: 0 },
+  words: { flex: 1, padding: 14, paddingRight: 0, gap: 2 },
+  actions: { padding: 4, justifyContent: 'space-between' },
+});

@@ -1,0 +1,14 @@
+import { useCallback } from 'react';
+
+import type { Search } from '@mcg/core';
+
+import { useStanding } from '~/hooks/student';
+
+/** Makes a search's rank and eligibility the student's standing, which College detail shows. */
+export function useAdoptSearch(): (search: Search) => void {
+  const [, setStanding] = useStanding();
+  return useCallback(
+    ({ rank, category, pwd, quotas, stray }) => setStanding({ rank, category, pwd, quotas, stray }),
+    [setStanding]
+  );
+}

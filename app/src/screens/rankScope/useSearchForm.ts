@@ -1,0 +1,56 @@
+import { useEffect, useEffectEvent, useMemo } from 'react';
+
+import { type Search, formatNumber, searchSchema, typedRankSchema } from '@mcg/core';
+
+import type { CachedDirectory } from '~/cache/directory';
+import { useStanding } from '~/hooks/student';
+import { useForm } from '~/hooks/useForm';
+import type { SearchParams } from '~/navigation/types';
+
+import { readParams } from './address';
+
+const formSchema = searchSchema.extend({
+  rank: typedRankSchema,
+  year: searchSchema.shape.year.nullable(),
+});
+
+/** A null `year` follows the latest. */
+type Values = Omit<Search, 'rank' | 'year'> & { rank: string; year: number | null };
+
+const NO_FILTERS = { year: null, states: [], managements: [], courseCodes: [] };
+const asTyped = (rank: number | null) => (rank === null ? '' : formatNumber(rank));
+
+/** The form follows the student's standing, which other screens change too, and the address's preset. */
+export function useSearchForm(
+  directory: CachedDirectory,
+  params: SearchParams | undefined,
+  onEstimate: (search: Search) => void
+) {
+  const [standing] = useStanding();
+  const preset = useMemo(() => readParams(params ?? {}, directory), [params, directory]);
+  const presetOver = (values: Values): Values => {
+    const { rank, ...fields } = preset.fields;
+    return { ...values, ...NO_FILTERS, ...fields, rank: rank ? asTyped(rank) : values.rank };
+  };
+  const own = { ...standing, rank: asTyped(standing.rank) };
+  const yearOf = (chosen: number | null) =>
+    directory.years.find((year) => year === chosen) ?? directory.years[0];
+
+  const form = useForm({
+    schema: formSchema,
+    initialValues: presetOver({ ...NO_FILTERS, ...own }),
+    onSubmit: (values) => onEstimate(searchSchema.parse({ ...values, year: yearOf(values.year) })),
+  });
+
+  const takeStanding = useEffectEvent(() => form.update((values) => ({ ...values, ...own })));
+  useEffect(() => takeStanding(), [standing]);
+
+  const takePreset = useEffectEvent(() => {
+    if (Object.keys(params ?? {}).length > 0) form.update(presetOver);
+  });
+  useEffect(() => takePreset(), [params]);
+
+  return { ...form, year: yearOf(form.values.year), problems: preset.problems };
+}
+
+export type SearchForm = ReturnType<typeof useSearchForm>;
