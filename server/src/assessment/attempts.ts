@@ -3,19 +3,19 @@ import { randomUUID } from 'node:crypto';
 import type { Attempt, PartId } from '@mcg/core';
 
 import { groupBy } from '../database/rows';
-import type { Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
 import { type Services, toTimestamp } from '../http/services';
 import { closeAttempts, closedAt } from './closing';
 import { type AttemptRow, lockAttempts } from './locks';
 import { loadPart, newestQuestionSetId } from './questionSets';
+import { type AnsweredAttempt, readWithAnswers } from './storedAnswers';
 
 export interface Start {
   studentId: string;
   partId: PartId;
 }
 
-function toAttempt(row: AttemptRow, answers: Tables['answers'][], now: number): Attempt {
+function toAttempt(row: AnsweredAttempt, now: number): Attempt {
   const closed = closedAt(row, now);
   return {
     id: row.id,
@@ -26,30 +26,24 @@ function toAttempt(row: AttemptRow, answers: Tables['answers'][], now: number): 
     startedAt: toTimestamp(row.startedAt),
     endsAt: toTimestamp(row.endsAt),
     submittedAt: closed === null ? null : toTimestamp(closed),
-    answeredCount: answers.length,
-    answers: answers.map((answer) => ({ ...answer, savedAt: toTimestamp(answer.savedAt) })),
+    answeredCount: row.answers.length,
+    answers: row.answers.map(({ questionId, optionKey, savedAt }) => ({
+      attemptId: row.id,
+      questionId,
+      optionKey,
+      savedAt: toTimestamp(savedAt),
+    })),
   };
 }
 
-export async function readAttempts({ db, now }: Services, studentId: string): Promise<Attempt[]> {
-  const attempts = await db
-    .selectFrom('attempts')
-    .selectAll()
-    .where('studentId', '=', studentId)
-    .orderBy('partId')
-    .execute();
-  if (attempts.length === 0) return [];
-  const answers = await db
-    .selectFrom('answers')
-    .selectAll()
-    .where(
-      'attemptId',
-      'in',
-      attempts.map(({ id }) => id)
-    )
-    .execute();
-  const byAttempt = groupBy(answers, ({ attemptId }) => attemptId);
-  return attempts.map((attempt) => toAttempt(attempt, byAttempt.get(attempt.id) ?? [], now()));
+/** Each student's attempts, Part 1 first. */
+export async function readAttempts(
+  { db, now }: Services,
+  studentIds: string[]
+): Promise<Attempt[][]> {
+  const time = now();
+  const byStudent = groupBy(await readWithAnswers(db, studentIds), ({ studentId }) => studentId);
+  return studentIds.map((id) => (byStudent.get(id) ?? []).map((row) => toAttempt(row, time)));
 }
 
 /** Starts many students' parts in one commit. A part that has begun is left as it is. */

@@ -3,53 +3,47 @@ import { sql } from 'kysely';
 
 import { type Findings, NO_FINDINGS, type Result } from '@mcg/core';
 
-import { groupBy } from '../database/rows';
 import type { Database, DatabaseTransaction, Tables } from '../database/tables';
 import { type Services, toTimestamp } from '../http/services';
 import { closedAt } from './closing';
-import { type AttemptRow, lockAttempts } from './locks';
+import { lockAttempts } from './locks';
 import { loadQuestionSet } from './questionSets';
 import { scoreAssessment } from './scoring';
+import { readWithAnswers } from './storedAnswers';
 
 /** Few enough that answers never wait long behind the transaction. */
 const SCORE_AT_ONCE = 25;
 
 const SCORER_FAULT: Findings = { ...NO_FINDINGS, failureReason: 'The server could not score it.' };
 
-/** Null until Part 2 has closed. */
-export async function readResult({ db, now }: Services, studentId: string): Promise<Result | null> {
-  const row = await db
+/** Each student's result, or null until their Part 2 has closed. */
+export async function readResults(
+  { db, now }: Services,
+  studentIds: string[]
+): Promise<(Result | null)[]> {
+  const time = now();
+  const rows = await db
     .selectFrom('attempts')
     .leftJoin('results', 'results.studentId', 'attempts.studentId')
-    .select(['endsAt', 'submittedAt', 'state', 'findings', 'readyAt'])
-    .where('attempts.studentId', '=', studentId)
+    .select(['attempts.studentId', 'endsAt', 'submittedAt', 'state', 'findings', 'readyAt'])
+    .where('attempts.studentId', 'in', studentIds)
     .where('partId', '=', 'P2')
-    .executeTakeFirst();
-  if (!row || closedAt(row, now()) === null) return null;
-  return {
-    ...(row.findings === null ? NO_FINDINGS : (JSON.parse(row.findings) as Findings)),
-    userId: studentId,
-    state: row.state ?? 'pending',
-    readyAt: row.readyAt === null ? null : toTimestamp(row.readyAt),
-  };
+    .execute();
+  const byStudent = new Map(rows.map((row) => [row.studentId, row]));
+  return studentIds.map((userId) => {
+    const row = byStudent.get(userId);
+    if (!row || closedAt(row, time) === null) return null;
+    return {
+      ...(row.findings === null ? NO_FINDINGS : (JSON.parse(row.findings) as Findings)),
+      userId,
+      state: row.state ?? 'pending',
+      readyAt: row.readyAt === null ? null : toTimestamp(row.readyAt),
+    };
+  });
 }
 
 const pendingResults = (db: Database) =>
   db.selectFrom('results').select('studentId').where('state', '=', 'pending');
-
-async function readPicks(trx: DatabaseTransaction, attempts: AttemptRow[]) {
-  const answers = await trx
-    .selectFrom('answers')
-    .select(['attemptId', 'questionId', 'optionKey'])
-    .where(
-      'attemptId',
-      'in',
-      attempts.map(({ id }) => id)
-    )
-    .execute();
-  const owners = new Map(attempts.map(({ id, studentId }) => [id, studentId]));
-  return groupBy(answers, ({ attemptId }) => owners.get(attemptId));
-}
 
 async function scoreStudents(
   trx: DatabaseTransaction,
@@ -58,17 +52,20 @@ async function scoreStudents(
   log: FastifyBaseLogger
 ) {
   // With the attempts locked, an answer is either read here or finds the result and reopens it.
-  const locked = await lockAttempts(trx, 'studentId', studentIds);
-  const stillPending = await pendingResults(trx).where('studentId', 'in', studentIds).execute();
-  const due = new Set(stillPending.map(({ studentId }) => studentId));
-  const attempts = locked.filter(({ studentId }) => due.has(studentId));
-  if (attempts.length === 0) return false;
-  const picks = await readPicks(trx, attempts);
+  await lockAttempts(trx, 'studentId', studentIds);
+  const due = await pendingResults(trx).where('studentId', 'in', studentIds).execute();
+  if (due.length === 0) return false;
+  const attempts = await readWithAnswers(
+    trx,
+    due.map(({ studentId }) => studentId)
+  );
 
   const scored: Tables['results'][] = [];
   for (const { studentId, questionSetId } of attempts.filter(({ partId }) => partId === 'P2')) {
     const { set } = await loadQuestionSet(trx, questionSetId);
-    const own = (picks.get(studentId) ?? []).map((row) => [row.questionId, row.optionKey] as const);
+    const own = attempts
+      .flatMap((attempt) => (attempt.studentId === studentId ? attempt.answers : []))
+      .map(({ questionId, optionKey }) => [questionId, optionKey] as const);
     let findings = SCORER_FAULT;
     try {
       findings = scoreAssessment(set, new Map(own));

@@ -22,9 +22,12 @@ import { type ArrivedPick, saveAnswers } from './answers';
 import { type Start, readAttempts, startParts } from './attempts';
 import { closeOverdue, submitAttempt } from './closing';
 import { loadQuestionSet, questionSetIdFor } from './questionSets';
-import { readResult, scorePending } from './results';
+import { readResults, scorePending } from './results';
 
 const config = { access: ['assessment'] } as const;
+
+/** These replies are large, and answers wait while a batch of them is encoded. */
+const ATTEMPTS_AT_ONCE = 40;
 
 /** An offset can carry a valid time out of the years that ISO 8601 writes in four digits. */
 const toInstant = (timestamp: string) =>
@@ -35,6 +38,8 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
   const serverTime = () => toTimestamp(now());
   const startPart = batched((starts: Start[]) => startParts(services, starts));
   const saveAnswer = batched((picks: ArrivedPick[]) => saveAnswers(db, picks));
+  const attemptsOf = batched((ids: string[]) => readAttempts(services, ids), ATTEMPTS_AT_ONCE);
+  const resultOf = batched((ids: string[]) => readResults(services, ids));
   const preparedSets = new Map<string, Promise<PreparedReply>>();
 
   const settleSoon = repeat(app, { name: 'closing and scoring', everyMs: 500 }, async () => {
@@ -43,7 +48,7 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
   });
 
   async function attemptReply(studentId: string, wanted: (attempt: Attempt) => boolean) {
-    const attempt = (await readAttempts(services, studentId)).find(wanted);
+    const attempt = (await attemptsOf(studentId)).find(wanted);
     if (!attempt) throw new Refusal('not_found');
     return { attempt, serverTime: serverTime() };
   }
@@ -86,13 +91,15 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
     '/attempts',
     {
       config,
+      // A whole class asks when the timers end, and checking each answer again doubles the work.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: "The student's attempts and answers",
         response: { 200: attemptListSchema },
       },
     },
     async (request) => ({
-      items: await readAttempts(services, studentIdOf(request)),
+      items: await attemptsOf(studentIdOf(request)),
       serverTime: serverTime(),
     })
   );
@@ -142,7 +149,7 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
     '/result',
     { config, schema: { summary: "The student's result", response: { 200: resultSchema } } },
     async (request) => {
-      const result = await readResult(services, studentIdOf(request));
+      const result = await resultOf(studentIdOf(request));
       if (!result) throw new Refusal('not_found', { message: 'Part 2 is not submitted yet' });
       if (result.state === 'pending') settleSoon();
       return result;

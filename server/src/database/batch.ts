@@ -1,7 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-const MAX_BATCH = 200;
-
 interface Waiter<Input, Output> {
   input: Input;
   resolve: (output: Output) => void;
@@ -16,7 +14,8 @@ interface Waiter<Input, Output> {
  * `run` gives one outcome for each input, in order. An `Error` rejects only its own call.
  */
 export function batched<Input, Output>(
-  run: (inputs: Input[]) => Promise<(Output | Error)[]>
+  run: (inputs: Input[]) => Promise<(Output | Error)[]>,
+  maxSize = 200
 ): (input: Input) => Promise<Output> {
   const waiting: Waiter<Input, Output>[] = [];
   let draining = false;
@@ -25,7 +24,7 @@ export function batched<Input, Output>(
     draining = true;
     while (waiting.length > 0) {
       await nextTurn();
-      const batch = waiting.splice(0, MAX_BATCH);
+      const batch = waiting.splice(0, maxSize);
       try {
         const outcomes = await run(batch.map(({ input }) => input));
         outcomes.forEach((outcome, index) => {

@@ -70,6 +70,9 @@ export async function addPlumbing(app: FastifyInstance): Promise<void> {
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     threshold: 2048,
+    // A stream holds a quarter of a megabyte, and a class asks for its attempts all at once.
+    syncThreshold: 64 * 1024,
+    zlibOptions: { level: 3 },
     globalDecompression: false,
   });
   await app.register(rateLimit, {
