@@ -37,6 +37,17 @@ function checkAgainst({ colleges, courses }: Directory, { seats }: PackedCutoffs
   if (!seats.every(([id, code]) => ids.has(id) && codes.has(code))) throw new ApiError('bad_reply');
 }
 
+/** Tells a round that the data lacks from one in which a college allotted nothing. */
+function roundsByCourse({ seats }: PackedCutoffs): Record<string, number[]> {
+  const found = new Map<string, Set<number>>();
+  for (const [, code, , cutoffs] of seats) {
+    const rounds = found.get(code) ?? new Set();
+    for (const cutoff of cutoffs) rounds.add(cutoff[0]);
+    found.set(code, rounds);
+  }
+  return Object.fromEntries([...found].map(([code, rounds]) => [code, [...rounds]]));
+}
+
 /** A staged year is hidden from reads, and outlasts a failure, so the next try does not fetch it. */
 async function stageYears(
   db: Database,
@@ -60,6 +71,7 @@ async function stageYears(
     await write(db, 'incoming_edition', [
       year,
       version,
+      JSON.stringify(roundsByCourse(packed)),
       JSON.stringify(packed.seats.map(toSeatRow)),
     ]);
   }

@@ -33,6 +33,8 @@ export const DIRECTORY_MIGRATIONS = [
      year INTEGER NOT NULL,
      version TEXT NOT NULL,
      live INTEGER NOT NULL DEFAULT 0,
+     -- For each course code, the rounds that have a cutoff at any college.
+     rounds TEXT NOT NULL,
      UNIQUE (year, version)
    );
    -- Each category has the score of its best cutoff in the regular rounds, and in all rounds.
@@ -59,10 +61,10 @@ export const DIRECTORY_MIGRATIONS = [
      DELETE FROM seats WHERE edition = OLD.id;
    END;
 
-   CREATE VIEW incoming_edition (year, version, seats) AS SELECT NULL, NULL, NULL;
+   CREATE VIEW incoming_edition (year, version, rounds, seats) AS SELECT NULL, NULL, NULL, NULL;
    CREATE TRIGGER stage_edition INSTEAD OF INSERT ON incoming_edition BEGIN
      DELETE FROM editions WHERE year = NEW.year AND NOT live;
-     INSERT INTO editions (year, version) VALUES (NEW.year, NEW.version);
+     INSERT INTO editions (year, version, rounds) VALUES (NEW.year, NEW.version, NEW.rounds);
      INSERT INTO seats
      SELECT (SELECT max(id) FROM editions), value ->> 0, value ->> 1, value ->> 2,
        value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7, value ->> 8, value ->> 9,

@@ -28,7 +28,7 @@ export interface SeatCutoff {
 /** A seat with the cutoff that counts for a student in one year. */
 export type SeatClosing = Seat & SeatCutoff;
 
-type Candidate = Pick<Eligibility, 'category' | 'pwd' | 'stray'>;
+export type Candidate = Pick<Eligibility, 'category' | 'pwd' | 'stray'>;
 
 /**
  * A cutoff as one number, of which the largest counts: the larger closing rank, then the earlier
