@@ -4,11 +4,19 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-export function Fact({ icon, text }: { icon: IconName; text: string }) {
+interface FactProps {
+  icon: IconName;
+  text: string;
+  size?: 'body' | 'small';
+}
+
+export function Fact({ icon, text, size }: FactProps) {
   return (
     <Row>
       <Icon name={icon} size={18} color="quiet" />
-      <Text style={styles.text}>{text}</Text>
+      <Text size={size} style={styles.text}>
+        {text}
+      </Text>
     </Row>
   );
 }

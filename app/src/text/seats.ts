@@ -1,6 +1,7 @@
 import {
   type CollegeFacts,
   type Course,
+  type Eligibility,
   type ManagementFilter,
   PAID_QUOTA,
   formatCount,
@@ -25,6 +26,9 @@ export const placeLabel = ({ city, state }: Pick<CollegeFacts, 'city' | 'state'>
 /** `MD Paediatrics`. A name alone is shared across degrees. */
 export const courseLabel = ({ degree, name }: Pick<Course, 'degree' | 'name'>): string =>
   `${degree} ${name}`;
+
+export const categoryLabel = ({ category, pwd }: Pick<Eligibility, 'category' | 'pwd'>): string =>
+  pwd ? `${category} PwD` : category;
 
 export const roundLabel = (round: number): string =>
   isStrayRound(round) ? `Round ${round} (stray)` : `Round ${round}`;

@@ -1,12 +1,6 @@
-import {
-  BUILT_IN_QUOTAS,
-  type Course,
-  type Eligibility,
-  LAST_REGULAR_ROUND,
-  type Search,
-} from '@mcg/core';
+import { BUILT_IN_QUOTAS, type Course, LAST_REGULAR_ROUND, type Search } from '@mcg/core';
 
-import { courseLabel, managementLabel } from '~/text/seats';
+import { categoryLabel, courseLabel, managementLabel } from '~/text/seats';
 
 const NAMED_IN_FULL = 3;
 
@@ -21,9 +15,6 @@ export const courseNames = (codes: readonly string[], courses: readonly Course[]
     const course = courses.find((other) => other.code === code);
     return course ? courseLabel(course) : code;
   });
-
-export const categoryLabel = ({ category, pwd }: Eligibility): string =>
-  pwd ? `${category} PwD` : category;
 
 /** The courses, states and managements that narrow a search. Empty when none does. */
 export const describeFilters = (search: Search, courses: readonly Course[]): string =>

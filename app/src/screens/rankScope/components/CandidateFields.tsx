@@ -1,18 +1,15 @@
 import type { Ref } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { STUDENT_CATEGORIES } from '@mcg/core';
-
 import { Button } from '~/components/Button';
+import { ChoiceField } from '~/components/ChoiceField';
 import { Row } from '~/components/Row';
 import { SwitchRow } from '~/components/SwitchRow';
 import { Heading } from '~/components/Text';
 import { TextField } from '~/components/TextField';
+import { CATEGORY_OPTIONS } from '~/text/pickerOptions';
 
 import type { SearchForm } from '../useSearchForm';
-import { ChoiceField } from './ChoiceField';
-
-const CATEGORIES = STUDENT_CATEGORIES.map((value) => ({ value, label: value }));
 
 interface CandidateFieldsProps {
   form: SearchForm;
@@ -46,7 +43,7 @@ export function CandidateFields({ form, rankInput, onSubmit, onOpenSaved }: Cand
       />
       <ChoiceField
         label="Category"
-        options={CATEGORIES}
+        options={CATEGORY_OPTIONS}
         value={form.values.category}
         onChange={(category) => form.set('category', category)}
       />

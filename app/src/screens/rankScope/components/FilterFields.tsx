@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import type { CachedDirectory } from '~/cache/directory';
 import { Card } from '~/components/Card';
+import { ChoiceField } from '~/components/ChoiceField';
+import { PickerRow } from '~/components/PickerRow';
 import { PickerSheet } from '~/components/PickerSheet';
 import { SwitchRow } from '~/components/SwitchRow';
 import { Heading } from '~/components/Text';
@@ -11,8 +13,6 @@ import { managementLabel } from '~/text/seats';
 
 import type { SearchForm } from '../useSearchForm';
 import { courseNames, shortList } from '../wording';
-import { ChoiceField } from './ChoiceField';
-import { PickerRow } from './PickerRow';
 
 export function FilterFields({
   form,

@@ -1,32 +1,18 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BUILT_IN_QUOTAS, DEFAULT_QUOTAS } from '@mcg/core';
-
 import type { CachedDirectory } from '~/cache/directory';
-import { estimableQuotas } from '~/cache/seats';
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
+import { PickerRow } from '~/components/PickerRow';
 import { PickerSheet } from '~/components/PickerSheet';
 import { SwitchRow } from '~/components/SwitchRow';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
-import { quotaLabel } from '~/text/seats';
+import { quotaOptions } from '~/text/pickerOptions';
 
 import type { SearchForm } from '../useSearchForm';
 import { describeRounds, shortList } from '../wording';
-import { PickerRow } from './PickerRow';
-
-/** Those with seats in the data, and any that is chosen, so that it can be taken off. */
-function quotaOptions(inData: readonly string[], chosen: readonly string[]) {
-  const offered = new Set([...DEFAULT_QUOTAS, ...inData, ...chosen]);
-  const ordered = new Set([...BUILT_IN_QUOTAS.filter((quota) => offered.has(quota)), ...offered]);
-  return estimableQuotas([...ordered]).map((value) => ({
-    value,
-    label: quotaLabel(value),
-    group: DEFAULT_QUOTAS.includes(value) ? 'Open to all candidates' : 'Only if you are eligible',
-  }));
-}
 
 export function MoreOptions({ form, directory }: { form: SearchForm; directory: CachedDirectory }) {
   const [open, setOpen] = useState(false);

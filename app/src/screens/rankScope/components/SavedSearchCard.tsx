@@ -8,8 +8,9 @@ import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
 import { useDirectory } from '~/queries/directory';
 import { formatDate } from '~/text/dates';
+import { categoryLabel } from '~/text/seats';
 
-import { categoryLabel, describeFilters } from '../wording';
+import { describeFilters } from '../wording';
 
 interface SavedSearchCardProps {
   search: SavedSearch;

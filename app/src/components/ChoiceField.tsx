@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipChoice } from '~/components/Chip';
-import { Text } from '~/components/Text';
+import { ChipChoice } from './Chip';
+import { Text } from './Text';
 
 export function ChoiceField<Value>(props: ComponentProps<typeof ChipChoice<Value>>) {
   return (

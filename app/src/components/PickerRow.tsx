@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '~/components/Icon';
-import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
 import { metrics } from '~/styles/theme';
+
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
 
 interface PickerRowProps {
   label: string;
