@@ -1,10 +1,75 @@
-import { Screen } from '~/components/Screen';
-import { Skeleton } from '~/components/states';
+import type { Result } from '@mcg/core';
 
-export function ResultScreen() {
+import { Notice } from '~/components/Notice';
+import { Screen } from '~/components/Screen';
+import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import type { StackProps } from '~/navigation/types';
+import { useResult } from '~/queries/result';
+
+import { FailedResult } from './components/FailedResult';
+import { ReadyResult } from './components/ReadyResult';
+import { SharePdfButton } from './components/SharePdfButton';
+
+type Navigation = StackProps<'Result'>['navigation'];
+
+function Outcome({ result, navigation }: { result: Result | null; navigation: Navigation }) {
+  switch (result?.state) {
+    case undefined:
+      return (
+        <EmptyState
+          icon="clipboard"
+          title="No result yet"
+          hint="Your result comes after you submit both parts of the assessment."
+          action={{
+            label: 'Go to the assessment',
+            onPress: () => navigation.popTo('Home', { screen: 'Assessment' }),
+          }}
+        />
+      );
+    case 'pending':
+      return (
+        <EmptyState
+          icon="clock"
+          title="Your result is being prepared"
+          hint="It will appear here by itself. You can also leave and come back later."
+        />
+      );
+    case 'failed':
+      return <FailedResult reason={result.failureReason} />;
+    case 'ready':
+      return (
+        <ReadyResult
+          result={result}
+          onFindSeats={(codes) =>
+            navigation.popTo('Home', { screen: 'RankScope', params: { courses: codes.join(',') } })
+          }
+        />
+      );
+  }
+}
+
+export function ResultScreen({ navigation }: StackProps<'Result'>) {
+  const { data: result, error, refetch } = useResult();
   return (
-    <Screen title="Result">
-      <Skeleton />
+    <Screen
+      title="Result"
+      onRefresh={refetch}
+      footer={result?.state === 'ready' && <SharePdfButton result={result} />}
+    >
+      {result === undefined ? (
+        <>{error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}</>
+      ) : (
+        <>
+          {error && (
+            <Notice
+              tone="caution"
+              text={`Could not refresh: ${error.message}`}
+              action={{ label: 'Retry', onPress: () => void refetch() }}
+            />
+          )}
+          <Outcome result={result} navigation={navigation} />
+        </>
+      )}
     </Screen>
   );
 }

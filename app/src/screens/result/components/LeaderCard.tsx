@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '~/components/Card';
+import { Row } from '~/components/Row';
+import { Tag } from '~/components/Tag';
+import { Heading, Text } from '~/components/Text';
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
+
+import type { Leader } from '../presentation';
+
+export function LeaderCard({ leader, children }: { leader: Leader; children: ReactNode }) {
+  const { colors, fontScale } = useAppearance();
+  const badge = { width: 28 * fontScale, height: 28 * fontScale, backgroundColor: colors.primary };
+  return (
+    <Card>
+      <Row wrap>
+        <View style={[styles.badge, badge]}>
+          <Text size="small" weight="bold" color="onPrimary">
+            {leader.rank}
+          </Text>
+        </View>
+        <Heading aria-level={3} style={[styles.name, { flexBasis: 140 * fontScale }]}>
+          {leader.specialty}
+        </Heading>
+        <View>
+          <Tag label={`Score ${leader.score}`} tone="accent" />
+        </View>
+      </Row>
+      <Text>{leader.reason}</Text>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: metrics.pillRadius },
+  name: { flexGrow: 1, flexShrink: 1 },
+});
