@@ -2,17 +2,21 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 import { chardet } from 'jschardet';
 
+import { formatNumber } from '@mcg/core';
+
 import { HEADER_SEARCH_ROWS, type Sheet } from './sheet';
 
 /** What Excel and other spreadsheets write. */
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const DELIMITERS = [',', ';', '\t', '|'];
+/** Above a spreadsheet's last row, since an export can fill them all with bare separators. */
+const MAX_LINES = 1_100_000;
 const LINE_END = /\r\n?/g;
 const CSV: Options = {
   record_delimiter: '\n',
   relax_column_count: true,
   relax_quotes: true,
-  ltrim: true,
+  trim: true,
 };
 
 function decode(bytes: Buffer): string {
@@ -39,6 +43,11 @@ function startingLines(rows: string[][]): number[] {
   });
 }
 
+const unpairedQuotes = (line: number) => `the quotation marks in line ${line} do not pair up.`;
+
+/** An open quote that a later line's quote closed has swallowed the rows in between. */
+const runsOn = (cell: string) => cell.startsWith('"') && cell.includes('\n');
+
 function parseAll(text: Buffer, delimiter: string): string[][] {
   try {
     return parse(text, { ...CSV, delimiter });
@@ -50,7 +59,15 @@ function parseAll(text: Buffer, delimiter: string): string[][] {
       Number(cause.records)
     );
     const line = sound.reduce((sum, cells) => sum + linesIn(cells), 1);
-    throw new Error(`the quotation marks in line ${line} do not pair up.`, { cause });
+    throw new Error(unpairedQuotes(line), { cause });
+  }
+}
+
+function refuseEndless(text: Buffer) {
+  let lines = 0;
+  for (let at = text.indexOf(10); at >= 0; at = text.indexOf(10, at + 1)) {
+    if (++lines > MAX_LINES)
+      throw new Error(`it has more than ${formatNumber(MAX_LINES)} lines. Split it.`);
   }
 }
 
@@ -61,6 +78,7 @@ export function readDelimited(
   rateHeader: (cells: string[]) => number
 ): Sheet {
   const text = Buffer.from(decode(bytes).replace(LINE_END, '\n'));
+  refuseEndless(text);
   const start = text.subarray(0, 64 * 1024);
   const rated = DELIMITERS.map((delimiter) => {
     const options = { ...CSV, delimiter, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
@@ -68,5 +86,8 @@ export function readDelimited(
   });
   const best = rated.reduce((a, b) => (b.rating > a.rating ? b : a));
   const rows = best.rating > 0 ? parseAll(text, best.delimiter) : [];
-  return { source, rows, lines: startingLines(rows) };
+  const lines = startingLines(rows);
+  const swallowing = lines.find((_, at) => rows[at]?.some(runsOn));
+  if (swallowing) throw new Error(unpairedQuotes(swallowing));
+  return { source, rows, lines, cautions: [] };
 }

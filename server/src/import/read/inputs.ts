@@ -4,7 +4,7 @@ import type { Kind, Kinds } from '../kinds';
 import { Problems, describePlace, messageOf, quoted } from '../problems';
 import { listFiles } from './files';
 import { type Header, headerReader, ratingOf } from './header';
-import { type Row, readRows } from './rows';
+import { type Row, findTotalRow, readRows } from './rows';
 import { HEADER_SEARCH_ROWS, type Sheet } from './sheet';
 import { readSheets } from './sheets';
 
@@ -49,7 +49,10 @@ export async function readInputs(
       problems.inFile(describePlace({ ...sheet, line: sheet.lines[index] ?? 0 }), fault);
       return;
     }
-    const rows = readRows(sheet, index, header, problems);
+    const total = findTotalRow(sheet);
+    if (total) notes.push(`Passed over ${describePlace(total)}: it is a total.`);
+    notes.push(...sheet.cautions.filter((caution) => !notes.includes(caution)));
+    const rows = readRows(sheet, { header, start: index, end: total?.index }, problems);
     (inputs[header.kind] as Row<Kind>[][]).push(rows);
     onProgress(`Read ${sheet.source}: ${formatCount(rows.length, 'row')} of ${header.kind}`);
     const ignored = (sheet.rows[index] ?? []).filter(

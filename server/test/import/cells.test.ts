@@ -1,0 +1,145 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { BUILT_IN_QUOTAS, MAX_RANK, SEAT_CATEGORIES, formatNumber } from '@mcg/core';
+
+import { kindsWith } from '../../src/import/kinds';
+
+const { colleges, courses, cutoffs, seats, students } = kindsWith(['Karnataka State']);
+const REFUSED = Symbol('refused');
+
+function read({ cell }, text: string) {
+  const result = cell.safeParse(text);
+  return result.success ? result.data : REFUSED;
+}
+
+function readsAs(name: string, column, cases: [string, unknown][]) {
+  describe(name, () => {
+    it.each(cases)('%j gives %o', (text, value) => expect(read(column, text)).toEqual(value));
+  });
+}
+
+readsAs('a category', cutoffs.category, [
+  ...SEAT_CATEGORIES.map((name): [string, unknown] => [name, name]),
+  ['GN', 'Open'],
+  ['UR', 'Open'],
+  [' general ', 'Open'],
+  ['BC', 'OBC'],
+  ['OBC-NCL', 'OBC'],
+  ['EW', 'EWS'],
+  ['PH', 'Open PwD'],
+  ['GN PH', 'Open PwD'],
+  ['BC PwD', 'OBC PwD'],
+  ['OBC-NCL (PwBD)', 'OBC PwD'],
+  ['PwD-SC', 'SC PwD'],
+  ['MBC', REFUSED],
+  ['SC/ST', REFUSED],
+  ['Non-PH', REFUSED],
+  ['', REFUSED],
+]);
+
+readsAs('a quota', cutoffs.quota, [
+  ...BUILT_IN_QUOTAS.map((name): [string, unknown] => [`${name} quota`, name]),
+  ['AIQ', 'All India'],
+  ['Deemed/Paid Seats Quota', 'Deemed'],
+  ['Self-Financed Merit Seat', 'Deemed'],
+  ['Non-Resident Indian', 'NRI'],
+  ['KARNATAKA STATE', 'Karnataka State'],
+  ['Kerala State', REFUSED],
+  ['Management', REFUSED],
+]);
+
+readsAs('a closing rank', cutoffs.closingRank, [
+  ['1,23,456', 123456],
+  ['123,456', 123456],
+  ['1\u00a0234', 1234],
+  ['１２３', 123],
+  ['1234.0', 1234],
+  ['1.23456E+05', 123456],
+  ['1.23E+05', REFUSED],
+  ['1.000', REFUSED],
+  ['1.234', REFUSED],
+  ['12,34', REFUSED],
+  ['0', REFUSED],
+  ['-5', REFUSED],
+  ['300001', REFUSED],
+]);
+
+readsAs('a round', cutoffs.round, [
+  ['Round 2', 2],
+  ['R3', 3],
+  ['stray', REFUSED],
+  ['0', REFUSED],
+]);
+readsAs('a year', cutoffs.year, [
+  ['2024', 2024],
+  ['24', REFUSED],
+  ['2099', REFUSED],
+]);
+readsAs('a seat count', seats.seats, [
+  ['', null],
+  ['N/A', null],
+  ['–', null],
+  ['0', 0],
+  ['#N/A', REFUSED],
+  ['2.5', REFUSED],
+]);
+readsAs('a state', colleges.state, [
+  ['TAMILNADU', 'Tamil Nadu'],
+  ['Jammu & Kashmir', 'Jammu and Kashmir'],
+  ['Orissa', 'Odisha'],
+]);
+readsAs('a management', colleges.management, [
+  ['Govt.', 'government'],
+  ['', null],
+  ['Trust', REFUSED],
+]);
+readsAs('a degree', courses.degree, [
+  ['M.D.', 'MD'],
+  ['dnb diploma', 'DNB-Diploma'],
+  ['DM', 'DM'],
+]);
+readsAs('a name', colleges.name, [
+  [' Rene\u0301e\u00a0\n College ', 'Renée College'],
+  ['A\0', REFUSED],
+  ['A\ufffd', REFUSED],
+  ['x'.repeat(255), REFUSED],
+]);
+readsAs('an ID', students.enrollmentId, [
+  ['001234', '001234'],
+  ['1234.0', '1234'],
+  ['2.02701E+11', REFUSED],
+  ['2,027,001', REFUSED],
+]);
+readsAs('an e-mail', students.email, [
+  [' One@Example.COM ', 'one@example.com'],
+  ['one@example', REFUSED],
+  ['one two@example.com', REFUSED],
+]);
+readsAs('active', students.active, [
+  ['No', false],
+  ['TRUE', true],
+  ['', undefined],
+  ['maybe', REFUSED],
+]);
+readsAs('entitlements', students.entitlements, [
+  ['Colleges, Rank Scope and Assessment', ['colleges', 'rankScope', 'assessment']],
+  ['all', ['colleges', 'rankScope', 'assessment']],
+  ['rank_scope', ['rankScope']],
+  ['', []],
+  ['colleges library', REFUSED],
+]);
+
+it('reads any rank in any grouping as itself', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: MAX_RANK }), (rank) => {
+      for (const text of [String(rank), formatNumber(rank), rank.toLocaleString('en-US')]) {
+        expect(read(cutoffs.closingRank, text)).toBe(rank);
+      }
+      expect(read(cutoffs.closingRank, rank.toLocaleString('de-DE'))).toBe(
+        rank < 1000 ? rank : REFUSED
+      );
+    }),
+    { seed: 1 }
+  );
+});

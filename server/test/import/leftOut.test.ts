@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { settleLeftOut } from '../../src/import/plan/leftOut';
+
+const GRID = [0, 1, 2].flatMap((list) =>
+  [0, 1, 2, 3].flatMap((college) => [0, 1, 2].map((category) => ({ list, college, category })))
+);
+const scope = { listOf: ({ list }) => String(list), cutBy: ['college', 'category'] };
+const rows = fc.subarray(GRID);
+const values = fc.subarray([0, 1, 2, 3]);
+const without = (all, some) => all.filter((row) => !some.includes(row));
+const settle = (stored, file, policy = 'correct') =>
+  settleLeftOut(without(stored, file), [file], scope, policy);
+const holds = (property) => fc.assert(property, { seed: 1, numRuns: 300 });
+
+it('removes nothing for a file that is any filter of the stored rows', () => {
+  holds(
+    fc.property(rows, values, values, values, (stored, lists, colleges, categories) => {
+      const file = stored.filter(
+        (row) =>
+          lists.includes(row.list) &&
+          colleges.includes(row.college) &&
+          categories.includes(row.category)
+      );
+      expect(settle(stored, file).removed).toEqual([]);
+    })
+  );
+});
+
+it('removes nothing more when an import is repeated', () => {
+  holds(
+    fc.property(rows, rows, fc.constantFrom('correct', 'replace'), (stored, file, policy) => {
+      const after = [
+        ...new Set([...without(stored, settle(stored, file, policy).removed), ...file]),
+      ];
+      expect(settle(after, file, policy).removed).toEqual([]);
+    })
+  );
+});
+
+it("accounts for every row that is left out of the file's lists, and touches no other list", () => {
+  holds(
+    fc.property(
+      rows,
+      rows,
+      fc.constantFrom('correct', 'keep', 'replace'),
+      (stored, file, policy) => {
+        const { removed, kept } = settle(stored, file, policy);
+        const missing = without(stored, file).filter((row) =>
+          file.some(({ list }) => list === row.list)
+        );
+        expect(new Set([...removed, ...kept])).toEqual(new Set(missing));
+        expect(removed.length + kept.length).toBe(missing.length);
+      }
+    )
+  );
+});
+
+it('removes any one row that a full file drops', () => {
+  for (const row of GRID) expect(settle(GRID, without(GRID, [row])).removed).toEqual([row]);
+});

@@ -1,0 +1,117 @@
+import { readFileSync, readdirSync, statSync } from 'node:fs';
+
+import { expect, it } from 'vitest';
+
+import { verifyPassword } from '../../src/auth/passwords';
+import { summarise } from '../../src/import/summary';
+import { takeSampleAssessment } from '../../src/sample/assessment';
+import { describeOnBothDatabases } from '../support/databases';
+import { openOffice, readCsv, studentsFile } from './office';
+
+describeOnBothDatabases('importing students', (kind) => {
+  const open = () => openOffice(kind, { empty: true });
+
+  it('makes exactly one student of a roster with semicolons, a byte-order mark and a blank last line', async () => {
+    const office = await open();
+    const { notes } = await office.load(
+      '\ufeffemail;name;enrollmentId\r\nOne@Example.com;Student One;E-1\r\n\r\n'
+    );
+    expect(await office.students()).toMatchObject([
+      {
+        email: 'one@example.com',
+        name: 'Student One',
+        enrollmentId: 'E-1',
+        active: 1,
+        entitlements: '',
+      },
+    ]);
+    expect(notes).toEqual([expect.stringMatching(/locked for 1 new student/)]);
+  });
+
+  it("keeps an ID's leading zeros, and reports the shortened ID as a conflict", async () => {
+    const office = await open();
+    const file = studentsFile('one@example.com,One,001234,colleges,,');
+    await office.load(file);
+    const first = await office.students();
+    expect(first).toMatchObject([{ enrollmentId: '001234' }]);
+    expect(summarise(await office.load(file))).toContain(
+      '0 added, 0 changed, 0 removed, 1 unchanged'
+    );
+
+    for (const row of [
+      'one@example.com,One,1234',
+      'uno@example.com,One,1234',
+      'uno@example.com,One,001234',
+    ]) {
+      await expect(office.load(studentsFile(row))).rejects.toThrow(
+        /line 2, column enrollmentId: .* conflicts with "001234" for one@example\.com/
+      );
+    }
+    expect(await office.students()).toEqual(first);
+  });
+
+  it('refuses two new students with one ID', async () => {
+    const file = studentsFile('one@example.com,One,7', 'two@example.com,Two,007');
+    await expect((await open()).load(file)).rejects.toThrow(/line 3, column enrollmentId/);
+  });
+
+  it('writes generated passwords, and only those, to a private file of their own', async () => {
+    const office = await open();
+    const first = await office.load(
+      studentsFile('one@example.com,=1+1,1,all,,', 'two@example.com,Two,2,all,,chosen by staff')
+    );
+    const second = await office.load(studentsFile('three@example.com,Three,3,all,,'));
+    const [one, , two] = await office.students();
+
+    const [row, ...others] = readCsv(first.files.passwords);
+    expect(others).toEqual([]);
+    expect(row).toMatchObject({ email: 'one@example.com', name: "'=1+1" });
+    expect(await verifyPassword(one.passwordHash, row.password)).toBe(true);
+    expect(await verifyPassword(two.passwordHash, 'chosen by staff')).toBe(true);
+    expect(statSync(first.files.passwords).mode & 0o777).toBe(0o600);
+    expect(summarise(first)).toContain(first.files.passwords);
+    expect(summarise(first)).not.toContain(row.password);
+    expect(readCsv(second.files.passwords)).toMatchObject([{ email: 'three@example.com' }]);
+  });
+
+  it('makes no account when the passwords cannot be written, and overwrites no file', async () => {
+    const office = await open();
+    const passwordsFile = office.write('passwords.csv', 'earlier passwords');
+    await expect(
+      office.load(studentsFile('one@example.com,One,1'), { passwordsFile })
+    ).rejects.toThrow(/exists already/);
+    expect(await office.students()).toEqual([]);
+    expect(readFileSync(passwordsFile, 'utf8')).toBe('earlier passwords');
+  });
+
+  it('corrects a student without touching the password, the attempts or a disabled account', async () => {
+    const office = await open();
+    await office.load(studentsFile('one@example.com,One,1,all,no,first password'));
+    const [before] = await office.students();
+    await office.db.transaction().execute((trx) => takeSampleAssessment(trx, before.id));
+
+    const report = await office.load(
+      studentsFile('one@example.com,Uno,1,colleges,,second password')
+    );
+    expect(await office.students()).toEqual([{ ...before, name: 'Uno', entitlements: 'colleges' }]);
+    expect(await office.db.selectFrom('answers').selectAll().execute()).toHaveLength(142);
+    expect(summarise(report)).toContain(
+      'name One → Uno, entitlements colleges rankScope assessment → colleges'
+    );
+    expect(summarise(report)).toContain('The password in the file was not used for 1 student');
+
+    await office.load('email,name,enrollmentId\none@example.com,One,1\n');
+    expect(await office.students()).toEqual([{ ...before, entitlements: 'colleges' }]);
+    expect(readdirSync(office.dataDir).filter((name) => name.startsWith('passwords'))).toEqual([]);
+  });
+
+  it('refuses a short password without repeating it', async () => {
+    const message = await (
+      await open()
+    )
+      .load(studentsFile('one@example.com,One,1,all,,qzx7'))
+      .catch((error) => error.message);
+    expect(message).toMatch(/line 2, column password: Use at least 8/);
+    expect(message).not.toContain('qzx7');
+  });
+});

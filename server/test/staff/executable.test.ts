@@ -1,0 +1,56 @@
+import { describe, expect, it } from 'vitest';
+
+import { clientOf } from '../api/client';
+import { startProcess } from '../api/processes';
+import { openTestDatabase } from '../support/databases';
+import { needs } from '../support/needs';
+import { postgresBin } from '../support/postgres';
+import { EXECUTABLE, runApart } from './sitting';
+
+/** Gives the server and the sign-ins that it printed. */
+async function start(env: Record<string, string>, ...args: string[]) {
+  const server = await startProcess({ env, command: [...EXECUTABLE, ...args] });
+  await expect.poll(server.output, { timeout: 30_000 }).toContain(`running at ${server.url}`);
+  const printed = [...server.output().matchAll(/(\S+@example\.com) +(\S+)/g)];
+  return { ...server, signIns: printed.map(([, email, password]) => ({ email, password })) };
+}
+
+const statusOf = async (server, credentials) =>
+  (await clientOf(server).post('/auth/login', credentials)).status;
+
+describe('the executable', () => {
+  it('shows usable sample sign-ins at every start, until it has served in production', async () => {
+    const { db, env } = await openTestDatabase('sqlite');
+    const first = await start(env);
+    expect(await Promise.all(first.signIns.map((signIn) => statusOf(first, signIn)))).toEqual([
+      200, 200, 200, 403,
+    ]);
+
+    const onSamePort = runApart({ ...env, HOST: '127.0.0.1', PORT: String(first.port) });
+    await expect(onSamePort).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/^Port \d+ is in use/),
+    });
+    expect(await statusOf(first, first.signIns[0])).toBe(200);
+    expect(await first.stop('SIGTERM')).toBe(0);
+
+    const second = await start(env);
+    const [signIn] = second.signIns;
+    const { token } = (await clientOf(second).post('/auth/login', signIn)).body;
+    expect((await clientOf(second, token).get('/colleges')).body.items).toHaveLength(60);
+    await second.stop();
+
+    const production = await start(env, 'serve');
+    expect(production.output()).toContain('Removed the sample');
+    expect(await statusOf(production, signIn)).toBe(401);
+    expect((await clientOf(production, token).get('/colleges')).status).toBe(401);
+    expect((await start(env)).signIns).toEqual([]);
+    expect(await db.selectFrom('colleges').select('id').execute()).toEqual([]);
+  }, 120_000);
+
+  it.runIf(needs('PostgreSQL', postgresBin))('puts no sample into PostgreSQL', async () => {
+    const { db, env } = await openTestDatabase('postgres');
+    expect((await start(env)).signIns).toEqual([]);
+    expect(await db.selectFrom('students').select('id').execute()).toEqual([]);
+  });
+});
