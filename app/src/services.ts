@@ -1,4 +1,4 @@
-import { loadServerClock } from '~/answers/serverClock';
+import { type DeviceClocks, loadServerClock } from '~/answers/serverClock';
 import type { Api, ServerTimeListener } from '~/api/Api';
 import { createDownloader } from '~/cache/download';
 import { DIRECTORY_MIGRATIONS } from '~/cache/schema';
@@ -14,9 +14,11 @@ export interface Device {
   openDatabase: (name: string) => Promise<Database>;
   settings: KeyValueStore;
   secrets: KeyValueStore;
+  /** The system's, unless given. */
+  clocks?: DeviceClocks;
 }
 
-export async function openServices({ connect, openDatabase, settings, secrets }: Device) {
+export async function openServices({ connect, openDatabase, settings, secrets, clocks }: Device) {
   // Two files, so that a download can neither hold up an answer nor take one with it in a rollback.
   const studentDb = await openDatabase('student.db');
   const directoryDb = await openDatabase('directory.db');
@@ -24,7 +26,7 @@ export async function openServices({ connect, openDatabase, settings, secrets }:
   await migrate(directoryDb, DIRECTORY_MIGRATIONS);
   const downloadDirectory = createDownloader(directoryDb);
 
-  const clock = await loadServerClock(settings);
+  const clock = await loadServerClock(settings, clocks);
   const store = await loadStore(settings);
   const api = connect(clock.correct);
   const sessions = await loadSessions({ api, clock, store, settings, secrets, studentDb });

@@ -11,7 +11,7 @@ import {
 import type { Snapshots } from '~/storage/snapshots';
 
 import type { QueueTables, QueuedAnswer } from './queueTables';
-import { type Records, isSameQuestion, runningAttempts, withAnswers } from './records';
+import { type Records, isSameQuestion, isSettled, runningAttempts, withAnswers } from './records';
 import type { ServerClock } from './serverClock';
 
 const STORAGE_FAILURE = 'This phone could not save. Free some storage, then try again.';
@@ -25,13 +25,17 @@ export interface LedgerSources {
 }
 
 async function readRecords({ tables, snapshots }: LedgerSources): Promise<Records> {
+  const attempts = await snapshots.read('attempts', attemptListSchema.shape.items);
   const rows = await tables.answers();
+  // A row that outlived its acknowledgement could be refused if sent again, though it counted.
+  const spent = rows.filter((row) => row.refusal === null && isSettled(row, attempts ?? []));
+  if (spent.length > 0) await tables.removeAnswers(spent.map(({ id }) => id)).catch(() => undefined);
   return {
     assessment: await snapshots.read('assessment', assessmentSchema),
-    attempts: await snapshots.read('attempts', attemptListSchema.shape.items),
+    attempts,
     writing: [],
     unwritten: [],
-    queued: rows.filter(({ refusal }) => refusal === null),
+    queued: rows.filter((row) => row.refusal === null && !spent.includes(row)),
     refused: rows.filter(({ refusal }) => refusal !== null),
     submits: await tables.submits(),
     overdue: [],

@@ -37,6 +37,14 @@ export const unsentAnswers = ({ queued, writing }: Records): Answer[] => [...que
 export const countQuestions = (answers: Answer[]): number =>
   new Set(answers.map(({ attemptId, questionId }) => `${attemptId} ${questionId}`)).size;
 
+/** Whether the server is known to hold this pick, or a later one for its question. */
+export const isSettled = (pick: Answer, attempts: Attempt[]): boolean =>
+  attempts
+    .flatMap(({ answers }) => answers.filter((held) => isSameQuestion(held, pick)))
+    .some((held) =>
+      held.optionKey === pick.optionKey ? timeOf(held) >= timeOf(pick) : timeOf(held) > timeOf(pick)
+    );
+
 /** The attempt as the server holds it once these picks have arrived: the latest one wins. */
 export function withAnswers(attempt: Attempt, picks: Answer[]): Attempt {
   const latest = new Map(attempt.answers.map((answer) => [answer.questionId, answer]));

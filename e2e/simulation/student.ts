@@ -1,0 +1,121 @@
+import type { Answer } from '@mcg/core';
+
+import { type PartProgress, progressOf } from '~/answers/progress';
+import type { Sitting } from '~/answers/sitting';
+
+import type { Chance } from './chance';
+import type { Handset } from './handset';
+import { type Account, type World, sleep } from './world';
+
+export interface Pick extends Answer {
+  handset: Handset;
+  /** `unsure` when the app was killed before it said either. */
+  outcome: 'saved' | 'failed' | 'unsure';
+}
+
+/** What the student did and saw, which is all that the verdict may know of the app. */
+export interface Diary {
+  picks: Pick[];
+  /** The attempts for which the student asked to submit. */
+  submitted: Set<string>;
+  /** Every attempt that a phone showed, as its part, id and end. */
+  attemptsSeen: Set<string>;
+  complaints: string[];
+}
+
+export interface Scene {
+  world: World;
+  chance: Chance;
+  account: Account;
+  diary: Diary;
+  handsets: Handset[];
+}
+
+const ignore = () => undefined;
+
+/** The options that may stand for a question, given one phone's picks in the order they were made. */
+export function lastPicks(picks: Pick[]): (string | undefined)[] {
+  const lastSaved = picks.findLastIndex(({ outcome }) => outcome === 'saved');
+  const unsure = picks.slice(lastSaved + 1).filter(({ outcome }) => outcome === 'unsure');
+  return [picks[lastSaved], ...unsure].map((pick) => pick?.optionKey);
+}
+
+function pick({ chance, diary }: Scene, handset: Handset, sitting: Sitting, open: PartProgress) {
+  const question = chance.oneOf(open.part.questions);
+  for (let taps = chance.oneOf([1, 1, 1, 2, 3]); taps > 0; taps -= 1) {
+    const before = sitting.read().writing.length;
+    const done = sitting.pick(open.part.id, question.id, chance.oneOf(question.options).key);
+    const answer = sitting.read().writing[before];
+    if (!answer) return;
+    const entry: Pick = { ...answer, handset, outcome: 'unsure' };
+    diary.picks.push(entry);
+    void done.then(() => {
+      entry.outcome = sitting.read().unwritten.includes(answer) ? 'failed' : 'saved';
+    });
+  }
+}
+
+/** On a student's only phone, what was called saved is on the screen at every moment. */
+function checkScreen({ diary, handsets }: Scene, parts: PartProgress[]) {
+  for (const { attempt, part, picks } of parts) {
+    if (!attempt) continue;
+    diary.attemptsSeen.add(`${part.id} ${attempt.id} ${attempt.endsAt}`);
+    for (const { id } of handsets.length === 1 ? part.questions : []) {
+      const expected = lastPicks(diary.picks.filter(({ questionId }) => questionId === id));
+      if (!expected.includes(picks.get(id))) diary.complaints.push(`${id} showed another option`);
+    }
+  }
+}
+
+function useTheApp(scene: Scene, handset: Handset) {
+  const { chance, account, diary } = scene;
+  const sitting = handset.student()?.sitting;
+  if (!sitting) return void handset.app().sessions.signIn(account).catch(ignore);
+  const parts = progressOf(sitting.read());
+  if (!parts || chance.happens(0.05)) return void sitting.refresh().catch(ignore);
+  checkScreen(scene, parts);
+
+  const ready = parts.find(({ phase }) => phase === 'ready');
+  const open = parts.find(({ phase }) => phase === 'open');
+  if (ready) sitting.start(ready.part.id).catch(ignore);
+  if (!open?.attempt) return;
+  if (chance.happens(0.05)) {
+    // Puts the phone's clock a moment before the bell.
+    const left = Date.parse(open.attempt.endsAt) - handset.app().clock.now();
+    handset.moveClock(left - chance.between(1, 3));
+  }
+  pick(scene, handset, sitting, open);
+  if (chance.happens(0.04)) {
+    diary.submitted.add(open.attempt.id);
+    sitting.submit(open.part.id).catch(ignore);
+  }
+}
+
+async function sufferMishap({ world, chance, account }: Scene, handset: Handset) {
+  const tokens = world.server.db.deleteFrom('tokens').where('studentId', '=', account.id);
+  const killAndLaunch = async () => {
+    await sleep(chance.between(0, 120));
+    handset.kill();
+    await sleep(chance.between(1, 8000));
+    await handset.launch();
+  };
+  await chance.oneOf<() => unknown>([
+    killAndLaunch,
+    killAndLaunch,
+    () => handset.loseSignal(chance.between(1000, 50_000)),
+    () => handset.moveClock(chance.oneOf([-3_600_000, -20_000, -1500, 1500, 20_000, 7_200_000])),
+    () => handset.doze(chance.between(1000, 20_000)).then(() => handset.student()?.sitting.wake()),
+    () => (chance.happens(0.3) ? world.atOnce(() => tokens.execute()) : undefined),
+    () => (chance.happens(0.3) ? handset.app().sessions.signOut() : undefined),
+  ])();
+}
+
+/** Takes the assessment on one phone until the given time, never waiting for the network. */
+export async function sit(scene: Scene, handset: Handset, until: number): Promise<void> {
+  await handset.launch();
+  while (Date.now() < until) {
+    useTheApp(scene, handset);
+    if (scene.chance.happens(0.15)) await sufferMishap(scene, handset);
+    await sleep(scene.chance.between(1, 4000 * scene.handsets.length));
+  }
+}

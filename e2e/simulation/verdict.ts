@@ -1,0 +1,86 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { Attempt } from '@mcg/core';
+
+import { progressOf } from '~/answers/progress';
+
+import { readAttempts } from '../../server/src/assessment/attempts';
+import { readResult } from '../../server/src/assessment/results';
+import { scoreAssessment } from '../../server/src/assessment/scoring';
+import type { Network } from './network';
+import { type Pick, type Scene, lastPicks } from './student';
+import { questionSet } from './world';
+
+const timeOf = ({ savedAt }: Pick) => Date.parse(savedAt);
+const optionsOf = (attempts: Attempt[]) =>
+  new Map(attempts.flatMap(({ answers }) => answers.map((a) => [a.questionId, a.optionKey])));
+
+/** Between two phones the latest `savedAt` wins, among the picks made before the part closed. */
+function winners(picks: Pick[], attempt: Attempt, network: Network, complaints: string[]) {
+  const closedAt = Date.parse(attempt.submittedAt ?? '');
+  const counted = picks.filter((pick) => {
+    const { attemptId, questionId, optionKey, savedAt, handset, outcome } = pick;
+    const body = JSON.stringify({ optionKey, savedAt });
+    const arrival = network.arrivals.get(`/attempts/${attemptId}/answers/${questionId} ${body}`);
+    if (arrival === undefined) {
+      if (outcome === 'saved') complaints.push(`a saved pick for ${questionId} was never sent`);
+      return false;
+    }
+    if (attempt.submittedAt === attempt.endsAt || Math.min(timeOf(pick), arrival) < closedAt) {
+      return true;
+    }
+    const refused = handset.student()?.sitting.read().refused ?? [];
+    if (outcome === 'saved' && !refused.some((row) => row.questionId === questionId)) {
+      complaints.push(`nobody said that a pick for ${questionId} did not count`);
+    }
+    return false;
+  });
+  const latest = Math.max(...counted.map(timeOf));
+  const best = counted.filter((pick) => timeOf(pick) === latest);
+  return best.length === 0 ? [undefined] : best.map(({ optionKey }) => optionKey);
+}
+
+/** Compares the server with the student's diary, and gives everything that is wrong. */
+export async function judge(scene: Scene, network: Network) {
+  const { world, account, diary, handsets } = scene;
+  const complaints = [...diary.complaints];
+  const complain = (when: boolean, text: string) => when && complaints.push(text);
+  const services = { db: world.server.db, now: world.server.clock.now };
+  const attempts = await readAttempts(services, account.id);
+  const stored = optionsOf(attempts);
+
+  const held = attempts.map(({ partId, id, endsAt }) => `${partId} ${id} ${endsAt}`);
+  complain(attempts.map(({ partId }) => partId).join() !== 'P1,P2', 'not one attempt for each part');
+  complain(
+    [...diary.attemptsSeen].some((seen) => !held.includes(seen)),
+    'an attempt or its end changed'
+  );
+
+  for (const attempt of attempts) {
+    const early = attempt.submittedAt !== attempt.endsAt;
+    complain(early && !diary.submitted.has(attempt.id), `${attempt.partId} closed unasked`);
+    const picks = diary.picks.filter(({ attemptId }) => attemptId === attempt.id);
+    for (const id of new Set([...picks, ...attempt.answers].map(({ questionId }) => questionId))) {
+      const own = picks.filter(({ questionId }) => questionId === id);
+      const expected =
+        handsets.length === 1 ? lastPicks(own) : winners(own, attempt, network, complaints);
+      complain(!expected.includes(stored.get(id)), `the server lacks the last pick for ${id}`);
+    }
+  }
+
+  let refusals = 0;
+  for (const handset of handsets) {
+    const records = handset.student()?.sitting.read();
+    const shown = ((records && progressOf(records)) ?? []).flatMap(({ picks }) => [...picks]);
+    complain(!isDeepStrictEqual(new Map(shown), stored), 'a phone and the server disagree');
+    refusals += records?.refused.length ?? 0;
+  }
+  complain(handsets.length === 1 && refusals > 0, 'a pick made in time was refused');
+
+  const result = await readResult(services, account.id);
+  const rescored = { ...result, ...scoreAssessment(questionSet, stored) };
+  const matches = result?.state !== 'pending' && isDeepStrictEqual(result, rescored);
+  complain(!matches, 'the result does not match the answers');
+
+  return { complaints: [...new Set(complaints)], refusals, ready: result?.state === 'ready' };
+}
