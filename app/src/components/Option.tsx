@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
@@ -14,6 +14,7 @@ interface OptionProps {
   checked: boolean;
   disabled?: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Tick({ role, checked }: Pick<OptionProps, 'role' | 'checked'>) {
@@ -35,7 +36,7 @@ export function Tick({ role, checked }: Pick<OptionProps, 'role' | 'checked'>) {
 }
 
 /** One choice among several. The chosen one has a primary border and a check mark. */
-export function Option({ role, label, detail, checked, disabled, onPress }: OptionProps) {
+export function Option({ role, label, detail, checked, disabled, onPress, style }: OptionProps) {
   const { colors } = useAppearance();
   return (
     <Tappable
@@ -46,6 +47,7 @@ export function Option({ role, label, detail, checked, disabled, onPress }: Opti
       style={[
         styles.option,
         { backgroundColor: colors.card, borderColor: checked ? colors.primary : colors.card },
+        style,
       ]}
     >
       <View style={styles.words}>
