@@ -54,7 +54,10 @@ export function createNetwork(world: World, chance: Chance) {
       const { statusCode, body } = await world.server.app.inject({
         method: method as 'get',
         url,
-        headers: { authorization: String(headers.Authorization), 'content-type': 'application/json' },
+        headers: {
+          authorization: String(headers.Authorization),
+          'content-type': 'application/json',
+        },
         payload: data as string | undefined,
       });
       const key = `${url} ${String(data)}`;

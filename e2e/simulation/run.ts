@@ -23,7 +23,10 @@ function settleServer({ server: { db, clock, app }, atOnce }: World) {
 
 async function signedIn({ account }: Scene, handset: Handset) {
   // A revoked token shows itself at the next call.
-  await handset.student()?.api.refresh().catch(() => undefined);
+  await handset
+    .student()
+    ?.api.refresh()
+    .catch(() => undefined);
   if (!handset.student()) await handset.app().sessions.signIn(account);
   return (handset.student() as NonNullable<ReturnType<Handset['student']>>).sitting;
 }
@@ -68,7 +71,8 @@ export async function simulate(world: World, seed: number, sabotage: Sabotage = 
 
   async function story() {
     // The server scores as things happen, so that late answers have a result to overturn.
-    const keepSettling = () => void settleServer(world).then(() => setTimeout(keepSettling, 20_000));
+    const keepSettling = () =>
+      void settleServer(world).then(() => setTimeout(keepSettling, 20_000));
     keepSettling();
     const until = Date.now() + 2.5 * PART_MS;
     await Promise.all(scene.handsets.map((handset) => sit(scene, handset, until)));

@@ -17,26 +17,28 @@ const optionsOf = (attempts: Attempt[]) =>
 
 /** Between two phones the latest `savedAt` wins, among the picks made before the part closed. */
 function winners(picks: Pick[], attempt: Attempt, network: Network, complaints: string[]) {
-  const closedAt = Date.parse(attempt.submittedAt ?? '');
-  const counted = picks.filter((pick) => {
-    const { attemptId, questionId, optionKey, savedAt, handset, outcome } = pick;
+  function counts(pick: Pick) {
+    const { attemptId, questionId, optionKey, savedAt } = pick;
     const body = JSON.stringify({ optionKey, savedAt });
     const arrival = network.arrivals.get(`/attempts/${attemptId}/answers/${questionId} ${body}`);
-    if (arrival === undefined) {
-      if (outcome === 'saved') complaints.push(`a saved pick for ${questionId} was never sent`);
-      return false;
-    }
-    if (attempt.submittedAt === attempt.endsAt || Math.min(timeOf(pick), arrival) < closedAt) {
-      return true;
-    }
+    // What was called saved has to count whether or not the app took the trouble to send it.
+    if (arrival === undefined && pick.outcome !== 'saved') return false;
+    const pickedAt = Math.min(timeOf(pick), arrival ?? Infinity);
+    return (
+      attempt.submittedAt === attempt.endsAt || pickedAt < Date.parse(attempt.submittedAt ?? '')
+    );
+  }
+  const latest = Math.max(...picks.filter(counts).map(timeOf));
+
+  for (const { handset, questionId } of picks.filter(
+    (pick) => pick.outcome === 'saved' && timeOf(pick) > latest
+  )) {
     const refused = handset.student()?.sitting.read().refused ?? [];
-    if (outcome === 'saved' && !refused.some((row) => row.questionId === questionId)) {
+    if (!refused.some((row) => row.questionId === questionId)) {
       complaints.push(`nobody said that a pick for ${questionId} did not count`);
     }
-    return false;
-  });
-  const latest = Math.max(...counted.map(timeOf));
-  const best = counted.filter((pick) => timeOf(pick) === latest);
+  }
+  const best = picks.filter((pick) => counts(pick) && timeOf(pick) === latest);
   return best.length === 0 ? [undefined] : best.map(({ optionKey }) => optionKey);
 }
 
@@ -50,7 +52,10 @@ export async function judge(scene: Scene, network: Network) {
   const stored = optionsOf(attempts);
 
   const held = attempts.map(({ partId, id, endsAt }) => `${partId} ${id} ${endsAt}`);
-  complain(attempts.map(({ partId }) => partId).join() !== 'P1,P2', 'not one attempt for each part');
+  complain(
+    attempts.map(({ partId }) => partId).join() !== 'P1,P2',
+    'not one attempt for each part'
+  );
   complain(
     [...diary.attemptsSeen].some((seen) => !held.includes(seen)),
     'an attempt or its end changed'

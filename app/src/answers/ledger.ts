@@ -29,7 +29,8 @@ async function readRecords({ tables, snapshots }: LedgerSources): Promise<Record
   const rows = await tables.answers();
   // A row that outlived its acknowledgement could be refused if sent again, though it counted.
   const spent = rows.filter((row) => row.refusal === null && isSettled(row, attempts ?? []));
-  if (spent.length > 0) await tables.removeAnswers(spent.map(({ id }) => id)).catch(() => undefined);
+  if (spent.length > 0)
+    await tables.removeAnswers(spent.map(({ id }) => id)).catch(() => undefined);
   return {
     assessment: await snapshots.read('assessment', assessmentSchema),
     attempts,

@@ -23,7 +23,7 @@ export function describeWaiting({ phase, unsent }: PartProgress): string | null 
     ...(phase === 'submitting' ? ['your submission'] : []),
   ];
   if (waiting.length > 0) {
-    return `Saved on device: ${waiting.join(' and ')}. Sending goes on while the app is open and online.`;
+    return `Saved on device and waiting to be sent: ${waiting.join(' and ')}.`;
   }
   return phase === 'timeUp' ? 'Waiting for the server to confirm that the time is up.' : null;
 }

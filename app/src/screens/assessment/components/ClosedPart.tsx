@@ -27,7 +27,7 @@ export function ClosedPart({ progress, onOverview, onResult }: ClosedPartProps) 
   const name = PART_NAMES[part.id];
   const [icon, title] = headingOf(name, phase, attempt?.submittedAt === attempt?.endsAt);
   const hint = attempt
-    ? `${describeProgress(progress)}. ${describeWaiting(progress) ?? ''}`.trim()
+    ? `${describeProgress(progress)}\n${describeWaiting(progress) ?? ''}`.trim()
     : 'The timer runs only once you start it from the overview.';
   const action =
     attempt && part.id === 'P2'

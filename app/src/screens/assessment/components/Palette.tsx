@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import type { Question } from '@mcg/core';
 
@@ -13,6 +13,9 @@ import { useAppearance } from '~/styles/appearance';
 import { type Colors, metrics } from '~/styles/theme';
 
 import { PART_NAMES } from '../wording';
+
+/** The width of screen that one column of numbers needs, with its share of the margins. */
+const COLUMN_WIDTH = 53;
 
 const LEGEND = [
   { label: 'Answered', answered: true, current: false },
@@ -29,6 +32,34 @@ function shapeOf(colors: Colors, answered: boolean, current: boolean) {
     borderWidth: current ? 3 : 1,
     borderRadius: current ? metrics.tagRadius : metrics.pillRadius,
   };
+}
+
+interface NumberCellProps {
+  order: number;
+  answered: boolean;
+  current: boolean;
+  onPress: () => void;
+}
+
+function NumberCell({ order, answered, current, onPress }: NumberCellProps) {
+  const { colors } = useAppearance();
+  const width = Math.min(useWindowDimensions().width, metrics.maxWidth);
+  // Rounded down, so that a full row never adds up to more than the whole.
+  const percent = Math.floor(1000 / Math.floor(width / COLUMN_WIDTH)) / 10;
+  const state = `${answered ? 'answered' : 'unanswered'}${current ? ', current' : ''}`;
+  return (
+    <View style={[styles.cell, { width: `${percent}%` }]}>
+      <Tappable
+        aria-label={`Question ${order}, ${state}`}
+        onPress={onPress}
+        style={[styles.number, shapeOf(colors, answered, current)]}
+      >
+        <Text weight="medium" color={answered ? 'onPrimary' : 'text'} maxScale={1.5}>
+          {order}
+        </Text>
+      </Tappable>
+    </View>
+  );
 }
 
 interface PaletteProps {
@@ -82,23 +113,15 @@ export function Palette({ progress, current, onChoose, onSubmit, onClose }: Pale
               <Text size="small" color="quiet">{`${done} of ${questions.length}`}</Text>
             </Row>
             <Row wrap style={styles.numbers}>
-              {questions.map((question) => {
-                const answered = picks.has(question.id);
-                const isCurrent = question.id === current.id;
-                const state = `${answered ? 'answered' : 'unanswered'}${isCurrent ? ', current' : ''}`;
-                return (
-                  <Tappable
-                    key={question.id}
-                    aria-label={`Question ${question.order}, ${state}`}
-                    onPress={() => onChoose(question)}
-                    style={[styles.number, shapeOf(colors, answered, isCurrent)]}
-                  >
-                    <Text weight="medium" color={answered ? 'onPrimary' : 'text'} maxScale={1.5}>
-                      {question.order}
-                    </Text>
-                  </Tappable>
-                );
-              })}
+              {questions.map((question) => (
+                <NumberCell
+                  key={question.id}
+                  order={question.order}
+                  answered={picks.has(question.id)}
+                  current={question.id === current.id}
+                  onPress={() => onChoose(question)}
+                />
+              ))}
             </Row>
           </View>
         );
@@ -113,6 +136,7 @@ const styles = StyleSheet.create({
   sample: { width: 14, height: 14 },
   section: { gap: metrics.gap, paddingBottom: metrics.gap },
   title: { flex: 1 },
-  numbers: { gap: 6 },
+  numbers: { columnGap: 0, rowGap: 6 },
+  cell: { alignItems: 'center' },
   number: { alignItems: 'center', justifyContent: 'center' },
 });

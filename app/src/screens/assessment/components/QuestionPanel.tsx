@@ -30,9 +30,10 @@ export function QuestionPanel({ question, total, chosenKey, notices }: QuestionP
   const { colors, fontScale } = useAppearance();
   const room = useWindowDimensions().height / fontScale;
   const roomy = room >= ROOMY_HEIGHT;
+  const isPair = question.options.length === 2;
 
   const wording = (
-    <View aria-live="polite" style={styles.wording}>
+    <View style={styles.wording}>
       {notices}
       <Text size={roomy ? 'small' : 'tiny'} weight="medium" color="accent">
         {`Question ${question.order} of ${total}`}
@@ -54,40 +55,44 @@ export function QuestionPanel({ question, total, chosenKey, notices }: QuestionP
           role="radio"
           label={text}
           checked={key === chosenKey}
+          style={[roomy ? styles.roomyOption : styles.option, isPair && styles.oneOfTwo]}
           onPress={() => void sitting.pick(question.partId, question.id, key)}
         />
       ))}
     </View>
   );
 
-  if (room < CRAMPED_HEIGHT) {
-    return (
-      <ScrollView key={question.id} tabIndex={0} contentContainerStyle={styles.together}>
-        {wording}
-        {options}
-      </ScrollView>
-    );
-  }
+  const cramped = room < CRAMPED_HEIGHT;
+
   return (
     <>
-      <ScrollView
-        tabIndex={0}
-        style={[styles.fill, roomy && [styles.card, { backgroundColor: colors.accentTint }]]}
-        contentContainerStyle={roomy && styles.cardContent}
-      >
-        {wording}
-      </ScrollView>
-      {options}
+      <View aria-live="polite" style={styles.fill}>
+        {/* The key returns each new question to its first line. */}
+        <ScrollView
+          key={question.id}
+          tabIndex={0}
+          persistentScrollbar
+          style={roomy && [styles.card, { backgroundColor: colors.accentTint }]}
+          contentContainerStyle={[styles.content, roomy && styles.cardContent]}
+        >
+          {wording}
+          {cramped && options}
+        </ScrollView>
+      </View>
+      {!cramped && options}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'space-between', gap: 12 },
   card: { marginVertical: 4, borderRadius: metrics.containerRadius },
-  cardContent: { flexGrow: 1, justifyContent: 'center', padding: 18 },
+  cardContent: { justifyContent: 'center', padding: 18 },
   wording: { gap: 4 },
   options: { gap: 4 },
-  roomyOptions: { gap: metrics.gap },
-  together: { flexGrow: 1, justifyContent: 'space-between', gap: 12 },
+  option: { minHeight: metrics.target, gap: 4, paddingHorizontal: metrics.gap, paddingVertical: 4 },
+  roomyOptions: { gap: metrics.gap, marginBottom: metrics.gap },
+  roomyOption: { minHeight: 52 },
+  oneOfTwo: { minHeight: 92 },
 });

@@ -18,7 +18,7 @@ function saveState({ writing, unwritten, failure }: Records, progress: PartProgr
   }
   if (progress.unsent > 0) {
     const color = failure ? 'caution' : 'quiet';
-    return { text: 'Saved on device', icon: 'smartphone', color } as const;
+    return { text: 'Saved on device', icon: 'save', color } as const;
   }
   return progress.picks.size > 0
     ? ({ text: 'Saved', icon: 'check', color: 'good' } as const)

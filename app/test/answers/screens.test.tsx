@@ -1,0 +1,153 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+
+import * as option from '~/components/Option';
+
+import { launch, returnToForeground, signedInPhone, tap } from '../support/launch';
+import { storedPicks } from '../support/sitting';
+
+const see = (text) => screen.findByText(text);
+
+async function inPartOne() {
+  const phone = await signedInPhone();
+  const attempt = phone.account.attempts.start('P1');
+  const app = launch(phone.device, 'assessment/P1');
+  await see('Statement 1 of P1');
+  return { ...phone, attempt, app };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('does not redraw the question when the timer ticks', async () => {
+  const drawn = jest.spyOn(option, 'Option');
+  await inPartOne();
+  const timer = () => screen.getByRole('timer').props['aria-label'];
+  const tick = () => {
+    const before = timer();
+    return waitFor(() => expect(timer()).not.toBe(before));
+  };
+  await tick();
+  expect(drawn).toHaveBeenCalled();
+  drawn.mockClear();
+  await tick();
+  await tick();
+  expect(drawn).not.toHaveBeenCalled();
+});
+
+it('closes the palette on Back, and stays in the part', async () => {
+  await inPartOne();
+  await tap('Agree', 'radio');
+  await tap('Next');
+  await tap('Question palette');
+  expect(await screen.findByLabelText('Question 1, answered')).toBeVisible();
+  expect(screen.getByLabelText('Question 2, unanswered, current')).toBeVisible();
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(screen.queryByLabelText('Question 1, answered')).toBeNull();
+  expect(screen.getByText('Statement 2 of P1')).toBeVisible();
+});
+
+it('shows a pick at once, and takes it back if the phone cannot store it', async () => {
+  const { device, account } = await inPartOne();
+  const db = await device.openDatabase('student.db');
+  await db.execAsync('PRAGMA query_only = ON');
+  fireEvent.press(screen.getByRole('radio', { name: 'Agree' }));
+  expect(screen.getByRole('radio', { name: 'Agree' })).toBeChecked();
+  expect(screen.getByText('Saving…')).toBeVisible();
+
+  await see(/could not store your pick for question 1\./);
+  expect(screen.getByText('Not saved')).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Agree' })).not.toBeChecked();
+  expect(storedPicks(account)).toEqual({});
+
+  await tap('Submit part');
+  await tap('Submit');
+  await see(/This phone could not save/);
+  await tap('Keep answering');
+  await db.execAsync('PRAGMA query_only = OFF');
+  await tap('Agree', 'radio');
+  await see('Saved');
+  expect(screen.queryByText(/could not store/)).toBeNull();
+});
+
+it('follows the server’s replies, whatever NetInfo says', async () => {
+  const { server, account } = await inPartOne();
+  const netInfoSays = (isConnected) =>
+    act(async () => {
+      for (const [listener] of jest.mocked(NetInfo.addEventListener).mock.calls) {
+        listener({ isConnected, isInternetReachable: isConnected } as never);
+      }
+    });
+  server.failure = () => 'offline';
+  await netInfoSays(true);
+  await tap('Agree', 'radio');
+  await see('Saved on device');
+  await netInfoSays(false);
+  server.failure = () => null;
+  await act(async () => returnToForeground());
+  await see('Saved');
+  expect(storedPicks(account)).toEqual({ 'P1-1': '3' });
+});
+
+it('says how many are unanswered, and warns only while that is too many', async () => {
+  await inPartOne();
+  for (const left of ['3 questions are', '2 questions are', '1 question is']) {
+    await tap('Agree', 'radio');
+    await tap('Next');
+    await tap('Submit part');
+    await see(new RegExp(`^${left} unanswered`));
+    expect(screen.queryByText(/may get no result/) === null).toBe(left === '1 question is');
+    await tap('Keep answering');
+  }
+  expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
+  await tap('Review');
+  expect(await screen.findByLabelText('Question 4, unanswered, current')).toBeVisible();
+});
+
+it('locks a part submitted offline, says what is waiting, and warns at sign-out', async () => {
+  const { server, attempt } = await inPartOne();
+  server.failure = () => 'offline';
+  await tap('Agree', 'radio');
+  await tap('Submit part');
+  await tap('Submit');
+  await see('Saved on device and waiting to be sent: 1 answer and your submission.');
+  expect(screen.queryByRole('button', { name: /Resume|Start/ })).toBeNull();
+
+  await tap('Profile', 'tab');
+  await tap('Sign out');
+  await see('1 answer is not sent yet');
+  await tap('Stay signed in');
+  server.failure = () => null;
+  await waitFor(() => expect(attempt.state).toBe('submitted'));
+  await tap('Sign out');
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+it.each([
+  ['P1', 'Part 1 is not started'],
+  ['P2', 'Submit Part 1 first'],
+  ['P3', 'There is no such part'],
+])('starts no timer from a link to %s', async (partId, message) => {
+  const { server, device } = await signedInPhone();
+  launch(device, `assessment/${partId}`);
+  await see(message);
+  await tap('Go to overview');
+  expect(within(await screen.findByLabelText('Part 1')).getByText('Not started')).toBeVisible();
+  expect(server.calls).not.toContain('startPart');
+});
+
+it('needs a connection to load and to start, and says so', async () => {
+  const { server, device } = await signedInPhone();
+  server.failure = () => 'offline';
+  launch(device, 'assessment');
+  await see('No connection');
+  server.failure = () => null;
+  await tap('Try again');
+  await see(/The timer cannot be paused.*no right answers/);
+  server.failure = () => 'offline';
+  await tap('Start');
+  await see('Could not start. No connection');
+  server.failure = () => null;
+  await tap('Start');
+  expect(await see('Statement 1 of P1')).toBeVisible();
+});

@@ -1,0 +1,175 @@
+import { expect, it } from 'vitest';
+
+import { readAttempts } from '../server/src/assessment/attempts';
+import { resetAssessment } from '../server/src/assessment/reset';
+import { type Phone, type PhoneOptions, accessViolations } from './support/phone';
+import { describeInBrowser } from './support/suite';
+
+const option = ({ page }: Phone, index: number) => page.getByRole('radio').nth(index);
+const card = ({ page }: Phone, name: string) => page.getByRole('region', { name });
+const SAVED = /^Saved$/;
+
+/** Picks these options, for one question after another. */
+async function answer(phone: Phone, ...indexes: number[]) {
+  for (const [position, index] of indexes.entries()) {
+    if (position > 0) await phone.button('Next').click();
+    await option(phone, index).click();
+  }
+}
+
+describeInBrowser('the timed assessment', ({ site, newPhone }) => {
+  async function inPartOne(options?: PhoneOptions) {
+    const { server } = site();
+    const student = await server.addStudent();
+    const phone = await newPhone(options);
+    await phone.signIn(student, 'assessment');
+    await phone.button('Start').click();
+    await phone.see('Question 1 of 71');
+    const attempts = () => readAttempts({ db: server.db, now: server.clock.now }, student.id);
+    const stored = async () =>
+      Object.fromEntries(
+        (await attempts()).flatMap(({ answers }) => answers.map((a) => [a.questionId, a.optionKey]))
+      );
+    /** Moves the server's clock to this long before the running part ends. */
+    const leave = async (ms: number) =>
+      server.clock.advance(
+        Date.parse((await attempts()).at(-1)?.endsAt ?? '') - server.clock.now() - ms
+      );
+    return { server, student, phone, attempts, stored, leave };
+  }
+
+  it('acceptance check 7: answers survive restart', async () => {
+    const { phone } = await inPartOne();
+    await answer(phone, 0, 3, 4);
+    await phone.see(SAVED);
+    // Offline, so that nothing but the phone's own storage can supply them.
+    await phone.goOffline();
+    await phone.open('assessment');
+    await card(phone, 'Part 1').getByText('3/71 answered').waitFor();
+    await phone.button('Resume').click();
+    for (const [order, index] of [
+      [3, 4],
+      [2, 3],
+      [1, 0],
+    ] as const) {
+      await phone.see(`Question ${order} of 71`);
+      expect(await option(phone, index).isChecked()).toBe(true);
+      if (order > 1) await phone.button('Prev').click();
+    }
+    await phone.see('3/71 answered');
+  });
+
+  it('acceptance check 8: timer expiry', async () => {
+    const { phone, attempts, leave } = await inPartOne();
+    await leave(50_000);
+    await phone.returnToForeground();
+    await phone.page.getByRole('timer', { name: /^Last minute/ }).waitFor();
+    expect(await accessViolations(phone.page)).toEqual([]);
+    await leave(5000);
+    await phone.returnToForeground();
+    await phone.see('Time is up. Part 1 is submitted');
+    expect(await accessViolations(phone.page)).toEqual([]);
+    const [first] = await attempts();
+    expect(first).toMatchObject({ state: 'submitted', submittedAt: first?.endsAt });
+
+    await phone.button('Go to overview').click();
+    await card(phone, 'Part 2').getByRole('button', { name: 'Start' }).click();
+    await phone.see('Career goals');
+    await expect.poll(() => phone.page.url()).toMatch(/\/app\/assessment\/P2$/);
+  });
+
+  it('acceptance check 9: offline answer queue', async () => {
+    const { phone, stored } = await inPartOne();
+    await phone.goOffline();
+    await answer(phone, 3);
+    await phone.see('Saved on device');
+    expect(await stored()).toEqual({});
+    await phone.goOnline();
+    await phone.see(SAVED);
+    expect(await stored()).toEqual({ 'P1-Q1': '4' });
+  });
+
+  it('keeps an answer through a Wi-Fi login page, a restart and the bell', async () => {
+    const { phone, stored, leave } = await inPartOne();
+    await phone.context.route('**/attempts/**', (route) =>
+      route.fulfill({ status: 404, contentType: 'text/html', body: '<h1>Log in to Wi-Fi</h1>' })
+    );
+    await answer(phone, 1);
+    await phone.see('Saved on device');
+    await leave(-60_000);
+    await phone.page.reload();
+    await phone.see('Saved on device and waiting to be sent: 1 answer.');
+    await phone.context.unroute('**/attempts/**');
+    await phone.returnToForeground();
+    await expect.poll(stored).toEqual({ 'P1-Q1': '2' });
+  });
+
+  it('shows both parts as submitted to another phone, after the first was killed', async () => {
+    const { phone, student, leave } = await inPartOne();
+    await answer(phone, 0, 1, 2);
+    await phone.see(SAVED);
+    await phone.page.close();
+    await leave(-1000);
+
+    const other = await newPhone();
+    await other.signIn(student, 'assessment');
+    await card(other, 'Part 1').getByText('Submitted').waitFor();
+    await card(other, 'Part 1').getByText('3/71 answered').waitFor();
+    await other.button('Start').click();
+    await other.see('Question 1 of 71');
+    await other.page.goto('about:blank');
+    await leave(-1000);
+    await other.open('assessment');
+    await other.button('View result').click();
+    await other.see('We could not prepare your result');
+  });
+
+  it('lets a student start again after a reset with answers still queued', async () => {
+    const { server, student, phone, stored } = await inPartOne();
+    await phone.goOffline();
+    await answer(phone, 0, 1);
+    await phone.button('Submit part').click();
+    await phone.button('Submit').click();
+    await phone.see('2 answers and your submission');
+    await resetAssessment(server.db, student.id);
+    await phone.goOnline();
+    await phone.returnToForeground();
+    await phone.see('2 answers did not count. Your institute has reset your assessment.');
+    await phone.see('Not started');
+
+    await phone.page.reload();
+    await phone.see('2 answers did not count');
+    expect(await accessViolations(phone.page)).toEqual([]);
+    await phone.button('OK').click();
+    await phone.button('Start').click();
+    await phone.see('Question 1 of 71');
+    await answer(phone, 4);
+    await phone.see(SAVED);
+    expect(await stored()).toEqual({ 'P1-Q1': '5' });
+  });
+
+  it('keeps the options and Next in place on a small phone, and is accessible', async () => {
+    const { phone } = await inPartOne({ width: 320, height: 568, colorScheme: 'dark' });
+    const places = () =>
+      Promise.all(
+        [option(phone, 0), option(phone, 4), phone.button('Next')].map((one) => one.boundingBox())
+      );
+    const first = await places();
+    await answer(phone, 2);
+    await phone.button('Next').click();
+    expect(await places()).toEqual(first);
+    await phone.tab('Working life').click();
+    await phone.see('Question 56 of 71');
+    expect(await places()).toEqual(first);
+    expect(await accessViolations(phone.page)).toEqual([]);
+
+    await phone.button('Question palette').click();
+    await phone.button('Question 1, answered').waitFor();
+    expect(await accessViolations(phone.page)).toEqual([]);
+    await phone.button('Go to first unanswered').click();
+    await phone.see('Question 2 of 71');
+    await phone.button('Submit part').click();
+    await phone.see('70 questions are unanswered');
+    expect(await accessViolations(phone.page)).toEqual([]);
+  });
+});
