@@ -7,11 +7,17 @@ export const foldText = (text: string): string =>
     .replace(/[^\p{L}\p{M}\p{N}%_]+/gu, ' ')
     .trim();
 
+/** `matchesWords` for a long list, whose texts are folded once and not at every keystroke. */
+export function matchesFoldedWords(search: string): (folded: string) => boolean {
+  const patterns = foldText(search)
+    .split(' ')
+    // Names are spaced unevenly, so "rn" also finds "R. N." Folding leaves nothing to escape.
+    .map((word) => new RegExp(`${word}|(?:^| )${[...word].join(' ?')}`));
+  return (folded) => patterns.every((pattern) => pattern.test(folded));
+}
+
 /** A test for texts that hold every word of `search`, in any case, punctuation and order. */
 export function matchesWords(search: string): (text: string) => boolean {
-  const words = foldText(search).split(' ');
-  return (text) => {
-    const folded = foldText(text);
-    return words.every((word) => folded.includes(word));
-  };
+  const matches = matchesFoldedWords(search);
+  return (text) => matches(foldText(text));
 }

@@ -1,10 +1,12 @@
+import { DirectoryGate } from '~/components/DirectoryGate';
 import { Screen } from '~/components/Screen';
-import { Skeleton } from '~/components/states';
+
+import { CollegeList } from './components/CollegeList';
 
 export function CollegesScreen() {
   return (
-    <Screen title="Colleges">
-      <Skeleton />
+    <Screen title="Colleges" scroll={false}>
+      <DirectoryGate>{(directory) => <CollegeList directory={directory} />}</DirectoryGate>
     </Screen>
   );
 }

@@ -1,0 +1,86 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import type { CachedDirectory } from '~/cache/directory';
+import type { CollegePage } from '~/college/page';
+import { listOf } from '~/college/wording';
+import { Card } from '~/components/Card';
+import { DirectoryBanners } from '~/components/DirectoryBanners';
+import { NoticesLink } from '~/components/NoticesLink';
+import { Text } from '~/components/Text';
+import { formatDate } from '~/text/dates';
+
+import { CollegeFacts } from './CollegeFacts';
+import { CourseGroup } from './CourseGroup';
+import { CourseList } from './CourseList';
+import { CourseSheet, type SheetChoice } from './CourseSheet';
+import { StandingCard } from './StandingCard';
+
+interface CollegeDetailProps {
+  page: CollegePage;
+  directory: CachedDirectory;
+  /** The seat that the student came for, if any. */
+  lead: { courseCode?: string; quota?: string };
+  explaining: boolean;
+  onExplain: () => void;
+  onChooseYear: (year: number) => void;
+}
+
+export function CollegeDetail(props: CollegeDetailProps) {
+  const { page, directory, lead, explaining, onExplain, onChooseYear } = props;
+  const [choice, setChoice] = useState<SheetChoice | null>(null);
+  const open = useCallback(
+    (courseCode: string) =>
+      setChoice({ courseCode, quota: courseCode === lead.courseCode ? lead.quota : undefined }),
+    [lead.courseCode, lead.quota]
+  );
+  const leadCourse = page.courses.find(({ code }) => code === lead.courseCode);
+  const openCourse = page.courses.find(({ code }) => code === choice?.courseCode);
+  // A sheet lies above every screen, so it steps aside for the next college and returns with Back.
+  const inFront = useIsFocused() && !explaining;
+
+  return (
+    <>
+      <DirectoryBanners />
+      <CollegeFacts page={page} />
+      {leadCourse && (
+        <CourseGroup
+          title="The course you came for"
+          courses={[leadCourse]}
+          lead
+          onOpen={open}
+          page={page}
+        />
+      )}
+      {page.year !== null && (
+        <StandingCard
+          page={page}
+          year={page.year}
+          directory={directory}
+          onChooseYear={onChooseYear}
+        />
+      )}
+      <CourseList page={page} leadCourse={leadCourse} onOpen={open} />
+      <Card>
+        <Text size="small" color="quiet">
+          {page.years.length > 0
+            ? `Closing ranks of ${listOf(page.years)}.`
+            : 'No closing ranks have been loaded yet.'}{' '}
+          Data updated {formatDate(directory.updatedAt)}. Seats are a course’s whole intake, of
+          which one quota has only a part.
+        </Text>
+        <NoticesLink />
+      </Card>
+      {choice && openCourse && inFront && (
+        <CourseSheet
+          page={page}
+          course={openCourse}
+          choice={choice}
+          onChoose={setChoice}
+          onExplain={onExplain}
+          onClose={() => setChoice(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '@mcg/core';
+
+import type { CollegePage } from '~/college/page';
+import { totalSeatsLabel } from '~/college/wording';
+import { Fact } from '~/components/Fact';
+import { Tag } from '~/components/Tag';
+import { Heading } from '~/components/Text';
+import { metrics } from '~/styles/theme';
+import { managementLabel, placeLabel } from '~/text/seats';
+
+export function CollegeFacts({ page }: { page: CollegePage }) {
+  const { college, courses } = page;
+  return (
+    <View style={styles.facts}>
+      {/* Any larger, and a long word in a name breaks in two on a small phone. */}
+      <Heading size="title" maxScale={1.3}>
+        {college.name}
+      </Heading>
+      {college.management && <Tag label={managementLabel(college.management)} tone="accent" />}
+      <Fact icon="map-pin" text={placeLabel(college)} />
+      {college.established !== null && (
+        <Fact icon="calendar" text={`Established ${college.established}`} />
+      )}
+      {courses.length > 0 && (
+        <Fact
+          icon="book-open"
+          text={`${formatCount(courses.length, 'course')} · ${totalSeatsLabel(page)}`}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { gap: metrics.gap, paddingBottom: 4 } });

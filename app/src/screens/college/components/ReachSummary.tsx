@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { CollegePage } from '~/college/page';
+import { reachHeadline } from '~/college/wording';
+import { Text } from '~/components/Text';
+import { useAppearance } from '~/styles/appearance';
+
+const SHARES = [
+  { key: 'within', label: 'within', color: 'good' },
+  { key: 'near', label: 'near', color: 'caution' },
+  { key: 'out', label: 'out of reach', color: 'outline' },
+  { key: 'unmarked', label: 'with no closing rank for you', color: 'border' },
+] as const;
+
+export function ReachSummary({ page, year }: { page: CollegePage; year: number }) {
+  const { colors } = useAppearance();
+  const shares = SHARES.map((share) => ({ ...share, count: page.tally[share.key] })).filter(
+    ({ count }) => count > 0
+  );
+  const [lead, rest] = reachHeadline(page, year);
+  // When every course fell the same way, the headline has mostly said it all.
+  const needsKey = shares.length > 1 || page.tally.near + page.tally.out > 0;
+  return (
+    <View aria-live="polite" style={[styles.summary, { borderColor: colors.border }]}>
+      <Text size="title" weight="bold" maxScale={1.5}>
+        {lead}
+        <Text>{`\n${rest}`}</Text>
+      </Text>
+      {shares.length > 1 && (
+        <View style={styles.bar}>
+          {shares.map(({ key, count, color }) => (
+            <View
+              key={key}
+              style={[styles.share, { flex: count, backgroundColor: colors[color] }]}
+            />
+          ))}
+        </View>
+      )}
+      {needsKey && (
+        <View style={styles.legend}>
+          {shares.map(({ key, count, label, color }) => (
+            <View key={key} style={styles.entry}>
+              <View style={[styles.dot, { backgroundColor: colors[color] }]} />
+              <Text size="small" color="quiet" style={styles.label}>
+                {count} {label}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 10, paddingBottom: 12, borderBottomWidth: 1 },
+  bar: { flexDirection: 'row', gap: 3 },
+  share: { height: 8, borderRadius: 4 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 5, maxWidth: '100%' },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatNumber } from '@mcg/core';
+
+import type { Candidate } from '~/cache/seats';
+import { type QuotaSeat, verdictOf } from '~/college/page';
+import { earliestRound } from '~/college/rounds';
+import type { SeatYear } from '~/college/seatHistory';
+import {
+  ABSENCE_LABELS,
+  ABSENCE_REASONS,
+  earliestRoundSentence,
+  trendSentence,
+} from '~/college/wording';
+import { Card } from '~/components/Card';
+import { Fact } from '~/components/Fact';
+import { MarkTag } from '~/components/MarkTag';
+import { Notice } from '~/components/Notice';
+import { Row } from '~/components/Row';
+import { Text } from '~/components/Text';
+import { gapLabel, quotaLabel, roundLabel } from '~/text/seats';
+
+const UNMARKED_BECAUSE = {
+  other: 'This quota is not among yours, so it is not marked.',
+  separateMerit:
+    'These seats follow a separate merit list, so the closing rank does not tell who can get one.',
+};
+
+interface SeatVerdictProps {
+  seat: QuotaSeat;
+  entry: SeatYear;
+  candidate: Candidate;
+}
+
+export function SeatVerdict({ seat, entry, candidate }: SeatVerdictProps) {
+  const { quota, access, rank, trend } = seat;
+  const { year, closing, absence } = entry;
+  const verdict = verdictOf(rank, closing?.closingRank);
+  return (
+    <>
+      <Card>
+        <View>
+          <Text size="small" color="quiet">
+            Closing rank in {year} · {quotaLabel(quota)}
+          </Text>
+          <Row wrap style={styles.figure}>
+            <Text size={closing ? 'display' : 'large'} weight="bold">
+              {closing ? formatNumber(closing.closingRank) : ABSENCE_LABELS[absence]}
+            </Text>
+            <Text size="small" color="quiet" style={styles.shrink}>
+              {closing
+                ? `${closing.category} seat · ${roundLabel(closing.round)}`
+                : ABSENCE_REASONS[absence]}
+            </Text>
+          </Row>
+        </View>
+        {verdict && (
+          <Row wrap>
+            <MarkTag mark={verdict.mark} />
+            <Text size="small" style={styles.shrink}>
+              {gapLabel(verdict.rank, verdict.closingRank)}
+            </Text>
+          </Row>
+        )}
+        {rank !== null && (closing !== null || absence === 'strayOnly') && (
+          <Fact
+            size="small"
+            icon="flag"
+            text={earliestRoundSentence(earliestRound(entry, candidate, rank))}
+          />
+        )}
+        {trend && <Fact size="small" icon="activity" text={trendSentence(trend)} />}
+      </Card>
+      {access !== 'own' && <Notice tone="quiet" text={UNMARKED_BECAUSE[access]} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { alignItems: 'baseline', rowGap: 0 },
+  shrink: { maxWidth: '100%' },
+});

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatNumber } from '@mcg/core';
+
+import type { CachedDirectory } from '~/cache/directory';
+import type { CollegePage } from '~/college/page';
+import { coverageLabel } from '~/college/wording';
+import { Card } from '~/components/Card';
+import { Disclaimer } from '~/components/Disclaimer';
+import { Icon } from '~/components/Icon';
+import { Row } from '~/components/Row';
+import { Tappable } from '~/components/Tappable';
+import { Text } from '~/components/Text';
+import { useEntitled } from '~/hooks/student';
+import { categoryLabel } from '~/text/seats';
+
+import { ReachSummary } from './ReachSummary';
+import { StandingForm } from './StandingForm';
+
+interface StandingCardProps {
+  page: CollegePage;
+  year: number;
+  directory: CachedDirectory;
+  onChooseYear: (year: number) => void;
+}
+
+/** Whose closing ranks the page shows, what they add up to, and the way to change them. */
+export function StandingCard({ page, year, directory, onChooseYear }: StandingCardProps) {
+  const { rank, candidate, courses } = page;
+  const [editing, setEditing] = useState(false);
+  const lacksRank = useEntitled('rankScope') && rank === null;
+  const action = lacksRank ? 'Add your rank' : 'Change';
+  const category = categoryLabel(candidate);
+
+  return (
+    <>
+      <Card>
+        {rank !== null && courses.length > 0 && <ReachSummary page={page} year={year} />}
+        <Tappable
+          aria-expanded={editing}
+          onPress={() => setEditing(!editing)}
+          style={styles.toggle}
+        >
+          <View style={styles.words}>
+            <Text weight="medium">
+              {rank === null ? `${category} category` : `Rank ${formatNumber(rank)} · ${category}`}
+            </Text>
+            <Text size="tiny" color="quiet">
+              {coverageLabel(candidate)}
+            </Text>
+          </View>
+          <Row style={styles.action}>
+            <Text size="small" weight="medium" color="accent">
+              {editing ? 'Cancel' : action}
+            </Text>
+            <Icon name={editing ? 'chevron-up' : 'chevron-down'} size={16} color="accent" />
+          </Row>
+        </Tappable>
+        {editing && (
+          <StandingForm
+            year={year}
+            directory={directory}
+            onDone={(chosenYear) => {
+              setEditing(false);
+              if (chosenYear !== year) onChooseYear(chosenYear);
+            }}
+          />
+        )}
+      </Card>
+      {rank !== null && <Disclaimer />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    alignContent: 'center',
+  },
+  words: { flexGrow: 1, maxWidth: '100%' },
+  action: { gap: 2 },
+});
