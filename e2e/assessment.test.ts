@@ -1,7 +1,9 @@
 import { expect, it } from 'vitest';
 
-import { readAttempts } from '../server/src/assessment/attempts';
+import type { Attempt } from '@mcg/core';
+
 import { resetAssessment } from '../server/src/assessment/reset';
+import { signedIn } from '../server/test/api/client';
 import { type Phone, type PhoneOptions, accessViolations } from './support/phone';
 import { describeInBrowser } from './support/suite';
 
@@ -20,12 +22,12 @@ async function answer(phone: Phone, ...indexes: number[]) {
 describeInBrowser('the timed assessment', ({ site, newPhone }) => {
   async function inPartOne(options?: PhoneOptions) {
     const { server } = site();
-    const student = await server.addStudent();
+    const student = await signedIn(server);
     const phone = await newPhone(options);
     await phone.signIn(student, 'assessment');
     await phone.button('Start').click();
     await phone.see('Question 1 of 71');
-    const attempts = () => readAttempts({ db: server.db, now: server.clock.now }, student.id);
+    const attempts = (): Promise<Attempt[]> => student.attempts();
     const stored = async () =>
       Object.fromEntries(
         (await attempts()).flatMap(({ answers }) => answers.map((a) => [a.questionId, a.optionKey]))

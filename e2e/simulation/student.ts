@@ -31,6 +31,7 @@ export interface Scene {
   handsets: Handset[];
 }
 
+const TYPING_MS = 2000;
 const ignore = () => undefined;
 
 /** The options that may stand for a question, given one phone's picks in the order they were made. */
@@ -67,10 +68,8 @@ function checkScreen({ diary, handsets }: Scene, parts: PartProgress[]) {
   }
 }
 
-function useTheApp(scene: Scene, handset: Handset) {
-  const { chance, account, diary } = scene;
-  const sitting = handset.student()?.sitting;
-  if (!sitting) return void handset.app().sessions.signIn(account).catch(ignore);
+function takeStep(scene: Scene, handset: Handset, sitting: Sitting) {
+  const { chance, diary } = scene;
   const parts = progressOf(sitting.read());
   if (!parts || chance.happens(0.05)) return void sitting.refresh().catch(ignore);
   checkScreen(scene, parts);
@@ -110,11 +109,14 @@ async function sufferMishap({ world, chance, account }: Scene, handset: Handset)
   ])();
 }
 
-/** Takes the assessment on one phone until the given time, never waiting for the network. */
+/** Takes the assessment on one phone until the given time, waiting for the network only to sign in. */
 export async function sit(scene: Scene, handset: Handset, until: number): Promise<void> {
   await handset.launch();
   while (Date.now() < until) {
-    useTheApp(scene, handset);
+    const sitting = handset.student()?.sitting;
+    if (sitting) takeStep(scene, handset, sitting);
+    else
+      await sleep(TYPING_MS).then(() => handset.app().sessions.signIn(scene.account).catch(ignore));
     if (scene.chance.happens(0.15)) await sufferMishap(scene, handset);
     await sleep(scene.chance.between(1, 4000 * scene.handsets.length));
   }

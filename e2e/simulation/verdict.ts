@@ -1,11 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Attempt } from '@mcg/core';
+import type { Attempt, Result } from '@mcg/core';
 
 import { progressOf } from '~/answers/progress';
 
-import { readAttempts } from '../../server/src/assessment/attempts';
-import { readResult } from '../../server/src/assessment/results';
 import { scoreAssessment } from '../../server/src/assessment/scoring';
 import type { Network } from './network';
 import { type Pick, type Scene, lastPicks } from './student';
@@ -47,8 +45,9 @@ export async function judge(scene: Scene, network: Network) {
   const { world, account, diary, handsets } = scene;
   const complaints = [...diary.complaints];
   const complain = (when: boolean, text: string) => when && complaints.push(text);
-  const services = { db: world.server.db, now: world.server.clock.now };
-  const attempts = await readAttempts(services, account.id);
+  const headers = { authorization: `Bearer ${await world.server.issueToken(account.id)}` };
+  const get = async (url: string) => (await world.server.app.inject({ url, headers })).json();
+  const attempts: Attempt[] = (await get('/attempts')).items;
   const stored = optionsOf(attempts);
 
   const held = attempts.map(({ partId, id, endsAt }) => `${partId} ${id} ${endsAt}`);
@@ -82,10 +81,10 @@ export async function judge(scene: Scene, network: Network) {
   }
   complain(handsets.length === 1 && refusals > 0, 'a pick made in time was refused');
 
-  const result = await readResult(services, account.id);
+  const result: Result = await get('/result');
   const rescored = { ...result, ...scoreAssessment(questionSet, stored) };
-  const matches = result?.state !== 'pending' && isDeepStrictEqual(result, rescored);
+  const matches = result.state !== 'pending' && isDeepStrictEqual(result, rescored);
   complain(!matches, 'the result does not match the answers');
 
-  return { complaints: [...new Set(complaints)], refusals, ready: result?.state === 'ready' };
+  return { complaints: [...new Set(complaints)], refusals, ready: result.state === 'ready' };
 }
