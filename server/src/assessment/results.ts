@@ -12,7 +12,7 @@ import { scoreAssessment } from './scoring';
 import { readWithAnswers } from './storedAnswers';
 
 /** Few enough that answers never wait long behind the transaction. */
-const SCORE_AT_ONCE = 25;
+const SCORE_AT_ONCE = 50;
 
 const SCORER_FAULT: Findings = { ...NO_FINDINGS, failureReason: 'The server could not score it.' };
 

@@ -40,7 +40,7 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
   const saveAnswer = batched((picks: ArrivedPick[]) => saveAnswers(db, picks));
   const attemptsOf = batched((ids: string[]) => readAttempts(services, ids), ATTEMPTS_AT_ONCE);
   const resultOf = batched((ids: string[]) => readResults(services, ids));
-  const preparedSets = new Map<string, Promise<PreparedReply>>();
+  const preparedSets = new Map<string, PreparedReply>();
 
   const settleSoon = repeat(app, { name: 'closing and scoring', everyMs: 500 }, async () => {
     if (await closeOverdue(services)) return true;
@@ -66,7 +66,7 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
       const prepared =
         preparedSets.get(id) ?? prepareReply(id, JSON.stringify({ questionSetId: id, parts }));
       preparedSets.set(id, prepared);
-      return sendPrepared(reply, await prepared);
+      return sendPrepared(reply, prepared);
     }
   );
 

@@ -1,8 +1,17 @@
-import { type Dialect, PostgresDialect } from 'kysely';
+import { CompiledQuery, type Dialect, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
 const CONNECTIONS = 10;
 const CONNECT_TIMEOUT_MS = 8000;
+
+const SESSION_SETTINGS = [
+  // Compiling a query takes far longer than any of ours, and stale statistics set it off.
+  'jit = off',
+  // The locks of a server whose machine has died are freed in half a minute, not in two hours.
+  'tcp_keepalives_idle = 10',
+  'tcp_keepalives_interval = 5',
+  'tcp_keepalives_count = 4',
+];
 
 /** The query that meets a broken connection reports it, and the pool opens another. */
 const outliveBrokenConnection = () => undefined;
@@ -18,8 +27,14 @@ export function postgresDialect(connectionString: string): Dialect {
     max: CONNECTIONS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   pool.on('error', outliveBrokenConnection);
   pool.on('connect', (client) => client.on('error', outliveBrokenConnection));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({
+    pool,
+    async onCreateConnection(connection) {
+      for (const setting of SESSION_SETTINGS) await connection.executeQuery(CompiledQuery.raw(`set ${setting}`));
+    },
+  });
 }

@@ -4,8 +4,10 @@ import type { College, CollegeCourse, CollegeFacts, Course } from '@mcg/core';
 
 import type { Database, Tables } from '../database/tables';
 
-/** About a thousand cutoffs, which are read in a few milliseconds. */
-const COLLEGES_PER_PAGE = 40;
+/** A few hundred cutoffs, which are read in a millisecond or two. */
+const COLLEGES_PER_PAGE = 10;
+/** An answer takes several turns of the event loop, and should wait behind one page at most. */
+const TURNS_BETWEEN_PAGES = 6;
 
 export type Versions = Tables['directory'] & {
   /** Latest year first. */
@@ -29,7 +31,7 @@ export const readCourses = (db: Database): Promise<Course[]> =>
 export async function* collegePages(db: Database): AsyncGenerator<string[]> {
   const colleges = await db.selectFrom('colleges').select('id').orderBy('id').execute();
   for (let first = 0; first < colleges.length; first += COLLEGES_PER_PAGE) {
-    await nextTurn();
+    for (let turn = 0; turn < TURNS_BETWEEN_PAGES; turn++) await nextTurn();
     yield colleges.slice(first, first + COLLEGES_PER_PAGE).map(({ id }) => id);
   }
 }

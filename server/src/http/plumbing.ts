@@ -1,9 +1,9 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 
 import { sendRefusal } from './errors';
 import { Refusal } from './refusal';
@@ -23,6 +23,12 @@ const CONTENT_SOURCES = {
   // HTTPS is the proxy's business, and loopback is served without it.
   upgradeInsecureRequests: null,
 };
+
+// Made once: Fastify's own plugin for Helmet parses the policy again at every request.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: { directives: CONTENT_SOURCES },
+  strictTransportSecurity: { includeSubDomains: false },
+});
 
 /** Clients label an empty body in many ways, so the label is ignored: a body is JSON or absent. */
 function readBodiesAsJson(app: FastifyInstance) {
@@ -52,15 +58,11 @@ export async function addPlumbing(app: FastifyInstance): Promise<void> {
   app.setNotFoundHandler((request, reply) => sendRefusal(new Refusal('not_found'), request, reply));
   readBodiesAsJson(app);
   logRequests(app);
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: CONTENT_SOURCES },
-    strictTransportSecurity: { includeSubDomains: false },
-  });
   // No cookie is ever used, so another origin gains nothing without a token of its own.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

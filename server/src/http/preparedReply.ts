@@ -4,28 +4,28 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 
-/** The default quality takes many seconds over a year of cutoffs. */
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
+const COMPRESS = {
+  gzip: promisify(gzip),
+  // The default quality takes many seconds over a year of cutoffs.
+  br: (json: Buffer) =>
+    promisify(brotliCompress)(json, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }),
+};
 
-/** A large JSON reply that many students get: encoded once, and sent as the same bytes to all. */
+/** A large JSON reply that many students get. Each encoding is made once, when first asked for. */
 export interface PreparedReply {
   version: string;
-  bodies: Record<'identity' | 'gzip' | 'br', Buffer>;
+  json: Buffer;
+  compressed: { gzip?: Promise<Buffer>; br?: Promise<Buffer> };
 }
 
-export async function prepareReply(version: string, json: string): Promise<PreparedReply> {
-  const identity = Buffer.from(json);
-  const [zipped, br] = await Promise.all([
-    promisify(gzip)(identity),
-    promisify(brotliCompress)(identity, BROTLI),
-  ]);
-  return { version, bodies: { identity, gzip: zipped, br } };
-}
+export const prepareReply = (version: string, json: string): PreparedReply => ({
+  version,
+  json: Buffer.from(json),
+  compressed: {},
+});
 
-export function sendPrepared(
-  reply: FastifyReply,
-  { version, bodies }: PreparedReply
-): FastifyReply {
+export async function sendPrepared(reply: FastifyReply, prepared: PreparedReply): Promise<void> {
+  const { version, json, compressed } = prepared;
   const { 'if-none-match': held = '', 'accept-encoding': accepted = '' } = reply.request.headers;
   reply.headers({
     etag: `W/"${version}"`,
@@ -35,6 +35,7 @@ export function sendPrepared(
   if (held.includes(`"${version}"`)) return reply.status(304).send();
 
   const encoding = negotiate(accepted, ['br', 'gzip'] as const);
+  const body = encoding ? await (compressed[encoding] ??= COMPRESS[encoding](json)) : json;
   if (encoding) reply.header('content-encoding', encoding);
-  return reply.type('application/json; charset=utf-8').send(bodies[encoding ?? 'identity']);
+  return reply.type('application/json; charset=utf-8').send(body);
 }

@@ -140,6 +140,6 @@ describeOnBothDatabases('the directory', (database) => {
     const choose = ({ version }) => ({ name: 'one', version, toJson: () => builds.shift()() });
 
     await expect(download(choose)).rejects.toThrow('connection lost');
-    expect(String((await download(choose)).bodies.identity)).toBe('"whole"');
+    expect(String((await download(choose)).json)).toBe('"whole"');
   });
 });

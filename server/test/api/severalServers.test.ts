@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { saveAnswers } from '../../src/assessment/answers';
+import { judgeAndSave } from '../../src/assessment/answers';
+import { closeAttempts } from '../../src/assessment/closing';
+import { lockAttempts } from '../../src/assessment/locks';
 import { resetAssessment } from '../../src/assessment/reset';
 import { MAX_GUESSES } from '../../src/auth/throttle';
 import { createLocation } from '../support/location';
@@ -100,7 +102,7 @@ describe.runIf(needs('PostgreSQL', postgresBin))(
       }));
 
       await db.transaction().execute(async (trx) => {
-        await saveAnswers({ transaction: () => ({ execute: (work) => work(trx) }) }, picks);
+        await judgeAndSave(trx, picks);
         // As if Part 2 ran out now: the servers close it, and then want to score it.
         await db
           .updateTable('attempts')
@@ -113,6 +115,24 @@ describe.runIf(needs('PostgreSQL', postgresBin))(
         state: 'ready',
         ...(await expectedFindings(on[1])),
       });
+    });
+
+    test('score an answer that waited while another server closed its attempt', async () => {
+      const { everywhere, db } = await startThree();
+      const { id, on } = await everywhere();
+      const { second } = await reachEndOfPartTwo(on[0]);
+
+      const [question] = partTwo.questions;
+      let reply;
+      await db.transaction().execute(async (trx) => {
+        const [, attempt] = await lockAttempts(trx, 'studentId', [id]);
+        reply = on[0].answer(second, question.id, question.options[0].key, Date.now());
+        await expect.poll(waitingForLocks(db), { timeout: 20_000 }).toBeGreaterThan(0);
+        await closeAttempts(trx, [attempt], Date.now() + 1);
+        await trx.updateTable('results').set({ state: 'ready' }).execute();
+      });
+      expect((await reply).status).toBe(200);
+      expect(await on[1].scoredResult()).toMatchObject(await expectedFindings(on[1]));
     });
 
     test('leave nothing behind when a reset races answers, closing and scoring', async () => {
