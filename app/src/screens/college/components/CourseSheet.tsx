@@ -84,7 +84,7 @@ export function CourseSheet({
     <Sheet title={courseLabel(course)} onClose={onClose} tall={seat !== undefined}>
       <View style={styles.content}>
         <Text size="small" color="quiet">
-          {page.college.name} · {seatsLabel(course.seats)}
+          {seatsLabel(course.seats)} · {page.college.name}
         </Text>
         {seat && entry ? (
           <>

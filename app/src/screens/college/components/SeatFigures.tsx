@@ -37,7 +37,7 @@ export function SeatFigures({ page, seat }: { page: CollegePage; seat: QuotaSeat
         </Text>
         {accessLabel && <Tag label={accessLabel} />}
         {verdict && (
-          <View style={styles.line}>
+          <View style={[styles.line, styles.verdict]}>
             <Text size="tiny" color="quiet">
               {gapLabel(verdict.rank, verdict.closingRank)}
             </Text>
@@ -85,9 +85,10 @@ const styles = StyleSheet.create({
     rowGap: 2,
     maxWidth: '100%',
   },
+  verdict: { marginLeft: 'auto', justifyContent: 'flex-end' },
   quota: { flexGrow: 1, maxWidth: '100%' },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4 },
-  figure: { width: '31%', justifyContent: 'space-between' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  figure: { width: '30%' },
   trend: {
     flexDirection: 'row',
     alignItems: 'center',
