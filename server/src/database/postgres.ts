@@ -1,4 +1,4 @@
-import { CompiledQuery, type Dialect, PostgresDialect } from 'kysely';
+import { type Dialect, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
 const CONNECTIONS = 10;
@@ -28,13 +28,10 @@ export function postgresDialect(connectionString: string): Dialect {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    onConnect: (client) =>
+      client.query(SESSION_SETTINGS.map((setting) => `set ${setting}`).join(';')),
   });
   pool.on('error', outliveBrokenConnection);
   pool.on('connect', (client) => client.on('error', outliveBrokenConnection));
-  return new PostgresDialect({
-    pool,
-    async onCreateConnection(connection) {
-      for (const setting of SESSION_SETTINGS) await connection.executeQuery(CompiledQuery.raw(`set ${setting}`));
-    },
-  });
+  return new PostgresDialect({ pool });
 }

@@ -12,6 +12,8 @@ import { contentsOf } from '../support/contents';
 import { describeOnBothDatabases, openTestDatabase } from '../support/databases';
 import { createLocation } from '../support/location';
 import { freePort } from '../support/machine';
+import { needs } from '../support/needs';
+import { postgresBin } from '../support/postgres';
 import { partOne } from './assessment';
 import { signedIn, startServer, times } from './client';
 import { startProcess } from './processes';
@@ -78,6 +80,14 @@ test('while staff write to the embedded database, reads go on and an answer wait
   expect((await answer).status).toBe(200);
   expect(await student.attempts()).toMatchObject([{ answeredCount: 1 }]);
 });
+
+test.runIf(needs('PostgreSQL', postgresBin))(
+  'PostgreSQL does not compile our queries',
+  async () => {
+    const { db } = await openTestDatabase('postgres');
+    expect((await sql`show jit`.execute(db)).rows).toEqual([{ jit: 'off' }]);
+  }
+);
 
 test('a PostgreSQL that does not answer is reported without its password', async () => {
   const databaseUrl = `postgres://guide:hunter2@127.0.0.1:${await freePort()}/guide`;
