@@ -28,6 +28,7 @@ export function postgresDialect(connectionString: string): Dialect {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool does await it
     onConnect: (client) =>
       client.query(SESSION_SETTINGS.map((setting) => `set ${setting}`).join(';')),
   });
