@@ -1,0 +1,52 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { launch, returnToForeground, signedInPhone } from '../support/launch';
+import { runApp } from '../support/sitting';
+
+const PREPARING = 'Your result is being prepared';
+const findings = (aim) => ({
+  aim,
+  specialtyRanks: [{ specialty: 'Paediatrics', score: 80, rank: 1 }],
+});
+
+it('holds back a result while an answer is unsent, then shows the one that counts it', async () => {
+  const { server, account, device } = await signedInPhone();
+  account.attempts.submit(account.attempts.start('P1').id);
+  const { sitting, stop } = await runApp(server, account, device);
+  stop();
+  await sitting.start('P2');
+  await sitting.pick('P2', 'P2-1', '3');
+  server.clock.advance(601_000);
+  account.attempts.score(findings('Scored without it'));
+
+  server.failure = (call) => (call === 'saveAnswer' ? 'timeout' : null);
+  const app = launch(device, 'result');
+  await screen.findByText(PREPARING);
+  expect(screen.queryByText('Scored without it')).toBeNull();
+
+  server.failure = (call) => {
+    if (call === 'result' && account.attempts.all()[1]?.answeredCount === 1) {
+      account.attempts.score(findings('Scored with it'));
+    }
+    return null;
+  };
+  await act(async () => returnToForeground());
+  await screen.findByText('Scored with it');
+
+  app.unmount();
+  server.failure = () => 'offline';
+  launch(device, 'result');
+  expect(await screen.findByText('Scored with it')).toBeVisible();
+});
+
+it('shows a result as being prepared when Part 2 was submitted offline', async () => {
+  const { server, account, device } = await signedInPhone();
+  account.attempts.submit(account.attempts.start('P1').id);
+  const { sitting, stop } = await runApp(server, account, device);
+  stop();
+  await sitting.start('P2');
+  await sitting.submit('P2');
+  server.failure = () => 'offline';
+  launch(device, 'result');
+  expect(await screen.findByText(PREPARING)).toBeVisible();
+});
