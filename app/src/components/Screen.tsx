@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,7 +30,9 @@ export function Screen(props: ScreenProps) {
   const navigation = useNavigation();
   const [refreshing, setRefreshing] = useState(false);
   const isTab = navigation.getState()?.type === 'tab';
-  const [hasBack] = useState(() => !isTab && navigation.canGoBack());
+  const { key } = useRoute();
+  // `canGoBack` is out of date in the first render after sign-in follows a link.
+  const hasBack = useNavigationState(({ routes }) => !isTab && routes[0]?.key !== key);
 
   function refresh() {
     setRefreshing(true);
