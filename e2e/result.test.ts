@@ -89,6 +89,8 @@ describeInBrowser('the result', ({ site, newPhone }) => {
     await phone.see('We could not prepare your result; contact the institute');
     await phone.see('You answered 0 of 140 questions, and a result needs at least 70.');
     expect(await accessViolations(phone.page)).toEqual([]);
+    await phone.button('Back').click();
+    await phone.tab('Assessment').waitFor();
   });
 
   it("opens Rank Scope with a specialty's courses chosen", async () => {
@@ -138,7 +140,7 @@ describeInBrowser('the result', ({ site, newPhone }) => {
     'prints one page for %s, offline after a restart',
     async (name) => {
       const phone = await newPhone();
-      // All three caveats, which make the page its longest.
+      // All three caveats, which lengthen the page.
       const sheet = { statement: likesChildren.statement, check: () => null };
       await phone.signIn(await studentWhoAnswered(sheet, { name }), 'result');
       await phone.see('Start by exploring Paediatrics.');

@@ -6,6 +6,7 @@ import { EmptyState, ErrorState, Skeleton } from '~/components/states';
 import type { StackProps } from '~/navigation/types';
 import { useResult } from '~/queries/result';
 
+import { RefusedNotice } from '../assessment/components/RefusedNotice';
 import { FailedResult } from './components/FailedResult';
 import { ReadyResult } from './components/ReadyResult';
 import { SharePdfButton } from './components/SharePdfButton';
@@ -31,7 +32,7 @@ function Outcome({ result, navigation }: { result: Result | null; navigation: Na
         <EmptyState
           icon="clock"
           title="Your result is being prepared"
-          hint="It will appear here by itself. You can also leave and come back later."
+          hint="It will appear here by itself. Stay connected, so that all your answers are sent."
         />
       );
     case 'failed':
@@ -56,6 +57,7 @@ export function ResultScreen({ navigation }: StackProps<'Result'>) {
       onRefresh={refetch}
       footer={result?.state === 'ready' && <SharePdfButton result={result} />}
     >
+      <RefusedNotice />
       {result === undefined ? (
         <>{error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}</>
       ) : (

@@ -18,39 +18,46 @@ interface RankingsProps {
 
 export function Rankings({ ranks, leaderCount }: RankingsProps) {
   const { colors, fontScale } = useAppearance();
+  const digits = { minWidth: 18 * fontScale };
   return (
-    <Card role="list" aria-label="Specialty rankings" style={styles.list}>
+    <Card role="list" aria-label="Specialty rankings">
       {ranks.map(({ rank, specialty, score }) => {
         const leading = rank <= leaderCount;
         return (
-          <View
+          <Row
             key={rank}
             accessible
             role="listitem"
             aria-label={`Rank ${rank}, ${specialty}, score ${score}`}
             style={styles.item}
           >
-            <Row style={styles.words}>
-              <Text size="small" color="quiet" style={{ minWidth: 18 * fontScale }}>
-                {rank}
-              </Text>
-              <Text size="small" weight={leading ? 'bold' : 'regular'} style={styles.name}>
+            <Text size="small" color="quiet" style={digits}>
+              {rank}
+            </Text>
+            <View style={styles.fill}>
+              <Text size="small" weight={leading ? 'bold' : 'regular'}>
                 {specialty}
               </Text>
-              <Text size="small" weight={leading ? 'bold' : 'medium'}>
-                {score}
-              </Text>
-            </Row>
-            <View style={[styles.track, { backgroundColor: colors.border }]}>
-              <View
-                style={[
-                  styles.bar,
-                  { flex: score, backgroundColor: leading ? colors.primary : colors.outline },
-                ]}
-              />
-              <View style={{ flex: MAX_SCORE - score }} />
+              <Row>
+                <View style={[styles.track, { backgroundColor: colors.border }]}>
+                  <View
+                    style={[
+                      styles.bar,
+                      { flex: score, backgroundColor: leading ? colors.primary : colors.outline },
+                    ]}
+                  />
+                  <View style={{ flex: MAX_SCORE - score }} />
+                </View>
+                <Text
+                  size="small"
+                  weight={leading ? 'bold' : 'medium'}
+                  style={[digits, styles.score]}
+                >
+                  {score}
+                </Text>
+              </Row>
             </View>
-          </View>
+          </Row>
         );
       })}
     </Card>
@@ -58,10 +65,9 @@ export function Rankings({ ranks, leaderCount }: RankingsProps) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 14 },
-  item: { gap: 5 },
-  words: { alignItems: 'flex-start' },
-  name: { flex: 1 },
-  track: { flexDirection: 'row', height: 6, borderRadius: metrics.pillRadius },
+  item: { alignItems: 'flex-start' },
+  fill: { flex: 1 },
+  score: { textAlign: 'right' },
+  track: { flex: 1, flexDirection: 'row', height: 6, borderRadius: metrics.pillRadius },
   bar: { borderRadius: metrics.pillRadius },
 });
