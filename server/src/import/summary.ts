@@ -1,9 +1,11 @@
 import { formatCount, formatNumber } from '@mcg/core';
 
 import type { ImportReport } from './importPaths';
+import { MAX_DROPPED_ROWS } from './plan/leftOut';
 import type { Outcome } from './plan/outcome';
 
-const EXAMPLES = 10;
+const CHANGES_SHOWN = 10;
+const KEPT_SHOWN = 3;
 
 function countsOf({ added, changed, removed, unchanged }: Outcome): string {
   const counts = { added, changed: changed.length, removed: removed.length, unchanged };
@@ -33,7 +35,7 @@ function listing(
 export function summarise(report: ImportReport, { details = false } = {}): string {
   const { dryRun, files, notes, removesSample } = report;
   const outcomes = Object.entries(report.outcomes);
-  const limit = details ? Infinity : EXAMPLES;
+  const upTo = (limit: number) => (details ? Infinity : limit);
   const did = (verb: string) => (dryRun ? `Would be ${verb.toLowerCase()}` : verb);
   const copies: Partial<Record<string, string>> = files;
 
@@ -47,17 +49,17 @@ export function summarise(report: ImportReport, { details = false } = {}): strin
       ? `To put them back, import ${copies[kind]} with --keep-missing.`
       : 'To keep them, add --keep-missing.';
     return [
-      ...listing(`${did('Changed')}, ${ofKind(changed)}`, changed, limit),
+      ...listing(`${did('Changed')}, ${ofKind(changed)}`, changed, upTo(CHANGES_SHOWN)),
       ...listing(
         `${did('Removed')}, ${ofKind(removed)} that the files no longer list`,
         removed,
-        limit,
+        upTo(MAX_DROPPED_ROWS),
         undo
       ),
       ...listing(
         `${did('Kept')}, ${ofKind(kept)} that the files do not list`,
         kept,
-        details ? Infinity : 3,
+        upTo(KEPT_SHOWN),
         'If the files are complete and these are wrong, import again with --replace.'
       ),
     ];

@@ -31,6 +31,10 @@ export async function withDatabase<T>(
   }
 }
 
+/** For staff to see that they work on the database that they mean. It never shows a password. */
+export const databaseName = ({ dataDir, databaseUrl }: Config): string =>
+  databaseUrl ? 'PostgreSQL (DATABASE_URL)' : dataDir;
+
 /** An argument is read by the same rule as its column in a file. */
 export const parseWith =
   <Value>(cell: Cell<Value>) =>

@@ -48,7 +48,7 @@ export async function refuseTaken(
 export function updateStudents(
   db: Database,
   who: string[],
-  change: (student: User) => Updateable<Tables['students']>
+  change: Updateable<Tables['students']>
 ): Promise<User[]> {
   return db.transaction().execute(async (trx) => {
     const updated: User[] = [];
@@ -56,7 +56,7 @@ export function updateStudents(
       const student = await findStudent(trx, each);
       const row = await trx
         .updateTable('students')
-        .set(change(student))
+        .set(change)
         .where('id', '=', student.id)
         .returningAll()
         .executeTakeFirstOrThrow();

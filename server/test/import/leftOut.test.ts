@@ -60,3 +60,15 @@ it("accounts for every row that is left out of the file's lists, and touches no 
 it('removes any one row that a full file drops', () => {
   for (const row of GRID) expect(settle(GRID, without(GRID, [row])).removed).toEqual([row]);
 });
+
+it('removes up to 20 dropped rows, and none when a file lacks more', () => {
+  const stored = Array.from({ length: 900 }, (_, at) => ({
+    list: 0,
+    college: Math.floor(at / 30),
+    category: at % 30,
+  }));
+  const lacking = (count) =>
+    stored.filter(({ college, category }) => college !== category || college >= count);
+  expect(settle(stored, lacking(20)).removed).toHaveLength(20);
+  expect(settle(stored, lacking(21))).toMatchObject({ removed: [], kept: { length: 21 } });
+});

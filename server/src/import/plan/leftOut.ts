@@ -8,17 +8,9 @@ export interface Scope<Row> {
   cutBy: (keyof Row)[];
 }
 
-/** A correction drops a few rows. A file that lacks more is a selection from the list. */
-const MIN_ROWS_FOR_EACH_DROPPED = 2;
-
-function countBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string) {
-  const counts = new Map<string, number>();
-  for (const row of rows) {
-    const key = keyOf(row);
-    counts.set(key, (counts.get(key) ?? 0) + 1);
-  }
-  return counts;
-}
+/** A correction drops a few rows, and the summary lists them all. A selection lacks more. */
+export const MAX_DROPPED_ROWS = 20;
+const MAX_DROPPED_SHARE = 0.5;
 
 /**
  * Sorts the stored rows that the files leave out of their lists into those to remove and those to
@@ -33,22 +25,20 @@ export function settleLeftOut<Row>(
   const removed = new Set<Row>();
   const inLists = new Set<Row>();
   for (const file of leftOut.length > 0 ? files : []) {
-    const sizes = countBy(file, listOf);
-    const missing = leftOut.filter((row) => sizes.has(listOf(row)));
+    const lists = new Set(file.map(listOf));
+    const missing = leftOut.filter((row) => lists.has(listOf(row)));
     const named = cutBy.map((column) => ({
       column,
       values: new Set(file.map((row) => row[column])),
     }));
-    const covered = missing.filter((row) =>
+    const dropped = missing.filter((row) =>
       named.every(({ column, values }) => values.has(row[column]))
     );
-    const dropped = countBy(covered, listOf);
-    const corrects = (list: string) =>
-      (dropped.get(list) ?? 0) * MIN_ROWS_FOR_EACH_DROPPED <= (sizes.get(list) ?? 0);
+    const corrects = dropped.length <= Math.min(MAX_DROPPED_ROWS, file.length * MAX_DROPPED_SHARE);
 
-    const corrected = covered.filter((row) => corrects(listOf(row)));
+    const going = { correct: corrects ? dropped : [], keep: [], replace: missing }[policy];
     for (const row of missing) inLists.add(row);
-    for (const row of { correct: corrected, keep: [], replace: missing }[policy]) removed.add(row);
+    for (const row of going) removed.add(row);
   }
   return { removed: [...removed], kept: [...inLists].filter((row) => !removed.has(row)) };
 }

@@ -5,7 +5,7 @@ import type { Command } from 'commander';
 import { formatCount } from '@mcg/core';
 
 import { datedPath } from '../../import/privateFiles';
-import { type Context, PROGRAM, withDatabase, withExamples } from '../context';
+import { type Context, PROGRAM, databaseName, withDatabase, withExamples } from '../context';
 
 export function addBackupCommand(program: Command, context: Context): void {
   const command = program
@@ -16,7 +16,8 @@ export function addBackupCommand(program: Command, context: Context): void {
     )
     .argument('<path>', 'a new file, or a folder that gets a dated file')
     .action((path: string) =>
-      withDatabase(context, async (db, { databaseUrl, dataDir }) => {
+      withDatabase(context, async (db, config) => {
+        const { databaseUrl } = config;
         const { backUp } = await import('../backup');
         const isFolder =
           path.endsWith('/') || statSync(path, { throwIfNoEntry: false })?.isDirectory();
@@ -28,7 +29,7 @@ export function addBackupCommand(program: Command, context: Context): void {
           .select(db.fn.countAll<number>().as('count'))
           .executeTakeFirstOrThrow();
         context.print(
-          `Backed up ${databaseUrl ? 'PostgreSQL' : dataDir}, with ${formatCount(count, 'student')}, to ${file}`
+          `Backed up ${databaseName(config)}, with ${formatCount(count, 'student')}, to ${file}`
         );
       })
     );

@@ -1,9 +1,10 @@
 import { type Command, Option } from 'commander';
 
 import { type Column, kindsWith } from '../../import/kinds';
+import { MAX_DROPPED_ROWS } from '../../import/plan/leftOut';
 import { MAX_IMPORT_BYTES, MEGABYTE } from '../../import/read/files';
 import { summarise } from '../../import/summary';
-import { type Context, inColumns, withDatabase, withExamples } from '../context';
+import { type Context, databaseName, inColumns, withDatabase, withExamples } from '../context';
 
 interface Options {
   dryRun?: boolean;
@@ -29,8 +30,8 @@ export function addImportCommand(program: Command, context: Context): void {
     .summary('load colleges, courses, seats, cutoffs and students from files')
     .description(
       `Load CSV, TSV or XLSX files, up to ${MAX_IMPORT_BYTES / MEGABYTE} MB at a time, in any order and all or nothing. ` +
-        'New rows are added and known rows are corrected. A cutoff is removed only when a file ' +
-        'repeats the rows around it and leaves it out; the summary lists it, and a copy is saved.'
+        'New rows are added and known rows are corrected. A file that repeats stored cutoffs or seats ' +
+        `but drops a few (up to ${MAX_DROPPED_ROWS}) removes those; the summary lists them, and a copy is saved.`
     )
     .argument('<path...>', 'files, or folders of files')
     .option('--dry-run', 'check the files and show what would change, but save nothing')
@@ -46,15 +47,16 @@ export function addImportCommand(program: Command, context: Context): void {
     .addHelpText('after', columnsHelp)
     .action(async (paths: string[], options: Options) => {
       const { importPaths } = await import('../../import/importPaths');
-      const report = await withDatabase(context, (db, { dataDir }) =>
-        importPaths(db, paths, {
-          dataDir,
+      const report = await withDatabase(context, (db, config) => {
+        context.report(`Database: ${databaseName(config)}`);
+        return importPaths(db, paths, {
+          dataDir: config.dataDir,
           dryRun: options.dryRun,
           passwordsFile: options.passwords,
           leftOut: options.replace ? 'replace' : options.keepMissing ? 'keep' : 'correct',
           onProgress: context.report,
-        })
-      );
+        });
+      });
       context.print(summarise(report, options));
     });
   withExamples(

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import type { Command } from 'commander';
 
 import { readConfig } from '../../config';
-import { type Context, inColumns, withDatabase, withExamples } from '../context';
+import { type Context, databaseName, inColumns, withDatabase, withExamples } from '../context';
 
 /** Gives the line that says where the server is. */
 async function listen({ environment, webRoot }: Context): Promise<string> {
@@ -18,8 +18,9 @@ async function listen({ environment, webRoot }: Context): Promise<string> {
 export async function serveForTrying(context: Context): Promise<void> {
   const { acceptsSample, seedSample } = await import('../../sample/seed');
   const { renewSampleSignIns } = await import('../../sample/accounts');
-  await withDatabase(context, async (db, { dataDir, databaseUrl }) => {
-    const seeded = !databaseUrl && (await acceptsSample(db)) ? await seedSample(db) : undefined;
+  await withDatabase(context, async (db, config) => {
+    const seeded =
+      !config.databaseUrl && (await acceptsSample(db)) ? await seedSample(db) : undefined;
     const address = await listen(context);
     // Only once it listens: a start that fails must not change a running server's passwords.
     const signIns = seeded ? Object.values(seeded) : await renewSampleSignIns(db);
@@ -31,7 +32,7 @@ export async function serveForTrying(context: Context): Promise<void> {
       [
         '',
         address,
-        `Data: ${databaseUrl ? 'PostgreSQL' : dataDir}`,
+        `Data: ${databaseName(config)}`,
         ...(signIns.length > 0 ? [sample] : []),
         '',
       ].join('\n')

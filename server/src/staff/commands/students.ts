@@ -87,30 +87,30 @@ function addEdit(students: Command, context: Context) {
         if (Object.keys(facts).length === 0)
           throw new Error('Give --email, --name or --enrollment-id.');
         await refuseTaken(db, facts, await findStudent(db, who));
-        context.print(tableOf(await updateStudents(db, [who], () => facts)));
+        context.print(tableOf(await updateStudents(db, [who], facts)));
       })
     );
   withExamples(command, 'students edit 2027-001 --email uno@example.com');
 }
 
 function addAccess(students: Command, context: Context) {
-  const update = (...change: [who: string[], Parameters<typeof updateStudents>[2]]) =>
+  const update = (who: string[], change: Parameters<typeof updateStudents>[2]) =>
     withDatabase(context, async (db) =>
-      context.print(tableOf(await updateStudents(db, ...change)))
+      context.print(tableOf(await updateStudents(db, who, change)))
     );
 
   const disable = students
     .command('disable')
     .description('sign students out and keep them out; their answers and searches stay')
     .argument('<student...>', WHO)
-    .action((who: string[]) => update(who, () => ({ active: 0 })));
+    .action((who: string[]) => update(who, { active: 0 }));
   withExamples(disable, 'students disable one@example.com 2027-002');
 
   const enable = students
     .command('enable')
     .description('let disabled students sign in again')
     .argument('<student...>', WHO)
-    .action((who: string[]) => update(who, () => ({ active: 1 })));
+    .action((who: string[]) => update(who, { active: 1 }));
   withExamples(enable, 'students enable one@example.com');
 
   const entitle = students
@@ -122,7 +122,7 @@ function addAccess(students: Command, context: Context) {
       ...entitlements(word),
     ])
     .action((who: string, held: Entitlement[]) =>
-      update([who], () => ({ entitlements: joinEntitlements(held) }))
+      update([who], { entitlements: joinEntitlements(held) })
     );
   withExamples(
     entitle,
