@@ -4,6 +4,12 @@ import { issueResetCode } from '../server/src/auth/resetCodes';
 import { accessViolations } from './support/phone';
 import { describeInBrowser } from './support/suite';
 
+const HOLD_DATABASE_FILES = `(async () => {
+  const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+  const file = (await folder.values().next()).value;
+  while (!window.held) window.held = await file.createWritable().catch(() => null);
+})()`;
+
 describeInBrowser('signing in', ({ site, newPhone }) => {
   it('acceptance check 1: sign-in failure', async () => {
     const phone = await newPhone();
@@ -105,5 +111,18 @@ describeInBrowser('signing in', ({ site, newPhone }) => {
     await phone.page.close();
     await second.getByRole('button', { name: 'Try again' }).click();
     await expect.poll(() => second.getByText('Enrollment ID').isVisible()).toBe(true);
+  });
+
+  it('opens by itself once an earlier page has let go of the database files', async () => {
+    const phone = await newPhone();
+    await phone.signIn(await site().server.addStudent());
+    await phone.page.goto('/health');
+    const holder = await phone.context.newPage();
+    await holder.goto('/health');
+    await holder.evaluate(HOLD_DATABASE_FILES);
+    await phone.open('profile');
+    await phone.page.waitForEvent('load');
+    await holder.close();
+    await expect.poll(() => phone.page.getByText('Enrollment ID').isVisible()).toBe(true);
   });
 });

@@ -119,8 +119,8 @@ describe.runIf(canRun)('the core job on real data', { timeout: 240_000 }, () => 
         .getByRole('dialog')
         .getByRole('button', { name: /^Submit/ })
         .click();
-      
     }
+    await phone.button('View result').click();
     await phone.see('Your aim is to teach and do research. Start by exploring General Surgery.');
     await phone.see('Talk to residents in these departments');
     const rankings = phone.page.getByRole('listitem', { name: /^Rank / });

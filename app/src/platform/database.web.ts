@@ -4,6 +4,7 @@ import type { Database } from '~/storage/Database';
 
 /** Long enough for the page before a reload to let go. */
 const LOCK_WAIT_MS = 3000;
+const REOPEN_AFTER_MS = 500;
 
 let lock: Promise<void> | null = null;
 
@@ -24,5 +25,10 @@ function claimForThisTab(): Promise<void> {
 
 export async function openDatabase(name: string): Promise<Database> {
   await (lock ??= claimForThisTab());
-  return openDatabaseAsync(name);
+  return openDatabaseAsync(name).catch((error: unknown) => {
+    if (!String(error).includes('NoModificationAllowedError')) throw error;
+    // The worker of the page before this one can outlive it by a moment, and still holds the files.
+    // expo-sqlite tries to open them once in a page's life, so the next try takes a new page.
+    return new Promise(() => setTimeout(() => window.location.reload(), REOPEN_AFTER_MS));
+  });
 }
