@@ -1,0 +1,8 @@
+/*
+ * The navigators hide a covered screen with `display: none`. A list on it then measures every row
+ * as empty and loses its place. On a phone a covered screen keeps its layout, and so it does here.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
