@@ -46,7 +46,7 @@ describeInBrowser('the timed assessment', ({ site, newPhone }) => {
     await phone.see(SAVED);
     // Offline, so that nothing but the phone's own storage can supply them.
     await phone.goOffline();
-    await phone.open('assessment');
+    await phone.open();
     await card(phone, 'Part 1').getByText('3/71 answered').waitFor();
     await phone.button('Resume').click();
     for (const [order, index] of [

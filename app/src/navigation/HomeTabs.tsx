@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 
-import { useUser } from '~/hooks/student';
+import { runningAttempts } from '~/answers/records';
+import { useStudent, useUser } from '~/hooks/student';
 import { OverviewScreen } from '~/screens/assessment/OverviewScreen';
 import { CollegesScreen } from '~/screens/colleges/CollegesScreen';
 import { ProfileScreen } from '~/screens/profile/ProfileScreen';
@@ -15,9 +17,12 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function HomeTabs() {
   const { entitlements } = useUser();
   const firstOpen = TABS.find(({ feature }) => !feature || entitlements.includes(feature));
+  const { sitting } = useStudent();
+  // The timer does not wait, so an app that was killed in mid-part opens at Resume.
+  const [inMidPart] = useState(() => runningAttempts(sitting.read()).length > 0);
   return (
     <Tabs.Navigator
-      initialRouteName={firstOpen?.name}
+      initialRouteName={inMidPart ? 'Assessment' : firstOpen?.name}
       backBehavior="initialRoute"
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}

@@ -6,10 +6,12 @@ import { progressOf } from '~/answers/progress';
 import type { Records } from '~/answers/records';
 import { useStudent } from '~/hooks/student';
 
-/** What the phone holds. It asks the server for nothing. */
+const hearNothing = () => () => undefined;
+
+/** What the phone holds. A screen that is not in front is not redrawn for each pick. */
 export function useRecords(): Records {
   const { sitting } = useStudent();
-  return useSyncExternalStore(sitting.subscribe, sitting.read);
+  return useSyncExternalStore(useIsFocused() ? sitting.subscribe : hearNothing, sitting.read);
 }
 
 /** Both parts from the phone's records, which it refreshes whenever its screen comes in front. */

@@ -239,6 +239,19 @@ describe('the end of a part', () => {
     expect(app.part().phase).toBe('submitted');
   });
 
+  it('takes two starts, and two submits just at zero, as one of each', async () => {
+    const { server, account, app, attempt } = await begun();
+    account.attempts.submit(attempt.id);
+    await Promise.all([app.sitting.start('P2'), app.sitting.start('P2')]);
+    server.delayMs = 500;
+    await pass(PART - 1);
+    await Promise.all([app.sitting.submit('P2'), app.sitting.submit('P2')]);
+    await pass(MINUTE);
+    expect(account.attempts.all()).toEqual([attempt, app.part(1).attempt]);
+    expect(server.calls.filter((call) => call === 'submitAttempt')).toHaveLength(1);
+    expect(app.sitting.read()).toMatchObject({ submits: [], overdue: [], failure: null });
+  });
+
   it('comes while the phone sleeps and its elapsed time stands still', async () => {
     const { app, fail, attempt } = await begun();
     fail('offline');

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Question } from '@mcg/core';
 
@@ -9,9 +10,15 @@ import { useStudent } from '~/hooks/student';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
-// Screen heights, in units of the student's text size.
+// Usable screen heights, divided by the student's text scale.
 const ROOMY_HEIGHT = 700;
 const CRAMPED_HEIGHT = 520;
+
+/** The largest type in which the longest question still fits above its options. */
+function wordingSize(room: number) {
+  if (room >= 760) return 'title';
+  return room >= 620 ? 'large' : 'body';
+}
 
 interface QuestionPanelProps {
   question: Question;
@@ -28,7 +35,8 @@ interface QuestionPanelProps {
 export function QuestionPanel({ question, total, chosenKey, notices }: QuestionPanelProps) {
   const { sitting } = useStudent();
   const { colors, fontScale } = useAppearance();
-  const room = useWindowDimensions().height / fontScale;
+  const insets = useSafeAreaInsets();
+  const room = (useWindowDimensions().height - insets.top - insets.bottom) / fontScale;
   const roomy = room >= ROOMY_HEIGHT;
   const isPair = question.options.length === 2;
 
@@ -38,7 +46,7 @@ export function QuestionPanel({ question, total, chosenKey, notices }: QuestionP
       <Text size={roomy ? 'small' : 'tiny'} weight="medium" color="accent">
         {`Question ${question.order} of ${total}`}
       </Text>
-      <Heading size={roomy ? 'title' : 'body'} weight="medium">
+      <Heading size={wordingSize(room)} weight="medium">
         {question.text}
       </Heading>
     </View>
