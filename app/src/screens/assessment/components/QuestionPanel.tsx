@@ -42,7 +42,7 @@ export function QuestionPanel({ question, total, chosenKey, notices }: QuestionP
 
   const wording = (
     <View style={styles.wording}>
-      {notices}
+      {!roomy && notices}
       <Text size={roomy ? 'small' : 'tiny'} weight="medium" color="accent">
         {`Question ${question.order} of ${total}`}
       </Text>
@@ -74,6 +74,7 @@ export function QuestionPanel({ question, total, chosenKey, notices }: QuestionP
 
   return (
     <>
+      {roomy && notices}
       <View aria-live="polite" style={styles.fill}>
         {/* The key returns each new question to its first line. */}
         <ScrollView
