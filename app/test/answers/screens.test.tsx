@@ -118,6 +118,7 @@ it('locks a part submitted offline, says what is waiting, and warns at sign-out'
   await see('1 answer is not sent yet');
   await tap('Stay signed in');
   server.failure = () => null;
+  await act(async () => returnToForeground());
   await waitFor(() => expect(attempt.state).toBe('submitted'));
   await tap('Sign out');
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
