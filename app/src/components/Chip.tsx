@@ -14,9 +14,11 @@ interface ChipProps {
   onPress: () => void;
   /** A `button` chip opens a picker. */
   role?: 'button' | 'radio' | 'checkbox';
+  /** Shares its line's width with its neighbours. */
+  fill?: boolean;
 }
 
-export function Chip({ label, active, onPress, role = 'button' }: ChipProps) {
+export function Chip({ label, active, onPress, role = 'button', fill }: ChipProps) {
   const { colors } = useAppearance();
   const opensPicker = role === 'button';
   const color = active ? 'accent' : 'text';
@@ -27,6 +29,7 @@ export function Chip({ label, active, onPress, role = 'button' }: ChipProps) {
       onPress={onPress}
       style={[
         styles.chip,
+        fill && styles.fill,
         active
           ? { borderColor: colors.primary, backgroundColor: colors.accentTint }
           : { borderColor: colors.border },
@@ -46,16 +49,20 @@ interface ChipChoiceProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Spreads the options over the whole width, which also fits more of them on a line. */
+  fill?: boolean;
 }
 
 /** One of a few short options, all in view. */
-export function ChipChoice<Value>({ label, options, value, onChange }: ChipChoiceProps<Value>) {
+export function ChipChoice<Value>(props: ChipChoiceProps<Value>) {
+  const { label, options, value, onChange, fill } = props;
   return (
-    <Row wrap role="radiogroup" aria-label={label}>
+    <Row wrap role="radiogroup" aria-label={label} style={fill && styles.tight}>
       {options.map((option) => (
         <Chip
           key={option.label}
           role="radio"
+          fill={fill}
           label={option.label}
           active={option.value === value}
           onPress={() => onChange(option.value)}
@@ -76,5 +83,7 @@ const styles = StyleSheet.create({
     borderWidth: metrics.border,
     borderRadius: metrics.pillRadius,
   },
+  fill: { flexGrow: 1, paddingHorizontal: 6 },
+  tight: { gap: 4 },
   label: { flexShrink: 1 },
 });
