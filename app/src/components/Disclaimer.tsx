@@ -19,8 +19,7 @@ export function Disclaimer() {
       style={[styles.banner, { backgroundColor: colors.infoTint }]}
     >
       <Text size="tiny" color="info" style={styles.text}>
-        Estimates from previous years, not a prediction or guarantee of admission or seat allotment.
-        Only the{' '}
+        An estimate, not a prediction or guarantee of admission or seat allotment. The{' '}
         <Text size="tiny" weight="bold" color="info" style={styles.link}>
           official counselling notices
         </Text>{' '}

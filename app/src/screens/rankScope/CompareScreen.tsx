@@ -1,4 +1,4 @@
-import { MAX_COMPARE_ROWS, MIN_COMPARE_ROWS, type Search, formatNumber } from '@mcg/core';
+import { type Search, formatNumber } from '@mcg/core';
 
 import type { CachedDirectory } from '~/cache/directory';
 import type { Seat } from '~/cache/seats';
@@ -14,10 +14,9 @@ import { readSearch, readSeats, toParams } from './address';
 import { BadAddress } from './components/BadAddress';
 import { CompareTable } from './components/CompareTable';
 import { CutoffsGate } from './components/CutoffsGate';
-import { describeCoverage } from './wording';
+import { TICK_TO_COMPARE, describeCoverage } from './wording';
 
 const TITLE = 'Compare';
-const TICK_ROWS = `Tick ${MIN_COMPARE_ROWS} to ${MAX_COMPARE_ROWS} rows of the results to compare them`;
 
 function Comparison({ search, seats, years }: { search: Search; seats: Seat[]; years: number[] }) {
   const { data, error, refetch } = useComparison(search, seats);
@@ -50,7 +49,7 @@ export function CompareScreen({ route }: StackProps<'Compare'>) {
   const seats = readSeats(seatList);
 
   function content(directory: CachedDirectory) {
-    const { search, problem = TICK_ROWS } = readSearch(params, directory);
+    const { search, problem = TICK_TO_COMPARE } = readSearch(params, directory);
     if (!search || !seats) return <BadAddress title={TITLE} params={params} problem={problem} />;
     return <Comparison search={search} seats={seats} years={directory.years} />;
   }

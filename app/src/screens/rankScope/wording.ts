@@ -1,6 +1,15 @@
-import { BUILT_IN_QUOTAS, type Course, LAST_REGULAR_ROUND, type Search } from '@mcg/core';
+import {
+  BUILT_IN_QUOTAS,
+  type Course,
+  LAST_REGULAR_ROUND,
+  MAX_COMPARE_ROWS,
+  MIN_COMPARE_ROWS,
+  type Search,
+} from '@mcg/core';
 
 import { categoryLabel, courseLabel, managementLabel } from '~/text/seats';
+
+export const TICK_TO_COMPARE = `Tick ${MIN_COMPARE_ROWS} to ${MAX_COMPARE_ROWS} rows to compare them`;
 
 const NAMED_IN_FULL = 3;
 

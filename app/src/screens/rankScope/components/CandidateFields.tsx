@@ -42,6 +42,7 @@ export function CandidateFields({ form, rankInput, onSubmit, onOpenSaved }: Cand
         onSubmitEditing={onSubmit}
       />
       <ChoiceField
+        fill
         label="Category"
         options={CATEGORY_OPTIONS}
         value={form.values.category}

@@ -13,8 +13,8 @@ import { courseLabel, gapLabel, managementLabel, quotaLabel, roundLabel } from '
 
 import { seatKey } from '../address';
 
-/** Two fit side by side on the narrowest phone, and each holds a long word whole. */
-const NARROWEST_COLUMN = 140;
+/** Two fit side by side on the narrowest phone, and three on a common one. */
+const NARROWEST_COLUMN = 124;
 const PAGE_SHARE = 0.92;
 
 type Line = [label: string, cell: (seat: ComparedSeat) => ReactNode];

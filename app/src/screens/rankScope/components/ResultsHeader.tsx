@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type Course, type Search, formatCount, formatNumber } from '@mcg/core';
+import { type Course, MIN_COMPARE_ROWS, type Search, formatCount, formatNumber } from '@mcg/core';
 
 import type { MatchCounts, MatchFilter } from '~/cache/estimate';
 import { IconButton } from '~/components/Button';
@@ -13,7 +13,7 @@ import { metrics } from '~/styles/theme';
 
 import { toParams } from '../address';
 import { useEditSearch } from '../useEditSearch';
-import { describeCoverage, describeFilters } from '../wording';
+import { TICK_TO_COMPARE, describeCoverage, describeFilters } from '../wording';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -54,10 +54,15 @@ export function ResultsHeader({ search, courses, counts, show, onShow }: Results
       {counts && counts.matches > 0 && (
         <Row style={styles.controls}>
           <View style={styles.filters}>
-            <ChipChoice label="Show" options={FILTERS} value={show} onChange={onShow} />
+            <ChipChoice fill label="Show" options={FILTERS} value={show} onChange={onShow} />
           </View>
           <IconButton label="Edit search" icon="sliders" onPress={() => edit(toParams(search))} />
         </Row>
+      )}
+      {counts && counts.matches >= MIN_COMPARE_ROWS && (
+        <Text size="tiny" color="quiet" style={styles.hint}>
+          {TICK_TO_COMPARE}
+        </Text>
       )}
     </View>
   );
@@ -67,5 +72,6 @@ const styles = StyleSheet.create({
   header: { gap: metrics.gap, paddingBottom: metrics.gap },
   summary: { gap: 2 },
   controls: { alignItems: 'flex-start' },
+  hint: { textAlign: 'right', marginVertical: -2 },
   filters: { flex: 1 },
 });
