@@ -1,7 +1,7 @@
 import { type DeviceClocks, loadServerClock } from '~/answers/serverClock';
 import type { Api, ServerTimeListener } from '~/api/Api';
 import { createDownloader } from '~/cache/download';
-import { DIRECTORY_MIGRATIONS } from '~/cache/schema';
+import { prepareCache } from '~/cache/schema';
 import { loadStore } from '~/redux/store';
 import { loadSessions } from '~/session/sessions';
 import { type Database, migrate } from '~/storage/Database';
@@ -23,7 +23,7 @@ export async function openServices({ connect, openDatabase, settings, secrets, c
   const studentDb = await openDatabase('student.db');
   const directoryDb = await openDatabase('directory.db');
   await migrate(studentDb, STUDENT_MIGRATIONS);
-  await migrate(directoryDb, DIRECTORY_MIGRATIONS);
+  await prepareCache(directoryDb);
   const downloadDirectory = createDownloader(directoryDb);
 
   const clock = await loadServerClock(settings, clocks);

@@ -36,46 +36,53 @@ interface PageRequest {
   limit: number;
 }
 
-type Bind = (value: SqlValue) => string;
-
-/** Numbered parameters, so that a fragment can stand in a query twice. */
-function createParameters(): { params: SqlValue[]; bind: Bind } {
-  const params: SqlValue[] = [];
-  return { params, bind: (value) => `?${params.push(value)}` };
+/** A piece of SQL with the values of its placeholders, in order. */
+interface Fragment {
+  sql: string;
+  params: SqlValue[];
 }
+
+const fragment = (sql: string, ...params: SqlValue[]): Fragment => ({ sql, params });
+const placeholders = (values: readonly unknown[]) => `(${values.map(() => '?').join()})`;
+const among = (column: string, values: readonly string[]) =>
+  fragment(`${column} IN ${placeholders(values)}`, ...values);
+const allOf = (conditions: Fragment[]): Fragment => ({
+  sql: conditions.map(({ sql }) => sql).join(' AND '),
+  params: conditions.flatMap(({ params }) => params),
+});
 
 /** The `FROM` and `WHERE` of the seats that a search lists. */
-function matchesSql(search: Search, bind: Bind): string {
-  const among = (column: string, values: readonly string[]) =>
-    `${column} IN (${values.map(bind).join()})`;
+function matchesOf(search: Search, ...narrower: Fragment[]): Fragment {
   const filter = (column: string, values: readonly string[]) =>
     values.length > 0 ? [among(column, values)] : [];
-  const ofColleges = [
+  const colleges = allOf([
     ...filter('state', search.states),
     ...filter("coalesce(management, 'unknown')", search.managements),
-  ].join(' AND ');
-  const conditions = [
-    `year = ${bind(search.year)}`,
-    `closing_rank >= ${bind(nearFrom(search.rank))}`,
+  ]);
+  const inColleges = `college_id IN (SELECT id FROM colleges WHERE ${colleges.sql})`;
+  const { sql, params } = allOf([
+    fragment('year = ?', search.year),
+    ...narrower,
+    fragment('closing_rank >= ?', nearFrom(search.rank)),
     among('quota', estimableQuotas(search.quotas)),
     ...filter('course_code', search.courseCodes),
-    ...(ofColleges ? [`college_id IN (SELECT id FROM colleges WHERE ${ofColleges})`] : []),
-  ];
-  return `FROM ${closingsSql(search)} WHERE ${conditions.join(' AND ')}`;
+    ...(colleges.sql ? [{ sql: inColleges, params: colleges.params }] : []),
+  ]);
+  return { sql: `FROM ${closingsSql(search)} WHERE ${sql}`, params };
 }
 
-const countsSql = (matches: string, rank: string) =>
-  `SELECT json_object(
-     'matches', count(*),
-     'within', count(*) FILTER (WHERE closing_rank >= ${rank}),
-     'near', count(*) FILTER (WHERE closing_rank < ${rank})
-   ) AS json ${matches}`;
+function countsOf(search: Search): Fragment {
+  const { sql, params } = matchesOf(search);
+  return {
+    sql: `SELECT json_object('matches', matches, 'within', matches - near, 'near', near) AS json
+          FROM (SELECT count(*) AS matches, count(*) FILTER (WHERE closing_rank < ?) AS near ${sql})`,
+    params: [search.rank, ...params],
+  };
+}
 
 export async function countMatches(db: Database, search: Search): Promise<number> {
-  const { params, bind } = createParameters();
-  return (
-    (await readJson<number>(db, `SELECT count(*) AS json ${matchesSql(search, bind)}`, params)) ?? 0
-  );
+  const { sql, params } = countsOf(search);
+  return (await readJson<MatchCounts>(db, sql, params))?.matches ?? 0;
 }
 
 const ORDER = 'closing_rank, college_id, course_code, quota';
@@ -86,24 +93,26 @@ export async function readEstimate(
   search: Search,
   { show, after, limit }: PageRequest
 ): Promise<EstimatePage> {
-  const { params, bind } = createParameters();
-  const matches = matchesSql(search, bind);
-  const counts = after ? 'NULL' : `json((${countsSql(matches, bind(search.rank))}))`;
-  const shown =
-    show === 'all' ? '' : `AND closing_rank ${show === 'near' ? '<' : '>='} ${bind(search.rank)}`;
-  const key = after && [after.closingRank, after.collegeId, after.courseCode, after.quota];
-  const rest = key ? `AND (${ORDER}) > (${key.map(bind).join()})` : '';
+  const counts = after ? fragment('NULL') : countsOf(search);
+  const narrower: Fragment[] = [];
+  if (show === 'near') narrower.push(fragment('closing_rank < ?', search.rank));
+  if (show === 'within') narrower.push(fragment('closing_rank >= ?', search.rank));
+  if (after) {
+    const key = [after.closingRank, after.collegeId, after.courseCode, after.quota];
+    narrower.push(fragment(`(${ORDER}) > ${placeholders(key)}`, ...key));
+  }
+  const matches = matchesOf(search, ...narrower);
   const page = await readJson<EstimatePage>(
     db,
-    `SELECT json_object('counts', ${counts}, 'rows', json_group_array(json_object(
+    `SELECT json_object('counts', json((${counts.sql})), 'rows', json_group_array(json_object(
        ${CLOSING_FIELDS},
        'college', json_object('name', colleges.name, 'city', city, 'state', state),
        'course', json_object('name', courses.name, 'degree', degree)
      ) ORDER BY ${ORDER})) AS json
-     FROM (SELECT * ${matches} ${shown} ${rest} ORDER BY ${ORDER} LIMIT ${bind(limit)})
+     FROM (SELECT * ${matches.sql} ORDER BY ${ORDER} LIMIT ?)
      CROSS JOIN colleges ON colleges.id = college_id
      CROSS JOIN courses ON courses.code = course_code`,
-    params
+    [...counts.params, ...matches.params, limit]
   );
   return page ?? { counts: null, rows: [] };
 }

@@ -1,10 +1,18 @@
+import { type Database, migrate } from '~/storage/Database';
+
+/**
+ * An estimate scans a year's seats, and in a browser each page read from disk is slow. So pages
+ * are large, and the cache may keep every year. A phone keeps its own page size, being in WAL mode.
+ */
+export const CACHE_SETTINGS = 'PRAGMA page_size = 32768; PRAGMA cache_size = -40000';
+
 /**
  * The directory database's migrations. A released step never changes; a change is a new step.
  *
  * Reads share the connection with a download and would see an open transaction. So each write is
  * one statement: an insert into a view, whose trigger does the work whole or not at all.
  */
-export const DIRECTORY_MIGRATIONS = [
+const MIGRATIONS = [
   `CREATE TABLE directory (
      etag TEXT,
      updated_at TEXT NOT NULL,
@@ -95,3 +103,8 @@ export const DIRECTORY_MIGRATIONS = [
      UPDATE editions SET live = 1;
    END`,
 ];
+
+export async function prepareCache(db: Database): Promise<void> {
+  await db.execAsync(CACHE_SETTINGS);
+  await migrate(db, MIGRATIONS);
+}

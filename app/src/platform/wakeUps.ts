@@ -16,3 +16,9 @@ export function onWakeUp(listener: () => void): () => void {
     stopWatchingNetwork();
   };
 }
+
+/** Calls `listener` when the phone says that it has lost its network. */
+export const onNetworkLoss = (listener: () => void): (() => void) =>
+  NetInfo.addEventListener(({ isConnected }) => {
+    if (isConnected === false) listener();
+  });

@@ -1,9 +1,11 @@
 import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { readDirectory } from '~/cache/directory';
 import type { DownloadProgress } from '~/cache/download';
 import { useServices } from '~/hooks/services';
 import { useStudent, useUser } from '~/hooks/student';
+import { onNetworkLoss } from '~/platform/wakeUps';
 
 const CACHE_KEY = 'directory';
 const PROGRESS_KEY = ['download', 'progress'];
@@ -43,12 +45,17 @@ function useDownloadOptions() {
 /** Checks for new data at launch and at each wake-up. Mounted once, for the signed-in student. */
 export function useDirectoryUpkeep(): void {
   const { entitlements } = useUser();
-  useQuery({
+  const enabled = entitlements.includes('colleges') || entitlements.includes('rankScope');
+  const { refetch } = useQuery({
     ...useDownloadOptions(),
-    enabled: entitlements.includes('colleges') || entitlements.includes('rankScope'),
+    enabled,
     refetchOnWindowFocus: 'always',
     notifyOnChangeProps: [],
   });
+  // The phone's word is only a hint. It is a check that fails which raises the banner.
+  useEffect(() => {
+    if (enabled) return onNetworkLoss(() => void refetch({ cancelRefetch: false }));
+  }, [enabled, refetch]);
 }
 
 /** How the last check for new data went. Using this makes no request; `refresh` makes one. */

@@ -1,8 +1,7 @@
 import type { Directory, PackedCutoffs } from '@mcg/core';
 
 import { createDownloader } from '~/cache/download';
-import { DIRECTORY_MIGRATIONS } from '~/cache/schema';
-import { migrate } from '~/storage/Database';
+import { prepareCache } from '~/cache/schema';
 
 import { nodeDatabase } from './nodeDevice';
 
@@ -13,7 +12,7 @@ interface Content {
 
 export async function emptyCache() {
   const db = nodeDatabase();
-  await migrate(db, DIRECTORY_MIGRATIONS);
+  await prepareCache(db);
   return db;
 }
 

@@ -1,0 +1,83 @@
+import fc from 'fast-check';
+
+import { DEFAULT_QUOTAS, STUDENT_CATEGORIES } from '@mcg/core';
+
+import { readSearch, readSeats, seatKey, toParams } from '~/screens/rankScope/address';
+
+const directory = {
+  courses: [{ code: 'MD-A', name: 'A', degree: 'MD' }],
+  states: ['Goa', 'Daman, Diu', '100%2C'],
+  managements: [],
+  quotas: ['State ~ 50%'],
+  years: [2024, 2023],
+  updatedAt: '',
+  sample: false,
+};
+
+it('gives an address of a rank alone the defaults and the latest year', () => {
+  expect(readSearch({ rank: '1,20,000' }, directory).search).toEqual({
+    rank: 120_000,
+    year: 2024,
+    category: 'General',
+    pwd: false,
+    stray: false,
+    quotas: DEFAULT_QUOTAS,
+    states: [],
+    managements: [],
+    courseCodes: [],
+  });
+});
+
+it('reads back every search that it writes', () => {
+  const anySearch = fc.record({
+    rank: fc.integer({ min: 1, max: 300_000 }),
+    year: fc.constantFrom(...directory.years),
+    category: fc.constantFrom(...STUDENT_CATEGORIES),
+    pwd: fc.boolean(),
+    stray: fc.boolean(),
+    quotas: fc.subarray(['DNB', ...directory.quotas], { minLength: 1 }),
+    states: fc.subarray(directory.states),
+    managements: fc.subarray(['private', 'unknown']),
+    courseCodes: fc.subarray(['MD-A']),
+  });
+  fc.assert(
+    fc.property(anySearch, (search) => {
+      expect(readSearch(toParams(search), directory)).toEqual({ search });
+    }),
+    { seed: 4 }
+  );
+});
+
+it('reads back any 2 to 4 seats, and no other number', () => {
+  const name = fc.string({ unit: fc.constantFrom('a', ',', '~', '%', '2C', '25', ' ') });
+  const seat = fc.record({ collegeId: name, courseCode: name, quota: name });
+  fc.assert(
+    fc.property(fc.uniqueArray(seat, { maxLength: 6, selector: seatKey }), (seats) => {
+      const comparable = seats.length >= 2 && seats.length <= 4;
+      expect(readSeats(seats.map(seatKey).join())).toEqual(comparable ? seats : null);
+    }),
+    { seed: 4 }
+  );
+});
+
+it.each([
+  [{ rank: undefined }, 'from 1 to 3,00,000'],
+  [{ rank: '1e3' }, 'from 1 to 3,00,000'],
+  [{ rank: ['1', '2'] }, 'from 1 to 3,00,000'],
+  [{ year: '2019' }, 'no data for the year “2019”'],
+  [{ category: 'obc' }, 'no category “obc”'],
+  [{ catgory: 'SC' }, 'no setting “catgory”'],
+  [{ constructor: 'x' }, 'no setting “constructor”'],
+  [{ pwd: 'yes' }, 'PwD must be true or false'],
+  [{ stray: null }, 'Stray must be true or false'],
+  [{ courses: 'MD-A,MD-B' }, 'no course “MD-B”'],
+  [{ states: 'Atlantis' }, 'no college in “Atlantis”'],
+  [{ states: ['Goa', 'Goa'] }, 'given once'],
+  [{ managements: 'trust' }, 'no management “trust”'],
+  [{ quotas: '' }, 'at least one quota'],
+  [{ quotas: 'DNB,Armed Forces' }, 'separate merit list'],
+])('refuses %j rather than run another search', (params, problem) => {
+  expect(readSearch({ rank: '5', ...params }, directory)).toEqual({
+    problem: expect.stringContaining(problem),
+  });
+});
