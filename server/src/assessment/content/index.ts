@@ -1,5 +1,5 @@
 export { builtInQuestionSet } from './builtIn';
 export { publicParts } from './publicParts';
 export { type QuestionSet, questionSetSchema } from './questionSet';
-export type { Table, TableProblem } from './table';
+export type { Table } from './table';
 export { fromTables, toTables } from './tables';
