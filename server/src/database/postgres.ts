@@ -26,6 +26,8 @@ export function postgresDialect(connectionString: string): Dialect {
     types,
     max: CONNECTIONS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A connection is slow to open, and a whole batch of answers waits for it.
+    idleTimeoutMillis: 0,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool does await it
