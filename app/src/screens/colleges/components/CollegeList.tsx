@@ -23,6 +23,8 @@ import { FilterChips } from './FilterChips';
 
 /** A new filter starts at the top, where FlashList would follow the row that was in view. */
 const NO_ANCHOR = { disabled: true };
+/** A keystroke can redraw every mounted row, so few are kept beyond the screen. */
+const DRAW_DISTANCE = 150;
 
 const renderItem = ({ item }: { item: IndexedCollege }) => <CollegeRow college={item} />;
 const keyOf = ({ id }: IndexedCollege) => id;
@@ -61,6 +63,7 @@ export function CollegeList({ directory }: { directory: CachedDirectory }) {
         data={shown}
         renderItem={renderItem}
         keyExtractor={keyOf}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={NO_ANCHOR}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
