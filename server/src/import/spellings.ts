@@ -15,7 +15,7 @@ export const fold = (text: string): string =>
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 
 /** Gives the name for any of its spellings. There is no nearest match: a word is known or not. */
-export type Vocabulary<Name extends string> = (text: string) => Name | undefined;
+type Vocabulary<Name extends string> = (text: string) => Name | undefined;
 
 function vocabulary<Name extends string>(
   names: readonly Name[],

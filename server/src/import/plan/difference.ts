@@ -5,7 +5,7 @@ export interface Change<Stored> {
   after: Stored;
 }
 
-export interface Difference<Stored> {
+interface Difference<Stored> {
   added: Stored[];
   changed: Change<Stored>[];
   unchanged: number;

@@ -10,7 +10,7 @@ const TABLE_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx', '.xlsm', '.xls', '.od
 /** Hidden files, and the lock file that Excel keeps beside an open workbook. */
 const NOT_DATA = /^(\.|~\$)/;
 
-export interface InputFile {
+interface InputFile {
   path: string;
   size: number;
   /** A file that was only found in a folder may turn out to be something else. */
@@ -26,7 +26,7 @@ async function statOf(path: string) {
   }
 }
 
-export function refuseOversize(files: readonly Pick<InputFile, 'path' | 'size'>[]): void {
+function refuseOversize(files: readonly InputFile[]): void {
   const total = files.reduce((sum, { size }) => sum + size, 0);
   if (total <= MAX_IMPORT_BYTES) return;
   const largest = files.reduce((a, b) => (b.size > a.size ? b : a));
