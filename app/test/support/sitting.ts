@@ -1,7 +1,14 @@
 import { progressOf } from '~/answers/progress';
+import type { FailureCode } from '~/api/ApiError';
+import { createFakeServer } from '~/api/fake/fakeServer';
 import { openServices } from '~/services';
 
+import { smallContent } from './content';
 import { nodeDevice } from './nodeDevice';
+
+export const MINUTE = 60_000;
+export const PART = 10 * MINUTE;
+export const SLOWEST_RETRY = 15_000;
 
 export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
@@ -35,3 +42,23 @@ export const storedPicks = (account) =>
   Object.fromEntries(
     account.attempts.all()[0].answers.map(({ questionId, optionKey }) => [questionId, optionKey])
   );
+
+/** Part 1, just begun. `change` may replace some of the student's calls. */
+export async function begun(change = (_api) => ({})) {
+  const server = createFakeServer(smallContent());
+  const account = server.addStudent();
+  const device = nodeDevice((hear) => {
+    const api = server.connect(hear);
+    const withToken = (token) => ({ ...api.withToken(token), ...change(api.withToken(token)) });
+    return { ...api, withToken };
+  });
+  const app = await runApp(server, account, device);
+  await app.sitting.start('P1');
+  const fail = (code: FailureCode | null) => (server.failure = () => code);
+  /** Moves the device's clock alone: the fake's clock follows it unless held back. */
+  const moveClock = (ms) => {
+    jest.setSystemTime(Date.now() + ms);
+    server.clock.advance(-ms);
+  };
+  return { server, account, app, fail, moveClock, attempt: account.attempts.all()[0]! };
+}
