@@ -1,4 +1,10 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
 
 import type { Eligibility, Search } from '@mcg/core';
 
@@ -7,26 +13,39 @@ import { FIRST_PAGE_ROWS, type Match, type MatchFilter, readEstimate } from '~/c
 import type { Seat } from '~/cache/seats';
 import { findWiderSearches } from '~/cache/widerSearches';
 import { useServices } from '~/hooks/services';
+import type { Database } from '~/storage/Database';
 
 import { cacheQuery } from './directory';
 
 const LATER_PAGE_ROWS = 250;
 const rowsAfter = (row: Match | null) => (row ? LATER_PAGE_ROWS : FIRST_PAGE_ROWS);
 
-/** A change of `show` keeps the rows until the next ones come, so mount this anew for each search. */
-export function useEstimate(search: Search, show: MatchFilter) {
-  const { directoryDb } = useServices();
-  return useInfiniteQuery({
+const estimateOptions = (db: Database, search: Search | undefined, show: MatchFilter) =>
+  infiniteQueryOptions({
     ...cacheQuery('estimate', search, show),
-    queryFn: ({ pageParam: after }) =>
-      readEstimate(directoryDb, search, { show, after, limit: rowsAfter(after) }),
+    queryFn: search
+      ? ({ pageParam: after }) => readEstimate(db, search, { show, after, limit: rowsAfter(after) })
+      : skipToken,
     initialPageParam: null as Match | null,
     getNextPageParam: ({ rows }, _, after) => rows[rowsAfter(after) - 1],
-    placeholderData: keepPreviousData,
     structuralSharing: false,
     // A search is quick to run again, and its rows can be many.
     gcTime: 0,
   });
+
+/** A change of `show` keeps the rows until the next ones come, so mount this anew for each search. */
+export function useEstimate(search: Search, show: MatchFilter) {
+  const { directoryDb } = useServices();
+  return useInfiniteQuery({
+    ...estimateOptions(directoryDb, search, show),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Reads a search's first rows while the student is still on the form, so the results open whole. */
+export function useEstimateAhead(search: Search | undefined): void {
+  const { directoryDb } = useServices();
+  useInfiniteQuery({ ...estimateOptions(directoryDb, search, 'all'), notifyOnChangeProps: [] });
 }
 
 export function useWiderSearches(search: Search, years: readonly number[]) {

@@ -10,6 +10,7 @@ import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import type { TabProps } from '~/navigation/types';
 import { useDirectorySync } from '~/queries/directory';
+import { useEstimateAhead } from '~/queries/estimate';
 
 import { toParams } from './address';
 import { CandidateFields } from './components/CandidateFields';
@@ -28,21 +29,24 @@ function Form({
 }: TabProps<'RankScope'> & { directory: CachedDirectory }) {
   const { refresh } = useDirectorySync();
   const adopt = useAdoptSearch();
-  const form = useSearchForm(directory, route.params, (search) => {
-    adopt(search);
-    // A reload must not bring the preset back over what the student has since chosen.
-    if (route.params) navigation.replaceParams({});
-    navigation.push('Results', toParams(search));
-  });
+  const form = useSearchForm(directory, route.params);
   const rankInput = useRef<TextInput>(null);
+  const refusal = form.errorOf('quotas');
+  useEstimateAhead(form.search);
 
   function estimate() {
-    // The button stays in view while the field, and so its error, may have scrolled away.
-    if (typedRankSchema.safeParse(form.values.rank).success) Keyboard.dismiss();
-    else rankInput.current?.focus();
-    form.submit();
+    if (!form.search) {
+      // The button stays in view while the field, and so its error, may have scrolled away.
+      if (!typedRankSchema.safeParse(form.values.rank).success) rankInput.current?.focus();
+      form.submit();
+      return;
+    }
+    Keyboard.dismiss();
+    adopt(form.search);
+    // A reload must not bring the preset back over what the student has since chosen.
+    if (Object.keys(route.params ?? {}).length > 0) navigation.replaceParams({});
+    navigation.navigate('Results', toParams(form.search));
   }
-  const refusal = form.errorOf('quotas') ?? form.failure;
 
   return (
     <Screen

@@ -54,7 +54,7 @@ export function SavedSearchesScreen({ navigation }: StackProps<'SavedSearches'>)
         <SavedSearchCard
           key={search.id}
           search={search}
-          onOpen={() => navigation.push('Results', toParams(search))}
+          onOpen={() => navigation.navigate('Results', toParams(search))}
           onRename={() => setRenaming(search)}
           onDelete={() => setDeleting(search)}
         />

@@ -9,10 +9,8 @@ import type { SearchParams } from '~/navigation/types';
 
 import { readParams } from './address';
 
-const formSchema = searchSchema.extend({
-  rank: typedRankSchema,
-  year: searchSchema.shape.year.nullable(),
-});
+const typedSearchSchema = searchSchema.extend({ rank: typedRankSchema });
+const formSchema = typedSearchSchema.omit({ year: true });
 
 /** A null `year` follows the latest. */
 type Values = Omit<Search, 'rank' | 'year'> & { rank: string; year: number | null };
@@ -21,11 +19,7 @@ const NO_FILTERS = { year: null, states: [], managements: [], courseCodes: [] };
 const asTyped = (rank: number | null) => (rank === null ? '' : formatNumber(rank));
 
 /** The form follows the student's standing, which other screens change too, and the address's preset. */
-export function useSearchForm(
-  directory: CachedDirectory,
-  params: SearchParams | undefined,
-  onEstimate: (search: Search) => void
-) {
+export function useSearchForm(directory: CachedDirectory, params: SearchParams | undefined) {
   const [standing] = useStanding();
   const preset = useMemo(() => readParams(params ?? {}, directory), [params, directory]);
   const presetOver = (values: Values): Values => {
@@ -36,13 +30,22 @@ export function useSearchForm(
   const yearOf = (chosen: number | null) =>
     directory.years.find((year) => year === chosen) ?? directory.years[0];
 
+  const searchOf = (values: Values) =>
+    typedSearchSchema.safeParse({ ...values, year: yearOf(values.year) }).data;
+
   const form = useForm({
     schema: formSchema,
     initialValues: presetOver({ ...NO_FILTERS, ...own }),
-    onSubmit: (values) => onEstimate(searchSchema.parse({ ...values, year: yearOf(values.year) })),
+    // The screen submits only a form that gives no search, to show its errors.
+    onSubmit: () => undefined,
   });
 
-  const takeStanding = useEffectEvent(() => form.update((values) => ({ ...values, ...own })));
+  const takeStanding = useEffectEvent(() => {
+    // After Estimate the standing is the form's own, and the results must not wait for a redraw.
+    const values = { ...form.values, ...own };
+    const [before, after] = [searchOf(form.values), searchOf(values)];
+    if (!before || JSON.stringify(before) !== JSON.stringify(after)) form.update(() => values);
+  });
   useEffect(() => takeStanding(), [standing]);
 
   const takePreset = useEffectEvent(() => {
@@ -50,7 +53,13 @@ export function useSearchForm(
   });
   useEffect(() => takePreset(), [params]);
 
-  return { ...form, year: yearOf(form.values.year), problems: preset.problems };
+  return {
+    ...form,
+    year: yearOf(form.values.year),
+    /** Undefined while a field is wrong. */
+    search: searchOf(form.values),
+    problems: preset.problems,
+  };
 }
 
 export type SearchForm = ReturnType<typeof useSearchForm>;

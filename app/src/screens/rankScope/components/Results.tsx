@@ -47,7 +47,12 @@ export function Results({ search, show, directory }: ResultsProps) {
   const open = useCallback(
     ({ collegeId, courseCode, quota, year }: Match) => {
       adopt(search);
-      navigation.push('College', { id: collegeId, course: courseCode, quota, year: String(year) });
+      navigation.navigate('College', {
+        id: collegeId,
+        course: courseCode,
+        quota,
+        year: String(year),
+      });
     },
     [adopt, navigation, search]
   );
@@ -85,7 +90,7 @@ export function Results({ search, show, directory }: ResultsProps) {
           <CompareBar
             ticks={ticks}
             onCompare={() =>
-              navigation.push('Compare', { ...toParams(search), seats: ticks.keys.join() })
+              navigation.navigate('Compare', { ...toParams(search), seats: ticks.keys.join() })
             }
           />
         )
@@ -113,6 +118,7 @@ export function Results({ search, show, directory }: ResultsProps) {
         onEndReached={() => {
           if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
         }}
+        drawDistance={250}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={NO_ANCHOR}
         ListHeaderComponent={
