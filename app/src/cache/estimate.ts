@@ -59,11 +59,14 @@ function matchesOf(search: Search, ...narrower: Fragment[]): Fragment {
     ...filter('state', search.states),
     ...filter("coalesce(management, 'unknown')", search.managements),
   ]);
-  const inColleges = `college_id IN (SELECT id FROM colleges WHERE ${colleges.sql})`;
+  // Only a few states' colleges are worth looking up one by one. A plus keeps SQLite from doing so.
+  const byCollege = search.states.length > 0 && search.courseCodes.length === 0;
+  const inColleges = `${byCollege ? '' : '+'}college_id IN (SELECT id FROM colleges WHERE ${colleges.sql})`;
+  const lowest = nearFrom(search.rank);
   const { sql, params } = allOf([
     fragment('year = ?', search.year),
     ...narrower,
-    fragment('closing_rank >= ?', nearFrom(search.rank)),
+    fragment('ceiling >= ? AND closing_rank >= ?', lowest, lowest),
     among('quota', estimableQuotas(search.quotas)),
     ...filter('course_code', search.courseCodes),
     ...(colleges.sql ? [{ sql: inColleges, params: colleges.params }] : []),

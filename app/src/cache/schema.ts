@@ -46,6 +46,8 @@ const MIGRATIONS = [
      UNIQUE (year, version)
    );
    -- Each category has the score of its best cutoff in the regular rounds, and in all rounds.
+   -- Rows lie in the order of their ceiling, the largest closing rank of any category and round,
+   -- so an estimate starts at its rank and passes over the seats that closed before it.
    CREATE TABLE seats (
      edition INTEGER NOT NULL,
      college_id TEXT NOT NULL,
@@ -57,13 +59,16 @@ const MIGRATIONS = [
      obc_pwd INTEGER, obc_pwd_all INTEGER, sc_pwd INTEGER, sc_pwd_all INTEGER,
      st_pwd INTEGER, st_pwd_all INTEGER,
      cutoffs TEXT NOT NULL,
-     PRIMARY KEY (edition, college_id, course_code, quota)
+     ceiling INTEGER NOT NULL,
+     PRIMARY KEY (edition, ceiling, college_id, course_code, quota)
    ) WITHOUT ROWID;
+   CREATE UNIQUE INDEX seats_by_college ON seats (edition, college_id, course_code, quota);
    CREATE INDEX seats_by_course ON seats (edition, course_code, quota);
-   -- Fixed statistics. Without any, the planner scans a whole year rather than use that index.
+   -- Fixed statistics. Without any, the planner scans a whole year rather than use those indexes.
    ANALYZE sqlite_schema;
    INSERT INTO sqlite_stat1 VALUES
-     ('seats', 'seats', '20000 10000 6 2 1'), ('seats', 'seats_by_course', '20000 10000 100 50');
+     ('seats', 'seats', '20000 10000 1 1 1 1'), ('seats', 'seats_by_college', '20000 10000 6 2 1'),
+     ('seats', 'seats_by_course', '20000 10000 100 50');
    ANALYZE sqlite_schema;
    CREATE TRIGGER drop_edition AFTER DELETE ON editions BEGIN
      DELETE FROM seats WHERE edition = OLD.id;
@@ -78,7 +83,7 @@ const MIGRATIONS = [
        value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7, value ->> 8, value ->> 9,
        value ->> 10, value ->> 11, value ->> 12, value ->> 13, value ->> 14, value ->> 15,
        value ->> 16, value ->> 17, value ->> 18, value ->> 19, value ->> 20, value ->> 21,
-       value ->> 22, value ->> 23
+       value ->> 22, value ->> 23, value ->> 24
      FROM json_each(NEW.seats);
    END;
 

@@ -48,14 +48,16 @@ export function toSeatRow([collegeId, courseCode, quota, cutoffs]: PackedCutoffs
     if (!isStrayRound(round)) raise(index * 2, score);
     raise(index * 2 + 1, score);
   }
-  return [collegeId, courseCode, quota, ...scores, cutoffs];
+  const ceiling = Math.max(0, ...cutoffs.map((cutoff) => cutoff[2]));
+  return [collegeId, courseCode, quota, ...scores, cutoffs, ceiling];
 }
 
 /**
  * The one statement of which cutoff counts: a subquery with a row for each year, college, course
  * and quota that has a cutoff open to the candidate. Its columns are `year`, `college_id`,
- * `course_code`, `quota`, `closing_rank`, `round` and `category`. It takes no parameters, and a
- * condition on `college_id`, or on `course_code`, is answered from an index.
+ * `course_code`, `quota`, `closing_rank`, `round`, `category` and `ceiling`, which no closing rank
+ * of the seat exceeds. It takes no parameters, and a condition on `college_id`, `course_code` or
+ * `ceiling` is answered from an index.
  */
 export function closingsSql({ category, pwd, stray }: Candidate): string {
   const columns = eligibleCategories(category, pwd).map(
@@ -63,7 +65,7 @@ export function closingsSql({ category, pwd, stray }: Candidate): string {
   );
   const score = columns.length > 1 ? `max(${columns.join(', ')})` : columns.join();
   return `(
-    SELECT year, college_id, course_code, quota,
+    SELECT year, college_id, course_code, quota, ceiling,
       ${score} / 1000 AS closing_rank,
       99 - ${score} / 10 % 100 AS round,
       '${JSON.stringify(SEAT_CATEGORIES)}' ->> (9 - ${score} % 10) AS category

@@ -175,7 +175,7 @@ it('suggests only the loosened searches that list something', async () => {
   expect(await suggested({ rank: 5000 })).toEqual([]);
 });
 
-it.each(["college_id = 'C1'", "course_code = 'X' AND quota = 'DNB'"])(
+it.each(["college_id = 'C1'", "course_code = 'X' AND quota = 'DNB'", 'ceiling >= 5'])(
   'finds the seats where %s without scanning a year',
   async (condition) => {
     const plan = await (
@@ -184,6 +184,8 @@ it.each(["college_id = 'C1'", "course_code = 'X' AND quota = 'DNB'"])(
       `EXPLAIN QUERY PLAN SELECT * FROM ${closingsSql(searchOf({ rank: 1 }))} WHERE ${condition}`,
       []
     );
-    expect(plan.at(-1).detail).toMatch(/SEARCH seats .*edition=\? AND (college_id|course_code)=\?/);
+    expect(plan.at(-1).detail).toMatch(
+      /SEARCH seats .*edition=\? AND (college_id=|course_code=|ceiling>)\?/
+    );
   }
 );
