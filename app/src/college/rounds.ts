@@ -84,3 +84,7 @@ export function roundTable(
   }));
   return { rounds, rows };
 }
+
+/** The regular rounds that the data lacks for this course. Its figures may understate the year. */
+export const missingRounds = ({ roundsOnRecord }: SeatYear): number[] =>
+  roundsOf([]).filter((round) => !roundsOnRecord.includes(round));

@@ -39,19 +39,21 @@ export const seatsLabel = (seats: number | null): string =>
 
 export function totalSeatsLabel({ courses, seats: { known, uncounted } }: CollegePage): string {
   if (uncounted === courses.length) return seatsLabel(null);
-  if (uncounted === 0) return seatsLabel(known);
-  return `At least ${seatsLabel(known)} (not known for ${formatCount(uncounted, 'course')})`;
+  return uncounted === 0 ? seatsLabel(known) : `At least ${seatsLabel(known)}`;
 }
+
+const REACH = { within: 'within your rank', near: 'near your rank', out: 'out of reach' };
 
 /** One sentence, in a bold part and the rest. */
 export function reachHeadline({ courses, tally }: CollegePage, year: number): [string, string] {
   if (tally.unmarked === courses.length) {
     return ['No closing rank', `in ${year} for your categories and quotas`];
   }
-  const verb = tally.within === 1 || courses.length === 1 ? 'was' : 'were';
+  const [first, second] = courses;
+  if (first?.mark && !second) return ['The only course', `was ${REACH[first.mark]} in ${year}`];
   return [
     `${tally.within} of ${formatCount(courses.length, 'course')}`,
-    `${verb} within your rank in ${year}`,
+    `${tally.within === 1 ? 'was' : 'were'} ${REACH.within} in ${year}`,
   ];
 }
 
@@ -69,6 +71,9 @@ export function earliestRoundSentence(round: number | null): string {
     ? `Your rank was enough only in a stray round, round ${round}.`
     : `Your rank was first enough in round ${round}.`;
 }
+
+export const missingRoundsSentence = (rounds: readonly number[], year: number): string =>
+  `Our data for this course in ${year} lacks ${rounds.length === 1 ? 'round' : 'rounds'} ${listOf(rounds)} at every college.`;
 
 export function ordinal(place: number): string {
   const isTeen = Math.floor(place / 10) % 10 === 1;

@@ -66,8 +66,8 @@ export function CollegeDetail(props: CollegeDetailProps) {
           {page.years.length > 0
             ? `Closing ranks of ${listOf(page.years)}.`
             : 'No closing ranks have been loaded yet.'}{' '}
-          Data updated {formatDate(directory.updatedAt)}. Seats are a course’s whole intake, of
-          which one quota has only a part.
+          Data updated {formatDate(directory.updatedAt)}. A seat count covers every quota and
+          category, so only a part of it may be open to you.
         </Text>
         <NoticesLink />
       </Card>

@@ -6,12 +6,12 @@ import type { CollegePage } from '~/college/page';
 import { totalSeatsLabel } from '~/college/wording';
 import { Fact } from '~/components/Fact';
 import { Tag } from '~/components/Tag';
-import { Heading } from '~/components/Text';
+import { Heading, Text } from '~/components/Text';
 import { metrics } from '~/styles/theme';
 import { managementLabel, placeLabel } from '~/text/seats';
 
 export function CollegeFacts({ page }: { page: CollegePage }) {
-  const { college, courses } = page;
+  const { college, courses, seats } = page;
   return (
     <View style={styles.facts}>
       {/* Any larger, and a long word in a name breaks in two on a small phone. */}
@@ -29,8 +29,16 @@ export function CollegeFacts({ page }: { page: CollegePage }) {
           text={`${formatCount(courses.length, 'course')} · ${totalSeatsLabel(page)}`}
         />
       )}
+      {seats.uncounted > 0 && seats.uncounted < courses.length && (
+        <Text size="tiny" color="quiet" style={styles.footnote}>
+          Seats not known for {formatCount(seats.uncounted, 'course')}
+        </Text>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ facts: { gap: metrics.gap, paddingBottom: 4 } });
+const styles = StyleSheet.create({
+  footnote: { marginTop: -metrics.gap, paddingLeft: 26 },
+  facts: { gap: metrics.gap, paddingBottom: 4 },
+});

@@ -40,7 +40,7 @@ const TERMS = [
   },
   {
     term: 'Seats',
-    meaning: 'The whole intake of a course. One quota and one category have only a part of it.',
+    meaning: 'All the seats of a course. One quota and one category have only a part of them.',
   },
   {
     term: 'No allotment, No data',

@@ -18,15 +18,15 @@ export function ReachSummary({ page, year }: { page: CollegePage; year: number }
     ({ count }) => count > 0
   );
   const [lead, rest] = reachHeadline(page, year);
-  // When every course fell the same way, the headline has mostly said it all.
-  const needsKey = shares.length > 1 || page.tally.near + page.tally.out > 0;
+  const { courses, tally } = page;
+  const headlineSaysAll = [1, tally.within, tally.unmarked].includes(courses.length);
   return (
     <View aria-live="polite" style={[styles.summary, { borderColor: colors.border }]}>
       <Text size="title" weight="bold" maxScale={1.5}>
         {lead}
         <Text>{`\n${rest}`}</Text>
       </Text>
-      {shares.length > 1 && (
+      {!headlineSaysAll && (
         <View style={styles.bar}>
           {shares.map(({ key, count, color }) => (
             <View
@@ -36,7 +36,7 @@ export function ReachSummary({ page, year }: { page: CollegePage; year: number }
           ))}
         </View>
       )}
-      {needsKey && (
+      {!headlineSaysAll && (
         <View style={styles.legend}>
           {shares.map(({ key, count, label, color }) => (
             <View key={key} style={styles.entry}>

@@ -62,7 +62,7 @@ export function RoundChart({ lines, rank }: RoundChartProps) {
   const rankY = rank === null ? null : above ? 1 : below ? HEIGHT - 1 : y(rank);
   const rankLabel =
     rank !== null &&
-    `Your rank, ${formatNumber(rank)}${above ? ', above the chart' : ''}${below ? ', below the chart' : ''}`;
+    `Your rank, ${formatNumber(rank)}${above ? ', far above the chart' : ''}${below ? ', far below the chart' : ''}`;
   const summary = ['Chart of closing rank by round.', ...drawn.map(describe), rankLabel];
 
   return (

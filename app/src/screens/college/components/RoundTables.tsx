@@ -13,6 +13,7 @@ import { roundLabel } from '~/text/seats';
 
 const CATEGORY_WIDTH = 70;
 const CELL_WIDTH = 62;
+const MAX_COLUMNS = 3;
 /** The sheet's margins and the card's padding, on a small phone. */
 const FRAME_WIDTH = 62;
 
@@ -29,7 +30,7 @@ interface RoundTablesProps {
 
 function Table({ table, counted, rounds }: RoundTablesProps & { rounds: number[] }) {
   const { colors, fontScale } = useAppearance();
-  const category = [styles.category, { width: CATEGORY_WIDTH * fontScale }];
+  const category = [styles.category, { minWidth: CATEGORY_WIDTH * fontScale }];
   return (
     <Card role="table" aria-label={rounds.map(roundLabel).join(', ')} style={styles.table}>
       <View role="row" style={styles.row}>
@@ -97,7 +98,8 @@ const inGroupsOf = (size: number, rounds: number[]) =>
 export function RoundTables({ table, counted }: RoundTablesProps) {
   const { fontScale } = useAppearance();
   const width = Math.min(useWindowDimensions().width, metrics.maxWidth) - FRAME_WIDTH;
-  const fitting = Math.max(Math.floor((width / fontScale - CATEGORY_WIDTH) / CELL_WIDTH), 1);
+  const room = Math.floor((width / fontScale - CATEGORY_WIDTH) / CELL_WIDTH);
+  const fitting = Math.min(Math.max(room, 1), MAX_COLUMNS);
   const groups = [
     ...inGroupsOf(
       fitting,
@@ -130,7 +132,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: metrics.tagRadius,
   },
-  category: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  category: { width: '30%', flexDirection: 'row', alignItems: 'center', gap: 4 },
   name: { flexShrink: 1 },
   cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
   counted: { textDecorationLine: 'underline' },

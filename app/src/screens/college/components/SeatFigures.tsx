@@ -56,7 +56,7 @@ export function SeatFigures({ page, seat }: { page: CollegePage; seat: QuotaSeat
                 {formatNumber(closing.closingRank)}
               </Text>
             ) : (
-              <Text size="small" color="quiet">
+              <Text size="tiny" color="quiet" style={styles.absence}>
                 {ABSENCE_LABELS[absence]}
               </Text>
             )}
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
   quota: { flexGrow: 1, maxWidth: '100%' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   figure: { width: '30%' },
+  absence: { paddingTop: 4 },
   trend: {
     flexDirection: 'row',
     alignItems: 'center',

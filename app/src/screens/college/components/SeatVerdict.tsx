@@ -4,12 +4,13 @@ import { formatNumber } from '@mcg/core';
 
 import type { Candidate } from '~/cache/seats';
 import { type QuotaSeat, verdictOf } from '~/college/page';
-import { earliestRound } from '~/college/rounds';
+import { earliestRound, missingRounds } from '~/college/rounds';
 import type { SeatYear } from '~/college/seatHistory';
 import {
   ABSENCE_LABELS,
   ABSENCE_REASONS,
   earliestRoundSentence,
+  missingRoundsSentence,
   trendSentence,
 } from '~/college/wording';
 import { Card } from '~/components/Card';
@@ -36,6 +37,7 @@ export function SeatVerdict({ seat, entry, candidate }: SeatVerdictProps) {
   const { quota, access, rank, trend } = seat;
   const { year, closing, absence } = entry;
   const verdict = verdictOf(rank, closing?.closingRank);
+  const missing = absence === 'noData' ? [] : missingRounds(entry);
   return (
     <>
       <Card>
@@ -71,6 +73,7 @@ export function SeatVerdict({ seat, entry, candidate }: SeatVerdictProps) {
         )}
         {trend && <Fact size="small" icon="activity" text={trendSentence(trend)} />}
       </Card>
+      {missing.length > 0 && <Notice tone="caution" text={missingRoundsSentence(missing, year)} />}
       {access !== 'own' && <Notice tone="quiet" text={UNMARKED_BECAUSE[access]} />}
     </>
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatNumber } from '@mcg/core';
 
@@ -42,20 +42,20 @@ export function StandingCard({ page, year, directory, onChooseYear }: StandingCa
           onPress={() => setEditing(!editing)}
           style={styles.toggle}
         >
-          <View style={styles.words}>
-            <Text weight="medium">
+          <Row wrap style={styles.line}>
+            <Text weight="medium" style={styles.words}>
               {rank === null ? `${category} category` : `Rank ${formatNumber(rank)} · ${category}`}
             </Text>
-            <Text size="tiny" color="quiet">
-              {coverageLabel(candidate)}
-            </Text>
-          </View>
-          <Row style={styles.action}>
-            <Text size="small" weight="medium" color="accent">
-              {editing ? 'Cancel' : action}
-            </Text>
-            <Icon name={editing ? 'chevron-up' : 'chevron-down'} size={16} color="accent" />
+            <Row style={styles.action}>
+              <Text size="small" weight="medium" color="accent">
+                {editing ? 'Cancel' : action}
+              </Text>
+              <Icon name={editing ? 'chevron-up' : 'chevron-down'} size={16} color="accent" />
+            </Row>
           </Row>
+          <Text size="tiny" color="quiet">
+            {coverageLabel(candidate)}
+          </Text>
         </Tappable>
         {editing && (
           <StandingForm
@@ -74,13 +74,8 @@ export function StandingCard({ page, year, directory, onChooseYear }: StandingCa
 }
 
 const styles = StyleSheet.create({
-  toggle: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 8,
-    alignContent: 'center',
-  },
+  toggle: { justifyContent: 'center', gap: 2 },
+  line: { rowGap: 0 },
   words: { flexGrow: 1, maxWidth: '100%' },
   action: { gap: 2 },
 });

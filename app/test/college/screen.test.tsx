@@ -1,0 +1,159 @@
+import { act, screen, within } from '@testing-library/react-native';
+
+import { collegeContent } from '../support/colleges';
+import { launch, returnToForeground, signedInPhone, tap, type } from '../support/launch';
+
+async function openCollege(path = 'C1', { user = {}, content = collegeContent() } = {}) {
+  const phone = await signedInPhone({ content, user });
+  launch(phone.device, `colleges/${path}`);
+  await screen.findByText(/Data updated/);
+  return phone;
+}
+
+async function enterRank(rank) {
+  await tap(/Add your rank|Change/);
+  await type('Rank', rank);
+  await tap('Apply');
+}
+
+/** A course's row, as its texts in order. */
+const row = async (course) =>
+  within(await screen.findByRole('button', { name: new RegExp(`^${course}`) }))
+    .getAllByText(/\w/)
+    .map(({ children }) => children.join(''))
+    .join(' | ');
+
+const MARKS = /^(Within|Near|Out of reach)/;
+const DISCLAIMER = /not a prediction or guarantee/;
+
+it('marks each course once it has a rank, and says why one has no mark', async () => {
+  await openCollege();
+  expect(screen.getByText('9 courses · At least 25 seats')).toBeVisible();
+  expect(screen.getByText('Seats not known for 1 course')).toBeVisible();
+  expect(screen.queryByText(MARKS)).toBeNull();
+
+  await enterRank('1,000');
+  expect(await screen.findByText('2 of 9 courses were within your rank in 2024')).toBeVisible();
+  expect(screen.getByText(DISCLAIMER)).toBeVisible();
+  const rows = {
+    'MD Paediatrics':
+      '6 seats | All India | 200 ranks to spare | Within | 2023 | 1,500 | 2024 | 1,200 | Harder | Also Delhi University seats, not in your quotas',
+    'MD Dermatology':
+      '2 seats | All India | 50 ranks short | Near | 2023 | 600 | 2024 | 950 | Easier',
+    'MD Psychiatry':
+      '3 seats | All India | 500 ranks short | Out of reach | 2023 | No allotment | 2024 | 500',
+    'MD Pathology':
+      '4 seats | All India | 5,000 ranks to spare | Within | 2023 | 3,100 | 2024 | 6,000 | Not comparable',
+    'MD Anatomy': '1 seat | No closing ranks on record',
+    'MS Orthopaedics': '5 seats | NRI | Not in your quotas | 2023 | No data | 2024 | 50,000',
+    'MS ENT': '2 seats | Armed Forces | Separate merit list | 2023 | No data | 2024 | 70,000',
+    'MS Ophthalmology': '2 seats | All India | 2023 | Stray round only | 2024 | Other categories',
+    'DNB Paediatrics': 'Seats not known | DNB | 2023 | 5,000 | 2024 | No allotment',
+  };
+  for (const [course, rest] of Object.entries(rows)) {
+    expect(await row(course)).toBe(`${course} | ${rest}`);
+  }
+
+  await tap('3 in reach', 'radio');
+  expect(screen.getAllByRole('button', { name: /^(MD|MS|DNB) / })).toHaveLength(3);
+  await type('Search courses', 'ortho');
+  expect(screen.getByText('No courses match')).toBeVisible();
+  await tap('Show all courses');
+  expect(screen.getAllByRole('button', { name: /^(MD|MS|DNB) / })).toHaveLength(9);
+});
+
+it('refuses a rank out of range, and takes a category without one', async () => {
+  await openCollege();
+  await enterRank('12.5');
+  expect(await screen.findByText('Enter a whole number from 1 to 3,00,000')).toBeVisible();
+  await type('Rank', ' ');
+  await tap('SC', 'radio');
+  await tap('Apply');
+  await screen.findByText('SC category');
+  expect(await row('MD Paediatrics')).toContain('2024 · SC | 9,000');
+  expect(screen.queryByText(MARKS)).toBeNull();
+});
+
+it('holds every number of a course in its sheet', async () => {
+  await openCollege();
+  await enterRank('1000');
+  await screen.findByText(/^2 of 9 courses were/);
+  await tap(/^MD Paediatrics/);
+  expect(await screen.findByText('Joint 2nd of 3 by closing rank')).toBeVisible();
+  expect(screen.getByText('Your rank was first enough in round 2.')).toBeVisible();
+  expect(screen.getByText('Harder to get in 2024 than in 2023, by 300 ranks.')).toBeVisible();
+  expect(screen.getByRole('img').props['aria-label']).toBe(
+    'Chart of closing rank by round. 2024: round 1, 800; round 2, 1,200. 2023: round 1, 900; round 2, 1,500. Your rank, 1,000'
+  );
+  expect(screen.getByLabelText('Round 4 (stray): 4,000')).toBeVisible();
+  expect(screen.getAllByLabelText('Round 3: No allotment')).toHaveLength(2);
+  expect(screen.getAllByLabelText(/, yours$/)[0]).toHaveTextContent(/^Open/);
+
+  await tap('2023', 'radio');
+  expect(screen.getByText('Closing rank in 2023 · All India')).toBeVisible();
+  expect(screen.getByLabelText('Round 3: No data')).toBeVisible();
+  expect(screen.getByText(/in 2023 lacks round 3 at every college/)).toBeVisible();
+
+  await tap('2024', 'radio');
+  await tap('Delhi University', 'radio');
+  expect(await screen.findByText(/^No other college had this course/)).toBeVisible();
+  expect(screen.getByText(/not among yours/)).toBeVisible();
+  expect(screen.queryByText('Within previous closing rank')).toBeNull();
+});
+
+it('shows every quota and no marks once the enrollment lacks Rank Scope', async () => {
+  const { account } = await openCollege();
+  await enterRank('1000');
+  await screen.findByText(DISCLAIMER);
+  account.user.entitlements = ['colleges'];
+  await act(async () => returnToForeground());
+  await screen.findByText('General category');
+
+  await tap(/Change/);
+  expect(screen.queryByLabelText('Rank')).toBeNull();
+  await tap('OBC', 'radio');
+  await tap('Apply');
+  await screen.findByText('OBC category');
+  expect(await row('MD Paediatrics')).toMatch(/All India .* 2,500 .* Delhi University .* 7,000$/);
+  await tap(/^MD Paediatrics/);
+  await screen.findByText('3rd of 3 by closing rank');
+  expect(screen.queryByText(MARKS)).toBeNull();
+  expect(screen.queryByText(/your rank/i)).toBeNull();
+});
+
+it('leaves out the facts that are not known', async () => {
+  await openCollege('C2');
+  expect(screen.getByText('1 course · Seats not known')).toBeVisible();
+  expect(screen.queryByText(/Established|null|\b0 seats/)).toBeNull();
+  expect(screen.queryByLabelText('Search courses')).toBeNull();
+  await enterRank('770');
+  expect(await screen.findByText('The only course was near your rank in 2024')).toBeVisible();
+});
+
+it('says that a Deemed seat is paid, and ignores a course, quota and year that do not exist', async () => {
+  await openCollege('C3?course=NONE&quota=None&year=soon');
+  expect(await row('MD Paediatrics')).toContain('Deemed (paid seat)');
+  expect(screen.queryByText('The course you came for')).toBeNull();
+});
+
+it('lists the courses before staff have loaded any cutoffs', async () => {
+  const content = collegeContent();
+  content.directory.years = [];
+  await openCollege('C2', { content });
+  await tap(/^MD Paediatrics/);
+  expect(await screen.findByText(/The course may be new/)).toBeVisible();
+  expect(screen.getByText(/No closing ranks have been loaded yet/)).toBeVisible();
+});
+
+it('follows a correction that is downloaded while the page is open', async () => {
+  const { server } = await openCollege('C2');
+  const { directory, cutoffs } = server.content;
+  directory.years = [{ year: 2024, version: 'v2' }];
+  cutoffs[0] = {
+    ...cutoffs[0],
+    version: 'v2',
+    seats: [['C2', 'MD-PAEDIATRICS', 'All India', [[1, 'Open', 777]]]],
+  };
+  await act(async () => returnToForeground());
+  expect(await screen.findByText('777')).toBeVisible();
+});

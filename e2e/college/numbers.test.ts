@@ -1,0 +1,134 @@
+import { join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { BUILT_IN_QUOTAS, eligibilitySchema, searchSchema } from '@mcg/core';
+
+import { createHttpApi } from '~/api/httpApi';
+import { readCollege, readRankedColleges } from '~/cache/college';
+import { createDownloader } from '~/cache/download';
+import { readEstimate } from '~/cache/estimate';
+import { buildCollegePage, verdictOf } from '~/college/page';
+import { placingOf } from '~/college/placing';
+import { chartLines, earliestRound, roundTable } from '~/college/rounds';
+
+import { emptyCache } from '../../app/test/support/cache';
+import { importPaths } from '../../server/src/import/importPaths';
+import { needs, realDataDir } from '../../server/test/support/needs';
+import { startTestServer } from '../../server/test/support/testServer';
+import { expectationsFor, readFiles } from './fromFiles';
+
+const STUDENTS = [
+  { rank: 12_000, year: 2024 },
+  { rank: 4200, category: 'OBC', quotas: ['All India', 'Delhi University', 'BHU'], year: 2023 },
+  {
+    rank: 61_000,
+    category: 'SC',
+    pwd: true,
+    stray: true,
+    quotas: [...BUILT_IN_QUOTAS],
+    year: 2024,
+  },
+  { rank: 30_000, category: 'EWS', pwd: true },
+  { rank: null, category: 'ST', stray: true },
+].map((student) => ({ ...student, ...eligibilitySchema.parse(student) }));
+
+describe.runIf(needs('the real closing ranks', realDataDir))('every real college', () => {
+  let db;
+  let files;
+  beforeAll(async () => {
+    const folder = join(realDataDir!, 'mcc');
+    files = readFiles(folder);
+    db = await emptyCache();
+    const server = await startTestServer();
+    await importPaths(server.db, [folder], { dataDir: server.dataDir });
+    const token = await server.issueToken((await server.addStudent()).id);
+    await createDownloader(db)(createHttpApi(server.url, () => undefined).withToken(token));
+    await server.close();
+  });
+
+  const pageOf = async (id, student) =>
+    buildCollegePage((await readCollege(db, id, student))!, student);
+  const brief = (verdict) => verdict && [verdict.mark, verdict.closingRank - verdict.rank];
+
+  /** Every number of a page and of its sheets, in the shape that `fromFiles` gives. */
+  function numbersFor(student) {
+    const leagues = new Map();
+    async function sheet(id, courseCode, { quota, rank, history }, entry) {
+      const { year, closing, absence } = entry;
+      const key = `${courseCode}|${quota}|${year}`;
+      if (!leagues.has(key)) {
+        leagues.set(key, readRankedColleges(db, { courseCode, quota, year }, student));
+      }
+      const placing = placingOf(await leagues.get(key), id);
+      return {
+        year,
+        figure: closing ? [closing.closingRank, closing.category, closing.round] : absence,
+        verdict: brief(verdictOf(rank, closing?.closingRank)),
+        earliest: rank && earliestRound(entry, student, rank),
+        chart: chartLines(history, student, year).find((line) => line.year === year)?.points ?? [],
+        table: roundTable(entry, student),
+        placing: placing && {
+          ...placing,
+          around: placing.around.map((other) => [other.id, other.closingRank, other.place]),
+        },
+      };
+    }
+    return async (id) => {
+      const { college, year, seats, tally, ...page } = await pageOf(id, student);
+      const courses = {};
+      for (const { code, quotas, ...course } of page.courses) {
+        courses[code] = { ...course, quotas: {} };
+        for (const seat of quotas) {
+          const years = await Promise.all(seat.history.map((each) => sheet(id, code, seat, each)));
+          courses[code].quotas[seat.quota] = {
+            verdict: brief(seat.verdict),
+            trend: seat.trend,
+            years,
+          };
+        }
+      }
+      return { college, year, seats, tally, courses };
+    };
+  }
+
+  it.each(STUDENTS)('shows what the files say to $category, rank $rank', async (student) => {
+    const [shownFor, expectedFor] = [numbersFor(student), expectationsFor(files, student)];
+    expect(files.colleges.length).toBeGreaterThan(1000);
+    for (const college of files.colleges) {
+      const [shown, expected] = [await shownFor(college.id), expectedFor(college)];
+      // The matcher is far slower, and is needed only to explain a difference.
+      if (!isDeepStrictEqual(shown, expected)) expect(shown).toStrictEqual(expected);
+    }
+  });
+
+  it.each(STUDENTS.filter(({ year }) => year))(
+    'has in reach exactly the seats that Rank Scope lists for $category, rank $rank',
+    async (student) => {
+      const line = (id, code, quota, { closingRank, category, round }, mark) =>
+        [id, code, quota, closingRank, category, round, mark].join();
+      const listed: string[] = [];
+      for (const show of ['within', 'near'] as const) {
+        const request = { show, after: null, limit: 100_000 };
+        const { rows } = await readEstimate(db, searchSchema.parse(student), request);
+        expect(rows.length).toBeGreaterThan(0);
+        listed.push(
+          ...rows.map((row) => line(row.collegeId, row.courseCode, row.quota, row, show))
+        );
+      }
+      const marked: string[] = [];
+      for (const { id } of files.colleges) {
+        for (const { code, quotas } of (await pageOf(id, student)).courses) {
+          for (const { quota, verdict, history } of quotas) {
+            const closing = history.find(({ year }) => year === student.year)?.closing;
+            if (verdict && verdict.mark !== 'out') {
+              marked.push(line(id, code, quota, closing!, verdict.mark));
+            }
+          }
+        }
+      }
+      expect(marked.sort()).toEqual(listed.sort());
+    }
+  );
+});
