@@ -8,7 +8,7 @@ import { CLOSING_FIELDS, type Candidate, type SeatClosing, closingsSql } from '.
 const COLLEGE_FIELDS = `'id', colleges.id, 'name', name, 'state', state, 'city', city,
   'management', management, 'established', established`;
 
-export interface Allotments {
+interface Allotments {
   courseCode: string;
   quota: string;
   year: number;

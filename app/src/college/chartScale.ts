@@ -1,7 +1,7 @@
 const TICK_GAPS = 4;
 const ROUND_STEPS = [1, 2, 5, 10];
 
-export interface RankScale {
+interface RankScale {
   /** Round numbers that enclose the ranks drawn, best first. */
   ticks: number[];
   /** Where a rank lies, from 0 at the first tick to 1 at the last. */

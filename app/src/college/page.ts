@@ -8,7 +8,7 @@ import { byDegreeAndName } from '~/text/seats';
 import { type SeatYear, type Trend, seatHistory, trendOf } from './seatHistory';
 
 /** Who reads the page. */
-export interface Reader {
+interface Reader {
   /** Null shows no marks. */
   rank: number | null;
   /** Null for a student who has no quotas to choose, and so sees them all. */
@@ -17,7 +17,7 @@ export interface Reader {
   year?: number;
 }
 
-export interface Verdict {
+interface Verdict {
   mark: Mark;
   rank: number;
   closingRank: number;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type CollegePage, type PageCourse, isInReach } from '~/college/page';
@@ -25,7 +25,12 @@ export function CourseList({ page, leadCourse, onOpen }: CourseListProps) {
   const { courses, tally } = page;
   const [search, setSearch] = useState('');
   const [narrowed, setNarrowed] = useState(false);
-  const limit = useDeferredValue(Infinity, FIRST_SCREEN_COURSES);
+  const [limit, setLimit] = useState(FIRST_SCREEN_COURSES);
+
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setLimit(Infinity)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
 
   const inReach = tally.within + tally.near;
   const canNarrow = inReach > 0 && inReach < courses.length;
