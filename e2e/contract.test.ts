@@ -207,6 +207,14 @@ describe.each([
       submittedAt: attempt.endsAt,
     });
     await pick(1, Date.parse(attempt.endsAt));
+    expect(await api.attemptStatus(attempt.id)).toMatchObject({
+      state: 'submitted',
+      submittedAt: attempt.endsAt,
+      answeredCount: 1,
+    });
+    await expect((await signIn()).attemptStatus(attempt.id)).rejects.toMatchObject(
+      refusal('not_found')
+    );
     await expect(pick(2, Date.parse(attempt.endsAt) + 1)).rejects.toMatchObject(
       refusal('answer_too_late')
     );

@@ -61,6 +61,12 @@ export const serverTimeSchema = z.object({ serverTime: timestampSchema });
 export const attemptReplySchema = serverTimeSchema.extend({ attempt: attemptSchema });
 export const attemptListSchema = serverTimeSchema.extend({ items: z.array(attemptSchema) });
 
+/** How an attempt stands, without its answers: all that a phone needs to know at the bell. */
+export const attemptStatusSchema = attemptSchema
+  .pick({ state: true, submittedAt: true, answeredCount: true })
+  .extend(serverTimeSchema.shape);
+export type AttemptStatus = z.infer<typeof attemptStatusSchema>;
+
 export const pickSchema = z.object({ optionKey: keySchema, savedAt: timestampSchema.optional() });
 
 /** What scoring finds. All of it is empty unless the result is ready, but `failureReason`. */

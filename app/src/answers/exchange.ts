@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import type { PartId } from '@mcg/core';
+import type { Attempt, PartId } from '@mcg/core';
 
 import type { StudentApi } from '~/api/Api';
 import { type ApiError, failedWith } from '~/api/ApiError';
@@ -52,6 +52,25 @@ export function createExchange(api: StudentApi, ledger: Ledger) {
     await fetchQuestions();
   }
 
+  /** True if the short reply was enough: the server holds no answer that this phone lacks. */
+  async function fetchStatus(held: Attempt): Promise<boolean> {
+    const status = await api.attemptStatus(held.id).catch((error: unknown) => {
+      if (!failedWith(error, 'not_found')) throw error;
+      return null;
+    });
+    if (status?.answeredCount !== held.answeredCount) return false;
+    await ledger.keepAttempt({ ...held, state: status.state, submittedAt: status.submittedAt });
+    return true;
+  }
+
+  /** A whole class reaches the bell together, so each phone then asks for as little as it can. */
+  async function fetchWhatIsDue() {
+    const records = ledger.read();
+    const overdue = records.attempts?.find(({ id }) => records.overdue.includes(id));
+    const onlyTheBell = overdue && !inDoubt && holdsItsQuestions(records);
+    if (!onlyTheBell || !(await fetchStatus(overdue))) await fetchAttempts();
+  }
+
   async function sendAnswer(row: QueuedAnswer) {
     try {
       await api.saveAnswer(row);
@@ -86,6 +105,7 @@ export function createExchange(api: StudentApi, ledger: Ledger) {
 
   return {
     refresh: () => inTurn(fetchAttempts),
+    catchUp: () => inTurn(fetchWhatIsDue),
     start: (partId: PartId) => inTurn(() => start(partId)),
     doubt() {
       inDoubt = true;

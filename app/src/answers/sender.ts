@@ -18,7 +18,7 @@ export function createSender(exchange: Exchange) {
   async function catchUp() {
     try {
       while (running && (await exchange.sendNext())) failures = 0;
-      if (running && exchange.needsRefresh()) await exchange.refresh();
+      if (running && exchange.needsRefresh()) await exchange.catchUp();
       failures = 0;
     } catch {
       // The exchange has recorded the cause for the screens.

@@ -2,6 +2,7 @@ import type {
   Answer,
   Assessment,
   Attempt,
+  AttemptStatus,
   Credentials,
   Directory,
   Institute,
@@ -30,6 +31,7 @@ export interface StudentApi {
 
   assessment: () => Promise<Assessment>;
   attempts: () => Promise<Attempt[]>;
+  attemptStatus: (attemptId: string) => Promise<AttemptStatus>;
   startPart: (partId: PartId) => Promise<Attempt>;
   saveAnswer: (answer: Answer) => Promise<void>;
   submitAttempt: (attemptId: string) => Promise<Attempt>;

@@ -5,6 +5,7 @@ import {
   assessmentSchema,
   attemptListSchema,
   attemptReplySchema,
+  attemptStatusSchema,
   directorySchema,
   instituteSchema,
   packedCutoffsSchema,
@@ -73,6 +74,8 @@ function createStudentApi({ raw, read, command }: ReturnType<typeof createCaller
 
     assessment: () => read(assessmentSchema, { url: '/assessment/parts' }),
     attempts: async () => (await read(attemptListSchema, { url: '/attempts' })).items,
+    attemptStatus: (attemptId) =>
+      read(attemptStatusSchema, { url: `/attempts/${segment(attemptId)}` }),
     startPart: async (partId) =>
       (await read(attemptReplySchema, post(`/assessment/${partId}/start`))).attempt,
     async saveAnswer({ attemptId, questionId, optionKey, savedAt }) {

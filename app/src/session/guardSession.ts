@@ -58,6 +58,7 @@ export function guardSession(api: StudentApi, { onRenewed, onEnded }: SessionEve
     deleteSearch: guard(api.deleteSearch),
     assessment: guard(api.assessment),
     attempts: guard(api.attempts),
+    attemptStatus: guard(api.attemptStatus),
     startPart: guard(api.startPart),
     saveAnswer: guard(api.saveAnswer),
     submitAttempt: guard(api.submitAttempt),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Attempt, PartId } from '@mcg/core';
+import type { Attempt, AttemptStatus, PartId } from '@mcg/core';
 
 import { groupBy } from '../database/rows';
 import { Refusal } from '../http/refusal';
@@ -15,17 +15,27 @@ export interface Start {
   partId: PartId;
 }
 
-function toAttempt(row: AnsweredAttempt, now: number): Attempt {
+export interface OwnAttempt {
+  studentId: string;
+  id: string;
+}
+
+function stateOf(row: AttemptRow, now: number): Pick<Attempt, 'state' | 'submittedAt'> {
   const closed = closedAt(row, now);
+  return closed === null
+    ? { state: 'in_progress', submittedAt: null }
+    : { state: 'submitted', submittedAt: toTimestamp(closed) };
+}
+
+function toAttempt(row: AnsweredAttempt, now: number): Attempt {
   return {
     id: row.id,
     userId: row.studentId,
     partId: row.partId,
     questionSetId: row.questionSetId,
-    state: closed === null ? 'in_progress' : 'submitted',
+    ...stateOf(row, now),
     startedAt: toTimestamp(row.startedAt),
     endsAt: toTimestamp(row.endsAt),
-    submittedAt: closed === null ? null : toTimestamp(closed),
     answeredCount: row.answers.length,
     answers: row.answers.map(({ questionId, optionKey, savedAt }) => ({
       attemptId: row.id,
@@ -44,6 +54,36 @@ export async function readAttempts(
   const time = now();
   const byStudent = groupBy(await readWithAnswers(db, studentIds), ({ studentId }) => studentId);
   return studentIds.map((id) => (byStudent.get(id) ?? []).map((row) => toAttempt(row, time)));
+}
+
+export async function readStatuses(
+  { db, now }: Services,
+  wanted: OwnAttempt[]
+): Promise<(AttemptStatus | Refusal)[]> {
+  const time = now();
+  const rows = await db
+    .selectFrom('attempts')
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('answers')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('attemptId', '=', 'attempts.id')
+        .as('answeredCount')
+    )
+    .where(
+      'id',
+      'in',
+      wanted.map(({ id }) => id)
+    )
+    .execute();
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  const serverTime = toTimestamp(now());
+  return wanted.map(({ studentId, id }) => {
+    const row = byId.get(id);
+    if (row?.studentId !== studentId) return new Refusal('not_found');
+    return { ...stateOf(row, time), answeredCount: row.answeredCount ?? 0, serverTime };
+  });
 }
 
 /** Starts many students' parts in one commit. A part that has begun is left as it is. */

@@ -2,9 +2,11 @@ import { z } from 'zod';
 
 import {
   type Attempt,
+  type AttemptStatus,
   assessmentSchema,
   attemptListSchema,
   attemptReplySchema,
+  attemptStatusSchema,
   keySchema,
   partIdSchema,
   pickSchema,
@@ -19,7 +21,7 @@ import { Refusal } from '../http/refusal';
 import { repeat } from '../http/repeat';
 import { type Routes, toTimestamp } from '../http/services';
 import { type ArrivedPick, saveAnswers } from './answers';
-import { type Start, readAttempts, startParts } from './attempts';
+import { type OwnAttempt, type Start, readAttempts, readStatuses, startParts } from './attempts';
 import { closeOverdue, submitAttempt } from './closing';
 import { loadQuestionSet, questionSetIdFor } from './questionSets';
 import { readResults, scorePending } from './results';
@@ -39,6 +41,7 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
   const startPart = batched((starts: Start[]) => startParts(services, starts));
   const saveAnswer = batched((picks: ArrivedPick[]) => saveAnswers(db, picks));
   const attemptsOf = batched((ids: string[]) => readAttempts(services, ids), ATTEMPTS_AT_ONCE);
+  const statusOf = batched<OwnAttempt, AttemptStatus>((wanted) => readStatuses(services, wanted));
   const resultOf = batched((ids: string[]) => readResults(services, ids));
   const preparedSets = new Map<string, PreparedReply>();
 
@@ -91,7 +94,7 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
     '/attempts',
     {
       config,
-      // A whole class asks when the timers end, and checking each answer again doubles the work.
+      // A whole class asks within seconds, and checking each answer again doubles the work.
       serializerCompiler: () => JSON.stringify,
       schema: {
         summary: "The student's attempts and answers",
@@ -102,6 +105,20 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
       items: await attemptsOf(studentIdOf(request)),
       serverTime: serverTime(),
     })
+  );
+
+  app.get(
+    '/attempts/:id',
+    {
+      config,
+      compress: false,
+      schema: {
+        summary: "An attempt's state, without its answers",
+        params: z.object({ id: keySchema }),
+        response: { 200: attemptStatusSchema },
+      },
+    },
+    (request) => statusOf({ studentId: studentIdOf(request), id: request.params.id })
   );
 
   app.put(

@@ -12,7 +12,7 @@ interface Download {
 }
 
 /** Says what to send, given the data's present versions. */
-type Choice = (versions: Versions) => Download;
+export type Choice = (versions: Versions) => Download;
 
 /**
  * Keeps each download until its data changes. Every request reads the versions, so an import by

@@ -11,10 +11,12 @@ import {
   yearSchema,
 } from '@mcg/core';
 
+import type { Database } from '../database/tables';
 import { sendPrepared } from '../http/preparedReply';
 import { Refusal } from '../http/refusal';
+import { repeat } from '../http/repeat';
 import { type Routes, toTimestamp } from '../http/services';
-import { createDownloadCache } from './downloadCache';
+import { type Choice, createDownloadCache } from './downloadCache';
 import {
   collegesJson,
   coursesJson,
@@ -22,7 +24,7 @@ import {
   directoryJson,
   packedCutoffsJson,
 } from './downloads';
-import { readCollege } from './queries';
+import { readCollege, readVersions } from './queries';
 
 const config = { access: ['colleges', 'rankScope'] } as const;
 
@@ -37,21 +39,42 @@ const cutoffQuerySchema = z.object({
   format: z.literal('packed').optional(),
 });
 
+const listOf =
+  (db: Database, [name, , , toJson]: (typeof LISTS)[number]): Choice =>
+  (versions) => ({ name, version: versions.version, toJson: () => toJson(db, versions) });
+
+const cutoffsOf =
+  (db: Database, { year: wanted, format }: z.infer<typeof cutoffQuerySchema>): Choice =>
+  ({ years, version, updatedAt }) => {
+    const held = years.find(({ year }) => wanted === undefined || year === wanted);
+    if (held) {
+      const toJson = format ? packedCutoffsJson : cutoffsJson;
+      const name = `/cutoffs ${held.year} ${format ?? 'plain'}`;
+      return { name, version: held.version, toJson: () => toJson(db, held) };
+    }
+    if (format) throw new Refusal('not_found', { message: 'No cutoffs for that year' });
+    const none = JSON.stringify({ items: [], updatedAt: toTimestamp(updatedAt) });
+    return { name: '/cutoffs none', version, toJson: () => Promise.resolve(none) };
+  };
+
 export const directoryRoutes: Routes = (app, { db }, done) => {
   const download = createDownloadCache(db, app.log);
 
-  for (const [name, summary, schema, toJson] of LISTS) {
+  // What the app downloads is built at the start and after an import, not while a class waits.
+  repeat(app, { name: 'building the downloads', everyMs: 30_000 }, async () => {
+    await download(listOf(db, LISTS[0]));
+    for (const { year } of (await readVersions(db)).years) {
+      await download(cutoffsOf(db, { year, format: 'packed' }));
+    }
+    return false;
+  });
+
+  for (const list of LISTS) {
+    const [name, summary, schema] = list;
     app.get(
       name,
       { config, compress: false, schema: { summary, response: { 200: schema } } },
-      async (_request, reply) => {
-        const prepared = await download((versions) => ({
-          name,
-          version: versions.version,
-          toJson: () => toJson(db, versions),
-        }));
-        return sendPrepared(reply, prepared);
-      }
+      async (_request, reply) => sendPrepared(reply, await download(listOf(db, list)))
     );
   }
 
@@ -66,20 +89,7 @@ export const directoryRoutes: Routes = (app, { db }, done) => {
         response: { 200: z.union([cutoffListSchema, packedCutoffsSchema]) },
       },
     },
-    async ({ query: { year: wanted, format } }, reply) => {
-      const prepared = await download(({ years, version, updatedAt }) => {
-        const held = years.find(({ year }) => wanted === undefined || year === wanted);
-        if (held) {
-          const toJson = format ? packedCutoffsJson : cutoffsJson;
-          const name = `/cutoffs ${held.year} ${format ?? 'plain'}`;
-          return { name, version: held.version, toJson: () => toJson(db, held) };
-        }
-        if (format) throw new Refusal('not_found', { message: 'No cutoffs for that year' });
-        const none = JSON.stringify({ items: [], updatedAt: toTimestamp(updatedAt) });
-        return { name: '/cutoffs none', version, toJson: () => Promise.resolve(none) };
-      });
-      return sendPrepared(reply, prepared);
-    }
+    async ({ query }, reply) => sendPrepared(reply, await download(cutoffsOf(db, query)))
   );
 
   app.get(

@@ -33,6 +33,7 @@ const ACCESS = {
   'GET /assessment/parts': ['assessment'],
   'POST /assessment/{partId}/start': ['assessment'],
   'GET /attempts': ['assessment'],
+  'GET /attempts/{id}': ['assessment'],
   'PUT /attempts/{id}/answers/{questionId}': ['assessment'],
   'POST /attempts/{id}/submit': ['assessment'],
   'GET /result': ['assessment'],
@@ -136,7 +137,7 @@ describeOnBothDatabases('every guarded route', (database) => {
     const before = await contentsOf(server.db);
 
     const byId = routes.filter((route) => /(saved-searches|attempts)\/\{id\}/.test(route));
-    expect(byId).toHaveLength(4);
+    expect(byId).toHaveLength(5);
     for (const route of byId) expect((await callAs(stranger, route)).status).toBe(404);
     for (const route of routes.filter((name) => name.startsWith('GET'))) {
       const text = JSON.stringify((await callAs(stranger, route)).body);

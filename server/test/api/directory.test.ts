@@ -109,7 +109,9 @@ describeOnBothDatabases('the directory', (database) => {
 
   test('builds a download once for each version, whoever asks and in whatever encoding', async () => {
     let builds = 0;
-    const logStream = { write: (line) => (builds += Number(line.includes('built a download'))) };
+    const logStream = {
+      write: (line) => (builds += Number(line.includes('/cutoffs 2024 packed'))),
+    };
     const { server, student } = await prepare(database, { logLevel: 'info', logStream });
     const encodings = ['gzip', 'gzip, deflate, br', 'identity'];
     const download = () =>
@@ -127,6 +129,16 @@ describeOnBothDatabases('the directory', (database) => {
     await setRanksOf2024(server.db, 77);
     await download();
     expect(builds).toBe(2);
+  });
+
+  test("builds the app's downloads before anyone asks", async () => {
+    const { dataDir, databaseUrl } = (await prepare(database)).server;
+    const built = [];
+    const logStream = { write: (line) => built.push(JSON.parse(line).download) };
+    await startServer({ dataDir, databaseUrl, logLevel: 'info', logStream });
+    await expect
+      .poll(() => built.filter(Boolean), { timeout: 15_000 })
+      .toEqual(['/directory', '/cutoffs 2024 packed', '/cutoffs 2023 packed']);
   });
 
   test('never sends a download that an import overtook, nor keeps one that failed', async () => {
