@@ -62,16 +62,14 @@ function matchesOf(search: Search, ...narrower: Fragment[]): Fragment {
   // Only a few states' colleges are worth looking up one by one. A plus keeps SQLite from doing so.
   const byCollege = search.states.length > 0 && search.courseCodes.length === 0;
   const inColleges = `${byCollege ? '' : '+'}college_id IN (SELECT id FROM colleges WHERE ${colleges.sql})`;
-  const lowest = nearFrom(search.rank);
   const { sql, params } = allOf([
     fragment('year = ?', search.year),
     ...narrower,
-    fragment('ceiling >= ? AND closing_rank >= ?', lowest, lowest),
     among('quota', estimableQuotas(search.quotas)),
     ...filter('course_code', search.courseCodes),
     ...(colleges.sql ? [{ sql: inColleges, params: colleges.params }] : []),
   ]);
-  return { sql: `FROM ${closingsSql(search)} WHERE ${sql}`, params };
+  return { sql: `FROM ${closingsSql(search, nearFrom(search.rank))} WHERE ${sql}`, params };
 }
 
 function countsOf(search: Search): Fragment {
@@ -96,10 +94,15 @@ export async function readEstimate(
   search: Search,
   { show, after, limit }: PageRequest
 ): Promise<EstimatePage> {
-  const counts = after ? fragment('NULL') : countsOf(search);
+  const counts = after ? fragment('SELECT NULL AS json') : countsOf(search);
   const narrower: Fragment[] = [];
   if (show === 'near') narrower.push(fragment('closing_rank < ?', search.rank));
   if (show === 'within') narrower.push(fragment('closing_rank >= ?', search.rank));
+  if (show === 'all' && !after) {
+    // The near rows usually fill the first page, and then no other row needs sorting.
+    const bound = "(SELECT iif(json ->> 'near' >= ?, ?, 1e18) FROM counts)";
+    narrower.push(fragment(`closing_rank < ${bound}`, limit, search.rank));
+  }
   if (after) {
     const key = [after.closingRank, after.collegeId, after.courseCode, after.quota];
     narrower.push(fragment(`(${ORDER}) > ${placeholders(key)}`, ...key));
@@ -107,7 +110,8 @@ export async function readEstimate(
   const matches = matchesOf(search, ...narrower);
   const page = await readJson<EstimatePage>(
     db,
-    `SELECT json_object('counts', json((${counts.sql})), 'rows', json_group_array(json_object(
+    `WITH counts AS MATERIALIZED (${counts.sql})
+     SELECT json_object('counts', json((SELECT json FROM counts)), 'rows', json_group_array(json_object(
        ${CLOSING_FIELDS},
        'college', json_object('name', colleges.name, 'city', city, 'state', state),
        'course', json_object('name', courses.name, 'degree', degree)

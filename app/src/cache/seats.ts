@@ -54,23 +54,22 @@ export function toSeatRow([collegeId, courseCode, quota, cutoffs]: PackedCutoffs
 
 /**
  * The one statement of which cutoff counts: a subquery with a row for each year, college, course
- * and quota that has a cutoff open to the candidate. Its columns are `year`, `college_id`,
- * `course_code`, `quota`, `closing_rank`, `round`, `category` and `ceiling`, which no closing rank
- * of the seat exceeds. It takes no parameters, and a condition on `college_id`, `course_code` or
- * `ceiling` is answered from an index.
+ * and quota whose closing rank for the candidate is at least `lowest`. Its columns are `year`,
+ * `college_id`, `course_code`, `quota`, `closing_rank`, `round` and `category`. It takes no
+ * parameters, and a condition on `college_id`, or on `course_code`, is answered from an index.
  */
-export function closingsSql({ category, pwd, stray }: Candidate): string {
+export function closingsSql({ category, pwd, stray }: Candidate, lowest = 1): string {
   const columns = eligibleCategories(category, pwd).map(
     (name) => name.toLowerCase().replace(' ', '_') + (stray ? '_all' : '')
   );
   const score = columns.length > 1 ? `max(${columns.join(', ')})` : columns.join();
   return `(
-    SELECT year, college_id, course_code, quota, ceiling,
+    SELECT year, college_id, course_code, quota,
       ${score} / 1000 AS closing_rank,
       99 - ${score} / 10 % 100 AS round,
       '${JSON.stringify(SEAT_CATEGORIES)}' ->> (9 - ${score} % 10) AS category
     FROM editions CROSS JOIN seats ON edition = editions.id
-    WHERE live AND ${score} > 0
+    WHERE live AND ceiling >= ${lowest} AND ${score} >= ${lowest * 1000}
   )`;
 }
 

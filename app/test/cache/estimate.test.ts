@@ -175,17 +175,15 @@ it('suggests only the loosened searches that list something', async () => {
   expect(await suggested({ rank: 5000 })).toEqual([]);
 });
 
-it.each(["college_id = 'C1'", "course_code = 'X' AND quota = 'DNB'", 'ceiling >= 5'])(
-  'finds the seats where %s without scanning a year',
-  async (condition) => {
-    const plan = await (
-      await emptyCache()
-    ).getAllAsync<{ detail: string }>(
-      `EXPLAIN QUERY PLAN SELECT * FROM ${closingsSql(searchOf({ rank: 1 }))} WHERE ${condition}`,
-      []
-    );
-    expect(plan.at(-1).detail).toMatch(
-      /SEARCH seats .*edition=\? AND (college_id=|course_code=|ceiling>)\?/
-    );
-  }
-);
+it.each([
+  ["college_id = 'C1'", 'college_id=?'],
+  ["course_code = 'X' AND quota = 'DNB'", 'course_code=? AND quota=?'],
+  ['year = 2024', 'ceiling>?'],
+])('finds the seats where %s without scanning a year', async (condition, seek) => {
+  const db = await emptyCache();
+  const plan = await db.getAllAsync<{ detail: string }>(
+    `EXPLAIN QUERY PLAN SELECT * FROM ${closingsSql(searchOf({ rank: 1 }))} WHERE ${condition}`,
+    []
+  );
+  expect(plan.at(-1).detail).toContain(`(edition=? AND ${seek}`);
+});
