@@ -67,6 +67,8 @@ describeInBrowser('Rank Scope', ({ site, newPhone }) => {
 
   it('acceptance check 6: save search', async () => {
     const phone = await signedIn('rank-scope', { colorScheme: 'dark' });
+    await phone.field('Rank').waitFor();
+    expect(await accessViolations(phone.page)).toEqual([]);
     await estimate(phone, '900');
     await phone.button('Save search').click();
     await phone.field('Name').fill('Plan A');
@@ -107,7 +109,7 @@ describeInBrowser('Rank Scope', ({ site, newPhone }) => {
     const table = await compared();
     expect(await phone.page.getByRole('columnheader').count()).toBe(2);
     expect(table).toMatch(
-      /MD Paediatrics.*MS Surgery.*2 ranks short.*1 rank short.*1,000.*No allotment.*5,001.*5,002/
+      /MD Paediatrics.*MS Surgery.*2 ranks short.*1 rank short.*1,000.*None in the data.*5,001.*5,002/
     );
     expect(await accessViolations(phone.page)).toEqual([]);
 

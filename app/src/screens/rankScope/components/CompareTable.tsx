@@ -28,7 +28,7 @@ function linesFor({ rank, year: searchYear }: Search, years: readonly number[]):
     `Closing rank ${year}`,
     (seat) => {
       const closing = closingIn(seat, year);
-      if (!closing) return value('No allotment open to you');
+      if (!closing) return value('None in the data');
       return (
         <>
           <Text weight="bold">{formatNumber(closing.closingRank)}</Text>
@@ -71,16 +71,18 @@ interface CompareTableProps {
 export function CompareTable({ seats, search, years }: CompareTableProps) {
   const { colors, fontScale } = useAppearance();
   const page = Math.min(useWindowDimensions().width, metrics.maxWidth) * PAGE_SHARE;
-  const column = Math.max(NARROWEST_COLUMN * fontScale, Math.floor(page / seats.length));
-  const cell = [styles.cell, { width: Math.min(column, page) }];
+  // Whole columns only: a closing rank cut off at the edge would read as another number.
+  const fitting = Math.max(1, Math.floor(page / (NARROWEST_COLUMN * fontScale)));
+  const column = page / Math.min(fitting, seats.length);
+  const cell = [styles.cell, { width: column }];
   return (
     <>
-      {column * seats.length > page && (
+      {seats.length > fitting && (
         <Text size="small" weight="medium">
           Swipe sideways to see all {seats.length}
         </Text>
       )}
-      <ScrollView horizontal tabIndex={0} style={styles.scroller}>
+      <ScrollView horizontal snapToInterval={column} tabIndex={0} style={styles.scroller}>
         <View role="table" aria-label="Comparison">
           <View role="row" style={[styles.row, { backgroundColor: colors.accentTint }]}>
             {seats.map((seat) => (

@@ -20,22 +20,19 @@ export function MoreOptions({ form, directory }: { form: SearchForm; directory: 
   const { quotas, stray } = form.values;
   return (
     <>
-      <Tappable
-        aria-label="More options"
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        style={styles.toggle}
-      >
-        <View style={styles.words}>
-          <Text weight="medium">More options</Text>
-          {!open && (
-            <Text size="small" color="quiet">
-              {shortList(quotas) || 'No quota'} · {describeRounds(stray)}
-            </Text>
-          )}
-        </View>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} color="quiet" />
-      </Tappable>
+      <View>
+        <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.toggle}>
+          <Text weight="medium" style={styles.words}>
+            More options
+          </Text>
+          <Icon name={open ? 'chevron-up' : 'chevron-down'} color="quiet" />
+        </Tappable>
+        {!open && (
+          <Text size="small" color="quiet" style={styles.summary}>
+            {shortList(quotas) || 'No quota'} · {describeRounds(stray)}
+          </Text>
+        )}
+      </View>
       {open && (
         <Card style={styles.card}>
           <PickerRow
@@ -68,5 +65,6 @@ export function MoreOptions({ form, directory }: { form: SearchForm; directory: 
 const styles = StyleSheet.create({
   toggle: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
+  summary: { marginTop: -10, pointerEvents: 'none' },
   card: { gap: 12 },
 });
