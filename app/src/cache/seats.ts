@@ -8,10 +8,6 @@ import {
   isStrayRound,
 } from '@mcg/core';
 
-import type { Database } from '~/storage/Database';
-
-import { readJson } from './readJson';
-
 export interface Seat {
   collegeId: string;
   courseCode: string;
@@ -80,17 +76,3 @@ export const estimableQuotas = (quotas: readonly string[]): string[] =>
 /** The arguments of `json_object` that make a row of `closingsSql` a `SeatClosing`. */
 export const CLOSING_FIELDS = `'collegeId', college_id, 'courseCode', course_code, 'quota', quota,
   'year', year, 'round', round, 'category', category, 'closingRank', closing_rank`;
-
-/** Every cutoff of one seat, of every year, round and category. */
-export async function readSeatCutoffs(db: Database, seat: Seat): Promise<SeatCutoff[]> {
-  const cutoffs = await readJson<SeatCutoff[]>(
-    db,
-    `SELECT json_group_array(json_object(
-       'year', year, 'round', value ->> 0, 'category', value ->> 1, 'closingRank', value ->> 2
-     )) AS json
-     FROM editions CROSS JOIN seats ON edition = editions.id, json_each(cutoffs)
-     WHERE live AND college_id = ? AND course_code = ? AND quota = ?`,
-    [seat.collegeId, seat.courseCode, seat.quota]
-  );
-  return cutoffs ?? [];
-}
