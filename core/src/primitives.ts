@@ -10,4 +10,3 @@ export const plainTextSchema = z
 export const keySchema = plainTextSchema.min(1).max(MAX_KEY_LENGTH);
 export const timestampSchema = z.iso.datetime({ offset: true });
 export const yearSchema = z.int().min(2000).max(2100);
-export const emptySchema = z.object({});

@@ -1,5 +1,5 @@
 export const STUDENT_CATEGORIES = ['General', 'EWS', 'OBC', 'SC', 'ST'] as const;
-export type StudentCategory = (typeof STUDENT_CATEGORIES)[number];
+type StudentCategory = (typeof STUDENT_CATEGORIES)[number];
 
 /** In the order that breaks a tie between equal closing ranks of one round. */
 export const SEAT_CATEGORIES = [

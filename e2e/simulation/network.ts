@@ -11,7 +11,7 @@ interface Reply {
 }
 
 /** One launch of the app, as the network sees it. */
-export interface Link {
+interface Link {
   isUp: () => boolean;
   isAlive: () => boolean;
 }

@@ -23,7 +23,7 @@ export interface Match extends SeatClosing {
   course: Pick<Course, 'name' | 'degree'>;
 }
 
-export interface EstimatePage {
+interface EstimatePage {
   /** Of the whole search, whatever is shown. Only the first page has them. */
   counts: MatchCounts | null;
   rows: Match[];

@@ -4,7 +4,7 @@ import type { Database } from '~/storage/Database';
 
 import { countMatches } from './estimate';
 
-export interface WiderSearch {
+interface WiderSearch {
   label: string;
   search: Search;
   matches: number;

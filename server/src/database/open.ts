@@ -6,7 +6,7 @@ import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Database, Tables } from './tables';
 
-export type DatabaseLocation = Pick<Config, 'dataDir' | 'databaseUrl'>;
+type DatabaseLocation = Pick<Config, 'dataDir' | 'databaseUrl'>;
 
 /**
  * Opens the database and brings its tables up to date; `destroy()` closes it.

@@ -5,7 +5,7 @@ import { scoreAssessment } from '../../src/assessment/scoring';
 import type { Client } from './client';
 
 export const [partOne, partTwo] = publicParts(builtInQuestionSet);
-export const questionsOf = ({ partId }: Pick<Attempt, 'partId'>) =>
+const questionsOf = ({ partId }: Pick<Attempt, 'partId'>) =>
   (partId === 'P1' ? partOne : partTwo).questions;
 
 export const picksOf = ({ answers }: Attempt) =>

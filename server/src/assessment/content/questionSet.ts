@@ -22,7 +22,7 @@ const keySchema = z.discriminatedUnion('type', [
 export type QuestionKey = z.infer<typeof keySchema>;
 
 const questionSchema = z.object({ id: z.string(), text: z.string(), key: keySchema });
-export type KeyedQuestion = z.infer<typeof questionSchema>;
+type KeyedQuestion = z.infer<typeof questionSchema>;
 
 const sectionSchema = z.object({
   id: z.string(),

@@ -1,0 +1,60 @@
+import { readFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliDecompressSync } from 'node:zlib';
+
+import { expect, it, onTestFinished } from 'vitest';
+
+import { savedSearchListSchema } from '@mcg/core';
+
+import { progressOf } from '~/answers/progress';
+import { readEstimate } from '~/cache/estimate';
+import { openServices } from '~/services';
+
+import { memoryStore, nodeDatabase } from '../app/test/support/nodeDevice';
+import { makeScratchDir } from '../server/test/support/machine';
+
+const folder = join(import.meta.dirname, 'fixtures');
+const releases = readdirSync(folder).filter((name) => name.endsWith('.json.br'));
+
+it.each(releases)('a phone that stored its data as in %s opens it whole', async (release) => {
+  const { files, settings, secrets, expected } = JSON.parse(
+    String(brotliDecompressSync(readFileSync(join(folder, release))))
+  );
+  const disk = makeScratchDir('phone');
+  onTestFinished(() => rmSync(disk, { recursive: true }));
+  for (const [name, bytes] of Object.entries(files))
+    writeFileSync(join(disk, name), bytes, 'base64');
+  const sent = [];
+  const unanswered = new Promise(() => undefined);
+  const api = {
+    saveAnswer: async (answer) => void sent.push(answer),
+    submitAttempt: (attemptId) => (sent.push({ submitted: attemptId }), unanswered),
+  };
+
+  const { sessions, store, directoryDb } = await openServices({
+    connect: () => ({ withToken: () => api }),
+    openDatabase: async (name) => nodeDatabase(join(disk, name)),
+    settings: memoryStore(settings),
+    secrets: memoryStore(secrets),
+  });
+
+  const { id, sitting, snapshots } = sessions.current();
+  expect(store.getState().account.user.email).toBe(expected.email);
+  expect(store.getState().settings.standings[id]).toMatchObject(expected.standing);
+  expect((await snapshots.read('savedSearches', savedSearchListSchema)).items).toMatchObject([
+    expected.search,
+  ]);
+  const estimate = await readEstimate(directoryDb, expected.search, {
+    show: 'all',
+    after: null,
+    limit: 5,
+  });
+  expect(estimate.rows).toHaveLength(5);
+  expect(estimate).toMatchObject(expected.estimate);
+  expect(progressOf(sitting.read())[0]).toMatchObject({ phase: 'submitting', unsent: 3 });
+
+  onTestFinished(sitting.run());
+  await expect
+    .poll(() => sent)
+    .toMatchObject([...expected.answers, { submitted: expected.answers[0].attemptId }]);
+});
