@@ -26,7 +26,7 @@ const byKey = (file, key) =>
     parse(readReal(`mcc/${file}`), { columns: true }).map((row) => [row[key], row])
   );
 
-const canRun = needs('Chromium', chromiumPath) && needs('the real data', realDataDir);
+const canRun = needs('Chromium', chromiumPath) && needs('the real closing ranks', realDataDir);
 
 describe.runIf(canRun)('the core job on real data', { timeout: 240_000 }, () => {
   let phone: Phone;
@@ -77,27 +77,17 @@ describe.runIf(canRun)('the core job on real data', { timeout: 240_000 }, () => 
       readReal('estimates.json')
     ).cases) {
       await phone.open(`rank-scope/results?${new URLSearchParams(search)}`);
-      await phone.see(
-        matches === 0
-          ? 'No colleges in previous data for this rank and filters'
-          : new RegExp(
-              `^${grouped(matches)} match(es)? · ${grouped(within)} within · ${grouped(near)} near$`
-            )
-      );
+      const name = `${grouped(matches)} ${matches === 1 ? 'match' : 'matches'} · ${grouped(within)} within · ${grouped(near)} near`;
+      await phone.page.getByRole('heading', { name, exact: true }).waitFor();
+      if (matches === 0) await phone.see('No colleges in previous data for this rank and filters');
       for (const [index, row] of firstRows.entries()) {
         const shown = await phone.page.getByTestId('match').nth(index).innerText();
-        const { name, degree } = courses[row.courseCode];
-        const facts = [
-          colleges[row.collegeId].name,
-          name,
-          degree,
-          row.quota,
-          row.category,
-          row.mark,
-        ];
-        for (const fact of [...facts, `Round ${row.round}`, grouped(row.closingRank), row.year]) {
-          expect(shown, JSON.stringify(search)).toContain(String(fact));
-        }
+        const course = courses[row.courseCode];
+        expect(shown).toContain(colleges[row.collegeId].name);
+        expect(shown).toContain(`${course.degree} ${course.name}`);
+        expect(shown).toMatch(new RegExp(`${row.quota}.* · ${row.category} · Round ${row.round}`));
+        expect(shown).toContain(`${grouped(row.closingRank)} closing rank, ${row.year}`);
+        expect(shown).toContain(row.mark);
       }
     }
   });

@@ -4,7 +4,8 @@ import { type Database, migrate } from '~/storage/Database';
  * An estimate scans a year's seats, and in a browser each page read from disk is slow. So pages
  * are large, and the cache may keep every year. A phone keeps its own page size, being in WAL mode.
  */
-export const CACHE_SETTINGS = 'PRAGMA page_size = 32768; PRAGMA cache_size = -40000';
+export const CACHE_SETTINGS =
+  'PRAGMA page_size = 32768; PRAGMA cache_size = -40000; PRAGMA locking_mode = EXCLUSIVE';
 
 /**
  * The directory database's migrations. A released step never changes; a change is a new step.
