@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+
 import type { CompiledQuery } from 'kysely';
 
 import type { Database } from '../database/tables';
@@ -24,6 +26,8 @@ export interface ImportOptions {
   dryRun?: boolean;
   leftOut?: LeftOutPolicy;
   onProgress?: (message: string) => void;
+  /** From here on, stopping the process could leave passwords of accounts that do not exist. */
+  onCommitting?: () => void;
 }
 
 export interface ImportReport {
@@ -48,6 +52,7 @@ export async function importPaths(
     dryRun = false,
     leftOut = 'correct',
     onProgress = () => undefined,
+    onCommitting,
   }: ImportOptions
 ): Promise<ImportReport> {
   const { inputs, notes } = await readInputs(
@@ -121,7 +126,8 @@ export async function importPaths(
   }
 
   onProgress('Saving');
-  await db.transaction().execute(async (trx) => {
+  const written: string[] = [];
+  const saving = db.transaction().execute(async (trx) => {
     const now = await versionQuery(trx).forUpdate().executeTakeFirstOrThrow();
     if (now.version !== version) {
       throw new Error(
@@ -131,8 +137,27 @@ export async function importPaths(
     await removeSample(trx);
     for (const query of [...directoryQueries, ...studentQueries]) await trx.executeQuery(query);
     if (directoryQueries.length > 0) await markDirectoryChanged(trx, { years: directory.years });
+    onCommitting?.();
     // Last before the commit: no account exists whose password is not on the disk.
-    for (const [path, content] of files) await writePrivateFile(path, content);
+    for (const [path, content] of files) {
+      await writePrivateFile(path, content);
+      written.push(path);
+    }
+  });
+  await saving.catch(async (error: unknown) => {
+    const [account] = generated;
+    if (!account || written.length === 0) throw error;
+    // A commit whose reply is lost may have gone through.
+    const stored = db.selectFrom('students').select('id').where('id', '=', account.row.id);
+    const saved = await stored.executeTakeFirst().catch((cause: unknown) => {
+      throw new Error(
+        `The database stopped answering. The passwords in ${written[0]} are valid only if "students list" shows those students.`,
+        { cause }
+      );
+    });
+    if (saved) return;
+    for (const path of written) await rm(path);
+    throw error;
   });
   return report;
 }

@@ -1,8 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { existsSync, mkdirSync } from 'node:fs';
+import { rm, writeFile } from 'node:fs/promises';
+import { dirname, join, resolve } from 'node:path';
 
 import { stringify } from 'csv-stringify/sync';
+
+import { messageOf } from './problems';
 
 /** With a byte-order mark for Excel, and with no cell that a spreadsheet would run as a formula. */
 export const toCsv = (rows: unknown[][]): string =>
@@ -17,13 +20,22 @@ export function datedPath(folder: string, name: string, extension: string): stri
 export const alreadyExists = (path: string): Error =>
   new Error(`${path} exists already and is left as it is. Give another name.`);
 
+/** Node's recursive `mkdir` never returns where a folder exists but answers "no such file". */
+function makeFolder(path: string): void {
+  if (existsSync(path)) return;
+  makeFolder(dirname(path));
+  mkdirSync(path, { mode: 0o700 });
+}
+
 /** Only its owner can read the file. It is on the disk when this returns, and replaces no other. */
 export async function writePrivateFile(path: string, content: string): Promise<void> {
-  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
   try {
+    makeFolder(dirname(resolve(path)));
     await writeFile(path, content, { flag: 'wx', mode: 0o600, flush: true });
   } catch (cause) {
-    if ((cause as NodeJS.ErrnoException).code !== 'EEXIST') throw cause;
-    throw alreadyExists(path);
+    const { code, syscall } = cause as NodeJS.ErrnoException;
+    if (code === 'EEXIST' && syscall === 'open') throw alreadyExists(path);
+    if (syscall === 'write' || syscall === 'fsync') await rm(path);
+    throw new Error(`${path} cannot be written (${messageOf(cause)}).`, { cause });
   }
 }

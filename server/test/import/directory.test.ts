@@ -73,6 +73,46 @@ describeOnBothDatabases('importing the directory', (kind) => {
     }
   });
 
+  it('applies a hand-picked patch and removes nothing, however often it is imported', async () => {
+    const office = await filledOffice();
+    const picked = [ROUND_1[0], ROUND_1[1], ROUND_1[4]];
+    const patched = (row) => (picked.includes(row) ? row.replace('5000', '77') : row);
+    for (let times = 0; times < 2; times += 1) {
+      await office.load(cutoffsFile(...picked.map(patched)));
+      expect(await office.cutoffs()).toEqual(ALL.map(patched));
+    }
+  });
+
+  it('refuses a file that may be the whole list or the rest of it, and says how to choose', async () => {
+    const office = await openOffice(kind);
+    await office.load(cutoffsFile(ROUND_1[0]));
+    const rest = cutoffsFile(...ROUND_1.slice(1));
+    await expect(office.load(rest)).rejects.toThrow(
+      /file\.csv: .*leaves out 1 stored row, such as C1 MED, 2024.*--replace.*--keep-missing/
+    );
+    expect(await office.cutoffs()).toEqual([ROUND_1[0]]);
+    await office.load(rest, { leftOut: 'keep' });
+    expect(await office.cutoffs()).toEqual(ROUND_1);
+  });
+
+  it('removes a seat row for the whole file of seats, and not for a patch', async () => {
+    const office = await openOffice(kind);
+    const all = ['C1', 'C2', 'C3'].flatMap((id) => [`${id},MED,4`, `${id},SUR,4`]);
+    const removedBy = async (rows) =>
+      (await office.load(['collegeId,courseCode,seats', ...rows].join('\n'))).outcomes.seats
+        .removed;
+    await removedBy(all);
+    expect(await removedBy(all.slice(0, 3))).toHaveLength(0);
+    expect(await removedBy(all.slice(1))).toHaveLength(1);
+  });
+
+  it('names an unknown college once, however many rows have it', async () => {
+    const rows = ROUND_1.map((row) => row.replace('C2', 'C9'));
+    await expect((await openOffice(kind)).load(cutoffsFile(...rows))).rejects.toThrow(
+      /Mend 1 problem .*line 6, column collegeId/s
+    );
+  });
+
   it('removes nothing when told to keep, and the rest of the list when told to replace', async () => {
     const office = await filledOffice();
     await office.load(cutoffsFile(...ROUND_1.slice(1)), { leftOut: 'keep' });

@@ -138,6 +138,15 @@ describe('a text file', () => {
     await expect((await emptyOffice()).load(content)).rejects.toThrow(message);
   });
 
+  it.each([
+    ['students', 'id,name,state,city,email,enrollmentId\n1,One,Goa,Panaji,one@example.com,E1\n'],
+    ['seats', 'collegeId,College name,State,courseCode,seats\nC1,Amber,Bihar,MED,4\n'],
+    ['seats', 'collegeId,courseCode,Course name,Degree,seats\nC1,MED,Medicine,MD,4\n'],
+  ])('is read as %s though it has the columns of another kind too (%#)', async (kind, content) => {
+    const { outcomes } = await (await openOffice()).load(content);
+    expect(Object.keys(outcomes)).toEqual([kind]);
+  });
+
   it('names the columns that it ignores, since one may be misspelt', async () => {
     const { notes } = await (
       await emptyOffice()
@@ -167,6 +176,16 @@ describe('a workbook', () => {
     expect(notes).toEqual([expect.stringMatching(/Passed over .*sheet Tab 1/)]);
   });
 
+  it('passes over a sheet that is a chart', async () => {
+    const parts = unzipSync(await workbook(ROWS, ROWS));
+    const name = 'xl/_rels/workbook.xml.rels';
+    parts[name] = strToU8(strFromU8(parts[name]).replace('/worksheet"', '/chartsheet"'));
+    const office = await emptyOffice();
+    const { notes } = await loadWorkbook(office, zipSync(parts));
+    expect(await office.colleges()).toEqual(STORED);
+    expect(notes).toEqual([expect.stringMatching(/Passed over .*sheet Tab 1/)]);
+  });
+
   it('does not take a failed formula for an unknown value', async () => {
     const failed = withSheetXml(await workbook(ROWS), (xml) =>
       xml.replace(/<c r="E2".*?<\/c>/, '<c r="E2" t="e"><v>#REF!</v></c>')
@@ -176,16 +195,25 @@ describe('a workbook', () => {
     );
   });
 
-  it('warns of merged rows and of zeros that are only shown', async () => {
+  it('reads merged cells and leading zeros as the sheet shows them', async () => {
+    const padded = (value) => ({ value, type: Number, format: '0000' });
+    const merged = (value) => ({ value, rowSpan: 2 });
     const rows = [
       ['id', 'name', 'state', 'city'],
-      [{ value: 12, type: Number, format: '0000' }, 'A', 'Goa', { value: 'Panaji', rowSpan: 2 }],
-      [13, 'B', 'Goa', null],
+      [padded(12), 'A', merged('Goa'), merged('Panaji')],
+      [padded(13), 'B', null, null],
+      [14, 'C', 'Goa', null],
     ];
-    const { notes } = await loadWorkbook(await emptyOffice(), workbook(rows));
-    expect(notes).toHaveLength(2);
-    expect(notes.join()).toMatch(/merged across rows/);
-    expect(notes.join()).toMatch(/shows zeros/);
+    const other = [rows[0], [15, 'D', 'Bihar', 'Patna'], [16, 'E', 'Kerala', null]];
+    const office = await emptyOffice();
+    await loadWorkbook(office, workbook(other, rows));
+    expect((await office.colleges()).map(({ id, state, city }) => [id, state, city])).toEqual([
+      ['0012', 'Goa', 'Panaji'],
+      ['0013', 'Goa', 'Panaji'],
+      ['14', 'Goa', null],
+      ['15', 'Bihar', 'Patna'],
+      ['16', 'Kerala', null],
+    ]);
   });
 
   it('is refused for what it would unpack to', async () => {

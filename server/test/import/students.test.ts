@@ -1,5 +1,6 @@
-import { readFileSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync, statSync } from 'node:fs';
 
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
 import { verifyPassword } from '../../src/auth/passwords';
@@ -7,6 +8,22 @@ import { summarise } from '../../src/import/summary';
 import { takeSampleAssessment } from '../../src/sample/assessment';
 import { describeOnBothDatabases } from '../support/databases';
 import { openOffice, readCsv, studentsFile } from './office';
+
+it('leaves no passwords behind when the commit fails', async () => {
+  const office = await openOffice('sqlite', { empty: true });
+  await sql`create table trap (id text references colleges (id) deferrable initially deferred)`.execute(
+    office.db
+  );
+  await sql`create trigger spring after insert on students begin insert into trap values ('none'); end`.execute(
+    office.db
+  );
+  const passwordsFile = `${office.folder}/passwords.csv`;
+  await expect(
+    office.load(studentsFile('one@example.com,One,1'), { passwordsFile })
+  ).rejects.toThrow(/FOREIGN KEY/);
+  expect(await office.students()).toEqual([]);
+  expect(existsSync(passwordsFile)).toBe(false);
+});
 
 describeOnBothDatabases('importing students', (kind) => {
   const open = () => openOffice(kind, { empty: true });

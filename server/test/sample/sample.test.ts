@@ -102,7 +102,9 @@ describeOnBothDatabases('the sample', (database) => {
     const office = await openOffice(database, { empty: true });
     await seedSample(office.db);
     const onSample = cutoffsFile('sample-01,MD-PATHOLOGY,2024,1,All India,Open,5');
-    await expect(office.load(onSample)).rejects.toThrow(/there is no college/);
+    await expect(office.load(onSample)).rejects.toThrow(
+      /there is no college .* the sample does not count/
+    );
     expect(summarise(await office.load(COLLEGES, { dryRun: true }))).toContain(
       'Would be removed: the sample'
     );

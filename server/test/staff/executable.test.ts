@@ -1,7 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { existsSync, watch } from 'node:fs';
+import { join } from 'node:path';
+
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { clientOf } from '../api/client';
 import { startProcess } from '../api/processes';
+import { COLLEGES, openFolder, studentsFile } from '../import/office';
 import { openTestDatabase } from '../support/databases';
 import { needs } from '../support/needs';
 import { postgresBin } from '../support/postgres';
@@ -47,6 +51,42 @@ describe('the executable', () => {
     expect((await start(env)).signIns).toEqual([]);
     expect(await db.selectFrom('colleges').select('id').execute()).toEqual([]);
   }, 120_000);
+
+  it('reads a path from the folder in which npm was called', async () => {
+    const { env } = await openTestDatabase('sqlite');
+    const { folder, write } = openFolder();
+    write('colleges.csv', COLLEGES);
+    const npm = {
+      INIT_CWD: folder,
+      npm_package_name: 'medical-college-guide',
+      npm_lifecycle_event: 'staff',
+    };
+    const { stdout } = await runApart({ ...env, ...npm }, 'import', 'colleges.csv');
+    expect(stdout).toMatch(/colleges +3 added/);
+  });
+
+  it('finishes an import that is interrupted once its passwords are written', async () => {
+    const { db, env } = await openTestDatabase('sqlite');
+    const { folder, write } = openFolder();
+    const roster = write('class.csv', studentsFile('one@example.com,One,1,all'));
+    const passwords = join(folder, 'passwords.csv');
+    const importing = runApart(env, 'import', roster, '--passwords', passwords);
+    const watcher = watch(folder).once('change', () => importing.child.kill('SIGINT'));
+    onTestFinished(() => watcher.close());
+    // The signal may also come after the summary, and then ends the process.
+    const { stdout } = await importing.catch((error) => error);
+    expect(stdout).toContain(`passwords are in ${passwords}`);
+    expect(existsSync(passwords)).toBe(true);
+    expect(await db.selectFrom('students').select('id').execute()).toHaveLength(1);
+  });
+
+  it.runIf(process.platform === 'linux')('refuses a folder that cannot be made', async () => {
+    const { env } = await openTestDatabase('sqlite');
+    await expect(runApart(env, 'backup', '/proc/no-such-folder/')).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('cannot be written'),
+    });
+  });
 
   it.runIf(needs('PostgreSQL', postgresBin))('puts no sample into PostgreSQL', async () => {
     const { db, env } = await openTestDatabase('postgres');

@@ -8,7 +8,7 @@ export interface Change<Stored> {
 interface Difference<Stored> {
   added: Stored[];
   changed: Change<Stored>[];
-  unchanged: number;
+  unchanged: Stored[];
   /** Stored rows that the files do not list. */
   leftOut: Stored[];
 }
@@ -69,14 +69,14 @@ export function compare<Stored extends object>(
     } as Stored;
   }
 
-  const difference: Difference<Stored> = { added: [], changed: [], unchanged: 0, leftOut: [] };
+  const difference: Difference<Stored> = { added: [], changed: [], unchanged: [], leftOut: [] };
   for (const before of stored) {
     const rowKey = keyOf(before);
     const row = given.get(rowKey);
     given.delete(rowKey);
     const after = row && completed(row, before);
     if (!after) difference.leftOut.push(before);
-    else if (facts.every((fact) => before[fact] === after[fact])) difference.unchanged += 1;
+    else if (facts.every((fact) => before[fact] === after[fact])) difference.unchanged.push(before);
     else difference.changed.push({ before, after });
   }
   for (const row of given.values()) difference.added.push(completed(row));

@@ -1,5 +1,7 @@
 import type { CompiledQuery } from 'kysely';
 
+import { formatCount } from '@mcg/core';
+
 import type { Database, Tables } from '../../database/tables';
 import { type DirectoryTable, LAYOUTS, deletions, upserts } from '../bulk';
 import { looseId } from '../cells';
@@ -15,10 +17,11 @@ type Stored = { [T in DirectoryTable]: Tables[T][] };
 const NOTHING: Stored = { colleges: [], courses: [], seats: [], cutoffs: [] };
 
 const SCOPES: { [T in DirectoryTable]?: Scope<Tables[T]> } = {
-  seats: { listOf: ({ collegeId = '' }) => collegeId, cutBy: ['courseCode'] },
+  seats: { listOf: ({ collegeId }) => collegeId, cutBy: ['courseCode'] },
   cutoffs: {
     listOf: ({ year, round, quota }) => [year, round, quota].join('\n'),
     cutBy: ['collegeId', 'courseCode', 'category'],
+    judgedBy: 'year',
   },
 };
 
@@ -62,15 +65,18 @@ function checkIds<Key extends string>(
 function checkReferences(stored: Stored, inputs: Inputs, problems: Problems) {
   const colleges = checkIds('id', stored.colleges, inputs.colleges.flat(), problems);
   const courses = checkIds('code', stored.courses, inputs.courses.flat(), problems);
-  const unknown = (kind: string, id: string) =>
-    `there is no ${kind} ${quoted(id)}. Mend it, or import the ${kind}s before or with this file`;
+  const aside = stored === NOTHING ? ', and the sample does not count' : '';
+  function check(row: Place, column: string, kind: string, id: string, known: Set<string>) {
+    if (known.has(id)) return;
+    // One missing college is one problem, however many rows name it.
+    known.add(id);
+    const cause = `there is no ${kind} ${quoted(id)}${aside}. Mend it, or import the ${kind}s before or with this file`;
+    problems.inCell(row, column, cause);
+  }
   for (const rows of [...inputs.seats, ...inputs.cutoffs]) {
     for (const row of rows) {
-      const { collegeId, courseCode } = row;
-      if (!colleges.has(collegeId))
-        problems.inCell(row, 'collegeId', unknown('college', collegeId));
-      if (!courses.has(courseCode))
-        problems.inCell(row, 'courseCode', unknown('course', courseCode));
+      check(row, 'collegeId', 'college', row.collegeId, colleges);
+      check(row, 'courseCode', 'course', row.courseCode, courses);
     }
   }
 }
@@ -94,22 +100,30 @@ export async function planDirectory(
       layout,
       problems
     );
-    const { removed, kept } = scope
-      ? settleLeftOut<Tables[T]>(leftOut, files, scope, policy)
-      : { removed: [], kept: [] };
+    const written = added.concat(changed.map(({ after }) => after));
+    const { removed, kept, inDoubt } = scope
+      ? settleLeftOut<Tables[T]>({ unchanged, written, leftOut }, scope, policy)
+      : { removed: [], kept: [], inDoubt: [] };
     const label: (row: Tables[T]) => string = LABELS[table];
+    if (inDoubt[0]) {
+      problems.inFile(
+        [...new Set(files.flatMap((rows) => rows[0]?.source ?? []))].join(', '),
+        `this may be the whole list of ${table} or a part of it. It leaves out ` +
+          `${formatCount(kept.length + removed.length, 'stored row')}, such as ${label(inDoubt[0])}. ` +
+          'Add --replace to remove them, or --keep-missing to keep them.'
+      );
+    }
     const whole = (row: Tables[T]) => () =>
       `${label(row)}: ${layout.facts.map((fact) => `${fact} ${String(row[fact] ?? '(blank)')}`).join(', ')}`;
     const outcome: Outcome = {
       added: added.length,
-      unchanged,
+      unchanged: unchanged.length,
       changed: changed.map(
         (change) => () => `${label(change.before)}: ${describeChange(change, layout.facts)}`
       ),
       removed: removed.map(whole),
       kept: kept.map(whole),
     };
-    const written = added.concat(changed.map(({ after }) => after));
     const queries: CompiledQuery[] = [
       ...deletions(db, table, removed),
       ...upserts(db, table, written),

@@ -48,15 +48,17 @@ const unpairedQuotes = (line: number) => `the quotation marks in line ${line} do
 /** An open quote that a later line's quote closed has swallowed the rows in between. */
 const runsOn = (cell: string) => cell.startsWith('"') && cell.includes('\n');
 
-function parseAll(text: Buffer, delimiter: string): string[][] {
+function parseAll(text: Buffer, delimiter: string, width: number): string[][] {
+  // The parser builds an error for each row that is not as wide as the first, which a title is not.
+  const firstRow = Buffer.from(`${delimiter.repeat(width - 1)}\n`);
   try {
-    return parse(text, { ...CSV, delimiter });
+    return parse(Buffer.concat([firstRow, text]), { ...CSV, delimiter }).slice(1);
   } catch (cause) {
     if (!(cause instanceof CsvError)) throw cause;
     // The parser names the line on which it gave up, which for an open quote is the last.
     const sound = parse(text, { ...CSV, delimiter, skip_records_with_error: true }).slice(
       0,
-      Number(cause.records)
+      Number(cause.records) - 1
     );
     const line = sound.reduce((sum, cells) => sum + linesIn(cells), 1);
     throw new Error(unpairedQuotes(line), { cause });
@@ -80,14 +82,18 @@ export function readDelimited(
   const text = Buffer.from(decode(bytes).replace(LINE_END, '\n'));
   refuseEndless(text);
   const start = text.subarray(0, 64 * 1024);
-  const rated = DELIMITERS.map((delimiter) => {
+  const rated = DELIMITERS.flatMap((delimiter) => {
     const options = { ...CSV, delimiter, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
-    return { delimiter, rating: Math.max(0, ...parse(start, options).map(rateHeader)) };
+    return parse(start, options).map((cells) => ({
+      delimiter,
+      width: cells.length,
+      rating: rateHeader(cells),
+    }));
   });
-  const best = rated.reduce((a, b) => (b.rating > a.rating ? b : a));
-  const rows = best.rating > 0 ? parseAll(text, best.delimiter) : [];
+  const [best] = rated.sort((a, b) => b.rating - a.rating);
+  const rows = best?.rating ? parseAll(text, best.delimiter, best.width) : [];
   const lines = startingLines(rows);
   const swallowing = lines.find((_, at) => rows[at]?.some(runsOn));
   if (swallowing) throw new Error(unpairedQuotes(swallowing));
-  return { source, rows, lines, cautions: [] };
+  return { source, rows, lines };
 }

@@ -11,6 +11,10 @@ export interface Header {
 /** One known heading, such as `Name`, can be anything. */
 const MIN_KNOWN_HEADINGS = 2;
 
+/** A file of seats or of students may well have an ID, a name and a state in further columns. */
+const SPECIFIC: Kind[] = ['seats', 'students'];
+const GENERAL: Kind[] = ['colleges', 'courses'];
+
 /** Higher for more known headings; of two kinds with as many, for the one that lacks nothing. */
 export function ratingOf(header: Header | undefined): number {
   return header ? header.columns.length * 2 + (header.missing.length === 0 ? 1 : 0) : 0;
@@ -40,7 +44,10 @@ export function headerReader(kinds: Kinds): (cells: string[]) => Header | undefi
         .map(({ name }) => name);
       return { kind, columns: found, missing };
     });
-    const best = fits.reduce((a, b) => (ratingOf(b) > ratingOf(a) ? b : a));
+    const isSpecific = fits.some((fit) => SPECIFIC.includes(fit.kind) && fit.missing.length === 0);
+    const best = fits
+      .filter(({ kind }) => !(isSpecific && GENERAL.includes(kind)))
+      .reduce((a, b) => (ratingOf(b) > ratingOf(a) ? b : a));
     return best.columns.length >= MIN_KNOWN_HEADINGS ? best : undefined;
   };
 }

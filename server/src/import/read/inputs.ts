@@ -51,7 +51,6 @@ export async function readInputs(
     }
     const total = findTotalRow(sheet);
     if (total) notes.push(`Passed over ${describePlace(total)}: it is a total.`);
-    notes.push(...sheet.cautions.filter((caution) => !notes.includes(caution)));
     const rows = readRows(sheet, { header, start: index, end: total?.index }, problems);
     (inputs[header.kind] as Row<Kind>[][]).push(rows);
     onProgress(`Read ${sheet.source}: ${formatCount(rows.length, 'row')} of ${header.kind}`);

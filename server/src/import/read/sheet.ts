@@ -8,8 +8,6 @@ export interface Sheet {
   rows: string[][];
   /** The line of the file on which each row starts. */
   lines: number[];
-  /** What the spreadsheet shows that its cells do not hold. */
-  cautions: string[];
 }
 
 /** An unquoted comma moves every later value of its row into the wrong column. */

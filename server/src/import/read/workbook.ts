@@ -1,25 +1,17 @@
+import { posix } from 'node:path';
+
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 
 import { MEGABYTE } from './files';
+import { attributeOf, fillMerged, paddingOfStyles, tagsOf, withShownZeros } from './formatting';
 import type { Sheet } from './sheet';
 
 const MAX_UNPACKED_BYTES = 150 * MEGABYTE;
 const UNREADABLE =
   'this workbook cannot be read. Save it as an Excel Workbook (.xlsx) with no password, or as CSV.';
 const XML_PART = /\.(xml|rels)$/;
-const CELLS_OR_STYLES = /(worksheets\/[^/]+|styles)\.xml$/;
 const ERROR_CELL = /(<(?:\w+:)?c\s[^>]*?\bt=)"e"/g;
-const CAUTIONS: [sign: RegExp, caution: string][] = [
-  [
-    /mergeCell ref="[A-Z]+(\d+):[A-Z]+(?!\1")\d/,
-    'has cells that are merged across rows. Only the first of those rows has the value',
-  ],
-  [
-    /formatCode="0{2,}"/,
-    'shows zeros before some numbers, which are read without them. Store IDs as text',
-  ],
-];
 
 function unpackedSize(bytes: Buffer): number {
   let size = 0;
@@ -33,20 +25,27 @@ function unpackedSize(bytes: Buffer): number {
 }
 
 /**
- * The reader sees values alone. It gives a failed formula (`#REF!`) as an empty cell, which here
- * means "not known", so such cells are marked as text first. No part can unpack to more than the
- * size that it declares.
+ * Gives the workbook for the reader, and each sheet's merged ranges. The reader gives a failed
+ * formula (`#REF!`) as an empty cell, which here means "not known", so such cells are marked as
+ * text first. No part can unpack to more than the size that it declares.
  */
-function prepare(bytes: Buffer): { workbook: Buffer; cautions: string[] } {
+function prepare(bytes: Buffer): { workbook: Buffer; merged: string[][] } {
   const parts = unzipSync(bytes, { filter: ({ name }) => XML_PART.test(name) });
-  const cautions = new Set<string>();
-  for (const [name, content] of Object.entries(parts)) {
-    if (!CELLS_OR_STYLES.test(name)) continue;
-    const xml = strFromU8(content);
-    parts[name] = strToU8(xml.replace(ERROR_CELL, '$1"str"'));
-    for (const [sign, caution] of CAUTIONS) if (sign.test(xml)) cautions.add(caution);
-  }
-  return { workbook: Buffer.from(zipSync(parts, { level: 0 }).buffer), cautions: [...cautions] };
+  const xmlOf = (name: string) => strFromU8(parts[name] ?? new Uint8Array());
+  const padding = paddingOfStyles(xmlOf('xl/styles.xml'));
+  const targets = new Map(
+    tagsOf(xmlOf('xl/_rels/workbook.xml.rels'), 'Relationship').map((tag) => [
+      attributeOf(tag, 'Id'),
+      attributeOf(tag, 'Target'),
+    ])
+  );
+  const merged = tagsOf(xmlOf('xl/workbook.xml'), 'sheet').map((tag) => {
+    const name = posix.resolve('/xl', targets.get(attributeOf(tag, 'id')) ?? '').slice(1);
+    const xml = xmlOf(name);
+    parts[name] = strToU8(withShownZeros(xml.replace(ERROR_CELL, '$1"str"'), padding));
+    return tagsOf(xml, 'mergeCell').map((merge) => attributeOf(merge, 'ref') ?? '');
+  });
+  return { workbook: Buffer.from(zipSync(parts, { level: 0 }).buffer), merged };
 }
 
 async function orUnreadable<T>(read: () => T | Promise<T>): Promise<T> {
@@ -72,13 +71,17 @@ export async function readWorkbook(path: string, bytes: Buffer): Promise<Sheet[]
     );
   }
   return orUnreadable(async () => {
-    const { workbook, cautions } = prepare(bytes);
+    const { workbook, merged } = prepare(bytes);
     const sheets = await readXlsxFile(workbook);
-    return sheets.map(({ sheet, data }) => ({
-      source: sheets.length > 1 ? `${path}, sheet ${sheet}` : path,
-      rows: data.map((cells) => cells.map(textOf)),
-      lines: data.map((_, index) => index + 1),
-      cautions: cautions.map((caution) => `${path} ${caution}.`),
-    }));
+    return sheets.map(({ sheet, data }, at) => {
+      // Whatever its type says, a sheet that holds only a chart has no data.
+      const rows = ((data as typeof data | undefined) ?? []).map((cells) => cells.map(textOf));
+      fillMerged(rows, merged[at] ?? []);
+      return {
+        source: sheets.length > 1 ? `${path}, sheet ${sheet}` : path,
+        rows,
+        lines: rows.map((_, index) => index + 1),
+      };
+    });
   });
 }

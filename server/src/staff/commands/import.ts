@@ -14,6 +14,8 @@ interface Options {
   details?: boolean;
 }
 
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+
 function columnsHelp(): string {
   const kinds = Object.entries(kindsWith([])).map(([kind, columns]) => [
     `  ${kind}`,
@@ -30,8 +32,8 @@ export function addImportCommand(program: Command, context: Context): void {
     .summary('load colleges, courses, seats, cutoffs and students from files')
     .description(
       `Load CSV, TSV or XLSX files, up to ${MAX_IMPORT_BYTES / MEGABYTE} MB at a time, in any order and all or nothing. ` +
-        'New rows are added and known rows are corrected. A file that repeats stored cutoffs or seats ' +
-        `but drops a few (up to ${MAX_DROPPED_ROWS}) removes those; the summary lists them, and a copy is saved.`
+        'New rows are added and known rows are corrected. A file that repeats all stored cutoffs or seats ' +
+        `but a few (up to ${MAX_DROPPED_ROWS}) removes those; the summary lists them, and a copy is saved.`
     )
     .argument('<path...>', 'files, or folders of files')
     .option('--dry-run', 'check the files and show what would change, but save nothing')
@@ -47,17 +49,23 @@ export function addImportCommand(program: Command, context: Context): void {
     .addHelpText('after', columnsHelp)
     .action(async (paths: string[], options: Options) => {
       const { importPaths } = await import('../../import/importPaths');
-      const report = await withDatabase(context, (db, config) => {
-        context.report(`Database: ${databaseName(config)}`);
-        return importPaths(db, paths, {
-          dataDir: config.dataDir,
-          dryRun: options.dryRun,
-          passwordsFile: options.passwords,
-          leftOut: options.replace ? 'replace' : options.keepMissing ? 'keep' : 'correct',
-          onProgress: context.report,
+      const carryOn = () => context.report('Too late to stop: the import is being saved.');
+      try {
+        const report = await withDatabase(context, (db, config) => {
+          context.report(`Database: ${databaseName(config)}`);
+          return importPaths(db, paths, {
+            dataDir: config.dataDir,
+            dryRun: options.dryRun,
+            passwordsFile: options.passwords,
+            leftOut: options.replace ? 'replace' : options.keepMissing ? 'keep' : 'correct',
+            onProgress: context.report,
+            onCommitting: () => STOP_SIGNALS.forEach((signal) => process.on(signal, carryOn)),
+          });
         });
-      });
-      context.print(summarise(report, options));
+        context.print(summarise(report, options));
+      } finally {
+        for (const signal of STOP_SIGNALS) process.off(signal, carryOn);
+      }
     });
   withExamples(
     command,
