@@ -95,7 +95,7 @@ describe.runIf(canRun)('the core job on real data', { timeout: 240_000 }, () => 
   it('takes both timed parts, and shows the aim, the rankings and the suggestions', async () => {
     const sheet = answerSheet(surgeon);
     await phone.open('assessment');
-    for (const { id, questions } of publicParts(builtInQuestionSet)) {
+    for (const { questions } of publicParts(builtInQuestionSet)) {
       await phone.button('Start').click();
       await phone.page.getByRole('timer').filter({ visible: true }).first().waitFor();
       for (const question of questions) {

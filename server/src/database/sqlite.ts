@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -14,6 +14,8 @@ import {
   SqliteQueryCompiler,
   type TransactionSettings,
 } from 'kysely';
+
+import { makeFolder } from './makeFolder';
 
 /** How long a write waits for another process's, such as an import. */
 const BUSY_TIMEOUT_MS = 30_000;
@@ -87,7 +89,7 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 function openFile(dataDir: string) {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  makeFolder(dataDir);
   const file = sqliteFile(dataDir);
   // SQLite gives its journal files this mode too. An existing file is left unopened, since closing
   // it would drop the locks that this process holds on it.

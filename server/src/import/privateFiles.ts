@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, mkdirSync } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 
 import { stringify } from 'csv-stringify/sync';
 
+import { makeFolder } from '../database/makeFolder';
 import { messageOf } from './problems';
 
 /** With a byte-order mark for Excel, and with no cell that a spreadsheet would run as a formula. */
@@ -19,13 +19,6 @@ export function datedPath(folder: string, name: string, extension: string): stri
 
 export const alreadyExists = (path: string): Error =>
   new Error(`${path} exists already and is left as it is. Give another name.`);
-
-/** Node's recursive `mkdir` never returns where a folder exists but answers "no such file". */
-function makeFolder(path: string): void {
-  if (existsSync(path)) return;
-  makeFolder(dirname(path));
-  mkdirSync(path, { mode: 0o700 });
-}
 
 /** Only its owner can read the file. It is on the disk when this returns, and replaces no other. */
 export async function writePrivateFile(path: string, content: string): Promise<void> {
