@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useSingleTap } from '~/hooks/useSingleTap';
 import { useAppearance } from '~/styles/appearance';
 
 interface OverlayProps {
@@ -15,6 +17,9 @@ interface OverlayProps {
 /** The layer under a sheet or a dialog. Android's Back closes the keyboard, then this. */
 export function Overlay({ label, onClose, closesOnScrim = true, children }: OverlayProps) {
   const { colors } = useAppearance();
+  const scrimTap = useSingleTap(closesOnScrim ? onClose : undefined);
+  // It lies above every screen, so it steps aside while its own is not in front.
+  if (!useIsFocused()) return null;
   return (
     <Modal
       transparent
@@ -27,7 +32,7 @@ export function Overlay({ label, onClose, closesOnScrim = true, children }: Over
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={closesOnScrim ? onClose : undefined}
+          {...scrimTap}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
         {children}

@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useSingleTap } from '~/hooks/useSingleTap';
 import { metrics } from '~/styles/theme';
 
 interface TappableProps extends Omit<PressableProps, 'style'> {
@@ -13,10 +14,12 @@ interface TappableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** Anything that takes a tap: large enough for a thumb, and dimmed while pressed. */
-export function Tappable({ style, role = 'button', ...props }: TappableProps) {
+export function Tappable({ style, role = 'button', onPress, ...props }: TappableProps) {
+  const tap = useSingleTap(onPress);
   return (
     <Pressable
       {...props}
+      {...tap}
       role={role}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

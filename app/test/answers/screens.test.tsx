@@ -47,6 +47,34 @@ it('closes the palette on Back, and stays in the part', async () => {
   expect(screen.getByText('Statement 2 of P1')).toBeVisible();
 });
 
+/** A touch at the same spot of the screen, at `time` milliseconds. */
+async function touch(time, name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  const event = { timeStamp: time, nativeEvent: { pageX: 99, pageY: 600 } };
+  fireEvent(control, 'touchStart', event);
+  fireEvent.press(control, event);
+}
+
+it('neither answers nor starts a timer by the second half of a double tap', async () => {
+  const { account, device } = await signedInPhone();
+  launch(device, 'assessment');
+  await touch(1000, 'Start');
+  await touch(1200, 'Agree', 'radio');
+  expect(screen.getByRole('radio', { name: 'Agree' })).not.toBeChecked();
+  await touch(2000, 'Next');
+  await touch(2200, 'Next');
+  await touch(3000, 'Agree', 'radio');
+  await see('Saved');
+  expect(storedPicks(account)).toEqual({ 'P1-3': '3' });
+
+  await touch(3500, 'Submit part');
+  await touch(4000, 'Submit');
+  await touch(4200, 'Start');
+  await touch(5000, 'Refresh');
+  await see('Not started');
+  expect(account.attempts.all()).toHaveLength(1);
+});
+
 it('shows a pick at once, and takes it back if the phone cannot store it', async () => {
   const { device, account } = await inPartOne();
   const db = await device.openDatabase('student.db');

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import type { CachedDirectory } from '~/cache/directory';
@@ -36,8 +35,6 @@ export function CollegeDetail(props: CollegeDetailProps) {
   );
   const leadCourse = page.courses.find(({ code }) => code === lead.courseCode);
   const openCourse = page.courses.find(({ code }) => code === choice?.courseCode);
-  // A sheet lies above every screen, so it steps aside for the next college and returns with Back.
-  const inFront = useIsFocused() && !explaining;
 
   return (
     <>
@@ -71,7 +68,7 @@ export function CollegeDetail(props: CollegeDetailProps) {
         </Text>
         <NoticesLink />
       </Card>
-      {choice && openCourse && inFront && (
+      {choice && openCourse && !explaining && (
         <CourseSheet
           page={page}
           course={openCourse}
