@@ -102,6 +102,21 @@ describeInBrowser('signing in', ({ site, newPhone }) => {
     await phone.see('Forgot password');
   });
 
+  it('leads the next student to none of the last one’s addresses by Back', async () => {
+    const phone = await newPhone();
+    const { page } = phone;
+    const { addStudent } = site().server;
+    await phone.signIn(await addStudent(), 'rank-scope/results?rank=4321&category=SC');
+    await page.waitForURL(/4321/);
+    await phone.open('profile');
+    await phone.button('Sign out').click();
+    await phone.submitSignIn(await addStudent());
+    await page.waitForURL(/colleges$/);
+    await page.goBack();
+    await phone.tab('Profile').waitFor();
+    expect(page.url()).not.toContain('4321');
+  });
+
   it('tells a second tab to wait for the first, and opens once that is closed', async () => {
     const phone = await newPhone();
     await phone.signIn(await site().server.addStudent());

@@ -10,6 +10,8 @@ import { useDirectoryUpkeep } from '~/queries/directory';
 import { useInstitute } from '~/queries/institute';
 import type { Student } from '~/session/sessions';
 
+import { retireHistory } from './retireHistory';
+
 interface SignedInProps {
   student: Student;
   user: User;
@@ -35,6 +37,7 @@ export function SignedIn({ student, user, children }: SignedInProps) {
     return onWakeUp(renew);
   }, [student]);
 
+  useEffect(() => retireHistory, [student]);
   useEffect(() => student.sitting.run(), [student]);
   useEffect(() => onWakeUp(student.sitting.wake), [student]);
 
