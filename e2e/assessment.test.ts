@@ -61,6 +61,15 @@ describeInBrowser('the timed assessment', ({ site, newPhone }) => {
     await phone.see('3/71 answered');
   });
 
+  it('opens the palette at the current question', async () => {
+    const { phone } = await inPartOne({ width: 320, height: 568 });
+    await phone.tab('Working life').click();
+    await phone.button('Question palette').click();
+    const top = async (name) => (await phone.button(name).boundingBox())?.y ?? NaN;
+    const inView = async () => (await top(/, current$/)) + 44 < (await top(/first unanswered/));
+    await expect.poll(inView).toBe(true);
+  });
+
   it('acceptance check 8: timer expiry', async () => {
     const { phone, attempts, leave } = await inPartOne();
     await leave(50_000);

@@ -1,5 +1,8 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useState } from 'react';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,6 +25,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Opens at full height whatever it holds, so that the keyboard cannot cover its header. */
   tall?: boolean;
+  /** How far down its content to scroll once it has opened. */
+  scrollTo?: number;
   children: ReactNode;
 }
 
@@ -35,7 +40,8 @@ const Handle = () => {
 };
 
 /** A bottom sheet that fits its content and scrolls the rest. It is open while it is rendered. */
-export function Sheet({ title, onClose, header, footer, tall = false, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  const { title, onClose, header, footer, tall = false, scrollTo = 0, children } = props;
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const tallest = (useWindowDimensions().height - insets.top) * TALLEST_SHARE;
@@ -43,6 +49,13 @@ export function Sheet({ title, onClose, header, footer, tall = false, children }
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const needed = HANDLE_HEIGHT + headerHeight + contentHeight + footerHeight;
+  const content = useRef<BottomSheetScrollViewMethods>(null);
+  const [opened, setOpened] = useState(false);
+
+  // The library holds the content at its top until the sheet stands still.
+  useEffect(() => {
+    if (opened && scrollTo > 0) content.current?.scrollTo({ y: scrollTo });
+  }, [opened, scrollTo]);
 
   return (
     <Overlay label={title} onClose={onClose}>
@@ -52,6 +65,7 @@ export function Sheet({ title, onClose, header, footer, tall = false, children }
         enablePanDownToClose
         enableOverDrag={false}
         animationConfigs={OPENING}
+        onChange={(index) => setOpened(index === 0)}
         onClose={onClose}
         accessible={false}
         accessibilityRole={null}
@@ -72,7 +86,7 @@ export function Sheet({ title, onClose, header, footer, tall = false, children }
           </View>
           {header}
         </View>
-        <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView ref={content} tabIndex={0} keyboardShouldPersistTaps="handled">
           <View
             style={styles.content}
             onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}

@@ -1,4 +1,5 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import type { Question } from '@mcg/core';
 
@@ -16,6 +17,8 @@ import { PART_NAMES } from '../wording';
 
 /** The width of screen that one column of numbers needs, with its share of the margins. */
 const COLUMN_WIDTH = 53;
+/** Two rows stay in view above the current one. */
+const LEAD_HEIGHT = 100;
 
 const LEGEND = [
   { label: 'Answered', answered: true, current: false },
@@ -34,21 +37,25 @@ function shapeOf(colors: Colors, answered: boolean, current: boolean) {
   };
 }
 
+const reportTop = (report: (top: number) => void) => (event: LayoutChangeEvent) =>
+  report(event.nativeEvent.layout.y);
+
 interface NumberCellProps {
   order: number;
   answered: boolean;
   current: boolean;
   onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-function NumberCell({ order, answered, current, onPress }: NumberCellProps) {
+function NumberCell({ order, answered, current, onPress, onLayout }: NumberCellProps) {
   const { colors } = useAppearance();
   const width = Math.min(useWindowDimensions().width, metrics.maxWidth);
   // Rounded down, so that a full row never adds up to more than the whole.
   const percent = Math.floor(1000 / Math.floor(width / COLUMN_WIDTH)) / 10;
   const state = `${answered ? 'answered' : 'unanswered'}${current ? ', current' : ''}`;
   return (
-    <View style={[styles.cell, { width: `${percent}%` }]}>
+    <View onLayout={onLayout} style={[styles.cell, { width: `${percent}%` }]}>
       <Tappable
         aria-label={`Question ${order}, ${state}`}
         onPress={onPress}
@@ -74,6 +81,8 @@ export function Palette({ progress, current, onChoose, onSubmit, onClose }: Pale
   const { colors } = useAppearance();
   const { part, picks } = progress;
   const firstBlank = part.questions.find(({ id }) => !picks.has(id));
+  const [sectionTop, setSectionTop] = useState(0);
+  const [cellTop, setCellTop] = useState(0);
 
   const legend = (
     <Row wrap style={styles.legend}>
@@ -99,12 +108,22 @@ export function Palette({ progress, current, onChoose, onSubmit, onClose }: Pale
   );
 
   return (
-    <Sheet title="Question palette" onClose={onClose} header={legend} footer={footer}>
+    <Sheet
+      title="Question palette"
+      onClose={onClose}
+      header={legend}
+      footer={footer}
+      scrollTo={sectionTop + Math.max(0, cellTop - LEAD_HEIGHT)}
+    >
       {part.sections.map((section) => {
         const questions = part.questions.filter(({ sectionId }) => sectionId === section.id);
         const done = questions.filter(({ id }) => picks.has(id)).length;
         return (
-          <View key={section.id} style={styles.section}>
+          <View
+            key={section.id}
+            onLayout={section.id === current.sectionId ? reportTop(setSectionTop) : undefined}
+            style={styles.section}
+          >
             <Row>
               <Text role="heading" aria-level={3} weight="medium" style={styles.title}>
                 {section.title}
@@ -120,6 +139,7 @@ export function Palette({ progress, current, onChoose, onSubmit, onClose }: Pale
                   answered={picks.has(question.id)}
                   current={question.id === current.id}
                   onPress={() => onChoose(question)}
+                  onLayout={question.id === current.id ? reportTop(setCellTop) : undefined}
                 />
               ))}
             </Row>
