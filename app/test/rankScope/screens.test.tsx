@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Keyboard, KeyboardAvoidingView, Modal } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Linking, Modal } from 'react-native';
 
 import { MAX_SAVED_SEARCHES, newSavedSearchSchema } from '@mcg/core';
 
@@ -175,4 +175,22 @@ it('presets the form from its address, and says what it left out', async () => {
 it('says so when the institute has loaded no closing ranks', async () => {
   await openAt('rank-scope', { content: contentWithRanks([]) });
   await see('No closing ranks yet');
+});
+
+it('names preset filters beside Estimate, since their fields can be out of sight', async () => {
+  await openAt('rank-scope?managements=government');
+  await see('Only Government');
+});
+
+it('sets a picker aside while another screen is in front', async () => {
+  await openAt('rank-scope');
+  await tap(/^States/);
+  expect(screen.UNSAFE_queryByType(Modal)).not.toBeNull();
+  await act(async () => {
+    for (const [, follow] of jest.mocked(Linking.addEventListener).mock.calls.slice(-1)) {
+      follow({ url: 'medicalcollegeguide://profile' });
+    }
+  });
+  await see('Sign out');
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
 });

@@ -8,6 +8,7 @@ import { Button } from '~/components/Button';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
+import { Text } from '~/components/Text';
 import type { TabProps } from '~/navigation/types';
 import { useDirectorySync } from '~/queries/directory';
 import { useEstimateAhead } from '~/queries/estimate';
@@ -19,6 +20,7 @@ import { FilterFields } from './components/FilterFields';
 import { MoreOptions } from './components/MoreOptions';
 import { useAdoptSearch } from './useAdoptSearch';
 import { useSearchForm } from './useSearchForm';
+import { describeFilters } from './wording';
 
 const TITLE = 'Rank Scope';
 
@@ -32,6 +34,8 @@ function Form({
   const form = useSearchForm(directory, route.params);
   const rankInput = useRef<TextInput>(null);
   const refusal = form.errorOf('quotas');
+  // Other screens preset the filters, whose fields lie below the fold of a small phone.
+  const filters = describeFilters(form.values, directory.courses);
   useEstimateAhead(form.search);
 
   function estimate() {
@@ -55,6 +59,15 @@ function Form({
       footer={
         <>
           {refusal && <Notice tone="accent" text={refusal} />}
+          {filters !== '' && (
+            <Text
+              size="tiny"
+              color="quiet"
+              centered
+              numberOfLines={2}
+              maxScale={1.3}
+            >{`Only ${filters}`}</Text>
+          )}
           <Button label="Estimate" onPress={estimate} />
         </>
       }

@@ -26,7 +26,10 @@ export const courseNames = (codes: readonly string[], courses: readonly Course[]
   });
 
 /** The courses, states and managements that narrow a search. Empty when none does. */
-export const describeFilters = (search: Search, courses: readonly Course[]): string =>
+export const describeFilters = (
+  search: Pick<Search, 'courseCodes' | 'states' | 'managements'>,
+  courses: readonly Course[]
+): string =>
   [courseNames(search.courseCodes, courses), search.states, search.managements.map(managementLabel)]
     .filter((names) => names.length > 0)
     .map(shortList)
