@@ -157,3 +157,20 @@ it('follows a correction that is downloaded while the page is open', async () =>
   await act(async () => returnToForeground());
   expect(await screen.findByText('777')).toBeVisible();
 });
+
+it('lets a student check again while the institute has loaded no colleges', async () => {
+  const { directory, ...content } = collegeContent();
+  const empty = {
+    ...directory,
+    colleges: [],
+    seats: [],
+    years: [],
+    updatedAt: '2026-01-01T00:00:00.000Z',
+  };
+  const { server, device } = await signedInPhone({ content: { ...content, directory: empty } });
+  launch(device, 'colleges');
+  await screen.findByText('No colleges yet');
+  server.content.directory = directory;
+  await tap('Check again');
+  expect(await screen.findByText('Riverside Medical College')).toBeVisible();
+});

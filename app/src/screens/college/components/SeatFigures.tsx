@@ -5,7 +5,6 @@ import { formatNumber } from '@mcg/core';
 import type { CollegePage, QuotaSeat } from '~/college/page';
 import type { Trend } from '~/college/seatHistory';
 import { ABSENCE_LABELS, ACCESS_LABELS } from '~/college/wording';
-import { Icon } from '~/components/Icon';
 import { MarkTag } from '~/components/MarkTag';
 import { Tag } from '~/components/Tag';
 import { Text } from '~/components/Text';
@@ -14,21 +13,18 @@ import { gapLabel, quotaLabel } from '~/text/seats';
 
 const FIGURE_WIDTH = 72;
 
-/** The arrow points as the chart does: up is harder. */
-function trendLook({ change }: Trend) {
-  if (change === null) return { icon: null, label: 'Not comparable' } as const;
-  if (change === 0) return { icon: 'arrow-right', label: 'Same' } as const;
-  return change < 0
-    ? ({ icon: 'trending-up', label: 'Harder' } as const)
-    : ({ icon: 'trending-down', label: 'Easier' } as const);
+/** A word and no arrow: a seat gets harder as its number falls, so either direction misleads. */
+function trendLabel({ change }: Trend): string {
+  if (change === null) return 'Not comparable';
+  if (change === 0) return 'Same';
+  return change < 0 ? 'Harder' : 'Easier';
 }
 
 /** One quota of a course: its mark, then its closing rank in each year. */
 export function SeatFigures({ page, seat }: { page: CollegePage; seat: QuotaSeat }) {
   const { fontScale } = useAppearance();
-  const { verdict, history } = seat;
+  const { verdict, history, trend } = seat;
   const accessLabel = ACCESS_LABELS[seat.access];
-  const trend = seat.trend && trendLook(seat.trend);
   return (
     <View style={styles.seat}>
       <View style={styles.line}>
@@ -63,12 +59,9 @@ export function SeatFigures({ page, seat }: { page: CollegePage; seat: QuotaSeat
           </View>
         ))}
         {trend && (
-          <View style={styles.trend}>
-            {trend.icon && <Icon name={trend.icon} size={14} color="quiet" />}
-            <Text size={trend.icon ? 'small' : 'tiny'} color="quiet">
-              {trend.label}
-            </Text>
-          </View>
+          <Text size={trend.change === null ? 'tiny' : 'small'} color="quiet" style={styles.trend}>
+            {trendLabel(trend)}
+          </Text>
         )}
       </View>
     </View>
@@ -90,12 +83,5 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   figure: { width: '30%' },
   absence: { paddingTop: 4 },
-  trend: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-end',
-    marginLeft: 'auto',
-    gap: 4,
-    paddingBottom: 1,
-  },
+  trend: { alignSelf: 'flex-end', marginLeft: 'auto', paddingBottom: 1 },
 });

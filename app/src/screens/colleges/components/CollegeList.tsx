@@ -16,6 +16,7 @@ import { Text } from '~/components/Text';
 import { SearchBox } from '~/components/TextField';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
 import { useColleges } from '~/queries/colleges';
+import { useDirectorySync } from '~/queries/directory';
 import { metrics } from '~/styles/theme';
 
 import { CollegeRow } from './CollegeRow';
@@ -31,6 +32,7 @@ const keyOf = ({ id }: IndexedCollege) => id;
 
 export function CollegeList({ directory }: { directory: CachedDirectory }) {
   const { data: colleges, error, refetch } = useColleges();
+  const { refresh } = useDirectorySync();
   const [filters, setFilters] = useState(NO_FILTERS);
   const list = useRef<FlashListRef<IndexedCollege>>(null);
   const shown = useMemo(() => filterColleges(colleges ?? [], filters), [colleges, filters]);
@@ -44,11 +46,15 @@ export function CollegeList({ directory }: { directory: CachedDirectory }) {
   if (!colleges) return <Skeleton />;
   if (colleges.length === 0) {
     return (
-      <EmptyState
-        icon="book-open"
-        title="No colleges yet"
-        hint="Your institute has not loaded any."
-      />
+      <>
+        <DirectoryBanners />
+        <EmptyState
+          icon="book-open"
+          title="No colleges yet"
+          hint="Your institute has not loaded any."
+          action={{ label: 'Check again', onPress: () => void refresh() }}
+        />
+      </>
     );
   }
   return (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MAX_DIRECTORY_COURSES } from '@mcg/core';
 
@@ -29,6 +30,7 @@ function FilterChip<Value extends string>({ options, ...picker }: FilterChipProp
   return (
     <>
       <Chip
+        fill
         label={count > 0 ? `${picker.title} (${count})` : picker.title}
         active={count > 0}
         onPress={() => setOpen(true)}
@@ -46,7 +48,7 @@ interface FilterChipsProps {
 
 export function FilterChips({ directory, filters, onChange }: FilterChipsProps) {
   return (
-    <Row wrap>
+    <Row wrap style={styles.chips}>
       <FilterChip
         title="State"
         options={() => stateOptions(directory)}
@@ -69,3 +71,5 @@ export function FilterChips({ directory, filters, onChange }: FilterChipsProps) 
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ chips: { gap: 6 } });
