@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { launch, returnToForeground, signedInPhone } from '../support/launch';
+import { launch, returnToForeground, signedInPhone, tap } from '../support/launch';
 import { runApp } from '../support/sitting';
 
 const PREPARING = 'Your result is being prepared';
@@ -49,4 +49,22 @@ it('shows a result as being prepared when Part 2 was submitted offline', async (
   server.failure = () => 'offline';
   launch(device, 'result');
   expect(await screen.findByText(PREPARING)).toBeVisible();
+});
+
+it('says on the Result screen how many answers did not count, until that is read', async () => {
+  const { server, account, device } = await signedInPhone();
+  account.attempts.submit(account.attempts.start('P1').id);
+  const { sitting, stop } = await runApp(server, account, device);
+  stop();
+  await sitting.start('P2');
+  server.clock.advance(-5000);
+  account.attempts.submit(account.attempts.start('P2').id);
+  account.attempts.score(findings('Submitted on another phone'));
+  await sitting.pick('P2', 'P2-1', '3');
+
+  launch(device, 'result');
+  await screen.findByText('1 answer did not count. The part had already closed.');
+  await screen.findByText('Submitted on another phone');
+  await tap('OK');
+  await waitFor(() => expect(screen.queryByText(/did not count/)).toBeNull());
 });

@@ -1,6 +1,18 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// Queries report on a timer, which can fall between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// These libraries' components redraw on timers of their own, which a test cannot wrap in act().
+const SELF_TIMED = ['BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
+const logError = console.error;
+console.error = (message, ...values) => {
+  const expected = String(message).includes('not wrapped in act') && SELF_TIMED.includes(values[0]);
+  if (!expected) logError(message, ...values);
+};
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
