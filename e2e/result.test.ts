@@ -87,7 +87,7 @@ describeInBrowser('the result', ({ site, newPhone }) => {
     await sit(student, {});
     await phone.button('Refresh').click();
     await phone.see('We could not prepare your result; contact the institute');
-    await phone.see('You answered 0 of 140 questions, and a result needs at least 70.');
+    await phone.see('You answered 0 of 140 scored questions, and a result needs at least 70.');
     expect(await accessViolations(phone.page)).toEqual([]);
     await phone.button('Back').click();
     await phone.tab('Assessment').waitFor();

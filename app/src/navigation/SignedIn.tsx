@@ -4,13 +4,12 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import type { User } from '@mcg/core';
 
 import { StudentContext } from '~/hooks/student';
+import { retireHistory } from '~/platform/retireHistory';
 import { onWakeUp } from '~/platform/wakeUps';
 import { createQueryClient } from '~/queries/client';
 import { useDirectoryUpkeep } from '~/queries/directory';
 import { useInstitute } from '~/queries/institute';
 import type { Student } from '~/session/sessions';
-
-import { retireHistory } from './retireHistory';
 
 interface SignedInProps {
   student: Student;

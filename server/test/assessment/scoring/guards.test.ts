@@ -22,7 +22,7 @@ describe('failures', () => {
   test.each([0, 1, 69])('%i answers are too few', (count) => {
     expect(withAnswers(count)).toEqual({
       ...NO_FINDINGS,
-      failureReason: `You answered ${count} of 140 questions, and a result needs at least 70.`,
+      failureReason: `You answered ${count} of 140 scored questions, and a result needs at least 70.`,
     });
   });
 

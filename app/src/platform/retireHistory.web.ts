@@ -1,4 +1,4 @@
-import { screenPathPrefix } from '~/platform/addresses';
+import { screenPathPrefix } from './addresses';
 
 const KEY = 'retiredHistory';
 
