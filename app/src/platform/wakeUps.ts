@@ -1,6 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
+// NetInfo would otherwise probe a Google address. The app uses only its word that a link is up.
+// Configuring drops every listener, so it comes before the first.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /** Calls `listener` when the app returns to the foreground or the network seems to be back. */
 export function onWakeUp(listener: () => void): () => void {
   const foreground = AppState.addEventListener('change', (state) => {

@@ -4,7 +4,7 @@ import type { Device } from '~/services';
 import type { Database, SqlValue } from '~/storage/Database';
 import type { KeyValueStore } from '~/storage/KeyValueStore';
 
-/** better-sqlite3 would bind every number as REAL, where expo-sqlite binds a whole one as INTEGER. */
+/** better-sqlite3 would bind every number as REAL, as iOS does. Android binds a whole one as INTEGER. */
 const bindable = (params: SqlValue[]) =>
   params.map((value) => (Number.isInteger(value) ? BigInt(value as number) : value));
 
