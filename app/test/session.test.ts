@@ -39,6 +39,13 @@ describe('a session', () => {
     expect(sessions.current()).not.toBeNull();
   });
 
+  it('gives way to sign-in while its token cannot be decrypted, and resumes once it can', async () => {
+    const { device, account } = await signedInPhone();
+    jest.spyOn(device.secrets, 'getItem').mockRejectedValueOnce(new Error('Could not decrypt'));
+    expect((await openServices(device)).sessions.current()).toBeNull();
+    expect((await openServices(device)).sessions.current().id).toBe(account.user.id);
+  });
+
   it('outlasts a missing entitlement, and learns of it', async () => {
     const { account, api, store } = await resumed();
     account.user.entitlements = ['colleges'];

@@ -72,10 +72,12 @@ export async function loadSessions(dependencies: Dependencies): Promise<Sessions
   }
 
   const storedUser = parseStored(userSchema, await settings.getItem(USER_KEY));
-  const stored = parseStored(storedTokenSchema, await secrets.getItem(TOKEN_KEY));
+  // A token that cannot be decrypted must not bar sign-in. It stays, as the next launch may read it.
+  const secret = await secrets.getItem(TOKEN_KEY).catch(() => undefined);
+  const stored = parseStored(storedTokenSchema, secret);
   // The iOS keychain outlives the app, so a token without its user is an earlier install's.
   if (storedUser && stored?.userId === storedUser.id) await begin(storedUser, stored.token);
-  else await end(null);
+  else if (secret !== undefined) await end(null);
 
   return {
     current: () => current,
