@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppearance } from '~/styles/appearance';
@@ -44,11 +44,14 @@ export function Sheet(props: SheetProps) {
   const { title, onClose, header, footer, tall = false, scrollTo = 0, children } = props;
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
-  const tallest = (useWindowDimensions().height - insets.top) * TALLEST_SHARE;
+  const windowHeight = useWindowDimensions().height;
+  const tallest = (windowHeight - insets.top) * TALLEST_SHARE;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const needed = HANDLE_HEIGHT + headerHeight + contentHeight + footerHeight;
+  const height = tall ? tallest : Math.min(needed, tallest);
+  const bodyTop = windowHeight - height + HANDLE_HEIGHT;
   const content = useRef<BottomSheetScrollViewMethods>(null);
   const [opened, setOpened] = useState(false);
 
@@ -60,7 +63,7 @@ export function Sheet(props: SheetProps) {
   return (
     <Overlay label={title} onClose={onClose}>
       <BottomSheet
-        snapPoints={[tall ? tallest : Math.min(needed, tallest)]}
+        snapPoints={[height]}
         enableDynamicSizing={false}
         enablePanDownToClose
         enableOverDrag={false}
@@ -74,32 +77,39 @@ export function Sheet(props: SheetProps) {
         backgroundComponent={null}
         style={[styles.sheet, { backgroundColor: colors.background }]}
       >
-        <View
-          style={styles.header}
-          onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+        {/* No phone resizes the sheet for the keyboard, which may cover only the footer's inset. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={bodyTop - insets.bottom}
+          style={styles.body}
         >
-          <View style={styles.titleRow}>
-            <Heading maxScale={1.4} style={styles.title}>
-              {title}
-            </Heading>
-            <IconButton label="Close" icon="x" onPress={onClose} />
-          </View>
-          {header}
-        </View>
-        <BottomSheetScrollView ref={content} tabIndex={0} keyboardShouldPersistTaps="handled">
           <View
-            style={styles.content}
-            onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+            style={styles.header}
+            onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
           >
-            {children}
+            <View style={styles.titleRow}>
+              <Heading maxScale={1.4} style={styles.title}>
+                {title}
+              </Heading>
+              <IconButton label="Close" icon="x" onPress={onClose} />
+            </View>
+            {header}
           </View>
-        </BottomSheetScrollView>
-        <View
-          style={[styles.footer, { paddingBottom: insets.bottom + metrics.gap }]}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
-          {footer}
-        </View>
+          <BottomSheetScrollView ref={content} tabIndex={0} keyboardShouldPersistTaps="handled">
+            <View
+              style={styles.content}
+              onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          <View
+            style={[styles.footer, { paddingBottom: insets.bottom + metrics.gap }]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardAvoidingView>
       </BottomSheet>
     </Overlay>
   );
@@ -120,6 +130,7 @@ const styles = StyleSheet.create({
   },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
   grip: { width: 36, height: 4, borderRadius: 2 },
+  body: { flex: 1 },
   header: { ...column, paddingBottom: metrics.gap },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },

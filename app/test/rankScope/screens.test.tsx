@@ -78,6 +78,14 @@ it('closes the keyboard on Back, then the course filter, and stays on the form',
   expect(screen.getByRole('switch', { name: 'All courses' })).not.toBeChecked();
 });
 
+it('lifts the course filter’s options and buttons above the keyboard', async () => {
+  await openAt('rank-scope');
+  await tap('All courses', 'switch');
+  const lifted = screen.UNSAFE_getByType(Modal).findByType(KeyboardAvoidingView);
+  expect(within(lifted).getByText('MD Paediatrics')).toBeVisible();
+  expect(within(lifted).getByText('Done')).toBeVisible();
+});
+
 it('closes the keyboard on Back, then Save search, and stays on the results', async () => {
   await openAt('rank-scope/results?rank=900');
   await tap('Save search');
