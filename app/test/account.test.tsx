@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { createFakeServer } from '~/api/fake/fakeServer';
 
@@ -25,6 +25,7 @@ it('asks for both fields before it calls the server', async () => {
   await tap('Sign in');
   expect(await screen.findByText('Enter your e-mail')).toBeVisible();
   expect(screen.getByText('Enter your password')).toBeVisible();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your e-mail');
   expect(server.calls).not.toContain('signIn');
 });
 

@@ -9,6 +9,6 @@ export async function readJson<T>(
   sql: string,
   params: SqlValue[]
 ): Promise<T | null> {
-  const [row] = await db.getAllAsync<{ json: string }>(sql, params);
+  const row = await db.getFirstAsync<{ json: string }>(sql, params);
   return row ? (JSON.parse(row.json) as T) : null;
 }

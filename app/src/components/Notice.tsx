@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '~/styles/appearance';
 import { type Tone, metrics } from '~/styles/theme';
 
+import { AlertText } from './AlertText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -24,18 +25,14 @@ interface NoticeProps {
 
 export function Notice({ text, tone = 'info', action }: NoticeProps) {
   const { colors } = useAppearance();
+  const Message = tone === 'accent' ? AlertText : Text;
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       <View style={styles.message}>
         <Icon name={ICONS[tone]} size={16} color={tone} />
-        <Text
-          size="small"
-          color={tone}
-          role={tone === 'accent' ? 'alert' : undefined}
-          style={styles.text}
-        >
+        <Message size="small" color={tone} style={styles.text}>
           {text}
-        </Text>
+        </Message>
       </View>
       {action && (
         <Tappable onPress={action.onPress} style={styles.action}>

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useAppearance } from '~/styles/appearance';
 import { fonts, metrics, textSizes } from '~/styles/theme';
 
+import { AlertText } from './AlertText';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -49,11 +50,7 @@ export function TextField(props: InputProps & { trailing?: ReactNode }) {
         {props.label}
       </Text>
       <InputBox {...props} />
-      {props.error && (
-        <Text size="small" color="accent" role="alert">
-          {props.error}
-        </Text>
-      )}
+      {props.error && <AlertText>{props.error}</AlertText>}
     </View>
   );
 }

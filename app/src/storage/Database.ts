@@ -7,6 +7,7 @@ export interface Database {
     sql: string,
     params: SqlValue[]
   ) => Promise<{ changes: number; lastInsertRowId: number }>;
+  getFirstAsync: <Row>(sql: string, params: SqlValue[]) => Promise<Row | null>;
   getAllAsync: <Row>(sql: string, params: SqlValue[]) => Promise<Row[]>;
 }
 

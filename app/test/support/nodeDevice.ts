@@ -27,6 +27,7 @@ export function nodeDatabase(path = ':memory:'): Database {
         const { changes, lastInsertRowid } = sqlite.prepare(sql).run(bindable(params));
         return { changes, lastInsertRowId: lastInsertRowid };
       }),
+    getFirstAsync: (sql, params) => later(() => sqlite.prepare(sql).get(bindable(params)) ?? null),
     getAllAsync: (sql, params) => later(() => sqlite.prepare(sql).all(bindable(params))),
   };
 }
