@@ -11,8 +11,8 @@ import { loadQuestionSet } from './questionSets';
 import { scoreAssessment } from './scoring';
 import { readWithAnswers } from './storedAnswers';
 
-/** Few enough that answers never wait long behind the transaction. */
-const SCORE_AT_ONCE = 50;
+/** Few enough that requests never wait long behind the transaction. */
+const SCORE_AT_ONCE = 20;
 
 const SCORER_FAULT: Findings = { ...NO_FINDINGS, failureReason: 'The server could not score it.' };
 

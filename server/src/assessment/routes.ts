@@ -164,7 +164,12 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
 
   app.get(
     '/result',
-    { config, schema: { summary: "The student's result", response: { 200: resultSchema } } },
+    {
+      config,
+      // A whole class asks while its results are being scored, and each reply is only 3 kB.
+      compress: false,
+      schema: { summary: "The student's result", response: { 200: resultSchema } },
+    },
     async (request) => {
       const result = await resultOf(studentIdOf(request));
       if (!result) throw new Refusal('not_found', { message: 'Part 2 is not submitted yet' });
