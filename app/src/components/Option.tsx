@@ -3,9 +3,9 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
+import { ControlLabel } from './ControlLabel';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
 
 interface OptionProps {
   role: 'radio' | 'checkbox';
@@ -50,14 +50,7 @@ export function Option({ role, label, detail, checked, disabled, onPress, style 
         style,
       ]}
     >
-      <View style={styles.words}>
-        <Text>{label}</Text>
-        {detail && (
-          <Text size="small" color="quiet">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <ControlLabel label={label} detail={detail} />
       <Tick role={role} checked={checked} />
     </Tappable>
   );
@@ -74,7 +67,6 @@ const styles = StyleSheet.create({
     borderWidth: metrics.border,
     borderRadius: metrics.cardRadius,
   },
-  words: { flex: 1 },
   tick: {
     width: 22,
     height: 22,

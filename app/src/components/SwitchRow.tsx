@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
+import { ControlLabel } from './ControlLabel';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
 
 interface SwitchRowProps {
   label: string;
@@ -24,14 +24,7 @@ export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps) {
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <View style={styles.words}>
-        <Text>{label}</Text>
-        {detail && (
-          <Text size="small" color="quiet">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <ControlLabel label={label} detail={detail} />
       <View
         style={[
           styles.track,
@@ -47,7 +40,6 @@ export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: metrics.gap },
-  words: { flex: 1 },
   track: { width: 48, padding: 3, borderRadius: metrics.pillRadius },
   on: { alignItems: 'flex-end' },
   thumb: { width: 22, height: 22, borderRadius: metrics.pillRadius },

@@ -26,7 +26,7 @@ export interface Student {
   sitting: Sitting;
 }
 
-export interface Sessions {
+interface Sessions {
   current: () => Student | null;
   signIn: (credentials: Credentials) => Promise<void>;
   signOut: () => Promise<void>;

@@ -42,7 +42,7 @@ const established = wholeNumber(OLDEST_COLLEGE, new Date().getFullYear() + 1, St
 
 export const year = wholeNumber(yearSchema.minValue ?? 0, new Date().getFullYear() + 1, String);
 export const round = wholeNumber(1, MAX_ROUND, String, /^r(ound)?[\s-]*/i);
-export const quota = (declared: readonly string[]): Cell<string> =>
+const quota = (declared: readonly string[]): Cell<string> =>
   readAs(
     'a known quota. If it is a new one, declare it first: medical-college-guide quotas add "NAME"',
     quotasWith(declared)

@@ -21,7 +21,9 @@ export async function serveForTrying(context: Context): Promise<void> {
   await withDatabase(context, async (db, config) => {
     const seeded =
       !config.databaseUrl && (await acceptsSample(db)) ? await seedSample(db) : undefined;
-    const address = await listen(context);
+    // Routine log lines would push the sign-ins off the screen.
+    const environment = { LOG_LEVEL: 'warn', ...context.environment };
+    const address = await listen({ ...context, environment });
     // Only once it listens: a start that fails must not change a running server's passwords.
     const signIns = seeded ? Object.values(seeded) : await renewSampleSignIns(db);
     const table = inColumns(
