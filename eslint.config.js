@@ -30,11 +30,11 @@ export default defineConfig(
             zone('app', 'server', 'Imports run app → core ← server.'),
             zone('server', 'app', 'Imports run app → core ← server.'),
             zone(
-              inApp('api', 'cache', 'answers', 'session', 'platform', 'redux', 'styles'),
-              inApp('screens', 'components', 'navigation', 'queries', 'hooks'),
+              inApp('api', 'data', 'platform', 'redux', 'styles'),
+              inApp('screens', 'components', 'navigation', 'hooks'),
               'Data runs screen → query hook → Api or cache.'
             ),
-            zone(inApp('components', 'hooks', 'queries'), inApp('screens'), 'Screens come last.'),
+            zone(inApp('components', 'hooks'), inApp('screens'), 'Screens come last.'),
           ],
         },
       ],

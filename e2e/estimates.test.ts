@@ -6,9 +6,9 @@ import { expect, it, onTestFinished } from 'vitest';
 import { searchSchema } from '@mcg/core';
 
 import { createHttpApi } from '~/api/httpApi';
-import { createDownloader } from '~/cache/download';
-import { readEstimate } from '~/cache/estimate';
-import { markOf } from '~/cache/marks';
+import { createDownloader } from '~/data/directory/download';
+import { readEstimate } from '~/data/directory/estimate';
+import { markOf } from '~/data/directory/marks';
 
 import { emptyCache } from '../app/test/support/cache';
 import { importPaths } from '../server/src/import/importPaths';

@@ -6,9 +6,9 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import { savedSearchListSchema } from '@mcg/core';
 
-import { progressOf } from '~/answers/progress';
-import { readEstimate } from '~/cache/estimate';
-import { openServices } from '~/services';
+import { progressOf } from '~/data/assessment/progress';
+import { readEstimate } from '~/data/directory/estimate';
+import { openServices } from '~/data/services';
 
 import { memoryStore, nodeDatabase } from '../app/test/support/nodeDevice';
 import { makeScratchDir } from '../server/test/support/machine';

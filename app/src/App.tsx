@@ -13,12 +13,12 @@ import { Provider } from 'react-redux';
 
 import { ErrorBoundary } from '~/components/ErrorBoundary';
 import { ErrorState } from '~/components/states';
-import { ServicesContext } from '~/hooks/services';
+import { openServices } from '~/data/services';
+import { createQueryClient } from '~/data/storage/queryClient';
+import { ServicesContext } from '~/data/useServices';
 import { RootNavigator } from '~/navigation/RootNavigator';
 import { thisDevice } from '~/platform/device';
 import { onWakeUp } from '~/platform/wakeUps';
-import { createQueryClient } from '~/queries/client';
-import { openServices } from '~/services';
 import { AppearanceProvider, useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 

@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
 
-import { createFakeServer } from '~/api/fake/fakeServer';
-
+import { createFakeServer } from './fake/fakeServer';
 import { smallContent } from './support/content';
 import { launch, returnToForeground, signedInPhone, tap, type } from './support/launch';
 import { nodeDevice } from './support/nodeDevice';

@@ -1,8 +1,8 @@
 import { ApiError } from '~/api/ApiError';
 import { checkServerAddress } from '~/api/serverAddress';
+import { openServices } from '~/data/services';
+import { migrate } from '~/data/storage/Database';
 import { standingChanged } from '~/redux/settingsSlice';
-import { openServices } from '~/services';
-import { migrate } from '~/storage/Database';
 
 import { signedInPhone } from './support/launch';
 import { nodeDatabase } from './support/nodeDevice';

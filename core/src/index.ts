@@ -5,5 +5,6 @@ export * from './errors';
 export * from './limits';
 export * from './numbers';
 export * from './primitives';
+export * from './result';
 export * from './search';
 export * from './seats';

@@ -6,12 +6,12 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { BUILT_IN_QUOTAS, eligibilitySchema, searchSchema } from '@mcg/core';
 
 import { createHttpApi } from '~/api/httpApi';
-import { readCollege, readRankedColleges } from '~/cache/college';
-import { createDownloader } from '~/cache/download';
-import { readEstimate } from '~/cache/estimate';
-import { buildCollegePage, verdictOf } from '~/college/page';
-import { placingOf } from '~/college/placing';
-import { chartLines, earliestRound, roundTable } from '~/college/rounds';
+import { readCollege, readRankedColleges } from '~/data/directory/college';
+import { createDownloader } from '~/data/directory/download';
+import { readEstimate } from '~/data/directory/estimate';
+import { placingOf } from '~/data/directory/placing';
+import { buildCollegePage, verdictOf } from '~/screens/colleges/detail/page';
+import { chartLines, earliestRound, roundTable } from '~/screens/colleges/detail/rounds';
 
 import { emptyCache } from '../../app/test/support/cache';
 import { importPaths } from '../../server/src/import/importPaths';

@@ -1,7 +1,7 @@
 import { createHttpApi } from '~/api/httpApi';
-import { type Device, type Services, openServices } from '~/services';
-import type { Student } from '~/session/sessions';
-import type { Database } from '~/storage/Database';
+import type { Student } from '~/data/account/sessions';
+import { type Device, type Services, openServices } from '~/data/services';
+import type { Database } from '~/data/storage/Database';
 
 import { nodeDevice } from '../../app/test/support/nodeDevice';
 import type { Chance } from './chance';

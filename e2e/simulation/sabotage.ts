@@ -1,6 +1,6 @@
 import type { StudentApi } from '~/api/Api';
 import { ApiError, failedWith } from '~/api/ApiError';
-import type { Database } from '~/storage/Database';
+import type { Database } from '~/data/storage/Database';
 
 import type { Sabotage } from './handset';
 

@@ -1,7 +1,7 @@
 import type { Answer } from '@mcg/core';
 
-import { type PartProgress, progressOf } from '~/answers/progress';
-import type { Sitting } from '~/answers/sitting';
+import { type PartProgress, progressOf } from '~/data/assessment/progress';
+import type { Sitting } from '~/data/assessment/sitting';
 
 import type { Chance } from './chance';
 import type { Handset } from './handset';

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Attempt, Result } from '@mcg/core';
 
-import { progressOf } from '~/answers/progress';
+import { progressOf } from '~/data/assessment/progress';
 
 import { scoreAssessment } from '../../server/src/assessment/scoring';
 import type { Network } from './network';

@@ -1,6 +1,6 @@
-import { createFakeServer } from '~/api/fake/fakeServer';
 import { createHttpApi } from '~/api/httpApi';
 
+import { createFakeServer } from '../../app/test/fake/fakeServer';
 import { smallContent } from '../../app/test/support/content';
 import { issueResetCode } from '../../server/src/auth/resetCodes';
 import { importPaths } from '../../server/src/import/importPaths';

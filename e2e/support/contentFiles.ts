@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { stringify } from 'csv-stringify/sync';
 
-import type { FakeContent } from '~/api/fake/fakeServer';
+import type { FakeContent } from '../../app/test/fake/fakeServer';
 
 /** Writes a directory and its cutoffs as the files that staff import. Returns their folder. */
 export function writeContent(

@@ -1,4 +1,4 @@
-import { useDirectory, useDirectorySync } from '~/queries/directory';
+import { useDirectory, useDirectorySync } from '~/data/directory/useDirectory';
 
 import { Notice } from './Notice';
 

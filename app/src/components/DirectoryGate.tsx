@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { CachedDirectory } from '~/cache/directory';
-import { useDirectory, useDirectorySync, useDownloadProgress } from '~/queries/directory';
+import type { CachedDirectory } from '~/data/directory/directory';
+import { useDirectory, useDirectorySync, useDownloadProgress } from '~/data/directory/useDirectory';
 
 import { Card } from './Card';
 import { ProgressBar } from './ProgressBar';

@@ -1,6 +1,6 @@
 import { Linking, StyleSheet } from 'react-native';
 
-import { useInstitute } from '~/queries/institute';
+import { useInstitute } from '~/data/account/useInstitute';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 

@@ -1,4 +1,4 @@
-import type { Mark } from '~/cache/marks';
+import type { Mark } from '~/data/directory/marks';
 
 import { Tag } from './Tag';
 

@@ -1,7 +1,7 @@
 import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { matchesWords } from '~/text/matchesWords';
+import { matchesWords } from '~/data/directory/matchesWords';
 
 import { Button } from './Button';
 import { Notice } from './Notice';

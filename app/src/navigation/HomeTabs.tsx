@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 
-import { runningAttempts } from '~/answers/records';
-import { useStudent, useUser } from '~/hooks/student';
+import { useStudent, useUser } from '~/data/account/useStudent';
+import { runningAttempts } from '~/data/assessment/records';
 import { OverviewScreen } from '~/screens/assessment/OverviewScreen';
 import { CollegesScreen } from '~/screens/colleges/CollegesScreen';
 import { ProfileScreen } from '~/screens/profile/ProfileScreen';

@@ -1,14 +1,14 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useServices } from '~/hooks/services';
-import { useAppSelector } from '~/hooks/student';
+import { useAppSelector } from '~/data/account/useStudent';
+import { useServices } from '~/data/useServices';
 import { PartScreen } from '~/screens/assessment/PartScreen';
 import { ForgotPasswordScreen } from '~/screens/auth/ForgotPasswordScreen';
 import { SignInScreen } from '~/screens/auth/SignInScreen';
-import { CollegeScreen } from '~/screens/college/CollegeScreen';
+import { CollegeScreen } from '~/screens/colleges/CollegeScreen';
 import { CompareScreen } from '~/screens/rankScope/CompareScreen';
-import { ResultsScreen } from '~/screens/rankScope/ResultsScreen';
+import { EstimateScreen } from '~/screens/rankScope/EstimateScreen';
 import { SavedSearchesScreen } from '~/screens/rankScope/SavedSearchesScreen';
 import { ResultScreen } from '~/screens/result/ResultScreen';
 import { useAppearance } from '~/styles/appearance';
@@ -53,7 +53,7 @@ export function RootNavigator() {
             <Stack.Screen name="Home" component={HomeTabs} />
             <Stack.Screen name="College" component={CollegeScreen} layout={gates.colleges} />
             <Stack.Group screenLayout={gates.rankScope}>
-              <Stack.Screen name="Results" component={ResultsScreen} />
+              <Stack.Screen name="Estimate" component={EstimateScreen} />
               <Stack.Screen name="Compare" component={CompareScreen} />
               <Stack.Screen name="SavedSearches" component={SavedSearchesScreen} />
             </Stack.Group>

@@ -3,13 +3,13 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 
 import type { User } from '@mcg/core';
 
-import { StudentContext } from '~/hooks/student';
+import type { Student } from '~/data/account/sessions';
+import { useInstitute } from '~/data/account/useInstitute';
+import { StudentContext } from '~/data/account/useStudent';
+import { useDirectoryUpkeep } from '~/data/directory/useDirectory';
+import { createQueryClient } from '~/data/storage/queryClient';
 import { retireHistory } from '~/platform/retireHistory';
 import { onWakeUp } from '~/platform/wakeUps';
-import { createQueryClient } from '~/queries/client';
-import { useDirectoryUpkeep } from '~/queries/directory';
-import { useInstitute } from '~/queries/institute';
-import type { Student } from '~/session/sessions';
 
 interface SignedInProps {
   student: Student;

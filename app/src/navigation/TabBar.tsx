@@ -6,10 +6,10 @@ import type { Entitlement } from '@mcg/core';
 import { Icon, type IconName } from '~/components/Icon';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
-import { useUser } from '~/hooks/student';
+import { FEATURE_NAMES } from '~/data/account/featureNames';
+import { useUser } from '~/data/account/useStudent';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
-import { FEATURE_NAMES } from '~/text/features';
 
 import type { TabParams } from './types';
 

@@ -5,8 +5,8 @@ import { type Entitlement, REFUSALS } from '@mcg/core';
 import { ErrorBoundary } from '~/components/ErrorBoundary';
 import { Screen } from '~/components/Screen';
 import { EmptyState } from '~/components/states';
-import { useEntitled } from '~/hooks/student';
-import { FEATURE_NAMES } from '~/text/features';
+import { FEATURE_NAMES } from '~/data/account/featureNames';
+import { useEntitled } from '~/data/account/useStudent';
 
 function Gate({ feature, children }: { feature: Entitlement; children: ReactElement }) {
   const title = FEATURE_NAMES[feature];

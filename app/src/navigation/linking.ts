@@ -22,7 +22,7 @@ export const linking: LinkingOptions<StackParams> = {
         },
       },
       College: 'colleges/:id',
-      Results: 'rank-scope/results',
+      Estimate: 'rank-scope/results',
       Compare: 'rank-scope/compare',
       SavedSearches: 'rank-scope/saved',
       Part: 'assessment/:partId',

@@ -32,7 +32,7 @@ export type StackParams = {
   ForgotPassword: undefined;
   Home: NavigatorScreenParams<TabParams> | undefined;
   College: { id: string; course?: string; quota?: string; year?: string };
-  Results: (SearchParams & { show?: string }) | undefined;
+  Estimate: (SearchParams & { show?: string }) | undefined;
   Compare: (SearchParams & { seats?: string }) | undefined;
   SavedSearches: undefined;
   Part: { partId: string };

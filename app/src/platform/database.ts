@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { Database } from '~/storage/Database';
+import type { Database } from '~/data/storage/Database';
 
 /**
  * Android starts the app again within one process when, say, the text size changes. A second

@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { Database } from '~/storage/Database';
+import type { Database } from '~/data/storage/Database';
 
 /** Long enough for the page before a reload to let go. */
 const LOCK_WAIT_MS = 3000;

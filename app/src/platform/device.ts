@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createHttpApi } from '~/api/httpApi';
 import { checkServerAddress } from '~/api/serverAddress';
-import type { Device } from '~/services';
+import type { Device } from '~/data/services';
 
 import { serverAddress } from './addresses';
 import { openDatabase } from './database';

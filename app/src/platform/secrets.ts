@@ -1,6 +1,6 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
-import type { KeyValueStore } from '~/storage/KeyValueStore';
+import type { KeyValueStore } from '~/data/storage/KeyValueStore';
 
 export const secrets: KeyValueStore = {
   getItem: getItemAsync,

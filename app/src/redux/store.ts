@@ -1,6 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 
-import { type KeyValueStore, parseStored } from '~/storage/KeyValueStore';
+import { type KeyValueStore, parseStored } from '~/data/storage/KeyValueStore';
 
 import { accountSlice } from './accountSlice';
 import { settingsSchema, settingsSlice } from './settingsSlice';

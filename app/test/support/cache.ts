@@ -1,7 +1,7 @@
 import type { Directory, PackedCutoffs } from '@mcg/core';
 
-import { createDownloader } from '~/cache/download';
-import { prepareCache } from '~/cache/schema';
+import { createDownloader } from '~/data/directory/download';
+import { prepareCache } from '~/data/directory/schema';
 
 import { nodeDatabase } from './nodeDevice';
 

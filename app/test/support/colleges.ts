@@ -1,7 +1,6 @@
 import type { CollegeFacts, PackedCutoffs } from '@mcg/core';
 
-import type { FakeContent } from '~/api/fake/fakeServer';
-
+import type { FakeContent } from '../fake/fakeServer';
 import { smallContent } from './content';
 
 const college = (id: string, name: string, facts: Partial<CollegeFacts> = {}): CollegeFacts => ({

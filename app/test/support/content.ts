@@ -1,4 +1,4 @@
-import type { FakeContent } from '~/api/fake/fakeServer';
+import type { FakeContent } from '../fake/fakeServer';
 
 const updatedAt = '2027-01-06T06:00:00.000Z';
 const options = ['Disagree', 'Neutral', 'Agree'].map((text, index) => ({

@@ -2,10 +2,10 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
 import { App } from '~/App';
-import { createFakeServer } from '~/api/fake/fakeServer';
+import { openServices } from '~/data/services';
 import { thisDevice } from '~/platform/device';
-import { openServices } from '~/services';
 
+import { createFakeServer } from '../fake/fakeServer';
 import { smallContent } from './content';
 import { nodeDevice } from './nodeDevice';
 

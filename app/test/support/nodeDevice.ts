@@ -1,8 +1,8 @@
 import Sqlite from 'better-sqlite3';
 
-import type { Device } from '~/services';
-import type { Database, SqlValue } from '~/storage/Database';
-import type { KeyValueStore } from '~/storage/KeyValueStore';
+import type { Device } from '~/data/services';
+import type { Database, SqlValue } from '~/data/storage/Database';
+import type { KeyValueStore } from '~/data/storage/KeyValueStore';
 
 /** better-sqlite3 would bind every number as REAL, as iOS does. Android binds a whole one as INTEGER. */
 const bindable = (params: SqlValue[]) =>

@@ -1,7 +1,6 @@
 import type { PackedCutoffs, SeatCategory } from '@mcg/core';
 
-import type { FakeContent } from '~/api/fake/fakeServer';
-
+import type { FakeContent } from '../fake/fakeServer';
 import { smallContent } from './content';
 
 export const CUTOFF = {

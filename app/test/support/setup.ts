@@ -35,9 +35,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 // A query that waits to be collected would keep Jest running.
-jest.mock('~/queries/client', () => ({
+jest.mock('~/data/storage/queryClient', () => ({
   createQueryClient() {
-    const client = jest.requireActual('~/queries/client').createQueryClient();
+    const client = jest.requireActual('~/data/storage/queryClient').createQueryClient();
     const { queries, mutations } = client.getDefaultOptions();
     client.setDefaultOptions({
       queries: { ...queries, gcTime: Infinity },

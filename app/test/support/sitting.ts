@@ -1,8 +1,8 @@
-import { progressOf } from '~/answers/progress';
 import type { FailureCode } from '~/api/ApiError';
-import { createFakeServer } from '~/api/fake/fakeServer';
-import { openServices } from '~/services';
+import { progressOf } from '~/data/assessment/progress';
+import { openServices } from '~/data/services';
 
+import { createFakeServer } from '../fake/fakeServer';
 import { smallContent } from './content';
 import { nodeDevice } from './nodeDevice';
 

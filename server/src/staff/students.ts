@@ -7,6 +7,9 @@ import type { Database, Tables } from '../database/tables';
 import { looseId } from '../import/cells';
 import { quoted } from '../import/problems';
 
+/** How a command names a student. */
+export const WHO = 'an e-mail address or enrollment ID';
+
 export async function listStudents(db: Database): Promise<User[]> {
   const rows = await db.selectFrom('students').select(USER_COLUMNS).orderBy('email').execute();
   return rows.map(toUser);

@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { type PartProgress, isClosed } from '~/answers/progress';
 import { Button } from '~/components/Button';
 import { Card } from '~/components/Card';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import { Heading, Text } from '~/components/Text';
 import { ErrorState, Skeleton } from '~/components/states';
+import { type PartProgress, isClosed } from '~/data/assessment/progress';
+import { useAssessment } from '~/data/assessment/useAssessment';
 import type { TabProps } from '~/navigation/types';
-import { useAssessment } from '~/queries/assessment';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 

@@ -2,8 +2,8 @@ import { partIdSchema } from '@mcg/core';
 
 import { Screen } from '~/components/Screen';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import { useAssessment } from '~/data/assessment/useAssessment';
 import type { StackProps } from '~/navigation/types';
-import { useAssessment } from '~/queries/assessment';
 
 import { ClosedPart } from './components/ClosedPart';
 import { OpenPart } from './components/OpenPart';

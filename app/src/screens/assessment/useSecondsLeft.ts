@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '~/hooks/services';
+import { useServices } from '~/data/useServices';
 
 /** Often enough that no second is seen late or skipped. Only a new second draws anything. */
 const LOOK_EVERY_MS = 200;

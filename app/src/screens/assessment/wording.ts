@@ -1,8 +1,8 @@
 import { type PartId, formatCount } from '@mcg/core';
 
-import type { PartProgress } from '~/answers/progress';
-import type { QueuedAnswer } from '~/answers/queueTables';
-import { countQuestions } from '~/answers/records';
+import type { PartProgress } from '~/data/assessment/progress';
+import type { QueuedAnswer } from '~/data/assessment/queueTables';
+import { countQuestions } from '~/data/assessment/records';
 
 export const PART_NAMES: Record<PartId, string> = { P1: 'Part 1', P2: 'Part 2' };
 

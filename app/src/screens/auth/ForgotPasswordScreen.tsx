@@ -9,10 +9,10 @@ import { Screen } from '~/components/Screen';
 import { Heading, Text } from '~/components/Text';
 import { TextField } from '~/components/TextField';
 import { EmptyState } from '~/components/states';
-import { useServices } from '~/hooks/services';
+import { useInstitute } from '~/data/account/useInstitute';
+import { useServices } from '~/data/useServices';
 import { useForm } from '~/hooks/useForm';
 import type { StackProps } from '~/navigation/types';
-import { useInstitute } from '~/queries/institute';
 
 import { EmailField, PasswordField } from './components/fields';
 

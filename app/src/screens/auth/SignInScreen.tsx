@@ -7,11 +7,11 @@ import { Button } from '~/components/Button';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import { Text } from '~/components/Text';
-import { useServices } from '~/hooks/services';
-import { useAppSelector } from '~/hooks/student';
+import { useInstitute } from '~/data/account/useInstitute';
+import { useAppSelector } from '~/data/account/useStudent';
+import { useServices } from '~/data/useServices';
 import { useForm } from '~/hooks/useForm';
 import type { StackProps } from '~/navigation/types';
-import { useInstitute } from '~/queries/institute';
 import { metrics } from '~/styles/theme';
 
 import icon from '../../../assets/icon.png';

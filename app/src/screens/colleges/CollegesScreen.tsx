@@ -1,7 +1,7 @@
 import { DirectoryGate } from '~/components/DirectoryGate';
 import { Screen } from '~/components/Screen';
 
-import { CollegeList } from './components/CollegeList';
+import { CollegeList } from './list/CollegeList';
 
 export function CollegesScreen() {
   return (

@@ -9,9 +9,9 @@ import { Row } from '~/components/Row';
 import { Screen } from '~/components/Screen';
 import { Tag } from '~/components/Tag';
 import { Heading, Text } from '~/components/Text';
-import { useStudent, useUser } from '~/hooks/student';
-import { useInstitute } from '~/queries/institute';
-import { FEATURE_NAMES } from '~/text/features';
+import { FEATURE_NAMES } from '~/data/account/featureNames';
+import { useInstitute } from '~/data/account/useInstitute';
+import { useStudent, useUser } from '~/data/account/useStudent';
 
 import { SignOut } from './components/SignOut';
 

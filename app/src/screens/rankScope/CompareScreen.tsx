@@ -1,14 +1,14 @@
 import { type Search, formatNumber } from '@mcg/core';
 
-import type { CachedDirectory } from '~/cache/directory';
-import type { Seat } from '~/cache/seats';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { Disclaimer } from '~/components/Disclaimer';
 import { Screen } from '~/components/Screen';
 import { Text } from '~/components/Text';
 import { ErrorState, Skeleton } from '~/components/states';
+import type { CachedDirectory } from '~/data/directory/directory';
+import type { Seat } from '~/data/directory/seats';
+import { useComparison } from '~/data/directory/useEstimate';
 import type { StackProps } from '~/navigation/types';
-import { useComparison } from '~/queries/estimate';
 
 import { readSearch, readSeats, toParams } from './address';
 import { BadAddress } from './components/BadAddress';

@@ -3,15 +3,15 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import { typedRankSchema } from '@mcg/core';
 
-import type { CachedDirectory } from '~/cache/directory';
 import { Button } from '~/components/Button';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import { Text } from '~/components/Text';
+import type { CachedDirectory } from '~/data/directory/directory';
+import { useDirectorySync } from '~/data/directory/useDirectory';
+import { useEstimateAhead } from '~/data/directory/useEstimate';
 import type { TabProps } from '~/navigation/types';
-import { useDirectorySync } from '~/queries/directory';
-import { useEstimateAhead } from '~/queries/estimate';
 
 import { toParams } from './address';
 import { CandidateFields } from './components/CandidateFields';
@@ -49,7 +49,7 @@ function Form({
     adopt(form.search);
     // A reload must not bring the preset back over what the student has since chosen.
     if (Object.keys(route.params ?? {}).length > 0) navigation.replaceParams({});
-    navigation.navigate('Results', toParams(form.search));
+    navigation.navigate('Estimate', toParams(form.search));
   }
 
   return (

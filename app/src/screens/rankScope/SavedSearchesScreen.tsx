@@ -7,8 +7,8 @@ import { Dialog } from '~/components/Dialog';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import { useSavedSearchChanges, useSavedSearches } from '~/data/savedSearches';
 import type { StackProps } from '~/navigation/types';
-import { useSavedSearchChanges, useSavedSearches } from '~/queries/savedSearches';
 
 import { toParams } from './address';
 import { NameDialog } from './components/NameDialog';
@@ -54,7 +54,7 @@ export function SavedSearchesScreen({ navigation }: StackProps<'SavedSearches'>)
         <SavedSearchCard
           key={search.id}
           search={search}
-          onOpen={() => navigation.navigate('Results', toParams(search))}
+          onOpen={() => navigation.navigate('Estimate', toParams(search))}
           onRename={() => setRenaming(search)}
           onDelete={() => setDeleting(search)}
         />

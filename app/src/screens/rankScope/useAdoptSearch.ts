@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import type { Search } from '@mcg/core';
 
-import { useStanding } from '~/hooks/student';
+import { useStanding } from '~/data/account/useStudent';
 
 /** Makes a search's rank and eligibility the student's standing, which College detail shows. */
 export function useAdoptSearch(): (search: Search) => void {

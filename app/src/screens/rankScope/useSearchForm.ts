@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { type Search, formatNumber, searchSchema, typedRankSchema } from '@mcg/core';
 
-import type { CachedDirectory } from '~/cache/directory';
-import { useStanding } from '~/hooks/student';
+import { useStanding } from '~/data/account/useStudent';
+import type { CachedDirectory } from '~/data/directory/directory';
 import { useForm } from '~/hooks/useForm';
 import type { SearchParams } from '~/navigation/types';
 

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { MAX_COMPARE_ROWS } from '@mcg/core';
 
-import type { Seat } from '~/cache/seats';
+import type { Seat } from '~/data/directory/seats';
 
 import { seatKey } from './address';
 

@@ -7,7 +7,7 @@ import {
   type Search,
 } from '@mcg/core';
 
-import { categoryLabel, courseLabel, managementLabel } from '~/text/seats';
+import { categoryLabel, courseLabel, managementLabel } from '~/data/directory/labels';
 
 export const TICK_TO_COMPARE = `Tick ${MIN_COMPARE_ROWS} to ${MAX_COMPARE_ROWS} rows to compare them`;
 

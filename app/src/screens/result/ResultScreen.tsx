@@ -3,8 +3,8 @@ import type { Result } from '@mcg/core';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import { useResult } from '~/data/assessment/useResult';
 import type { StackProps } from '~/navigation/types';
-import { useResult } from '~/queries/result';
 
 import { RefusedNotice } from '../assessment/components/RefusedNotice';
 import { FailedResult } from './components/FailedResult';

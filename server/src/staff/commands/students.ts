@@ -2,15 +2,14 @@ import type { Command } from 'commander';
 
 import { type Entitlement, type User, formatCount } from '@mcg/core';
 
-import { resetAssessment } from '../../assessment/reset';
 import { issueResetCode } from '../../auth/resetCodes';
 import { joinEntitlements } from '../../auth/students';
 import * as cells from '../../import/cells';
 import { newAccount } from '../../import/plan/students';
 import { type Context, inColumns, parseWith, withDatabase, withExamples } from '../context';
-import { findStudent, listStudents, refuseTaken, updateStudents } from '../students';
+import { WHO, findStudent, listStudents, refuseTaken, updateStudents } from '../students';
+import { addAttemptCommands } from './attempts';
 
-const WHO = 'an e-mail address or enrollment ID';
 const FEATURES = 'some of colleges, rankScope and assessment; or all, or none';
 
 const email = parseWith(cells.email);
@@ -151,32 +150,9 @@ function addCode(students: Command, context: Context) {
   withExamples(command, 'students code one@example.com');
 }
 
-function addReset(students: Command, context: Context) {
-  const command = students
-    .command('reset-assessment')
-    .description("delete a student's answers and result, so that they can start again")
-    .argument('<student>', WHO)
-    .option('--yes', 'do it; this cannot be undone')
-    .action((who: string, { yes }: { yes?: boolean }) =>
-      withDatabase(context, async (db) => {
-        const student = await findStudent(db, who);
-        const whose = `${student.name} (${student.email})`;
-        if (!yes)
-          throw new Error(
-            `This deletes the answers and the result of ${whose}. Add --yes to go ahead.`
-          );
-        const attempts = await resetAssessment(db, student.id);
-        context.print(
-          `Deleted ${formatCount(attempts, 'attempt')}. ${whose} can start Part 1 afresh.`
-        );
-      })
-    );
-  withExamples(command, 'students reset-assessment one@example.com --yes');
-}
-
 export function addStudentCommands(program: Command, context: Context): void {
   const students = program.command('students').description('list, add and change students');
-  for (const add of [addList, addAdd, addEdit, addAccess, addCode, addReset])
+  for (const add of [addList, addAdd, addEdit, addAccess, addCode, addAttemptCommands])
     add(students, context);
   withExamples(students, 'students list', 'students code one@example.com', 'students add --help');
 }

@@ -1,7 +1,7 @@
-import type { PartProgress, Phase } from '~/answers/progress';
 import type { IconName } from '~/components/Icon';
 import { Screen } from '~/components/Screen';
 import { EmptyState } from '~/components/states';
+import type { PartProgress, Phase } from '~/data/assessment/progress';
 
 import { PART_NAMES, describeProgress, describeWaiting } from '../wording';
 import { RefusedNotice } from './RefusedNotice';

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Attempt, Question } from '@mcg/core';
 
-import type { PartProgress } from '~/answers/progress';
 import { Screen } from '~/components/Screen';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
-import { useStudent } from '~/hooks/student';
+import { useStudent } from '~/data/account/useStudent';
+import type { PartProgress } from '~/data/assessment/progress';
 
 import { PART_NAMES } from '../wording';
 import { Countdown } from './Countdown';

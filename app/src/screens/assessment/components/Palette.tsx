@@ -3,13 +3,13 @@ import { type LayoutChangeEvent, StyleSheet, View, useWindowDimensions } from 'r
 
 import type { Question } from '@mcg/core';
 
-import type { PartProgress } from '~/answers/progress';
 import { Button } from '~/components/Button';
 import { Icon } from '~/components/Icon';
 import { Row } from '~/components/Row';
 import { Sheet } from '~/components/Sheet';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
+import type { PartProgress } from '~/data/assessment/progress';
 import { useAppearance } from '~/styles/appearance';
 import { type Colors, metrics } from '~/styles/theme';
 

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '@mcg/core';
 
-import type { PartProgress, Phase } from '~/answers/progress';
 import { Button } from '~/components/Button';
 import { Card } from '~/components/Card';
 import { Notice } from '~/components/Notice';
@@ -11,7 +10,8 @@ import { ProgressBar } from '~/components/ProgressBar';
 import { Row } from '~/components/Row';
 import { Tag } from '~/components/Tag';
 import { Heading, Text } from '~/components/Text';
-import { useStartPart } from '~/queries/assessment';
+import type { PartProgress, Phase } from '~/data/assessment/progress';
+import { useStartPart } from '~/data/assessment/useAssessment';
 import { useAppearance } from '~/styles/appearance';
 
 import { useSecondsLeft } from '../useSecondsLeft';

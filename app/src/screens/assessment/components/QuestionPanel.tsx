@@ -6,7 +6,7 @@ import type { Question } from '@mcg/core';
 
 import { Option } from '~/components/Option';
 import { Heading, Text } from '~/components/Text';
-import { useStudent } from '~/hooks/student';
+import { useStudent } from '~/data/account/useStudent';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 

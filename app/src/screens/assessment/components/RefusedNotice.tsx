@@ -1,6 +1,6 @@
 import { Notice } from '~/components/Notice';
-import { useStudent } from '~/hooks/student';
-import { useRecords } from '~/queries/assessment';
+import { useStudent } from '~/data/account/useStudent';
+import { useRecords } from '~/data/assessment/useAssessment';
 
 import { describeRefused } from '../wording';
 

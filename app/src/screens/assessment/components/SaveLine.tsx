@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { PartProgress } from '~/answers/progress';
-import type { Records } from '~/answers/records';
 import { Icon } from '~/components/Icon';
 import { ProgressBar } from '~/components/ProgressBar';
 import { Row } from '~/components/Row';
 import { Text } from '~/components/Text';
-import { useRecords } from '~/queries/assessment';
+import type { PartProgress } from '~/data/assessment/progress';
+import type { Records } from '~/data/assessment/records';
+import { useRecords } from '~/data/assessment/useAssessment';
 
 import { describeProgress } from '../wording';
 

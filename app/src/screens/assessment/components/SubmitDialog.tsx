@@ -1,9 +1,9 @@
 import { formatCount } from '@mcg/core';
 
-import { type PartProgress, risksNoResult } from '~/answers/progress';
 import { Dialog } from '~/components/Dialog';
 import { Notice } from '~/components/Notice';
-import { useSubmitPart } from '~/queries/assessment';
+import { type PartProgress, risksNoResult } from '~/data/assessment/progress';
+import { useSubmitPart } from '~/data/assessment/useAssessment';
 
 import { PART_NAMES } from '../wording';
 import { UnwrittenNotice } from './UnwrittenNotice';

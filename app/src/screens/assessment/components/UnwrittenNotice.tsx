@@ -1,6 +1,6 @@
-import type { PartProgress } from '~/answers/progress';
 import { Notice } from '~/components/Notice';
-import { useRecords } from '~/queries/assessment';
+import type { PartProgress } from '~/data/assessment/progress';
+import { useRecords } from '~/data/assessment/useAssessment';
 
 /** Names the questions whose last pick this phone could not store. */
 export function UnwrittenNotice({

@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { formatCount } from '@mcg/core';
 
-import { countQuestions, unsentAnswers } from '~/answers/records';
 import { Button } from '~/components/Button';
 import { Dialog } from '~/components/Dialog';
-import { useServices } from '~/hooks/services';
-import { useRecords } from '~/queries/assessment';
+import { countQuestions, unsentAnswers } from '~/data/assessment/records';
+import { useRecords } from '~/data/assessment/useAssessment';
+import { useServices } from '~/data/useServices';
 
 /** Signs out at once, unless the assessment's queue still holds something. */
 export function SignOut() {

@@ -7,7 +7,7 @@ import { Row } from '~/components/Row';
 import { SwitchRow } from '~/components/SwitchRow';
 import { Heading } from '~/components/Text';
 import { TextField } from '~/components/TextField';
-import { CATEGORY_OPTIONS } from '~/text/pickerOptions';
+import { CATEGORY_OPTIONS } from '~/components/pickerOptions';
 
 import type { SearchForm } from '../useSearchForm';
 

@@ -3,13 +3,19 @@ import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
 
 import { type Search, formatNumber } from '@mcg/core';
 
-import type { ComparedSeat } from '~/cache/comparison';
-import { markOf } from '~/cache/marks';
 import { MarkTag } from '~/components/MarkTag';
 import { Text } from '~/components/Text';
+import type { ComparedSeat } from '~/data/directory/comparison';
+import {
+  courseLabel,
+  gapLabel,
+  managementLabel,
+  quotaLabel,
+  roundLabel,
+} from '~/data/directory/labels';
+import { markOf } from '~/data/directory/marks';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
-import { courseLabel, gapLabel, managementLabel, quotaLabel, roundLabel } from '~/text/seats';
 
 import { seatKey } from '../address';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { CachedDirectory } from '~/cache/directory';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { DirectoryGate } from '~/components/DirectoryGate';
 import { Screen } from '~/components/Screen';
 import { EmptyState } from '~/components/states';
-import { useDirectory, useDirectorySync } from '~/queries/directory';
+import type { CachedDirectory } from '~/data/directory/directory';
+import { useDirectory, useDirectorySync } from '~/data/directory/useDirectory';
 
 interface CutoffsGateProps {
   title: string;

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CachedDirectory } from '~/cache/directory';
 import { Card } from '~/components/Card';
 import { ChoiceField } from '~/components/ChoiceField';
 import { PickerRow } from '~/components/PickerRow';
 import { PickerSheet } from '~/components/PickerSheet';
 import { SwitchRow } from '~/components/SwitchRow';
 import { Heading } from '~/components/Text';
-import { courseOptions, managementOptions, stateOptions } from '~/text/pickerOptions';
-import { managementLabel } from '~/text/seats';
+import { courseOptions, managementOptions, stateOptions } from '~/components/pickerOptions';
+import type { CachedDirectory } from '~/data/directory/directory';
+import { managementLabel } from '~/data/directory/labels';
 
 import type { SearchForm } from '../useSearchForm';
 import { courseNames, shortList } from '../wording';

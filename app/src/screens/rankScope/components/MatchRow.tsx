@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '@mcg/core';
 
-import type { Match } from '~/cache/estimate';
-import { markOf } from '~/cache/marks';
 import { MarkTag } from '~/components/MarkTag';
 import { Tick } from '~/components/Option';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
+import type { Match } from '~/data/directory/estimate';
+import { courseLabel, placeLabel, quotaLabel, roundLabel } from '~/data/directory/labels';
+import { markOf } from '~/data/directory/marks';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
-import { courseLabel, placeLabel, quotaLabel, roundLabel } from '~/text/seats';
 
 interface MatchRowProps {
   match: Match;

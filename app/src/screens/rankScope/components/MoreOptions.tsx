@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CachedDirectory } from '~/cache/directory';
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
 import { PickerRow } from '~/components/PickerRow';
@@ -9,7 +8,8 @@ import { PickerSheet } from '~/components/PickerSheet';
 import { SwitchRow } from '~/components/SwitchRow';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
-import { quotaOptions } from '~/text/pickerOptions';
+import { quotaOptions } from '~/components/pickerOptions';
+import type { CachedDirectory } from '~/data/directory/directory';
 
 import type { SearchForm } from '../useSearchForm';
 import { describeRounds, shortList } from '../wording';

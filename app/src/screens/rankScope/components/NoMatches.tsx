@@ -4,7 +4,7 @@ import { type Search, formatCount } from '@mcg/core';
 
 import { Button } from '~/components/Button';
 import { EmptyState } from '~/components/states';
-import { useWiderSearches } from '~/queries/estimate';
+import { useWiderSearches } from '~/data/directory/useEstimate';
 import { metrics } from '~/styles/theme';
 
 import { toParams } from '../address';

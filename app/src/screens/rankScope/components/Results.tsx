@@ -5,16 +5,16 @@ import { StyleSheet } from 'react-native';
 
 import { type Search, formatNumber } from '@mcg/core';
 
-import type { CachedDirectory } from '~/cache/directory';
-import type { Match, MatchFilter } from '~/cache/estimate';
 import { IconButton } from '~/components/Button';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
-import { useEntitled } from '~/hooks/student';
+import { useEntitled } from '~/data/account/useStudent';
+import type { CachedDirectory } from '~/data/directory/directory';
+import type { Match, MatchFilter } from '~/data/directory/estimate';
+import { useEstimate } from '~/data/directory/useEstimate';
+import { useSavedSearchChanges } from '~/data/savedSearches';
 import type { StackProps } from '~/navigation/types';
-import { useEstimate } from '~/queries/estimate';
-import { useSavedSearchChanges } from '~/queries/savedSearches';
 import { metrics } from '~/styles/theme';
 
 import { seatKey, toParams } from '../address';
@@ -33,7 +33,7 @@ interface ResultsProps {
 }
 
 export function Results({ search, show, directory }: ResultsProps) {
-  const navigation = useNavigation<StackProps<'Results'>['navigation']>();
+  const navigation = useNavigation<StackProps<'Estimate'>['navigation']>();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useEstimate(search, show);
   const rows = useMemo(() => data?.pages.flatMap((page) => page.rows) ?? [], [data]);
   const counts = data?.pages[0]?.counts;

@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Course, MIN_COMPARE_ROWS, type Search, formatCount, formatNumber } from '@mcg/core';
 
-import type { MatchCounts, MatchFilter } from '~/cache/estimate';
 import { IconButton } from '~/components/Button';
 import { ChipChoice } from '~/components/Chip';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { Disclaimer } from '~/components/Disclaimer';
 import { Row } from '~/components/Row';
 import { Heading, Text } from '~/components/Text';
+import type { MatchCounts, MatchFilter } from '~/data/directory/estimate';
 import { metrics } from '~/styles/theme';
 
 import { toParams } from '../address';

@@ -6,9 +6,9 @@ import { IconButton } from '~/components/Button';
 import { Card } from '~/components/Card';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
-import { useDirectory } from '~/queries/directory';
-import { formatDate } from '~/text/dates';
-import { categoryLabel } from '~/text/seats';
+import { formatDate } from '~/components/formatDate';
+import { categoryLabel } from '~/data/directory/labels';
+import { useDirectory } from '~/data/directory/useDirectory';
 
 import { describeFilters } from '../wording';
 

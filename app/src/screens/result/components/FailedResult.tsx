@@ -1,7 +1,7 @@
 import { Card } from '~/components/Card';
 import { Fact } from '~/components/Fact';
 import { EmptyState } from '~/components/states';
-import { useInstitute } from '~/queries/institute';
+import { useInstitute } from '~/data/account/useInstitute';
 
 export function FailedResult({ reason }: { reason: string | null }) {
   const { name, contact } = useInstitute();

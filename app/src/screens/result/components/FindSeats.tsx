@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '~/components/Icon';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
-import { useDirectory } from '~/queries/directory';
+import { useDirectory } from '~/data/directory/useDirectory';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 

@@ -7,10 +7,10 @@ import { Icon } from '~/components/Icon';
 import { Notice } from '~/components/Notice';
 import { Row } from '~/components/Row';
 import { Heading, Text } from '~/components/Text';
-import { useEntitled } from '~/hooks/student';
+import { formatDate } from '~/components/formatDate';
+import { useEntitled } from '~/data/account/useStudent';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
-import { formatDate } from '~/text/dates';
 
 import { SCORE_NOTE, arrange } from '../presentation';
 import { FindSeats } from './FindSeats';

@@ -4,7 +4,7 @@ import type { Result } from '@mcg/core';
 
 import { Button } from '~/components/Button';
 import { Notice } from '~/components/Notice';
-import { useUser } from '~/hooks/student';
+import { useUser } from '~/data/account/useStudent';
 import { sharePdf } from '~/platform/sharePdf';
 
 import { resultDocument } from '../pdf/resultDocument';

@@ -2,8 +2,8 @@ import { escape } from 'html-escaper';
 
 import type { Result, User } from '@mcg/core';
 
+import { formatDate } from '~/components/formatDate';
 import type { PdfDocument } from '~/platform/paper';
-import { formatDate } from '~/text/dates';
 
 import { type Leader, MAX_SCORE, SCORE_NOTE, arrange } from '../presentation';
 import { STYLE } from './style';

@@ -1,0 +1,154 @@
+import pLimit from 'p-limit';
+
+import {
+  type Answer,
+  type Assessment,
+  type Attempt,
+  assessmentSchema,
+  attemptListSchema,
+} from '@mcg/core';
+
+import type { Snapshots } from '~/data/storage/snapshots';
+
+import type { QueueTables, QueuedAnswer } from './queueTables';
+import { type Records, isSameQuestion, isSettled, runningAttempts, withAnswers } from './records';
+import type { ServerClock } from './serverClock';
+
+const STORAGE_FAILURE = 'This phone could not save. Free some storage, then try again.';
+
+export interface RecordSources {
+  tables: QueueTables;
+  snapshots: Snapshots;
+  clock: ServerClock;
+  /** False after sign-out, when a late reply must not overwrite what the next sign-in has stored. */
+  isSignedIn: () => boolean;
+}
+
+async function readRecords({ tables, snapshots }: RecordSources): Promise<Records> {
+  const attempts = await snapshots.read('attempts', attemptListSchema.shape.items);
+  const rows = await tables.answers();
+  // A row that outlived its acknowledgement could be refused if sent again, though it counted.
+  const spent = rows.filter((row) => row.refusal === null && isSettled(row, attempts ?? []));
+  if (spent.length > 0)
+    await tables.removeAnswers(spent.map(({ id }) => id)).catch(() => undefined);
+  return {
+    assessment: await snapshots.read('assessment', assessmentSchema),
+    attempts,
+    writing: [],
+    unwritten: [],
+    queued: rows.filter((row) => row.refusal === null && !spent.includes(row)),
+    refused: rows.filter(({ refusal }) => refusal !== null),
+    submits: await tables.submits(),
+    overdue: [],
+    failure: null,
+  };
+}
+
+const without = <Item>(items: Item[], gone: Item) => items.filter((item) => item !== gone);
+
+/** Holds the records in memory for the screens, and in SQLite for the next launch. */
+export async function openRecordStore(sources: RecordSources) {
+  const { tables, snapshots, clock, isSignedIn } = sources;
+  const listeners = new Set<() => void>();
+  const inOrder = pLimit(1);
+  let records = await readRecords(sources);
+
+  function overdueIn(next: Records): string[] {
+    const now = clock.now();
+    return runningAttempts(next)
+      .filter(({ endsAt }) => Date.parse(endsAt) <= now)
+      .map(({ id }) => id);
+  }
+
+  function update(change: Partial<Records>) {
+    const next = { ...records, ...change };
+    records = { ...next, overdue: overdueIn(next) };
+    for (const listener of listeners) listener();
+  }
+
+  /** For what exists nowhere else, so that the student hears of a failure. */
+  const mustStore = <Stored>(write: () => Promise<Stored>) =>
+    inOrder(write).catch((cause: unknown) => {
+      throw new Error(STORAGE_FAILURE, { cause });
+    });
+
+  /** For what the server has said. If this fails, the next launch only asks or sends again. */
+  async function tryToStore(write: () => Promise<unknown>) {
+    if (isSignedIn()) await inOrder(write).catch(() => undefined);
+  }
+
+  const storeAttempts = () => snapshots.write('attempts', records.attempts);
+  const withAttempt = (attempt: Attempt) => [
+    ...(records.attempts ?? []).filter(({ partId }) => partId !== attempt.partId),
+    attempt,
+  ];
+
+  update({});
+  return {
+    read: () => records,
+    subscribe: (listener: () => void) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    checkTime() {
+      if (overdueIn(records).join() !== records.overdue.join()) update({});
+    },
+    noteFailure(failure: Error | null) {
+      if (failure !== records.failure) update({ failure });
+    },
+
+    async keepQuestions(assessment: Assessment) {
+      await mustStore(() => snapshots.write('assessment', assessment));
+      update({ assessment });
+    },
+    async keepAttempts(attempts: Attempt[]) {
+      update({ attempts });
+      await tryToStore(storeAttempts);
+    },
+    async keepAttempt(attempt: Attempt) {
+      update({ attempts: withAttempt(attempt) });
+      await tryToStore(storeAttempts);
+    },
+
+    /** The pick shows at once, and is taken back if SQLite does not take it. */
+    async queueAnswer(pick: Answer) {
+      const otherFailures = () => records.unwritten.filter((one) => !isSameQuestion(one, pick));
+      update({ writing: [...records.writing, pick] });
+      const row = await inOrder(() => tables.addAnswer(pick)).catch(() => null);
+      update({
+        writing: without(records.writing, pick),
+        queued: row ? [...records.queued, row] : records.queued,
+        unwritten: row ? otherFailures() : [...otherFailures(), pick],
+      });
+    },
+    async answerAccepted(row: QueuedAnswer) {
+      const attempts = records.attempts?.map((attempt) => withAnswers(attempt, [row])) ?? null;
+      update({ attempts, queued: without(records.queued, row) });
+      // In this order, so that a kill between the two leaves the answer in both places.
+      await tryToStore(() => storeAttempts().then(() => tables.removeAnswers([row.id])));
+    },
+    async answerRefused(row: QueuedAnswer, refusal: string) {
+      const refused = [...records.refused, { ...row, refusal }];
+      update({ refused, queued: without(records.queued, row) });
+      await tryToStore(() => tables.markRefused(row.id, refusal));
+    },
+    async forgetRefused(seen: QueuedAnswer[]) {
+      update({ refused: records.refused.filter((row) => !seen.includes(row)) });
+      await tryToStore(() => tables.removeAnswers(seen.map(({ id }) => id)));
+    },
+
+    async queueSubmit(attemptId: string) {
+      await mustStore(() => tables.addSubmit(attemptId));
+      update({ submits: [...without(records.submits, attemptId), attemptId] });
+    },
+    /** `attempt` is null when the server no longer has it. */
+    async submitAnswered(attemptId: string, attempt: Attempt | null) {
+      const others = records.attempts?.filter(({ id }) => id !== attemptId) ?? null;
+      const attempts = attempt ? withAttempt(attempt) : others;
+      update({ attempts, submits: without(records.submits, attemptId) });
+      await tryToStore(() => storeAttempts().then(() => tables.removeSubmit(attemptId)));
+    },
+  };
+}
+
+export type RecordStore = Awaited<ReturnType<typeof openRecordStore>>;

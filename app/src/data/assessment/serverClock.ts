@@ -1,0 +1,94 @@
+import { z } from 'zod';
+
+import type { ServerTimeListener } from '~/api/Api';
+import { type KeyValueStore, parseStored } from '~/data/storage/KeyValueStore';
+
+const KEY = 'serverClock';
+/** The two clocks of a device never drift this far apart between readings by themselves. */
+const JUMP_MS = 2000;
+/** A clock that is put right by hand can still be this far out. */
+const SET_BY_HAND_MS = 120_000;
+const STORE_EVERY_MS = 2000;
+
+const readingSchema = z.object({
+  /** The server's time less the device's, at the last contact. */
+  offset: z.number(),
+  /** The device's time at this reading. */
+  wall: z.number(),
+  /** The server's time is at least this, whatever the device's says. */
+  floor: z.number(),
+});
+
+export interface ServerClock {
+  /** The server's time, in epoch ms, as well as this device knows it. */
+  now: () => number;
+  correct: ServerTimeListener;
+  /** Calls `listener` after the device slept or its clock was changed. */
+  onJump: (listener: () => void) => () => void;
+}
+
+/** A device's time of day, which can be set, and its elapsed time, which can stop in sleep. */
+export interface DeviceClocks {
+  wall: () => number;
+  elapsed: () => number;
+}
+
+const SYSTEM_CLOCKS: DeviceClocks = { wall: () => Date.now(), elapsed: () => performance.now() };
+
+/**
+ * The later of two estimates: the time of day plus an offset, which is right after sleep, and a
+ * floor that elapsed time pushes forward, which is right after the clock was set back. A clock set
+ * forward looks just like sleep, so it is believed until the server says otherwise.
+ */
+export async function loadServerClock(
+  settings: KeyValueStore,
+  clocks = SYSTEM_CLOCKS
+): Promise<ServerClock> {
+  const listeners = new Set<() => void>();
+  const stored = parseStored(readingSchema, await settings.getItem(KEY));
+  let { offset, wall, floor } = stored ?? { offset: 0, wall: clocks.wall(), floor: clocks.wall() };
+  let elapsed = clocks.elapsed();
+  let storedAt = -Infinity;
+
+  function store() {
+    storedAt = elapsed;
+    // The next contact with the server makes up for a reading that was not stored.
+    settings.setItem(KEY, JSON.stringify({ offset, wall, floor })).catch(() => undefined);
+  }
+
+  function now(): number {
+    const before = { wall, elapsed };
+    wall = clocks.wall();
+    elapsed = clocks.elapsed();
+    const passed = elapsed - before.elapsed;
+    const jump = wall - before.wall - passed;
+    const jumped = Math.abs(jump) > JUMP_MS;
+    floor += passed;
+    // A clock that lands far below the floor has not been put right, so it cannot take back the
+    // sleep that it has already shown, and a step forward is more sleep.
+    if (jumped && wall + offset < floor - SET_BY_HAND_MS) {
+      floor = Math.max(floor + Math.max(jump, 0), before.wall + offset + passed);
+    }
+
+    if (jumped || elapsed - storedAt >= STORE_EVERY_MS) store();
+    if (jumped) for (const listener of listeners) void Promise.resolve().then(listener);
+    return Math.round(Math.max(wall + offset, floor));
+  }
+
+  return {
+    now,
+    // A reply proves only that the server's time lies within one round trip after its stamp. The
+    // estimate moves just as far as that demands, so a slow reply never spoils a good one.
+    correct(serverTime, sentAt) {
+      const estimate = now();
+      const latest = serverTime + Math.max(0, wall - sentAt);
+      floor = Math.min(Math.max(estimate, serverTime), latest);
+      offset = floor - wall;
+      store();
+    },
+    onJump(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import type { PartId } from '@mcg/core';
+
+import type { StudentApi } from '~/api/Api';
+
+import { loadPlace } from './place';
+import { attemptOf, phaseOf } from './progress';
+import type { QueuedAnswer } from './queueTables';
+import { type RecordSources, openRecordStore } from './recordStore';
+import { runningAttempts, savedAtFor, unsentAnswers, withAnswers } from './records';
+import { createSender } from './sender';
+import { createServerSync } from './serverSync';
+import { watchForTimeUp } from './timeUp';
+
+/** One student's assessment on this phone: what the screens read, and all that they can do. */
+export async function openSitting(api: StudentApi, sources: RecordSources) {
+  const { clock, snapshots } = sources;
+  const store = await openRecordStore(sources);
+  const sync = createServerSync(api, store);
+  const sender = createSender(sync);
+
+  function openAttempt(partId: PartId) {
+    store.checkTime();
+    return phaseOf(store.read(), partId) === 'open' ? attemptOf(store.read(), partId) : null;
+  }
+
+  /** Tries the server now: the app is back in front, the network may be back, or the clock jumped. */
+  function wake() {
+    if (runningAttempts(store.read()).length > 0) sync.doubt();
+    store.checkTime();
+    sender.wake();
+  }
+
+  return {
+    read: store.read,
+    subscribe: store.subscribe,
+    place: await loadPlace(snapshots),
+    wake,
+
+    /** Sends and watches the time until the returned function is called. */
+    run: () => {
+      const stopWatchingTime = watchForTimeUp(store, clock, sender.wake);
+      const stopWatchingClock = clock.onJump(wake);
+      wake();
+      sender.start();
+      return () => {
+        sender.stop();
+        stopWatchingClock();
+        stopWatchingTime();
+      };
+    },
+
+    refresh: () => sync.refresh().finally(sender.wake),
+    start: (partId: PartId) => sync.start(partId).finally(sender.wake),
+
+    /** Does nothing unless the part is open. Resolves once SQLite has answered, not the server. */
+    pick: async (partId: PartId, questionId: string, optionKey: string): Promise<void> => {
+      const attempt = openAttempt(partId);
+      if (!attempt) return;
+      const savedAt = savedAtFor(withAnswers(attempt, unsentAnswers(store.read())), clock.now());
+      await store.queueAnswer({ attemptId: attempt.id, questionId, optionKey, savedAt });
+      sender.wake();
+    },
+
+    submit: async (partId: PartId): Promise<void> => {
+      const attempt = openAttempt(partId);
+      if (!attempt) return;
+      await store.queueSubmit(attempt.id);
+      sender.wake();
+    },
+
+    forgetRefused: (seen: QueuedAnswer[]) => store.forgetRefused(seen),
+  };
+}
+
+export type Sitting = Awaited<ReturnType<typeof openSitting>>;

@@ -1,0 +1,39 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { useServices } from '~/data/useServices';
+
+import { readCollege, readColleges, readRankedColleges } from './college';
+import { indexColleges } from './collegeSearch';
+import { placingOf } from './placing';
+import type { Candidate, Seat } from './seats';
+import { cacheQuery } from './useDirectory';
+
+export function useColleges() {
+  const { directoryDb } = useServices();
+  return useQuery({
+    ...cacheQuery('colleges'),
+    queryFn: async () => indexColleges(await readColleges(directoryDb)),
+    structuralSharing: false,
+  });
+}
+
+/** Its data is null for an unknown id. While a new category loads, the last record stays. */
+export function useCollege(id: string, { category, pwd, stray }: Candidate) {
+  const { directoryDb } = useServices();
+  const candidate = { category, pwd, stray };
+  return useQuery({
+    ...cacheQuery('college', id, candidate),
+    queryFn: () => readCollege(directoryDb, id, candidate),
+    placeholderData: keepPreviousData,
+    structuralSharing: false,
+  });
+}
+
+export function usePlacing(seat: Seat & { year: number }, candidate: Candidate) {
+  const { directoryDb } = useServices();
+  return useQuery({
+    ...cacheQuery('placing', seat, candidate),
+    queryFn: async () =>
+      placingOf(await readRankedColleges(directoryDb, seat, candidate), seat.collegeId),
+  });
+}

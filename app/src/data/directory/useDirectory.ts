@@ -1,0 +1,75 @@
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useStudent, useUser } from '~/data/account/useStudent';
+import { useServices } from '~/data/useServices';
+import { onNetworkLoss } from '~/platform/wakeUps';
+
+import { readDirectory } from './directory';
+import type { DownloadProgress } from './download';
+
+const CACHE_KEY = 'directory';
+const PROGRESS_KEY = ['download', 'progress'];
+
+/** The options of a query that reads the cache: it runs again only when the cache is replaced. */
+export const cacheQuery = (...key: unknown[]) => ({
+  queryKey: [CACHE_KEY, ...key],
+  staleTime: Infinity,
+});
+
+/** Its data is null until the first download is whole. */
+export function useDirectory() {
+  const { directoryDb } = useServices();
+  return useQuery({ ...cacheQuery('summary'), queryFn: () => readDirectory(directoryDb) });
+}
+
+function useDownloadOptions() {
+  const { downloadDirectory } = useServices();
+  const { api } = useStudent();
+  return queryOptions({
+    queryKey: ['download', 'outcome'],
+    async queryFn({ client }) {
+      client.setQueryData(PROGRESS_KEY, null);
+      const outcome = await downloadDirectory(api, (progress) =>
+        client.setQueryData(PROGRESS_KEY, progress)
+      );
+      if (outcome === 'replaced') {
+        // A first read that is still under way would otherwise be taken for the fresh one.
+        await client.cancelQueries({ queryKey: [CACHE_KEY] });
+        await client.invalidateQueries({ queryKey: [CACHE_KEY] });
+      }
+      return outcome;
+    },
+  });
+}
+
+/** Checks for new data at launch and at each wake-up. Mounted once, for the signed-in student. */
+export function useDirectoryUpkeep(): void {
+  const { entitlements } = useUser();
+  const enabled = entitlements.includes('colleges') || entitlements.includes('rankScope');
+  const { refetch } = useQuery({
+    ...useDownloadOptions(),
+    enabled,
+    refetchOnWindowFocus: 'always',
+    notifyOnChangeProps: [],
+  });
+  // The phone's word is only a hint. It is a check that fails which raises the banner.
+  useEffect(() => {
+    if (enabled) return onNetworkLoss(() => void refetch({ cancelRefetch: false }));
+  }, [enabled, refetch]);
+}
+
+/** How the last check for new data went. Using this makes no request; `refresh` makes one. */
+export function useDirectorySync() {
+  const sync = useQuery({ ...useDownloadOptions(), enabled: false });
+  return {
+    refresh: () => sync.refetch({ cancelRefetch: false }),
+    /** Null while another try is under way. */
+    error: sync.isFetching ? null : sync.error,
+    /** Stays true during the next try, so that a banner does not blink. */
+    unchecked: sync.errorUpdatedAt > sync.dataUpdatedAt,
+  };
+}
+
+export const useDownloadProgress = (): DownloadProgress | null =>
+  useQuery<DownloadProgress | null>({ queryKey: PROGRESS_KEY, queryFn: skipToken }).data ?? null;

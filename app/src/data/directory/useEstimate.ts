@@ -1,0 +1,65 @@
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+
+import type { Eligibility, Search } from '@mcg/core';
+
+import type { Database } from '~/data/storage/Database';
+import { useServices } from '~/data/useServices';
+
+import { readComparison } from './comparison';
+import { FIRST_PAGE_ROWS, type Match, type MatchFilter, readEstimate } from './estimate';
+import type { Seat } from './seats';
+import { cacheQuery } from './useDirectory';
+import { findWiderSearches } from './widerSearches';
+
+const LATER_PAGE_ROWS = 250;
+const rowsAfter = (row: Match | null) => (row ? LATER_PAGE_ROWS : FIRST_PAGE_ROWS);
+
+const estimateOptions = (db: Database, search: Search | undefined, show: MatchFilter) =>
+  infiniteQueryOptions({
+    ...cacheQuery('estimate', search, show),
+    queryFn: search
+      ? ({ pageParam: after }) => readEstimate(db, search, { show, after, limit: rowsAfter(after) })
+      : skipToken,
+    initialPageParam: null as Match | null,
+    getNextPageParam: ({ rows }, _, after) => rows[rowsAfter(after) - 1],
+    structuralSharing: false,
+    // A search is quick to run again, and its rows can be many.
+    gcTime: 0,
+  });
+
+/** A change of `show` keeps the rows until the next ones come, so mount this anew for each search. */
+export function useEstimate(search: Search, show: MatchFilter) {
+  const { directoryDb } = useServices();
+  return useInfiniteQuery({
+    ...estimateOptions(directoryDb, search, show),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Reads a search's first rows while the student is still on the form, so the results open whole. */
+export function useEstimateAhead(search: Search | undefined): void {
+  const { directoryDb } = useServices();
+  useInfiniteQuery({ ...estimateOptions(directoryDb, search, 'all'), notifyOnChangeProps: [] });
+}
+
+export function useWiderSearches(search: Search, years: readonly number[]) {
+  const { directoryDb } = useServices();
+  return useQuery({
+    ...cacheQuery('wider', search, years),
+    queryFn: () => findWiderSearches(directoryDb, search, years),
+  });
+}
+
+export function useComparison(eligibility: Eligibility, seats: readonly Seat[]) {
+  const { directoryDb } = useServices();
+  return useQuery({
+    ...cacheQuery('comparison', eligibility, seats),
+    queryFn: () => readComparison(directoryDb, eligibility, seats),
+  });
+}

@@ -1,0 +1,37 @@
+import type { Search } from '@mcg/core';
+
+import type { Database } from '~/data/storage/Database';
+
+import { countMatches } from './estimate';
+
+interface WiderSearch {
+  label: string;
+  search: Search;
+  matches: number;
+}
+
+/** The ways to loosen a search that would list something. */
+export async function findWiderSearches(
+  db: Database,
+  search: Search,
+  years: readonly number[]
+): Promise<WiderSearch[]> {
+  async function fruitful(changes: [label: string, change: Partial<Search>][]) {
+    const tried = changes.map(async ([label, change]) => {
+      const wider = { ...search, ...change };
+      return { label, search: wider, matches: await countMatches(db, wider) };
+    });
+    return (await Promise.all(tried)).filter(({ matches }) => matches > 0);
+  }
+
+  const otherYear = years.find((year) => year !== search.year);
+  const oneChange = await fruitful([
+    ['All states', { states: [] }],
+    ['Any management', { managements: [] }],
+    ['All courses', { courseCodes: [] }],
+    ['Include stray rounds', { stray: true }],
+    [`Data of ${otherYear ?? search.year}`, { year: otherYear ?? search.year }],
+  ]);
+  if (oneChange.length > 0) return oneChange;
+  return fruitful([['Clear filters', { states: [], managements: [], courseCodes: [] }]]);
+}

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '~/components/Card';
+import { Row } from '~/components/Row';
+import { Heading, Text } from '~/components/Text';
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
+
+import type { CollegePage, PageCourse } from '../page';
+import { CourseRow } from './CourseRow';
+
+interface CourseGroupProps {
+  title: string;
+  page: CollegePage;
+  courses: readonly PageCourse[];
+  lead?: boolean;
+  onOpen: (courseCode: string) => void;
+}
+
+export function CourseGroup({ title, page, courses, lead = false, onOpen }: CourseGroupProps) {
+  const { colors } = useAppearance();
+  return (
+    <View style={styles.group}>
+      <Row wrap style={styles.head}>
+        <Heading size="body" style={styles.title}>
+          {title}
+        </Heading>
+        <Text size="tiny" color="quiet">
+          Closing rank by year
+        </Text>
+      </Row>
+      <Card
+        style={[styles.card, lead && { borderWidth: metrics.border, borderColor: colors.primary }]}
+      >
+        {courses.map((course, index) => (
+          <CourseRow
+            key={course.code}
+            page={page}
+            course={course}
+            first={index === 0}
+            onOpen={onOpen}
+          />
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: metrics.gap, paddingTop: 4 },
+  head: { alignItems: 'baseline', rowGap: 0 },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  card: { paddingVertical: 0, gap: 0 },
+});

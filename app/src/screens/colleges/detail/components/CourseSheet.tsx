@@ -1,0 +1,132 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '~/components/Button';
+import { ChipChoice } from '~/components/Chip';
+import { Disclaimer } from '~/components/Disclaimer';
+import { Sheet } from '~/components/Sheet';
+import { Text } from '~/components/Text';
+import { EmptyState } from '~/components/states';
+import { courseLabel, quotaLabel } from '~/data/directory/labels';
+
+import { type CollegePage, type PageCourse, type QuotaSeat, openingSeat } from '../page';
+import { chartLines, roundTable } from '../rounds';
+import type { SeatYear } from '../seatHistory';
+import { coverageLabel, seatsLabel } from '../wording';
+import { Neighbours } from './Neighbours';
+import { RoundChart } from './RoundChart';
+import { RoundTables } from './RoundTables';
+import { SeatVerdict } from './SeatVerdict';
+import { Section } from './Section';
+
+/** What is left out follows the page. */
+export interface SheetChoice {
+  courseCode: string;
+  quota?: string;
+  year?: number;
+}
+
+interface SeatDetailProps {
+  page: CollegePage;
+  courseCode: string;
+  seat: QuotaSeat;
+  entry: SeatYear;
+}
+
+function SeatDetail({ page: { candidate, college }, courseCode, seat, entry }: SeatDetailProps) {
+  const { quota, rank } = seat;
+  const { year } = entry;
+  const lines = chartLines(seat.history, candidate, year);
+  return (
+    <>
+      <SeatVerdict seat={seat} entry={entry} candidate={candidate} />
+      {rank !== null && <Disclaimer />}
+      {lines.length > 0 && (
+        <Section title="Closing rank by round" caption={coverageLabel(candidate)}>
+          <RoundChart lines={lines} rank={rank} />
+        </Section>
+      )}
+      {entry.cutoffs.length > 0 && (
+        <Section title={`Every category in ${year}`} caption="Your categories are ticked">
+          <RoundTables table={roundTable(entry, candidate)} counted={entry.closing} />
+        </Section>
+      )}
+      {entry.closing && seat.access !== 'separateMerit' && (
+        <Neighbours
+          seat={{ collegeId: college.id, courseCode, quota, year }}
+          candidate={candidate}
+          rank={rank}
+        />
+      )}
+    </>
+  );
+}
+
+interface CourseSheetProps {
+  page: CollegePage;
+  course: PageCourse;
+  choice: SheetChoice;
+  onChoose: (choice: SheetChoice) => void;
+  onExplain: () => void;
+  onClose: () => void;
+}
+
+export function CourseSheet({
+  page,
+  course,
+  choice,
+  onChoose,
+  onExplain,
+  onClose,
+}: CourseSheetProps) {
+  const seat = course.quotas.find(({ quota }) => quota === choice.quota) ?? openingSeat(course);
+  const entry = seat?.history.find(({ year }) => year === (choice.year ?? page.year));
+  return (
+    <Sheet title={courseLabel(course)} onClose={onClose} tall={seat !== undefined}>
+      <View style={styles.content}>
+        <Text size="small" color="quiet">
+          {seatsLabel(course.seats)} · {page.college.name}
+        </Text>
+        {seat && entry ? (
+          <>
+            {course.quotas.length > 1 && (
+              <ChipChoice
+                label="Quota"
+                options={course.quotas.map(({ quota }) => ({
+                  value: quota,
+                  label: quotaLabel(quota),
+                }))}
+                value={seat.quota}
+                onChange={(quota) => onChoose({ ...choice, quota })}
+              />
+            )}
+            {page.years.length > 1 && (
+              <ChipChoice
+                label="Year"
+                options={[...page.years]
+                  .reverse()
+                  .map((year) => ({ value: year, label: String(year) }))}
+                value={entry.year}
+                onChange={(year) => onChoose({ ...choice, year })}
+              />
+            )}
+            <SeatDetail page={page} courseCode={course.code} seat={seat} entry={entry} />
+            <Button
+              label="What the words mean"
+              variant="plain"
+              icon="help-circle"
+              onPress={onExplain}
+            />
+          </>
+        ) : (
+          <EmptyState
+            icon="bar-chart-2"
+            title="No closing ranks on record"
+            hint="The course may be new, or filled through counselling that this data does not cover."
+          />
+        )}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: 10 } });

@@ -1,0 +1,140 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { formatNumber, isStrayRound } from '@mcg/core';
+
+import { Card } from '~/components/Card';
+import { Icon } from '~/components/Icon';
+import { Text } from '~/components/Text';
+import { roundLabel } from '~/data/directory/labels';
+import type { SeatCutoff } from '~/data/directory/seats';
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
+
+import type { RoundTable } from '../rounds';
+
+const CATEGORY_WIDTH = 70;
+const CELL_WIDTH = 62;
+const MAX_COLUMNS = 3;
+/** The sheet's margins and the card's padding, on a small phone. */
+const FRAME_WIDTH = 62;
+
+const EMPTY_CELLS = {
+  noAllotment: { sign: '–', name: 'No allotment', key: '– means no allotment.' },
+  noData: { sign: '?', name: 'No data', key: '? means that we have no data for that round.' },
+};
+
+interface RoundTablesProps {
+  table: RoundTable;
+  /** The cutoff that the page shows as the closing rank. */
+  counted: SeatCutoff | null;
+}
+
+function Table({ table, counted, rounds }: RoundTablesProps & { rounds: number[] }) {
+  const { colors, fontScale } = useAppearance();
+  const category = [styles.category, { minWidth: CATEGORY_WIDTH * fontScale }];
+  return (
+    <Card role="table" aria-label={rounds.map(roundLabel).join(', ')} style={styles.table}>
+      <View role="row" style={styles.row}>
+        <Text role="columnheader" size="tiny" color="quiet" style={category}>
+          Category
+        </Text>
+        {rounds.map((round) => (
+          <Text key={round} role="columnheader" size="tiny" color="quiet" style={styles.cell}>
+            {roundLabel(round)}
+          </Text>
+        ))}
+      </View>
+      {table.rows.map(({ category: name, own, cells }) => (
+        <View
+          key={name}
+          role="row"
+          style={[styles.row, own && { backgroundColor: colors.accentTint }]}
+        >
+          <View
+            accessible
+            role="rowheader"
+            aria-label={own ? `${name}, yours` : name}
+            style={category}
+          >
+            <Text
+              size="small"
+              weight={own ? 'bold' : 'regular'}
+              color={own ? 'text' : 'quiet'}
+              style={styles.name}
+            >
+              {name}
+            </Text>
+            {own && <Icon name="check" size={14} color="accent" />}
+          </View>
+          {rounds.map((round) => {
+            const cell = cells[table.rounds.indexOf(round)] ?? 'noData';
+            const isCounted = counted?.round === round && counted.category === name;
+            const shown = typeof cell === 'number' ? formatNumber(cell) : EMPTY_CELLS[cell].sign;
+            // A phone's screen reader knows no tables, so each cell names its column.
+            const spoken = typeof cell === 'number' ? shown : EMPTY_CELLS[cell].name;
+            return (
+              <Text
+                key={round}
+                role="cell"
+                aria-label={`${roundLabel(round)}: ${spoken}`}
+                size="small"
+                weight={isCounted ? 'bold' : 'regular'}
+                color={own ? 'text' : 'quiet'}
+                style={[styles.cell, isCounted && styles.counted]}
+              >
+                {shown}
+              </Text>
+            );
+          })}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const inGroupsOf = (size: number, rounds: number[]) =>
+  rounds.flatMap((_, index) => (index % size === 0 ? [rounds.slice(index, index + size)] : []));
+
+/** Stray rounds, and rounds that do not fit the width, go in a table below: none scrolls sideways. */
+export function RoundTables({ table, counted }: RoundTablesProps) {
+  const { fontScale } = useAppearance();
+  const width = Math.min(useWindowDimensions().width, metrics.maxWidth) - FRAME_WIDTH;
+  const room = Math.floor((width / fontScale - CATEGORY_WIDTH) / CELL_WIDTH);
+  const fitting = Math.min(Math.max(room, 1), MAX_COLUMNS);
+  const groups = [
+    ...inGroupsOf(
+      fitting,
+      table.rounds.filter((round) => !isStrayRound(round))
+    ),
+    ...inGroupsOf(fitting, table.rounds.filter(isStrayRound)),
+  ];
+  const keys = (['noAllotment', 'noData'] as const)
+    .filter((empty) => table.rows.some(({ cells }) => cells.includes(empty)))
+    .map((empty) => EMPTY_CELLS[empty].key);
+  if (counted) keys.push('The underlined rank is the one that counts for you.');
+  return (
+    <>
+      {groups.map((rounds) => (
+        <Table key={rounds[0]} table={table} counted={counted} rounds={rounds} />
+      ))}
+      <Text size="tiny" color="quiet">
+        {keys.join(' ')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { padding: 6, gap: 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    paddingVertical: 6,
+    borderRadius: metrics.tagRadius,
+  },
+  category: { width: '30%', flexDirection: 'row', alignItems: 'center', gap: 4 },
+  name: { flexShrink: 1 },
+  cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  counted: { textDecorationLine: 'underline' },
+});

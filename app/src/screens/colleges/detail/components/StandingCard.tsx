@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatNumber } from '@mcg/core';
+
+import { Card } from '~/components/Card';
+import { Disclaimer } from '~/components/Disclaimer';
+import { Icon } from '~/components/Icon';
+import { Row } from '~/components/Row';
+import { Tappable } from '~/components/Tappable';
+import { Text } from '~/components/Text';
+import { useEntitled } from '~/data/account/useStudent';
+import type { CachedDirectory } from '~/data/directory/directory';
+import { categoryLabel } from '~/data/directory/labels';
+
+import type { CollegePage } from '../page';
+import { coverageLabel } from '../wording';
+import { ReachSummary } from './ReachSummary';
+import { StandingForm } from './StandingForm';
+
+interface StandingCardProps {
+  page: CollegePage;
+  year: number;
+  directory: CachedDirectory;
+  onChooseYear: (year: number) => void;
+}
+
+/** Whose closing ranks the page shows, what they add up to, and the way to change them. */
+export function StandingCard({ page, year, directory, onChooseYear }: StandingCardProps) {
+  const { rank, candidate, courses } = page;
+  const [editing, setEditing] = useState(false);
+  const lacksRank = useEntitled('rankScope') && rank === null;
+  const action = lacksRank ? 'Add your rank' : 'Change';
+  const category = categoryLabel(candidate);
+
+  return (
+    <>
+      <Card>
+        {rank !== null && courses.length > 0 && <ReachSummary page={page} year={year} />}
+        <Tappable
+          aria-expanded={editing}
+          onPress={() => setEditing(!editing)}
+          style={styles.toggle}
+        >
+          <Row wrap style={styles.line}>
+            <Text weight="medium" style={styles.words}>
+              {rank === null ? `${category} category` : `Rank ${formatNumber(rank)} · ${category}`}
+            </Text>
+            <Row style={styles.action}>
+              <Text size="small" weight="medium" color="accent">
+                {editing ? 'Cancel' : action}
+              </Text>
+              <Icon name={editing ? 'chevron-up' : 'chevron-down'} size={16} color="accent" />
+            </Row>
+          </Row>
+          <Text size="tiny" color="quiet">
+            {coverageLabel(candidate)}
+          </Text>
+        </Tappable>
+        {editing && (
+          <StandingForm
+            year={year}
+            directory={directory}
+            onDone={(chosenYear) => {
+              setEditing(false);
+              if (chosenYear !== year) onChooseYear(chosenYear);
+            }}
+          />
+        )}
+      </Card>
+      {rank !== null && <Disclaimer />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { justifyContent: 'center', gap: 2 },
+  line: { rowGap: 0 },
+  words: { flexGrow: 1, maxWidth: '100%' },
+  action: { gap: 2 },
+});

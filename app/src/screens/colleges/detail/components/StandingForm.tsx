@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { eligibilitySchema, typedRankSchema, yearSchema } from '@mcg/core';
+
+import { Button } from '~/components/Button';
+import { ChoiceField } from '~/components/ChoiceField';
+import { Notice } from '~/components/Notice';
+import { PickerRow } from '~/components/PickerRow';
+import { PickerSheet } from '~/components/PickerSheet';
+import { SwitchRow } from '~/components/SwitchRow';
+import { TextField } from '~/components/TextField';
+import { CATEGORY_OPTIONS, quotaOptions } from '~/components/pickerOptions';
+import { useEntitled, useStanding } from '~/data/account/useStudent';
+import type { CachedDirectory } from '~/data/directory/directory';
+import { useForm } from '~/hooks/useForm';
+
+/** Before the results are out, a student has a category and no rank. */
+const formSchema = eligibilitySchema.extend({
+  rank: z
+    .string()
+    .transform((typed) => typed.trim() || null)
+    .pipe(typedRankSchema.nullable()),
+  year: yearSchema,
+});
+
+interface StandingFormProps {
+  year: number;
+  directory: CachedDirectory;
+  onDone: (year: number) => void;
+}
+
+export function StandingForm({ year, directory, onDone }: StandingFormProps) {
+  const [standing, changeStanding] = useStanding();
+  const estimates = useEntitled('rankScope');
+  const [picking, setPicking] = useState(false);
+  const form = useForm({
+    schema: formSchema,
+    initialValues: { ...standing, rank: String(standing.rank ?? ''), year },
+    onSubmit({ year: chosenYear, ...chosen }) {
+      changeStanding(chosen);
+      onDone(chosenYear);
+    },
+  });
+  const { values } = form;
+  const quotasError = form.errorOf('quotas');
+
+  return (
+    <View style={styles.form}>
+      {estimates && (
+        <TextField
+          {...form.field('rank')}
+          label="Rank"
+          placeholder="All India Rank"
+          inputMode="numeric"
+          returnKeyType="done"
+          autoComplete="off"
+          onSubmitEditing={form.submit}
+        />
+      )}
+      <ChoiceField
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        value={values.category}
+        onChange={(category) => form.set('category', category)}
+      />
+      <SwitchRow label="PwD" value={values.pwd} onChange={(pwd) => form.set('pwd', pwd)} />
+      <SwitchRow
+        label="Include stray rounds"
+        value={values.stray}
+        onChange={(stray) => form.set('stray', stray)}
+      />
+      {estimates && (
+        <PickerRow
+          label="Quotas"
+          value={values.quotas.join(', ')}
+          placeholder="None chosen"
+          onPress={() => setPicking(true)}
+        />
+      )}
+      {quotasError && <Notice tone="accent" text={quotasError} />}
+      {estimates && directory.years.length > 1 && (
+        <ChoiceField
+          label="Data year"
+          options={directory.years.map((value) => ({ value, label: String(value) }))}
+          value={values.year}
+          onChange={(chosen) => form.set('year', chosen)}
+        />
+      )}
+      <Button label="Apply" onPress={form.submit} />
+      {picking && (
+        <PickerSheet
+          title="Quotas"
+          options={quotaOptions(directory.quotas, values.quotas)}
+          selected={values.quotas}
+          onChange={(quotas) => form.set('quotas', quotas)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: 12 } });

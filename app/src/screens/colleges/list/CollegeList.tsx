@@ -1,0 +1,96 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '@mcg/core';
+
+import { DirectoryBanners } from '~/components/DirectoryBanners';
+import { Text } from '~/components/Text';
+import { SearchBox } from '~/components/TextField';
+import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import {
+  type CollegeFilters,
+  type IndexedCollege,
+  NO_FILTERS,
+  filterColleges,
+} from '~/data/directory/collegeSearch';
+import type { CachedDirectory } from '~/data/directory/directory';
+import { useColleges } from '~/data/directory/useColleges';
+import { useDirectorySync } from '~/data/directory/useDirectory';
+import { metrics } from '~/styles/theme';
+
+import { CollegeRow } from './CollegeRow';
+import { FilterChips } from './FilterChips';
+
+/** A new filter starts at the top, where FlashList would follow the row that was in view. */
+const NO_ANCHOR = { disabled: true };
+/** A keystroke can redraw every mounted row, so few are kept beyond the screen. */
+const DRAW_DISTANCE = 150;
+
+const renderItem = ({ item }: { item: IndexedCollege }) => <CollegeRow college={item} />;
+const keyOf = ({ id }: IndexedCollege) => id;
+
+export function CollegeList({ directory }: { directory: CachedDirectory }) {
+  const { data: colleges, error, refetch } = useColleges();
+  const { refresh } = useDirectorySync();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const list = useRef<FlashListRef<IndexedCollege>>(null);
+  const shown = useMemo(() => filterColleges(colleges ?? [], filters), [colleges, filters]);
+
+  function change(changed: Partial<CollegeFilters>) {
+    setFilters((current) => ({ ...current, ...changed }));
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!colleges) return <Skeleton />;
+  if (colleges.length === 0) {
+    return (
+      <>
+        <DirectoryBanners />
+        <EmptyState
+          icon="book-open"
+          title="No colleges yet"
+          hint="Your institute has not loaded any."
+          action={{ label: 'Check again', onPress: () => void refresh() }}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <SearchBox
+        label="Search colleges"
+        value={filters.search}
+        onChangeText={(search) => change({ search })}
+      />
+      <FlashList
+        ref={list}
+        data={shown}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        drawDistance={DRAW_DISTANCE}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <FilterChips directory={directory} filters={filters} onChange={change} />
+            <DirectoryBanners />
+            <Text size="small" color="quiet" aria-live="polite">
+              {formatCount(shown.length, 'college')}
+            </Text>
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title="No colleges match"
+            action={{ label: 'Clear filters', onPress: () => change(NO_FILTERS) }}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: metrics.gap, paddingBottom: metrics.gap } });

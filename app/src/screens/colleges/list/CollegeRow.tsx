@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { CollegeFacts } from '@mcg/core';
+
+import { Card } from '~/components/Card';
+import { Row } from '~/components/Row';
+import { Tag } from '~/components/Tag';
+import { Tappable } from '~/components/Tappable';
+import { Text } from '~/components/Text';
+import { managementLabel, placeLabel } from '~/data/directory/labels';
+import { metrics } from '~/styles/theme';
+
+export const CollegeRow = memo(function CollegeRow({ college }: { college: CollegeFacts }) {
+  const navigation = useNavigation();
+  return (
+    <Tappable onPress={() => navigation.navigate('College', { id: college.id })} style={styles.row}>
+      <Card style={styles.card}>
+        <Text weight="medium" maxScale={1.6}>
+          {college.name}
+        </Text>
+        <Row wrap style={styles.facts}>
+          <Text size="small" color="quiet" style={styles.place}>
+            {placeLabel(college)}
+          </Text>
+          {college.management && <Tag label={managementLabel(college.management)} />}
+        </Row>
+      </Card>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { marginBottom: metrics.gap },
+  card: { gap: 4 },
+  facts: { rowGap: 4 },
+  place: { flexGrow: 1, maxWidth: '100%' },
+});
