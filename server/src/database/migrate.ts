@@ -1,10 +1,18 @@
 import { Migrator } from 'kysely';
 
 import * as firstRelease from './migrations/001-first-release';
+import * as directoryImports from './migrations/002-directory-imports';
+import * as accounts from './migrations/003-accounts';
+import * as attempts from './migrations/004-attempts';
 import type { Database } from './tables';
 
 /** A released migration never changes: add the next one here. */
-const MIGRATIONS = { '001-first-release': firstRelease };
+const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '002-directory-imports': directoryImports,
+  '003-accounts': accounts,
+  '004-attempts': attempts,
+};
 
 async function refuseNewerRelease(db: Database) {
   const applied = await db
