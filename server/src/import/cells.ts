@@ -30,12 +30,12 @@ const tidied = z
   .refine((cell) => !cell.includes('\ufffd'), 'a letter was lost in saving. Save it as CSV UTF-8')
   .refine((cell) => !FORMULA_ERROR.test(cell), 'the spreadsheet shows an error here, not a value');
 
-export const text: Cell<string> = tidied.pipe(
-  z
-    .string()
-    .min(1, 'it is empty')
-    .max(MAX_KEY_LENGTH, `it is longer than ${MAX_KEY_LENGTH} characters`)
-);
+const textUpTo = (limit: number): Cell<string> =>
+  tidied.pipe(z.string().min(1, 'it is empty').max(limit, `it is longer than ${limit} characters`));
+
+export const text = textUpTo(MAX_KEY_LENGTH);
+/** Such as an institute's name with its address. */
+export const longText = textUpTo(1000);
 
 /** `read` gives nothing for a cell that it cannot read without guessing. */
 export function readAs<Value>(

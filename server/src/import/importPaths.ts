@@ -1,7 +1,3 @@
-import { rm } from 'node:fs/promises';
-
-import type { CompiledQuery } from 'kysely';
-
 import type { Database } from '../database/tables';
 import { markDirectoryChanged } from '../directory/changes';
 import { findSample, removeSample } from '../sample/remove';
@@ -10,22 +6,17 @@ import { type Kind, kindsWith } from './kinds';
 import { planDirectory } from './plan/directory';
 import type { LeftOutPolicy } from './plan/leftOut';
 import type { Outcome } from './plan/outcome';
-import { newAccounts, planStudents } from './plan/students';
 import { datedPath, toCsv, writePrivateFile } from './privateFiles';
 import { Problems } from './problems';
 import { declaredQuotas } from './quotas';
-import { readInputs } from './read/inputs';
+import { type ReadOptions, readInputs } from './read/inputs';
+import { type ClassListOptions, planClassLists } from './students';
 
-const STUDENTS_IN_A_STATEMENT = 500;
-
-export interface ImportOptions {
-  /** The folder that gets generated passwords, and copies of removed rows. */
+export interface ImportOptions extends ReadOptions, ClassListOptions {
+  /** The folder that gets copies of removed rows. */
   dataDir: string;
-  /** Where to write generated passwords instead. */
-  passwordsFile?: string;
   dryRun?: boolean;
   leftOut?: LeftOutPolicy;
-  onProgress?: (message: string) => void;
   /** From here on, stopping the process could leave passwords of accounts that do not exist. */
   onCommitting?: () => void;
 }
@@ -36,7 +27,7 @@ export interface ImportReport {
   removesSample: boolean;
   notes: string[];
   /** The files that the import wrote. */
-  files: Partial<Record<'passwords' | 'seats' | 'cutoffs', string>>;
+  files: Partial<Record<'seats' | 'cutoffs', string>>;
 }
 
 /**
@@ -46,20 +37,10 @@ export interface ImportReport {
 export async function importPaths(
   db: Database,
   paths: readonly string[],
-  {
-    dataDir,
-    passwordsFile,
-    dryRun = false,
-    leftOut = 'correct',
-    onProgress = () => undefined,
-    onCommitting,
-  }: ImportOptions
+  options: ImportOptions
 ): Promise<ImportReport> {
-  const { inputs, notes } = await readInputs(
-    paths,
-    kindsWith(await declaredQuotas(db)),
-    onProgress
-  );
+  const { dataDir, dryRun = false, leftOut = 'correct', onProgress = () => undefined } = options;
+  const { inputs, notes } = await readInputs(paths, kindsWith(await declaredQuotas(db)), options);
 
   const versionQuery = (from: Database) => from.selectFrom('directory').select('version');
   const { version } = await versionQuery(db).executeTakeFirstOrThrow();
@@ -71,10 +52,13 @@ export async function importPaths(
     { sample: sample.colleges, policy: leftOut },
     problems
   );
-  const students = await planStudents(db, inputs.students, problems);
+  const students = await planClassLists(db, inputs.students, options, problems);
   problems.throwIfAny();
 
-  const planned = Object.entries({ ...directory.tables, students });
+  const planned = Object.entries({
+    ...directory.tables,
+    students: { outcome: { ...students.outcome, removed: [], kept: [] } },
+  });
   const report: ImportReport = {
     dryRun,
     outcomes: Object.fromEntries(
@@ -88,32 +72,11 @@ export async function importPaths(
   };
   if (dryRun) return report;
 
-  const accounts = await newAccounts(students.added, onProgress);
+  const accounts = await students.prepare(onProgress);
   const directoryQueries = Object.values(directory.tables).flatMap(({ queries }) => queries);
-  const studentQueries: CompiledQuery[] = students.updates.map(({ id, set }) =>
-    db.updateTable('students').set(set).where('id', '=', id).compile()
-  );
-  for (let start = 0; start < accounts.length; start += STUDENTS_IN_A_STATEMENT) {
-    const rows = accounts.slice(start, start + STUDENTS_IN_A_STATEMENT).map(({ row }) => row);
-    studentQueries.push(db.insertInto('students').values(rows).compile());
-  }
-  if (directoryQueries.length + studentQueries.length === 0) return report;
+  if (directoryQueries.length === 0 && accounts.isEmpty) return report;
 
   const files = new Map<string, string>();
-  const generated = accounts.filter((account) => account.generated);
-  if (generated.length > 0) {
-    const rows = generated.map(({ row, password }) => [
-      row.email,
-      row.name,
-      row.enrollmentId,
-      password,
-    ]);
-    report.files.passwords = passwordsFile ?? datedPath(dataDir, 'passwords', 'csv');
-    files.set(
-      report.files.passwords,
-      toCsv([['email', 'name', 'enrollmentId', 'password'], ...rows])
-    );
-  }
   for (const table of ['seats', 'cutoffs'] as const) {
     const columns = [...LAYOUTS[table].key, ...LAYOUTS[table].facts];
     const removed: Record<string, unknown>[] = directory.tables[table].removed;
@@ -126,7 +89,6 @@ export async function importPaths(
   }
 
   onProgress('Saving');
-  const written: string[] = [];
   const saving = db.transaction().execute(async (trx) => {
     const now = await versionQuery(trx).forUpdate().executeTakeFirstOrThrow();
     if (now.version !== version) {
@@ -135,29 +97,13 @@ export async function importPaths(
       );
     }
     await removeSample(trx);
-    for (const query of [...directoryQueries, ...studentQueries]) await trx.executeQuery(query);
+    for (const query of directoryQueries) await trx.executeQuery(query);
     if (directoryQueries.length > 0) await markDirectoryChanged(trx, { years: directory.years });
-    onCommitting?.();
-    // Last before the commit: no account exists whose password is not on the disk.
-    for (const [path, content] of files) {
-      await writePrivateFile(path, content);
-      written.push(path);
-    }
+    for (const [path, content] of files) await writePrivateFile(path, content);
+    options.onCommitting?.();
+    await accounts.save(trx);
   });
-  await saving.catch(async (error: unknown) => {
-    const [account] = generated;
-    if (!account || written.length === 0) throw error;
-    // A commit whose reply is lost may have gone through.
-    const stored = db.selectFrom('students').select('id').where('id', '=', account.row.id);
-    const saved = await stored.executeTakeFirst().catch((cause: unknown) => {
-      throw new Error(
-        `The database stopped answering. The passwords in ${written[0]} are valid only if "students list" shows those students.`,
-        { cause }
-      );
-    });
-    if (saved) return;
-    for (const path of written) await rm(path);
-    throw error;
-  });
+  await saving.catch(accounts.recover);
+  report.notes.push(...accounts.notes);
   return report;
 }

@@ -67,9 +67,6 @@ export function summarise(report: ImportReport, { details = false } = {}): strin
   const closing = [
     ...(removesSample ? [`${did('Removed')}: the sample colleges and the sample accounts.`] : []),
     ...notes,
-    ...(files.passwords
-      ? [`The new students' passwords are in ${files.passwords}. Hand them out, then delete it.`]
-      : []),
   ];
   return [counts, ...rows, closing.join('\n')].filter(Boolean).join('\n\n');
 }

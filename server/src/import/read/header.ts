@@ -1,5 +1,6 @@
-import type { Column, Kind, Kinds } from '../kinds';
+import { GENERAL_KINDS, type Kind, type Kinds } from '../kinds';
 import { fold } from '../spellings';
+import type { Column } from './columns';
 
 export interface Header {
   kind: Kind;
@@ -10,10 +11,6 @@ export interface Header {
 
 /** One known heading, such as `Name`, can be anything. */
 const MIN_KNOWN_HEADINGS = 2;
-
-/** A file of seats or of students may well have an ID, a name and a state in further columns. */
-const SPECIFIC: Kind[] = ['seats', 'students'];
-const GENERAL: Kind[] = ['colleges', 'courses'];
 
 /** Higher for more known headings; of two kinds with as many, for the one that lacks nothing. */
 export function ratingOf(header: Header | undefined): number {
@@ -44,9 +41,11 @@ export function headerReader(kinds: Kinds): (cells: string[]) => Header | undefi
         .map(({ name }) => name);
       return { kind, columns: found, missing };
     });
-    const isSpecific = fits.some((fit) => SPECIFIC.includes(fit.kind) && fit.missing.length === 0);
+    const isSpecific = fits.some(
+      (fit) => !GENERAL_KINDS.includes(fit.kind) && fit.missing.length === 0
+    );
     const best = fits
-      .filter(({ kind }) => !(isSpecific && GENERAL.includes(kind)))
+      .filter(({ kind }) => !(isSpecific && GENERAL_KINDS.includes(kind)))
       .reduce((a, b) => (ratingOf(b) > ratingOf(a) ? b : a));
     return best.columns.length >= MIN_KNOWN_HEADINGS ? best : undefined;
   };

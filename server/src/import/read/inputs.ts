@@ -11,6 +11,15 @@ import { readSheets } from './sheets';
 /** The rows of each kind, as one list for each file or sheet. */
 export type Inputs = { [K in Kind]: Row<K>[][] };
 
+export interface ReadOptions {
+  /** For files that do not say. A file that says otherwise is refused. */
+  year?: number;
+  round?: number;
+  /** Without it, a workbook that hides rows of data is refused. */
+  hiddenRows?: 'load' | 'skip';
+  onProgress?: (message: string) => void;
+}
+
 const NO_HEADER =
   'no header of colleges, courses, seats, cutoffs or students was found. ' +
   '"medical-college-guide import --help" lists their columns.';
@@ -35,12 +44,14 @@ function faultOf({ kind, columns, missing }: Header): string | undefined {
 export async function readInputs(
   paths: readonly string[],
   kinds: Kinds,
-  onProgress: (message: string) => void
+  { onProgress = () => undefined }: ReadOptions
 ) {
   const { files, passedOver } = await listFiles(paths);
   const readHeader = headerReader(kinds);
   const problems = new Problems();
-  const inputs: Inputs = { colleges: [], courses: [], seats: [], cutoffs: [], students: [] };
+  const inputs = Object.fromEntries(
+    Object.keys(kinds).map((kind) => [kind, []])
+  ) as unknown as Inputs;
   const notes = passedOver.map((path) => `Passed over ${path}: not a CSV, TSV or XLSX file.`);
 
   function take(sheet: Sheet, header: Header, index: number) {

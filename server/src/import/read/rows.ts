@@ -45,7 +45,7 @@ export function readRows(
       if (result.success) row[name] = result.data;
       else problems.inCell(row, name, result.error.issues[0]?.message ?? 'it cannot be read');
     }
-    read.push(row);
+    read.push(row as unknown as Row<Kind>);
   });
   return read;
 }

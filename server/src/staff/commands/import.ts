@@ -1,16 +1,17 @@
 import { type Command, Option } from 'commander';
 
-import { type Column, kindsWith } from '../../import/kinds';
+import { kindsWith } from '../../import/kinds';
 import { MAX_DROPPED_ROWS } from '../../import/plan/leftOut';
+import type { Column } from '../../import/read/columns';
 import { MAX_IMPORT_BYTES, MEGABYTE } from '../../import/read/files';
 import { summarise } from '../../import/summary';
 import { type Context, databaseName, inColumns, withDatabase, withExamples } from '../context';
+import { addFileOptions } from './importOptions';
 
 interface Options {
   dryRun?: boolean;
   keepMissing?: boolean;
   replace?: boolean;
-  passwords?: string;
   details?: boolean;
 }
 
@@ -44,7 +45,6 @@ export function addImportCommand(program: Command, context: Context): void {
         "remove all that the files leave out of each year's round and quota that they have rows for, and out of each college's seats"
       ).conflicts('keepMissing')
     )
-    .option('--passwords <file>', 'where to write generated passwords (default: in DATA_DIR)')
     .option('--details', 'list every changed, removed and kept row')
     .addHelpText('after', columnsHelp)
     .action(async (paths: string[], options: Options) => {
@@ -54,9 +54,8 @@ export function addImportCommand(program: Command, context: Context): void {
         const report = await withDatabase(context, (db, config) => {
           context.report(`Database: ${databaseName(config)}`);
           return importPaths(db, paths, {
+            ...options,
             dataDir: config.dataDir,
-            dryRun: options.dryRun,
-            passwordsFile: options.passwords,
             leftOut: options.replace ? 'replace' : options.keepMissing ? 'keep' : 'correct',
             onProgress: context.report,
             onCommitting: () => STOP_SIGNALS.forEach((signal) => process.on(signal, carryOn)),
@@ -67,6 +66,7 @@ export function addImportCommand(program: Command, context: Context): void {
         for (const signal of STOP_SIGNALS) process.off(signal, carryOn);
       }
     });
+  addFileOptions(command);
   withExamples(
     command,
     'import data/',

@@ -1,0 +1,25 @@
+import type { Cell } from '../cells';
+
+export interface Column<Value = unknown> {
+  cell: Cell<Value>;
+  /** Headings that are taken besides the column's own name. */
+  headings: string[];
+  required: boolean;
+}
+
+export const column = <Value>(cell: Cell<Value>, ...headings: string[]): Column<Value> => ({
+  cell,
+  headings,
+  required: true,
+});
+
+/** A file without the column leaves the stored values as they are. */
+export const optional = <Value>(
+  cell: Cell<Value>,
+  ...headings: string[]
+): Column<Value | undefined> => ({ cell, headings, required: false });
+
+/** The values of one row under these columns. */
+export type ValuesOf<Columns> = {
+  [Name in keyof Columns]: Columns[Name] extends Column<infer Value> ? Value : never;
+};
