@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { costSchema } from './costs';
 import { timestampSchema, yearSchema } from './primitives';
 import { MAX_ROUND, SEAT_CATEGORIES } from './seats';
 
@@ -16,7 +17,16 @@ const collegeFactsSchema = z.object({
 });
 export type CollegeFacts = z.infer<typeof collegeFactsSchema>;
 
-const collegeSchema = collegeFactsSchema.extend({
+/** MCC's institute codes have six digits. The ids that an import makes up never have that form. */
+export const isMccCode = (collegeId: string): boolean => /^[79]\d{5}$/.test(collegeId);
+
+const directoryCollegeSchema = collegeFactsSchema.extend({
+  /** Other names that search should know, such as KEM. */
+  aliases: z.array(z.string()).default([]),
+});
+export type DirectoryCollege = z.infer<typeof directoryCollegeSchema>;
+
+const collegeSchema = directoryCollegeSchema.extend({
   nameLower: z.string(),
   courseCodes: z.array(z.string()),
 });
@@ -61,10 +71,13 @@ export const collegeDetailSchema = collegeSchema.extend({
 
 /** All that the app caches but the cutoffs. Its ETag changes when any year's cutoffs change. */
 export const directorySchema = z.object({
-  colleges: z.array(collegeFactsSchema),
+  colleges: z.array(directoryCollegeSchema),
+  /** The present id for each id that a merge did away with, so that what names the old one works. */
+  mergedColleges: z.record(z.string(), z.string()).default({}),
   courses: z.array(courseSchema),
   /** One row for each college and course that has a seat count or a cutoff. */
   seats: z.array(collegeCourseSchema),
+  costs: z.array(costSchema).default([]),
   /** The quotas that occur in the cutoffs. */
   quotas: z.array(z.string()),
   /** Latest year first. A year's `version` changes only when its cutoffs do. */

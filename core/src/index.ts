@@ -1,5 +1,6 @@
 export * from './account';
 export * from './assessment';
+export * from './costs';
 export * from './directory';
 export * from './errors';
 export * from './limits';
@@ -8,3 +9,5 @@ export * from './primitives';
 export * from './result';
 export * from './search';
 export * from './seats';
+export * from './specialties';
+export * from './specialtiesLookup';

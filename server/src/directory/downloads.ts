@@ -27,7 +27,9 @@ export async function directoryJson(db: Database, versions: Versions): Promise<s
   const quotas: string[] = [];
   for await (const ids of collegePages(db)) quotas.push(...(await readQuotas(db, ids)));
   return JSON.stringify({
-    colleges: await readColleges(db),
+    colleges: (await readColleges(db)).map((facts) => ({ ...facts, aliases: [] })),
+    mergedColleges: {},
+    costs: [],
     courses: await readCourses(db),
     seats: await readAllSeats(db),
     quotas: [...new Set(quotas)].sort(),

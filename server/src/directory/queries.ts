@@ -83,6 +83,7 @@ export function readCutoffs(
 
 export const toCollege = (facts: CollegeFacts, seats: CollegeCourse[]): College => ({
   ...facts,
+  aliases: [],
   nameLower: facts.name.toLowerCase(),
   courseCodes: seats.map(({ courseCode }) => courseCode),
 });
