@@ -100,7 +100,7 @@ describeInBrowser('the timed assessment', ({ site, newPhone }) => {
     expect(await stored()).toEqual({ 'P1-Q1': '4' });
   });
 
-  it('keeps an answer through a Wi-Fi login page, a restart and the bell', async () => {
+  it('keeps an answer through a Wi-Fi login page, a restart and the end of the part', async () => {
     const { phone, stored, leave } = await inPartOne();
     await phone.context.route('**/attempts/**', (route) =>
       route.fulfill({ status: 404, contentType: 'text/html', body: '<h1>Log in to Wi-Fi</h1>' })

@@ -61,7 +61,7 @@ export const serverTimeSchema = z.object({ serverTime: timestampSchema });
 export const attemptReplySchema = serverTimeSchema.extend({ attempt: attemptSchema });
 export const attemptListSchema = serverTimeSchema.extend({ items: z.array(attemptSchema) });
 
-/** How an attempt stands, without its answers: all that a phone needs to know at the bell. */
+/** An attempt's state without its answers, which is cheap for a whole class to ask for at once. */
 export const attemptStatusSchema = attemptSchema
   .pick({ state: true, submittedAt: true, answeredCount: true })
   .extend(serverTimeSchema.shape);

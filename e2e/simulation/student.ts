@@ -79,7 +79,7 @@ function takeStep(scene: Scene, handset: Handset, sitting: Sitting) {
   if (ready) sitting.start(ready.part.id).catch(ignore);
   if (!open?.attempt) return;
   if (chance.happens(0.05)) {
-    // Puts the phone's clock a moment before the bell.
+    // Puts the phone's clock a moment before the end.
     const left = Date.parse(open.attempt.endsAt) - handset.app().clock.now();
     handset.moveClock(left - chance.between(1, 3));
   }

@@ -11,7 +11,7 @@ import { startTestServer } from '../../server/test/support/testServer';
 
 export const PART_MS = 60_000;
 
-/** Few questions and short parts, so that picks often collide and the bell often matters. */
+/** Few questions and short parts, so that picks often collide and the end of a part often matters. */
 export const questionSet = {
   ...builtInQuestionSet,
   parts: builtInQuestionSet.parts.map((part) => ({

@@ -66,8 +66,8 @@ describe('the end of a part', () => {
 
   it('dates each pick after the one before and never past the end, so that none tie', () => {
     const start = Date.UTC(2027, 0, 6);
-    const nearTheBell = fc.integer({ min: PART - 3, max: PART - 1 });
-    const times = fc.array(fc.oneof(nearTheBell, fc.nat(PART - 1)), { maxLength: 40 });
+    const nearTheEnd = fc.integer({ min: PART - 3, max: PART - 1 });
+    const times = fc.array(fc.oneof(nearTheEnd, fc.nat(PART - 1)), { maxLength: 40 });
     fc.assert(
       fc.property(times, (moments) => {
         let attempt = createFakeAttempts('s', smallContent().assessment, () => start).start('P1');

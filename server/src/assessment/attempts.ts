@@ -1,24 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Attempt, AttemptStatus, PartId } from '@mcg/core';
 
-import { groupBy } from '../database/rows';
 import { Refusal } from '../http/refusal';
 import { type Services, toTimestamp } from '../http/services';
-import { closeAttempts, closedAt } from './closing';
-import { type AttemptRow, lockAttempts } from './locks';
-import { loadPart, newestQuestionSetId } from './questionSets';
-import { type AnsweredAttempt, readWithAnswers } from './storedAnswers';
-
-export interface Start {
-  studentId: string;
-  partId: PartId;
-}
-
-export interface OwnAttempt {
-  studentId: string;
-  id: string;
-}
+import { closedAt } from './closing';
+import type { AttemptRow } from './locks';
+import { startPart } from './start';
 
 function stateOf(row: AttemptRow, now: number): Pick<Attempt, 'state' | 'submittedAt'> {
   const closed = closedAt(row, now);
@@ -27,41 +13,39 @@ function stateOf(row: AttemptRow, now: number): Pick<Attempt, 'state' | 'submitt
     : { state: 'submitted', submittedAt: toTimestamp(closed) };
 }
 
-function toAttempt(row: AnsweredAttempt, now: number): Attempt {
-  return {
-    id: row.id,
-    userId: row.studentId,
-    partId: row.partId,
-    questionSetId: row.questionSetId,
-    ...stateOf(row, now),
-    startedAt: toTimestamp(row.startedAt),
-    endsAt: toTimestamp(row.endsAt),
-    answeredCount: row.answers.length,
-    answers: row.answers.map(({ questionId, optionKey, savedAt }) => ({
-      attemptId: row.id,
-      questionId,
-      optionKey,
-      savedAt: toTimestamp(savedAt),
-    })),
-  };
+/** The student's attempts, Part 1 first. */
+export async function readAttempts({ db, now }: Services, studentId: string): Promise<Attempt[]> {
+  const time = now();
+  const attempts = db.selectFrom('attempts').where('studentId', '=', studentId);
+  const rows = await attempts.selectAll().orderBy('partId').execute();
+  const allAnswers = await db
+    .selectFrom('answers')
+    .selectAll()
+    .where('attemptId', 'in', attempts.select('id'))
+    .execute();
+  return rows.map((row) => {
+    const answers = allAnswers.filter(({ attemptId }) => attemptId === row.id);
+    return {
+      id: row.id,
+      userId: row.studentId,
+      partId: row.partId,
+      questionSetId: row.questionSetId,
+      ...stateOf(row, time),
+      startedAt: toTimestamp(row.startedAt),
+      endsAt: toTimestamp(row.endsAt),
+      answeredCount: answers.length,
+      answers: answers.map((answer) => ({ ...answer, savedAt: toTimestamp(answer.savedAt) })),
+    };
+  });
 }
 
-/** Each student's attempts, Part 1 first. */
-export async function readAttempts(
+export async function readStatus(
   { db, now }: Services,
-  studentIds: string[]
-): Promise<Attempt[][]> {
+  studentId: string,
+  id: string
+): Promise<AttemptStatus> {
   const time = now();
-  const byStudent = groupBy(await readWithAnswers(db, studentIds), ({ studentId }) => studentId);
-  return studentIds.map((id) => (byStudent.get(id) ?? []).map((row) => toAttempt(row, time)));
-}
-
-export async function readStatuses(
-  { db, now }: Services,
-  wanted: OwnAttempt[]
-): Promise<(AttemptStatus | Refusal)[]> {
-  const time = now();
-  const rows = await db
+  const row = await db
     .selectFrom('attempts')
     .selectAll()
     .select((eb) =>
@@ -71,66 +55,16 @@ export async function readStatuses(
         .whereRef('attemptId', '=', 'attempts.id')
         .as('answeredCount')
     )
-    .where(
-      'id',
-      'in',
-      wanted.map(({ id }) => id)
-    )
-    .execute();
-  const byId = new Map(rows.map((row) => [row.id, row]));
-  const serverTime = toTimestamp(now());
-  return wanted.map(({ studentId, id }) => {
-    const row = byId.get(id);
-    if (row?.studentId !== studentId) return new Refusal('not_found');
-    return { ...stateOf(row, time), answeredCount: row.answeredCount ?? 0, serverTime };
-  });
+    .where((eb) => eb.and({ id, studentId }))
+    .executeTakeFirst();
+  if (!row) throw new Refusal('not_found');
+  const answeredCount = row.answeredCount ?? 0;
+  return { ...stateOf(row, time), answeredCount, serverTime: toTimestamp(now()) };
 }
 
-/** Starts many students' parts in one commit. A part that has begun is left as it is. */
-export function startParts({ db, now }: Services, starts: Start[]): Promise<(Refusal | null)[]> {
-  return db.transaction().execute(async (trx) => {
-    const held = await lockAttempts(
-      trx,
-      'studentId',
-      starts.map(({ studentId }) => studentId)
-    );
-    const firstParts = new Map(
-      held.filter(({ partId }) => partId === 'P1').map((first) => [first.studentId, first])
-    );
-    const newestSetId = await newestQuestionSetId(trx);
-    const startedAt = now();
-
-    const outcomes: (Refusal | null)[] = [];
-    const fresh: AttemptRow[] = [];
-    for (const { studentId, partId } of starts) {
-      const first = firstParts.get(studentId);
-      const locked = partId === 'P2' && (!first || closedAt(first, startedAt) === null);
-      outcomes.push(locked ? new Refusal('part_locked') : null);
-      if (locked) continue;
-      const questionSetId = first?.questionSetId ?? newestSetId;
-      const endsAt = startedAt + (await loadPart(trx, questionSetId, partId)).durationSec * 1000;
-      fresh.push({
-        id: randomUUID(),
-        studentId,
-        partId,
-        questionSetId,
-        startedAt,
-        endsAt,
-        submittedAt: null,
-      });
-    }
-
-    // Recorded before Part 2 exists, so that an answer to Part 1 is from now on known to be late.
-    const overdue = [...firstParts.values()].filter(({ endsAt }) => endsAt <= startedAt);
-    await closeAttempts(trx, overdue, startedAt);
-    if (fresh.length > 0) {
-      await trx
-        .insertInto('attempts')
-        // In one order on every server, since an insert waits for another's of the same key.
-        .values(fresh.toSorted((a, b) => a.studentId.localeCompare(b.studentId)))
-        .onConflict((conflict) => conflict.columns(['studentId', 'partId']).doNothing())
-        .execute();
-    }
-    return outcomes;
-  });
+export async function startParts(
+  services: Services,
+  starts: { studentId: string; partId: PartId }[]
+): Promise<void> {
+  for (const { studentId, partId } of starts) await startPart(services, studentId, partId);
 }

@@ -1,24 +1,18 @@
 import type { Selectable } from 'kysely';
 
-import type { Database, DatabaseTransaction, Tables } from '../database/tables';
+import type { DatabaseTransaction, Tables } from '../database/tables';
 
 export type AttemptRow = Selectable<Tables['attempts']>;
-type Key = 'id' | 'studentId';
 
 /**
- * Every change to an assessment starts here: answering, closing, scoring and resetting then take
- * turns for each student, on any number of servers. One lock order rules out deadlocks.
+ * Every change to an assessment first locks its attempts, so that one student's answering, closing
+ * and scoring take turns on any number of servers. The fixed order, Part 1 first, prevents deadlocks.
  */
-export const attemptsToLock = (db: Database, by: Key, values: readonly string[]) =>
-  db
-    .selectFrom('attempts')
-    .where(by, 'in', [...new Set(values)])
-    .orderBy('partId')
-    .orderBy('id')
-    .forUpdate();
+export const attemptsForUpdate = (trx: DatabaseTransaction) =>
+  trx.selectFrom('attempts').selectAll().orderBy('partId').orderBy('id').forUpdate();
 
 export const lockAttempts = (
   trx: DatabaseTransaction,
-  by: Key,
+  by: 'id' | 'studentId',
   values: readonly string[]
-): Promise<AttemptRow[]> => attemptsToLock(trx, by, values).selectAll().execute();
+): Promise<AttemptRow[]> => attemptsForUpdate(trx).where(by, 'in', values).execute();

@@ -3,96 +3,78 @@ import { sql } from 'kysely';
 
 import { type Findings, NO_FINDINGS, type Result } from '@mcg/core';
 
-import type { Database, DatabaseTransaction, Tables } from '../database/tables';
+import type { Database, DatabaseTransaction } from '../database/tables';
 import { type Services, toTimestamp } from '../http/services';
 import { closedAt } from './closing';
-import { lockAttempts } from './locks';
+import { type AttemptRow, lockAttempts } from './locks';
 import { loadQuestionSet } from './questionSets';
 import { scoreAssessment } from './scoring';
-import { readWithAnswers } from './storedAnswers';
 
 /** Few enough that requests never wait long behind the transaction. */
 const SCORE_AT_ONCE = 20;
 
 const SCORER_FAULT: Findings = { ...NO_FINDINGS, failureReason: 'The server could not score it.' };
 
-/** Each student's result, or null until their Part 2 has closed. */
-export async function readResults(
-  { db, now }: Services,
-  studentIds: string[]
-): Promise<(Result | null)[]> {
+/** The student's result, or null until Part 2 has closed. */
+export async function readResult({ db, now }: Services, userId: string): Promise<Result | null> {
   const time = now();
-  const rows = await db
+  const row = await db
     .selectFrom('attempts')
     .leftJoin('results', 'results.studentId', 'attempts.studentId')
-    .select(['attempts.studentId', 'endsAt', 'submittedAt', 'state', 'findings', 'readyAt'])
-    .where('attempts.studentId', 'in', studentIds)
+    .select(['endsAt', 'submittedAt', 'state', 'findings', 'readyAt'])
+    .where('attempts.studentId', '=', userId)
     .where('partId', '=', 'P2')
+    .executeTakeFirst();
+  if (!row || closedAt(row, time) === null) return null;
+  return {
+    ...(row.findings === null ? NO_FINDINGS : (JSON.parse(row.findings) as Findings)),
+    userId,
+    state: row.state ?? 'pending',
+    readyAt: row.readyAt === null ? null : toTimestamp(row.readyAt),
+  };
+}
+
+/** Has those students' results, if they have any, scored again. Their attempts must be locked. */
+export async function markResultsPending(trx: DatabaseTransaction, studentIds: string[]) {
+  await trx
+    .updateTable('results')
+    .set({ state: 'pending', findings: null, readyAt: null })
+    .where('studentId', 'in', studentIds)
     .execute();
-  const byStudent = new Map(rows.map((row) => [row.studentId, row]));
-  return studentIds.map((userId) => {
-    const row = byStudent.get(userId);
-    if (!row || closedAt(row, time) === null) return null;
-    return {
-      ...(row.findings === null ? NO_FINDINGS : (JSON.parse(row.findings) as Findings)),
-      userId,
-      state: row.state ?? 'pending',
-      readyAt: row.readyAt === null ? null : toTimestamp(row.readyAt),
-    };
-  });
 }
 
 const pendingResults = (db: Database) =>
   db.selectFrom('results').select('studentId').where('state', '=', 'pending');
 
-async function scoreStudents(
+async function scoreStudent(
   trx: DatabaseTransaction,
-  studentIds: string[],
+  { studentId, questionSetId }: AttemptRow,
   now: number,
   log: FastifyBaseLogger
 ) {
-  // With the attempts locked, an answer is either read here or finds the result and reopens it.
-  await lockAttempts(trx, 'studentId', studentIds);
-  const due = await pendingResults(trx).where('studentId', 'in', studentIds).execute();
-  if (due.length === 0) return false;
-  const attempts = await readWithAnswers(
-    trx,
-    due.map(({ studentId }) => studentId)
-  );
-
-  const scored: Tables['results'][] = [];
-  for (const { studentId, questionSetId } of attempts.filter(({ partId }) => partId === 'P2')) {
-    const { set } = await loadQuestionSet(trx, questionSetId);
-    const own = attempts
-      .flatMap((attempt) => (attempt.studentId === studentId ? attempt.answers : []))
-      .map(({ questionId, optionKey }) => [questionId, optionKey] as const);
-    let findings = SCORER_FAULT;
-    try {
-      findings = scoreAssessment(set, new Map(own));
-    } catch (error) {
-      log.error({ err: error, studentId }, 'scoring failed');
-    }
-    const ready = findings.failureReason === null;
-    scored.push({
-      studentId,
+  const { set } = await loadQuestionSet(trx, questionSetId);
+  const answers = await trx
+    .selectFrom('answers')
+    .innerJoin('attempts', 'attempts.id', 'answers.attemptId')
+    .select(['questionId', 'optionKey'])
+    .where('studentId', '=', studentId)
+    .execute();
+  let findings = SCORER_FAULT;
+  try {
+    findings = scoreAssessment(set, new Map(answers.map((row) => [row.questionId, row.optionKey])));
+  } catch (error) {
+    log.error({ err: error, studentId }, 'scoring failed');
+  }
+  const ready = findings.failureReason === null;
+  await trx
+    .updateTable('results')
+    .set({
       state: ready ? 'ready' : 'failed',
       findings: JSON.stringify(findings),
       readyAt: ready ? now : null,
-    });
-  }
-  if (scored.length === 0) return false;
-  await trx
-    .insertInto('results')
-    .values(scored)
-    .onConflict((conflict) =>
-      conflict.column('studentId').doUpdateSet((eb) => ({
-        state: eb.ref('excluded.state'),
-        findings: eb.ref('excluded.findings'),
-        readyAt: eb.ref('excluded.readyAt'),
-      }))
-    )
+    })
+    .where('studentId', '=', studentId)
     .execute();
-  return true;
 }
 
 /** Scores some pending results, and says whether it did. */
@@ -107,5 +89,14 @@ export async function scorePending(
     .execute();
   if (pending.length === 0) return false;
   const studentIds = pending.map(({ studentId }) => studentId);
-  return db.transaction().execute((trx) => scoreStudents(trx, studentIds, now(), log));
+  return db.transaction().execute(async (trx) => {
+    // With the attempts locked, an answer is either scored here or marks the result pending again.
+    const attempts = await lockAttempts(trx, 'studentId', studentIds);
+    const stillPending = await pendingResults(trx).where('studentId', 'in', studentIds).execute();
+    for (const { studentId } of stillPending) {
+      const attempt = attempts.find((one) => one.studentId === studentId);
+      if (attempt) await scoreStudent(trx, attempt, now(), log);
+    }
+    return stillPending.length > 0;
+  });
 }

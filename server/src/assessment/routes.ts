@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import {
   type Attempt,
-  type AttemptStatus,
   assessmentSchema,
   attemptListSchema,
   attemptReplySchema,
@@ -21,37 +20,34 @@ import { Refusal } from '../http/refusal';
 import { repeat } from '../http/repeat';
 import { type Routes, toTimestamp } from '../http/services';
 import { type ArrivedPick, saveAnswers } from './answers';
-import { type OwnAttempt, type Start, readAttempts, readStatuses, startParts } from './attempts';
+import { readAttempts, readStatus } from './attempts';
 import { closeOverdue, submitAttempt } from './closing';
 import { loadQuestionSet, questionSetIdFor } from './questionSets';
-import { readResults, scorePending } from './results';
+import { readResult, scorePending } from './results';
+import { startPart } from './start';
 
 const config = { access: ['assessment'] } as const;
 
-/** These replies are large, and answers wait while a batch of them is encoded. */
-const ATTEMPTS_AT_ONCE = 40;
-
-/** An offset can carry a valid time out of the years that ISO 8601 writes in four digits. */
+/** Kept within 1970 to 9999, since a time zone can push a valid time to a year of five digits. */
 const toInstant = (timestamp: string) =>
   Math.min(Math.max(Date.parse(timestamp), 0), Date.UTC(9999, 0));
 
 export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, services, done) => {
   const { db, now, isScoringHeld } = services;
   const serverTime = () => toTimestamp(now());
-  const startPart = batched((starts: Start[]) => startParts(services, starts));
-  const saveAnswer = batched((picks: ArrivedPick[]) => saveAnswers(db, picks));
-  const attemptsOf = batched((ids: string[]) => readAttempts(services, ids), ATTEMPTS_AT_ONCE);
-  const statusOf = batched<OwnAttempt, AttemptStatus>((wanted) => readStatuses(services, wanted));
-  const resultOf = batched((ids: string[]) => readResults(services, ids));
+  // A write waits for the disk, so answers that arrive together share one commit.
+  const saveAnswer = batched((picks: ArrivedPick[]) =>
+    db.transaction().execute((trx) => saveAnswers(trx, picks))
+  );
   const preparedSets = new Map<string, PreparedReply>();
 
-  const settleSoon = repeat(app, { name: 'closing and scoring', everyMs: 500 }, async () => {
+  const closeAndScoreSoon = repeat(app, { name: 'closing and scoring', everyMs: 500 }, async () => {
     if (await closeOverdue(services)) return true;
     return !isScoringHeld() && scorePending(services, app.log);
   });
 
   async function attemptReply(studentId: string, wanted: (attempt: Attempt) => boolean) {
-    const attempt = (await attemptsOf(studentId)).find(wanted);
+    const attempt = (await readAttempts(services, studentId)).find(wanted);
     if (!attempt) throw new Refusal('not_found');
     return { attempt, serverTime: serverTime() };
   }
@@ -84,9 +80,9 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
       },
     },
     async (request) => {
-      const start = { ...request.params, studentId: studentIdOf(request) };
-      await startPart(start);
-      return attemptReply(start.studentId, ({ partId }) => partId === start.partId);
+      const studentId = studentIdOf(request);
+      await startPart(services, studentId, request.params.partId);
+      return attemptReply(studentId, ({ partId }) => partId === request.params.partId);
     }
   );
 
@@ -94,15 +90,13 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
     '/attempts',
     {
       config,
-      // A whole class asks within seconds, and checking each answer again doubles the work.
-      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: "The student's attempts and answers",
         response: { 200: attemptListSchema },
       },
     },
     async (request) => ({
-      items: await attemptsOf(studentIdOf(request)),
+      items: await readAttempts(services, studentIdOf(request)),
       serverTime: serverTime(),
     })
   );
@@ -118,7 +112,7 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
         response: { 200: attemptStatusSchema },
       },
     },
-    (request) => statusOf({ studentId: studentIdOf(request), id: request.params.id })
+    (request) => readStatus(services, studentIdOf(request), request.params.id)
   );
 
   app.put(
@@ -157,7 +151,7 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
     async (request) => {
       const studentId = studentIdOf(request);
       await submitAttempt(services, studentId, request.params.id);
-      settleSoon();
+      closeAndScoreSoon();
       return attemptReply(studentId, ({ id }) => id === request.params.id);
     }
   );
@@ -171,9 +165,9 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
       schema: { summary: "The student's result", response: { 200: resultSchema } },
     },
     async (request) => {
-      const result = await resultOf(studentIdOf(request));
+      const result = await readResult(services, studentIdOf(request));
       if (!result) throw new Refusal('not_found', { message: 'Part 2 is not submitted yet' });
-      if (result.state === 'pending') settleSoon();
+      if (result.state === 'pending') closeAndScoreSoon();
       return result;
     }
   );

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { judgeAndSave } from '../../src/assessment/answers';
+import { saveAnswers } from '../../src/assessment/answers';
 import { closeAttempts } from '../../src/assessment/closing';
 import { lockAttempts } from '../../src/assessment/locks';
 import { resetAssessment } from '../../src/assessment/reset';
@@ -102,7 +102,7 @@ describe.runIf(needs('PostgreSQL', postgresBin))(
       }));
 
       await db.transaction().execute(async (trx) => {
-        await judgeAndSave(trx, picks);
+        await saveAnswers(trx, picks);
         // As if Part 2 ran out now: the servers close it, and then want to score it.
         await db
           .updateTable('attempts')

@@ -3,12 +3,12 @@ import { type AssessmentPart, type Attempt, MIN_ANSWERED_SHARE, type PartId } fr
 import {
   type Records,
   countQuestions,
-  holdsItsQuestions,
+  hasMatchingQuestions,
   unsentAnswers,
   withAnswers,
 } from './records';
 
-/** In `submitting` and `timeUp` the part is closed on this phone, and the server has yet to agree. */
+/** In `submitting` and `timeUp` the part is closed on this phone, but not yet on the server. */
 export type Phase = 'locked' | 'ready' | 'open' | 'submitting' | 'timeUp' | 'submitted';
 
 export interface PartProgress {
@@ -39,7 +39,7 @@ export const isClosed = (phase: Phase): boolean =>
 
 /** Both parts as the student sees them, or null until the phone has what it needs to show them. */
 export function progressOf(records: Records): PartProgress[] | null {
-  if (!records.assessment || !records.attempts || !holdsItsQuestions(records)) return null;
+  if (!records.assessment || !records.attempts || !hasMatchingQuestions(records)) return null;
   return records.assessment.parts.map((part) => {
     const attempt = attemptOf(records, part.id);
     const unsent = unsentAnswers(records).filter(({ attemptId }) => attemptId === attempt?.id);

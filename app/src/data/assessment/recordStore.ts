@@ -11,7 +11,7 @@ import {
 import type { Snapshots } from '~/data/storage/snapshots';
 
 import type { QueueTables, QueuedAnswer } from './queueTables';
-import { type Records, isSameQuestion, isSettled, runningAttempts, withAnswers } from './records';
+import { type Records, isOnServer, isSameQuestion, runningAttempts, withAnswers } from './records';
 import type { ServerClock } from './serverClock';
 
 const STORAGE_FAILURE = 'This phone could not save. Free some storage, then try again.';
@@ -27,16 +27,16 @@ export interface RecordSources {
 async function readRecords({ tables, snapshots }: RecordSources): Promise<Records> {
   const attempts = await snapshots.read('attempts', attemptListSchema.shape.items);
   const rows = await tables.answers();
-  // A row that outlived its acknowledgement could be refused if sent again, though it counted.
-  const spent = rows.filter((row) => row.refusal === null && isSettled(row, attempts ?? []));
-  if (spent.length > 0)
-    await tables.removeAnswers(spent.map(({ id }) => id)).catch(() => undefined);
+  // A kill can leave a row that the server already has. Sent again, it could be refused as late.
+  const alreadySent = rows.filter((row) => row.refusal === null && isOnServer(row, attempts ?? []));
+  if (alreadySent.length > 0)
+    await tables.removeAnswers(alreadySent.map(({ id }) => id)).catch(() => undefined);
   return {
     assessment: await snapshots.read('assessment', assessmentSchema),
     attempts,
     writing: [],
     unwritten: [],
-    queued: rows.filter((row) => row.refusal === null && !spent.includes(row)),
+    queued: rows.filter((row) => row.refusal === null && !alreadySent.includes(row)),
     refused: rows.filter(({ refusal }) => refusal !== null),
     submits: await tables.submits(),
     overdue: [],
@@ -66,13 +66,13 @@ export async function openRecordStore(sources: RecordSources) {
     for (const listener of listeners) listener();
   }
 
-  /** For what exists nowhere else, so that the student hears of a failure. */
+  /** For what must not be lost: a failure is shown to the student. */
   const mustStore = <Stored>(write: () => Promise<Stored>) =>
     inOrder(write).catch((cause: unknown) => {
       throw new Error(STORAGE_FAILURE, { cause });
     });
 
-  /** For what the server has said. If this fails, the next launch only asks or sends again. */
+  /** For copies of the server's replies. After a failure the next launch just asks or sends again. */
   async function tryToStore(write: () => Promise<unknown>) {
     if (isSignedIn()) await inOrder(write).catch(() => undefined);
   }
@@ -110,7 +110,7 @@ export async function openRecordStore(sources: RecordSources) {
       await tryToStore(storeAttempts);
     },
 
-    /** The pick shows at once, and is taken back if SQLite does not take it. */
+    /** The pick shows at once, and is taken back if SQLite fails to store it. */
     async queueAnswer(pick: Answer) {
       const otherFailures = () => records.unwritten.filter((one) => !isSameQuestion(one, pick));
       update({ writing: [...records.writing, pick] });

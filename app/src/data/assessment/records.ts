@@ -5,25 +5,25 @@ import type { QueuedAnswer } from './queueTables';
 /** All that this phone knows of one student's assessment. */
 export interface Records {
   assessment: Assessment | null;
-  /** The server's last word, with the answers that it has acknowledged since. Null before any. */
+  /** The server's last reply, plus the answers that it has acknowledged since. Null until one comes. */
   attempts: Attempt[] | null;
-  /** Picks on their way into SQLite. */
+  /** Picks that are being written to SQLite. */
   writing: Answer[];
-  /** Picks that SQLite did not take, and that the student has not made again. */
+  /** Picks that SQLite failed to store, and that the student has not made again. */
   unwritten: Answer[];
-  /** Picks on their way to the server, oldest first. */
+  /** Picks that are stored and wait to be sent, oldest first. */
   queued: QueuedAnswer[];
-  /** Picks that the server refused, until the student has seen so. */
+  /** Picks that the server refused, until the student dismisses the notice. */
   refused: QueuedAnswer[];
-  /** The ids of attempts that the student has submitted, until the server has heard. */
+  /** The ids of attempts that the student has submitted, until the server acknowledges it. */
   submits: string[];
-  /** The ids of attempts whose time is up by this phone's clock, until the server has agreed. */
+  /** The ids of attempts whose time is up by this phone's clock, until the server confirms it. */
   overdue: string[];
   /** Why the last call to the server failed, if it did. */
   failure: Error | null;
 }
 
-/** Keeps this much of an attempt's last moments free for picks whose time has to be raised. */
+/** Picks in this last stretch of a part are dated from its start. See `savedAtFor`. */
 const HEADROOM_MS = 1000;
 
 const timeOf = ({ savedAt }: Answer) => Date.parse(savedAt);
@@ -38,7 +38,7 @@ export const countQuestions = (answers: Answer[]): number =>
   new Set(answers.map(({ attemptId, questionId }) => `${attemptId} ${questionId}`)).size;
 
 /** Whether the server is known to hold this pick, or a later one for its question. */
-export const isSettled = (pick: Answer, attempts: Attempt[]): boolean =>
+export const isOnServer = (pick: Answer, attempts: Attempt[]): boolean =>
   attempts
     .flatMap(({ answers }) => answers.filter((held) => isSameQuestion(held, pick)))
     .some((held) =>
@@ -73,5 +73,5 @@ export const runningAttempts = ({ attempts }: Records): Attempt[] =>
   attempts?.filter(({ state }) => state === 'in_progress') ?? [];
 
 /** An attempt is never shown with the questions of another set. */
-export const holdsItsQuestions = ({ assessment, attempts }: Records): boolean =>
+export const hasMatchingQuestions = ({ assessment, attempts }: Records): boolean =>
   attempts?.every(({ questionSetId }) => questionSetId === assessment?.questionSetId) ?? true;

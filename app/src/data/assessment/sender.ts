@@ -1,4 +1,4 @@
-import type { ServerSync } from './serverSync';
+import type { ServerCalls } from './serverCalls';
 
 const FIRST_RETRY_MS = 1000;
 const SLOWEST_RETRY_MS = 15_000;
@@ -8,20 +8,20 @@ const retryDelay = (failures: number) =>
   Math.min(FIRST_RETRY_MS * 2 ** failures, SLOWEST_RETRY_MS) * (0.5 + Math.random() / 2);
 
 /** Drains the queue, then asks for the attempts if need be, and retries until both are done. */
-export function createSender(sync: ServerSync) {
+export function createSender(calls: ServerCalls) {
   let running = false;
   let busy = false;
   let wakeUps = 0;
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  async function catchUp() {
+  async function sendAndFetch() {
     try {
-      while (running && (await sync.sendNext())) failures = 0;
-      if (running && sync.needsRefresh()) await sync.catchUp();
+      while (running && (await calls.sendNext())) failures = 0;
+      if (running && calls.needsRefresh()) await calls.fetchChanges();
       failures = 0;
     } catch {
-      // The sync has recorded the cause for the screens.
+      // The failed call has recorded its cause for the screens.
       failures += 1;
     }
   }
@@ -29,13 +29,13 @@ export function createSender(sync: ServerSync) {
   async function run() {
     busy = true;
     clearTimeout(retry);
-    let served;
+    let handled;
     do {
-      served = wakeUps;
-      await catchUp();
-    } while (served !== wakeUps);
+      handled = wakeUps;
+      await sendAndFetch();
+    } while (handled !== wakeUps);
     busy = false;
-    if (running && (failures > 0 || sync.needsRefresh())) {
+    if (running && (failures > 0 || calls.needsRefresh())) {
       retry = setTimeout(wake, retryDelay(failures));
     }
   }

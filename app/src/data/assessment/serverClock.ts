@@ -64,8 +64,8 @@ export async function loadServerClock(
     const jump = wall - before.wall - passed;
     const jumped = Math.abs(jump) > JUMP_MS;
     floor += passed;
-    // A clock that lands far below the floor has not been put right, so it cannot take back the
-    // sleep that it has already shown, and a step forward is more sleep.
+    // A clock that is still far behind the floor is wrong, so the floor must count sleep too: the
+    // sleep from before this jump, and the jump itself if it goes forward.
     if (jumped && wall + offset < floor - SET_BY_HAND_MS) {
       floor = Math.max(floor + Math.max(jump, 0), before.wall + offset + passed);
     }
@@ -77,8 +77,8 @@ export async function loadServerClock(
 
   return {
     now,
-    // A reply proves only that the server's time lies within one round trip after its stamp. The
-    // estimate moves just as far as that demands, so a slow reply never spoils a good one.
+    // The server's time now lies between `serverTime` and one round trip later. The estimate moves
+    // only if it is outside that range, so a slow reply never spoils a good estimate.
     correct(serverTime, sentAt) {
       const estimate = now();
       const latest = serverTime + Math.max(0, wall - sentAt);

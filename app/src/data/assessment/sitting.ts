@@ -8,15 +8,15 @@ import type { QueuedAnswer } from './queueTables';
 import { type RecordSources, openRecordStore } from './recordStore';
 import { runningAttempts, savedAtFor, unsentAnswers, withAnswers } from './records';
 import { createSender } from './sender';
-import { createServerSync } from './serverSync';
+import { createServerCalls } from './serverCalls';
 import { watchForTimeUp } from './timeUp';
 
 /** One student's assessment on this phone: what the screens read, and all that they can do. */
 export async function openSitting(api: StudentApi, sources: RecordSources) {
   const { clock, snapshots } = sources;
   const store = await openRecordStore(sources);
-  const sync = createServerSync(api, store);
-  const sender = createSender(sync);
+  const calls = createServerCalls(api, store);
+  const sender = createSender(calls);
 
   function openAttempt(partId: PartId) {
     store.checkTime();
@@ -25,7 +25,7 @@ export async function openSitting(api: StudentApi, sources: RecordSources) {
 
   /** Tries the server now: the app is back in front, the network may be back, or the clock jumped. */
   function wake() {
-    if (runningAttempts(store.read()).length > 0) sync.doubt();
+    if (runningAttempts(store.read()).length > 0) calls.markStale();
     store.checkTime();
     sender.wake();
   }
@@ -49,8 +49,8 @@ export async function openSitting(api: StudentApi, sources: RecordSources) {
       };
     },
 
-    refresh: () => sync.refresh().finally(sender.wake),
-    start: (partId: PartId) => sync.start(partId).finally(sender.wake),
+    refresh: () => calls.refresh().finally(sender.wake),
+    start: (partId: PartId) => calls.start(partId).finally(sender.wake),
 
     /** Does nothing unless the part is open. Resolves once SQLite has answered, not the server. */
     pick: async (partId: PartId, questionId: string, optionKey: string): Promise<void> => {

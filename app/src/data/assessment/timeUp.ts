@@ -2,40 +2,40 @@ import type { RecordStore } from './recordStore';
 import { runningAttempts } from './records';
 import type { ServerClock } from './serverClock';
 
-const LOOK_EVERY_MS = 1000;
+const CHECK_EVERY_MS = 1000;
 
 /**
- * Watches the clock while a part runs, whichever screen is open, and rings when its time is up.
+ * Watches the clock while a part runs, whichever screen is open, and says when its time is up.
  * One long timer would not do, since timers stop in sleep and know nothing of a changed clock.
  */
 export function watchForTimeUp(
   store: RecordStore,
   clock: ServerClock,
-  ring: () => void
+  onTimeUp: () => void
 ): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let rung = false;
+  let wasOverdue = false;
 
-  function plan() {
+  function scheduleCheck() {
     const records = store.read();
     const isOverdue = records.overdue.length > 0;
-    if (isOverdue && !rung) ring();
-    rung = isOverdue;
+    if (isOverdue && !wasOverdue) onTimeUp();
+    wasOverdue = isOverdue;
 
     clearTimeout(timer);
     const [running] = runningAttempts(records);
     if (!running) return;
     const left = isOverdue ? Infinity : Date.parse(running.endsAt) - clock.now();
-    timer = setTimeout(look, Math.min(left, LOOK_EVERY_MS));
+    timer = setTimeout(check, Math.min(left, CHECK_EVERY_MS));
   }
 
-  function look() {
+  function check() {
     store.checkTime();
-    plan();
+    scheduleCheck();
   }
 
-  const unsubscribe = store.subscribe(plan);
-  look();
+  const unsubscribe = store.subscribe(scheduleCheck);
+  check();
   return () => {
     unsubscribe();
     clearTimeout(timer);

@@ -7,12 +7,12 @@ import { useStudent } from '~/data/account/useStudent';
 import { progressOf } from './progress';
 import type { Records } from './records';
 
-const hearNothing = () => () => undefined;
+const noSubscription = () => () => undefined;
 
 /** What the phone holds. A screen that is not in front is not redrawn for each pick. */
 export function useRecords(): Records {
   const { sitting } = useStudent();
-  return useSyncExternalStore(useIsFocused() ? sitting.subscribe : hearNothing, sitting.read);
+  return useSyncExternalStore(useIsFocused() ? sitting.subscribe : noSubscription, sitting.read);
 }
 
 /** Both parts from the phone's records, which it refreshes whenever its screen comes in front. */

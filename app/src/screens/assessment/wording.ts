@@ -16,7 +16,7 @@ export const formatDuration = (seconds: number): string =>
 export const describeProgress = ({ picks, part }: PartProgress): string =>
   `${picks.size}/${part.questions.length} answered`;
 
-/** What the server has yet to hear of a part, or null when it has heard everything. */
+/** What is not yet sent or confirmed for a part, or null if nothing is. */
 export function describeWaiting({ phase, unsent }: PartProgress): string | null {
   const waiting = [
     ...(unsent > 0 ? [formatCount(unsent, 'answer')] : []),

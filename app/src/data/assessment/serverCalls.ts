@@ -7,9 +7,9 @@ import { type ApiError, failedWith } from '~/api/ApiError';
 
 import type { QueuedAnswer } from './queueTables';
 import type { RecordStore } from './recordStore';
-import { holdsItsQuestions } from './records';
+import { hasMatchingQuestions } from './records';
 
-/** Our own server's word that no retry can help. A proxy's 400 or 404 is a `bad_reply`. */
+/** A refusal by our own server that no retry can change. A proxy's 400 or 404 is a `bad_reply`. */
 const isFinal = (error: unknown): error is ApiError =>
   failedWith(error, 'answer_too_late', 'invalid_request', 'not_found');
 
@@ -17,10 +17,10 @@ const isFinal = (error: unknown): error is ApiError =>
  * The assessment's calls to the server. They take turns, and each reply is recorded before the
  * next call leaves, so an old reply can never undo a newer answer, start or submit.
  */
-export function createServerSync(api: StudentApi, store: RecordStore) {
+export function createServerCalls(api: StudentApi, store: RecordStore) {
   const turns = pLimit(1);
   /** The server may know something of the attempts that this phone does not. */
-  let inDoubt = false;
+  let isStale = false;
 
   const inTurn = (work: () => Promise<void>) =>
     turns(async () => {
@@ -35,18 +35,18 @@ export function createServerSync(api: StudentApi, store: RecordStore) {
 
   async function fetchQuestions() {
     const records = store.read();
-    // Until an attempt fixes the set, staff may replace it.
-    if (records.attempts?.length && holdsItsQuestions(records)) return;
+    // Staff may replace the questions until the student has an attempt, which keeps its own.
+    if (records.attempts?.length && hasMatchingQuestions(records)) return;
     await store.keepQuestions(await api.assessment());
   }
 
   async function fetchAttempts() {
-    const wasInDoubt = inDoubt;
-    inDoubt = false;
+    const wasStale = isStale;
+    isStale = false;
     try {
       await store.keepAttempts(await api.attempts());
     } catch (error) {
-      inDoubt ||= wasInDoubt;
+      isStale ||= wasStale;
       throw error;
     }
     await fetchQuestions();
@@ -63,12 +63,12 @@ export function createServerSync(api: StudentApi, store: RecordStore) {
     return true;
   }
 
-  /** A whole class reaches the bell together, so each phone then asks for as little as it can. */
-  async function fetchWhatIsDue() {
+  /** A whole class runs out of time together, so each phone then asks for as little as it can. */
+  async function fetchChanges() {
     const records = store.read();
     const overdue = records.attempts?.find(({ id }) => records.overdue.includes(id));
-    const onlyTheBell = overdue && !inDoubt && holdsItsQuestions(records);
-    if (!onlyTheBell || !(await fetchStatus(overdue))) await fetchAttempts();
+    const onlyTimeIsUp = overdue && !isStale && hasMatchingQuestions(records);
+    if (!onlyTimeIsUp || !(await fetchStatus(overdue))) await fetchAttempts();
   }
 
   async function sendAnswer(row: QueuedAnswer) {
@@ -76,7 +76,7 @@ export function createServerSync(api: StudentApi, store: RecordStore) {
       await api.saveAnswer(row);
     } catch (error) {
       if (!isFinal(error)) throw error;
-      inDoubt = true;
+      isStale = true;
       return store.answerRefused(row, error.code);
     }
     return store.answerAccepted(row);
@@ -85,7 +85,7 @@ export function createServerSync(api: StudentApi, store: RecordStore) {
   async function sendSubmit(attemptId: string) {
     const attempt = await api.submitAttempt(attemptId).catch((error: unknown) => {
       if (!failedWith(error, 'not_found')) throw error;
-      inDoubt = true;
+      isStale = true;
       return null;
     });
     await store.submitAnswered(attemptId, attempt);
@@ -96,7 +96,7 @@ export function createServerSync(api: StudentApi, store: RecordStore) {
     await fetchQuestions();
     const attempt = await api.startPart(partId).catch((error: unknown) => {
       // The reply may be all that was lost, and then the timer is running.
-      inDoubt = true;
+      isStale = true;
       throw error;
     });
     await store.keepAttempt(attempt);
@@ -105,10 +105,10 @@ export function createServerSync(api: StudentApi, store: RecordStore) {
 
   return {
     refresh: () => inTurn(fetchAttempts),
-    catchUp: () => inTurn(fetchWhatIsDue),
+    fetchChanges: () => inTurn(fetchChanges),
     start: (partId: PartId) => inTurn(() => start(partId)),
-    doubt() {
-      inDoubt = true;
+    markStale() {
+      isStale = true;
     },
     /** Sends the oldest answer or, behind them all, a submit. False when nothing is ready to go. */
     async sendNext(): Promise<boolean> {
@@ -121,9 +121,9 @@ export function createServerSync(api: StudentApi, store: RecordStore) {
     },
     needsRefresh(): boolean {
       const records = store.read();
-      return inDoubt || records.overdue.length > 0 || !holdsItsQuestions(records);
+      return isStale || records.overdue.length > 0 || !hasMatchingQuestions(records);
     },
   };
 }
 
-export type ServerSync = ReturnType<typeof createServerSync>;
+export type ServerCalls = ReturnType<typeof createServerCalls>;
