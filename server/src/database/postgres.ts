@@ -1,5 +1,9 @@
-import { type Dialect, PostgresDialect } from 'kysely';
+import type { Socket } from 'node:net';
+
+import { type Dialect, PostgresAdapter, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+
+import type { Database, DatabaseTransaction } from './tables';
 
 const CONNECTIONS = 10;
 const CONNECT_TIMEOUT_MS = 8000;
@@ -13,28 +17,60 @@ const SESSION_SETTINGS = [
   'tcp_keepalives_count = 4',
 ];
 
-/** The query that meets a broken connection reports it, and the pool opens another. */
-const outliveBrokenConnection = () => undefined;
+/** A request fails, and is logged, before the app stops waiting for it at 10 s. */
+const SILENCE_LIMIT_MS = 9000;
+const TIME_LIMITS = [
+  "lock_timeout = '4s'",
+  "statement_timeout = '8s'",
+  // Frees the locks of a transaction whose connection has gone silent.
+  `idle_in_transaction_session_timeout = ${SILENCE_LIMIT_MS}`,
+];
 
-export function postgresDialect(connectionString: string): Dialect {
+/** The query that meets a broken connection reports it, and the pool opens another. */
+const ignore = () => undefined;
+
+/** `query_timeout` in pg would fail the query, but hand the dead connection to the next one. */
+function closeSilentConnections(pool: pg.Pool) {
+  const socketOf = (client: pg.PoolClient) => client.connection.stream as Socket;
+  pool.on('connect', (client) => {
+    const socket = socketOf(client);
+    socket.on('timeout', () => socket.destroy(new Error('PostgreSQL did not answer in time')));
+  });
+  pool.on('acquire', (client) => socketOf(client).setTimeout(SILENCE_LIMIT_MS));
+  pool.on('release', (_error, client) => socketOf(client).setTimeout(0));
+}
+
+export function postgresDialect(connectionString: string, { timeLimits = false } = {}): Dialect {
   // Instants and counts are far below 2^53, and SQLite gives them as numbers too.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
 
+  const settings = [...SESSION_SETTINGS, ...(timeLimits ? TIME_LIMITS : [])];
   const pool = new pg.Pool({
     connectionString,
     types,
     max: CONNECTIONS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // A connection is slow to open, and a whole batch of answers waits for it.
-    idleTimeoutMillis: 0,
+    // Idle connections that went silent together are gone by the time that the first has failed.
+    idleTimeoutMillis: SILENCE_LIMIT_MS - 1000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool does await it
-    onConnect: (client) =>
-      client.query(SESSION_SETTINGS.map((setting) => `set ${setting}`).join(';')),
+    onConnect: (client) => client.query(settings.map((setting) => `set ${setting}`).join(';')),
   });
-  pool.on('error', outliveBrokenConnection);
-  pool.on('connect', (client) => client.on('error', outliveBrokenConnection));
+  pool.on('error', ignore);
+  pool.on('connect', (client) => client.on('error', ignore));
+  if (timeLimits) closeSilentConnections(pool);
   return new PostgresDialect({ pool });
 }
+
+export const isPostgres = (db: Database): boolean =>
+  db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** For the rest of the transaction. SQLite has no row locks to wait for. */
+export async function limitLockWait(trx: DatabaseTransaction, ms: number): Promise<void> {
+  if (isPostgres(trx)) await sql`set local lock_timeout = ${sql.lit(ms)}`.execute(trx);
+}
+
+export const isLockTimeout = (error: unknown): boolean =>
+  error instanceof pg.DatabaseError && error.code === '55P03';

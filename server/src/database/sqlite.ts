@@ -1,6 +1,6 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
 import {
@@ -14,6 +14,7 @@ import {
   SqliteQueryCompiler,
   type TransactionSettings,
 } from 'kysely';
+import pLimit from 'p-limit';
 
 import { makeFolder } from './makeFolder';
 
@@ -29,6 +30,8 @@ const isBusy = (error: unknown) =>
 
 /** For a database that the server and the staff commands write at the same time. */
 class SharedFileDriver extends SqliteDriver {
+  private readonly inLine = pLimit(1);
+
   constructor(private readonly database: Sqlite.Database) {
     super({ database });
   }
@@ -44,19 +47,35 @@ class SharedFileDriver extends SqliteDriver {
     }
   }
 
-  /** SQLite's own wait stops the whole process. This one lets other queries run meanwhile. */
+  /**
+   * SQLite's own wait would stop the whole process. Here a write that finds the file locked gives
+   * the connection back and joins a line. Only the first in line tries again, so reads go on
+   * however many writes wait.
+   */
   private async whenFree<Result>(execute: () => Promise<Result>): Promise<Result> {
     const deadline = Date.now() + BUSY_TIMEOUT_MS;
-    for (;;) {
-      try {
-        return await execute();
-      } catch (error) {
-        if (!isBusy(error) || this.database.inTransaction || Date.now() > deadline) throw error;
+    const mayWait = (error: unknown) =>
+      isBusy(error) && !this.database.inTransaction && Date.now() < deadline;
+    try {
+      return await execute();
+    } catch (error) {
+      if (!mayWait(error)) throw error;
+    }
+    await super.releaseConnection();
+    return this.inLine(async () => {
+      // Reads also get a turn between the writes of a long line, once the file is free.
+      await nextTurn();
+      for (;;) {
+        await super.acquireConnection();
+        try {
+          return await execute();
+        } catch (error) {
+          if (!mayWait(error)) throw error;
+        }
         await super.releaseConnection();
         await sleep(BUSY_RETRY_MS);
-        await super.acquireConnection();
       }
-    }
+    });
   }
 
   override async acquireConnection(): Promise<DatabaseConnection> {
@@ -71,6 +90,11 @@ class SharedFileDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
     const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
     await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+
+  /** On a full disk SQLite has rolled back already, and a second try would hide that error. */
+  override async rollbackTransaction(connection: DatabaseConnection) {
+    if (this.database.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -94,11 +118,10 @@ function openFile(dataDir: string) {
   // SQLite gives its journal files this mode too. An existing file is left unopened, since closing
   // it would drop the locks that this process holds on it.
   if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
-  return new Sqlite(file, { timeout: 1 });
+  return new Sqlite(file, { timeout: 0 });
 }
 
-export function sqliteDialect(dataDir: string): Dialect {
-  const database = openFile(dataDir);
+function dialectOf(database: Sqlite.Database): Dialect {
   return {
     createDriver: () => new SharedFileDriver(database),
     createQueryCompiler: () => new NoRowLocksCompiler(),
@@ -106,3 +129,6 @@ export function sqliteDialect(dataDir: string): Dialect {
     createIntrospector: (db) => new SqliteIntrospector(db),
   };
 }
+
+export const sqliteDialect = (dataDir: string): Dialect => dialectOf(openFile(dataDir));
+export const memoryDialect = (): Dialect => dialectOf(new Sqlite(':memory:'));

@@ -17,13 +17,29 @@ export interface Context {
   report: (text: string) => void;
 }
 
+/**
+ * Only a command that serves or adds data may `create` a database: for any other, a missing one
+ * means a wrong setting. A dry run can work on an `empty` one, which is not stored.
+ */
+type IfMissing = 'refuse' | 'create' | 'empty';
+
+async function open(config: Config, ifMissing: IfMissing) {
+  const { databaseExists, openDatabase, openEmptyDatabase } = await import('../database/open');
+  if (ifMissing === 'create' || (await databaseExists(config))) return openDatabase(config);
+  if (ifMissing === 'empty') return openEmptyDatabase();
+  throw new Error(
+    `There is no Medical College Guide database in ${databaseName(config)}. Set DATA_DIR or DATABASE_URL as the server has it. ` +
+      'To begin a new database, run "import" or "serve". Nothing was changed.'
+  );
+}
+
 export async function withDatabase<T>(
   { environment }: Context,
-  work: (db: Database, config: Config) => Promise<T>
+  work: (db: Database, config: Config) => Promise<T>,
+  { ifMissing = 'create' }: { ifMissing?: IfMissing } = {}
 ): Promise<T> {
   const config = readConfig(environment);
-  const { openDatabase } = await import('../database/open');
-  const db = await openDatabase(config);
+  const db = await open(config, ifMissing);
   try {
     return await work(db, config);
   } finally {

@@ -1,6 +1,6 @@
 import { type AppOptions, buildApp } from '../../src/app';
 import { issueToken } from '../../src/auth/sessions';
-import { openDatabase } from '../../src/database/open';
+import { openServerDatabase } from '../../src/database/open';
 import { type DatabaseKind, createLocation } from './location';
 import { type StudentDetails, addStudent } from './students';
 
@@ -40,7 +40,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     options.databaseUrl ? 'sqlite' : (options.database ?? 'sqlite')
   );
   const { dataDir = scratch.dataDir, databaseUrl = scratch.databaseUrl } = options;
-  const db = await openDatabase({ dataDir, databaseUrl });
+  const db = await openServerDatabase({ dataDir, databaseUrl });
   const clock = createClock();
   let scoringHeld = false;
   const app = await buildApp({
