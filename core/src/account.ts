@@ -56,9 +56,13 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const DEFAULT_NOTICES_URL = 'https://mcc.nic.in/pg-medical-counselling/';
 
+const linkSchema = z.url({ protocol: /^https?$/ });
+
 export const instituteSchema = z.object({
   name: z.string().nullable(),
   contact: z.string().nullable(),
-  noticesUrl: z.url({ protocol: /^https?$/ }),
+  noticesUrl: linkSchema,
+  /** Null until staff set it, and absent from what release 1.0.0 sent and stored. */
+  privacyUrl: linkSchema.nullish(),
 });
 export type Institute = z.infer<typeof instituteSchema>;

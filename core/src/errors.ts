@@ -16,8 +16,9 @@ export const REFUSALS = {
     message: 'You have 50 saved searches. Delete one to save another.',
   },
   too_large: { status: 413, message: 'The request is too large' },
-  throttled: { status: 429, message: 'Too many tries. Wait a few minutes, then try again.' },
+  throttled: { status: 429, message: 'Too many requests. Wait a minute, then try again.' },
   server_error: { status: 500, message: 'The server had a problem. Try again.' },
+  busy: { status: 503, message: 'Many students are signing in. Try again in a moment.' },
   unavailable: { status: 503, message: 'The server is not available. Try again.' },
 } as const;
 

@@ -1,29 +1,22 @@
 import { randomInt } from 'node:crypto';
 
 import { hash, verify } from '@node-rs/argon2';
-import pLimit from 'p-limit';
 
 /** No 0, 1, i, l or o, which are misread when copied from paper. */
 const READABLE = 'abcdefghjkmnpqrstuvwxyz23456789';
-
-/** Node has four worker threads. One stays free for files and compression while a class signs in. */
-const inTurn = pLimit(3);
-
-export const passwordsWaiting = (): number => inTurn.pendingCount;
 
 /** Keyboards differ in how they compose accented and Indic letters. */
 const composed = (password: string) => password.normalize('NFKC');
 
 /** Argon2id with 19 MiB and two passes, the library's default. */
-export const hashPassword = (password: string): Promise<string> =>
-  inTurn(() => hash(composed(password)));
+export const hashPassword = (password: string): Promise<string> => hash(composed(password));
 
 /** With no hash to check it does the same work, so that the time taken reveals no account. */
 export async function verifyPassword(
   passwordHash: string | undefined,
   password: string
 ): Promise<boolean> {
-  if (passwordHash !== undefined) return inTurn(() => verify(passwordHash, composed(password)));
+  if (passwordHash !== undefined) return verify(passwordHash, composed(password));
   await hashPassword(password);
   return false;
 }

@@ -17,7 +17,8 @@ export async function issueResetCode(
   now = Date.now()
 ): Promise<{ code: string; expiresAt: number }> {
   const code = randomPassword().toUpperCase();
-  const issued = { codeHash: await hashPassword(bare(code)), expiresAt: now + CODE_LIFETIME_MS };
+  const codeHash = await hashPassword(bare(code));
+  const issued = { codeHash, expiresAt: now + CODE_LIFETIME_MS, usedAt: null };
   await db
     .insertInto('resetCodes')
     .values({ studentId: student.id, ...issued })
@@ -27,7 +28,15 @@ export async function issueResetCode(
   return { code, expiresAt: issued.expiresAt };
 }
 
-/** Spends the code, sets the password and signs the student out everywhere. */
+async function hasPassword(db: Database, studentId: string, password: string) {
+  const student = db.selectFrom('students').select('passwordHash').where('id', '=', studentId);
+  return verifyPassword((await student.executeTakeFirst())?.passwordHash, password);
+}
+
+/**
+ * Spends the code, sets the password and signs the student out everywhere. Repeating it with the
+ * same password succeeds and changes nothing, since the first reply may have been lost.
+ */
 export async function resetPassword(
   db: Database,
   { email, code, password }: PasswordReset,
@@ -47,16 +56,25 @@ export async function resetPassword(
 
   const { studentId, codeHash } = issued;
   const passwordHash = await hashPassword(password);
-  await db.transaction().execute(async (trx) => {
-    const { numDeletedRows } = await trx
-      .deleteFrom('resetCodes')
+  const isFirstUse = await db.transaction().execute(async (trx) => {
+    const { numUpdatedRows } = await trx
+      .updateTable('resetCodes')
+      .set({ usedAt: now })
       .where('studentId', '=', studentId)
       .where('codeHash', '=', codeHash)
+      .where('usedAt', 'is', null)
       .executeTakeFirst();
-    if (numDeletedRows === 0n) throw new Refusal('invalid_code');
+    if (numUpdatedRows === 0n) return false;
     await trx.updateTable('students').set({ passwordHash }).where('id', '=', studentId).execute();
     await trx.deleteFrom('tokens').where('studentId', '=', studentId).execute();
-    await forgetGuesses(trx, 'code', email);
-    await forgetGuesses(trx, 'password', email);
+    return true;
   });
+  if (!isFirstUse && !(await hasPassword(db, studentId, password))) {
+    throw new Refusal('invalid_code', {
+      message:
+        'This code has been used. Sign in with the password that it set, or ask the institute for a new code.',
+    });
+  }
+  await forgetGuesses(db, 'code', email);
+  await forgetGuesses(db, 'password', email);
 }

@@ -1,26 +1,15 @@
 import { credentialsSchema, passwordResetSchema, sessionSchema } from '@mcg/core';
 
-import { batched } from '../database/batch';
-import { Refusal } from '../http/refusal';
 import { repeat } from '../http/repeat';
 import { NO_CONTENT, type Routes } from '../http/services';
 import { callerOf } from './access';
-import { passwordsWaiting } from './passwords';
+import { createPasswordQueue } from './passwordQueue';
 import { resetPassword } from './resetCodes';
-import { type Caller, deleteExpired, renewSessions, signIn, signOut } from './sessions';
-
-/** A longer queue would outlast the app's patience, so its work would be wasted. */
-const MAX_PASSWORDS_WAITING = 2000;
-
-function refuseWhenBusy() {
-  if (passwordsWaiting() >= MAX_PASSWORDS_WAITING) {
-    throw new Refusal('unavailable', { retryAfterMs: 10_000 });
-  }
-}
+import { deleteExpired, renewSession, signIn, signOut } from './sessions';
 
 export const authRoutes: Routes = (app, services, done) => {
   const { db, now } = services;
-  const renewSession = batched((callers: Caller[]) => renewSessions(services, callers));
+  const inTurn = createPasswordQueue();
   repeat(app, { name: 'deleting expired tokens', everyMs: 3_600_000 }, () =>
     deleteExpired(services).then(() => false)
   );
@@ -31,10 +20,7 @@ export const authRoutes: Routes = (app, services, done) => {
       config: { access: 'public' },
       schema: { summary: 'Sign in', body: credentialsSchema, response: { 200: sessionSchema } },
     },
-    ({ body }) => {
-      refuseWhenBusy();
-      return signIn(services, body);
-    }
+    ({ body, socket }) => inTurn(socket, () => signIn(services, body))
   );
 
   app.post(
@@ -43,7 +29,7 @@ export const authRoutes: Routes = (app, services, done) => {
       config: { access: 'signedIn' },
       schema: { summary: 'Renew the token for 30 days', response: { 200: sessionSchema } },
     },
-    (request) => renewSession(callerOf(request))
+    (request) => renewSession(services, callerOf(request))
   );
 
   app.post(
@@ -68,9 +54,8 @@ export const authRoutes: Routes = (app, services, done) => {
         response: NO_CONTENT,
       },
     },
-    async ({ body }, reply) => {
-      refuseWhenBusy();
-      await resetPassword(db, body, now());
+    async ({ body, socket }, reply) => {
+      await inTurn(socket, () => resetPassword(db, body, now()));
       return reply.status(204).send(null);
     }
   );

@@ -84,17 +84,13 @@ export async function findCallers(
 }
 
 /** A token stays the same when it is renewed, so a lost reply signs nobody out. */
-export async function renewSessions({ db, now }: Services, callers: Caller[]): Promise<Session[]> {
+export async function renewSession({ db, now }: Services, caller: Caller): Promise<Session> {
   await db
     .updateTable('tokens')
     .set({ expiresAt: now() + TOKEN_LIFETIME_MS })
-    .where(
-      'hash',
-      'in',
-      callers.map(({ token }) => hashToken(token))
-    )
+    .where('hash', '=', hashToken(caller.token))
     .execute();
-  return callers.map((caller) => toSession(caller, now()));
+  return toSession(caller, now());
 }
 
 export async function signOut(db: Database, { token }: Caller): Promise<void> {

@@ -18,7 +18,9 @@ export interface AccountTables {
     passwordHash: string;
     createdAt: Instant;
   };
+  /** A trigger deletes a disabled student's tokens when the account is enabled again. */
   tokens: { hash: string; studentId: string; expiresAt: Instant };
-  resetCodes: { studentId: string; codeHash: string; expiresAt: Instant };
+  /** A used code stays until it expires, so that a reset whose reply was lost can be repeated. */
+  resetCodes: { studentId: string; codeHash: string; expiresAt: Instant; usedAt: Instant | null };
   throttles: { key: string; tries: number; expiresAt: Instant };
 }

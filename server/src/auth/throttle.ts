@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+import { formatCount } from '@mcg/core';
+
 import type { Database } from '../database/tables';
 import { Refusal } from '../http/refusal';
 
@@ -7,6 +9,13 @@ export const MAX_GUESSES = 10;
 export const GUESS_WINDOW_MS = 15 * 60_000;
 
 type Secret = 'password' | 'code';
+
+const TOO_MANY_GUESSES: Record<Secret, (wait: string) => string> = {
+  password: (wait) =>
+    `Too many wrong passwords for this e-mail. Try again in ${wait}, or get in at once with a code from the institute, under “Forgot password”.`,
+  code: (wait) =>
+    `Too many wrong codes for this e-mail, so even the right one will not work for ${wait}. A new code from the institute works at once.`,
+};
 
 /** Hashed, since people sometimes type a password into the e-mail field. */
 const keyOf = (secret: Secret, email: string) =>
@@ -43,7 +52,10 @@ export async function countGuess(
     )
     .returning(['tries', 'expiresAt'])
     .executeTakeFirstOrThrow();
-  if (tries > MAX_GUESSES) throw new Refusal('throttled', { retryAfterMs: expiresAt - now });
+  if (tries <= MAX_GUESSES) return;
+  const retryAfterMs = expiresAt - now;
+  const wait = formatCount(Math.ceil(retryAfterMs / 60_000), 'minute');
+  throw new Refusal('throttled', { message: TOO_MANY_GUESSES[secret](wait), retryAfterMs });
 }
 
 export async function forgetGuesses(db: Database, secret: Secret, email: string): Promise<void> {

@@ -7,7 +7,9 @@ import type { Instant, Json } from './columns';
 
 export interface Tables extends AccountTables, DirectoryTables, AssessmentTables {
   /** Always one row. A null `noticesUrl` means the default. */
-  institute: { id: 1; name: string | null; contact: string | null; noticesUrl: string | null };
+  institute: { id: 1 } & Record<'name' | 'contact' | 'noticesUrl' | 'privacyUrl', string | null>;
+  /** Always one row, which `/health` overwrites to learn whether a write succeeds. */
+  healthCheck: { filler: string };
   /** `search` holds a `Search`. */
   savedSearches: { id: string; studentId: string; name: string; search: Json; createdAt: Instant };
 }

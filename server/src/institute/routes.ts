@@ -9,7 +9,7 @@ export const instituteRoutes: Routes = (app, { db }, done) => {
       // "Forgot password" shows the contact to a student who cannot sign in.
       config: { access: 'public' },
       schema: {
-        summary: 'How to reach the institute, and where the official notices are',
+        summary: "The institute's contact and privacy policy, and the official notices",
         response: { 200: instituteSchema },
       },
     },

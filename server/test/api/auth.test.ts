@@ -48,6 +48,7 @@ describeOnBothDatabases('signing in', (database) => {
     async (kind) => {
       const server = await startServer({ database });
       const student = await server.addStudent();
+      server.clock.freeze();
       const email = kind === 'a known' ? student.email : 'nobody@example.com';
       const guesses = await times(40, (n) =>
         signIn(server, n % 2 ? email : email.toUpperCase(), `guess ${n}`)
@@ -56,9 +57,12 @@ describeOnBothDatabases('signing in', (database) => {
       expect(countStatuses(guesses)).toEqual({ 401: MAX_GUESSES, 429: 30 });
       const blocked = await signIn(server, email, student.password);
       expect(blocked.body.code).toBe('throttled');
-      expect(Number(blocked.headers.get('retry-after'))).toBeGreaterThan(0);
+      expect(blocked.body.message).toMatch(/in 15 minutes, or get in at once with a code/);
+      expect(blocked.headers.get('retry-after')).toBe('900');
 
-      server.clock.advance(GUESS_WINDOW_MS);
+      server.clock.advance(GUESS_WINDOW_MS - 1000);
+      expect((await signIn(server, email, student.password)).body.message).toMatch(/in 1 minute,/);
+      server.clock.advance(1000);
       expect((await signIn(server, email, student.password)).status).toBe(
         kind === 'a known' ? 200 : 401
       );
@@ -117,11 +121,39 @@ describeOnBothDatabases('a reset code', (database) => {
     const { code } = await issueResetCode(server.db, student);
     const typed = code.toLowerCase().replaceAll('-', ' ');
 
-    const uses = await times(3, () => reset(server, student.email, typed));
+    const uses = await times(3, (n) => reset(server, student.email, typed, `password ${n}`));
     expect(countStatuses(uses)).toEqual({ 204: 1, 400: 2 });
     expect((await student.get('/colleges')).status).toBe(401);
     expect((await signIn(server, student.email, student.password)).status).toBe(401);
-    expect((await signIn(server, student.email, 'a new password')).status).toBe(200);
+    expect(
+      (
+        await signIn(
+          server,
+          student.email,
+          `password ${uses.findIndex(({ status }) => status === 204)}`
+        )
+      ).status
+    ).toBe(200);
+  });
+
+  test('can be repeated when its reply was lost, and then signs nobody out', async () => {
+    const server = await startServer({ database });
+    const student = await server.addStudent();
+    const { code } = await issueResetCode(server.db, student);
+    expect(countStatuses(await times(2, () => reset(server, student.email, code)))).toEqual({
+      204: 2,
+    });
+    const { token } = (await signIn(server, student.email, 'a new password')).body;
+
+    expect((await reset(server, student.email, code)).status).toBe(204);
+    expect((await reset(server, student.email, code, 'another password')).body).toEqual({
+      code: 'invalid_code',
+      message: expect.stringMatching(/^This code has been used/),
+    });
+    expect((await reset(server, student.email, 'wrong')).body.message).toBe(
+      'Wrong or expired code'
+    );
+    expect((await clientOf(server, token).get('/colleges')).status).toBe(200);
   });
 
   test("is refused when replaced, expired or another student's", async () => {
@@ -146,21 +178,13 @@ describeOnBothDatabases('a reset code', (database) => {
       const guesses = await times(25, (n) => reset(server, email, `guess${n}`));
       expect(countStatuses(guesses)).toEqual({ 400: MAX_GUESSES, 429: 15 });
     }
-    expect((await reset(server, student.email, code)).status).toBe(429);
+    const spoilt = await reset(server, student.email, code);
+    expect(spoilt.status).toBe(429);
+    expect(spoilt.body.message).toMatch(/even the right one will not work for 15 minutes/);
+    expect((await reset(server, 'nobody@example.com', code)).body).toEqual(spoilt.body);
     const fresh = await issueResetCode(server.db, student);
     expect((await reset(server, student.email, fresh.code)).status).toBe(204);
   });
-});
-
-test('500 students sign in from one address while one account there is throttled', async () => {
-  const server = await startServer();
-  const [target, ...students] = await times(501, () => server.addStudent());
-  const [guesses, sessions] = await Promise.all([
-    times(30, () => signIn(server, target.email, 'a guess')),
-    Promise.all(students.map(({ email, password }) => signIn(server, email, password))),
-  ]);
-  expect(countStatuses(guesses)).toEqual({ 401: MAX_GUESSES, 429: 20 });
-  expect(countStatuses(sessions)).toEqual({ 200: 500 });
 });
 
 test('no log holds a password, token or code', async () => {

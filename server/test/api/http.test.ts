@@ -80,12 +80,18 @@ test("a student's data is never kept by a cache on the way", async () => {
 test('the institute is public, with the official notices by default', async () => {
   const server = await startServer();
   const read = async () => (await clientOf(server).get('/institute')).body;
-  expect(await read()).toEqual({ name: null, contact: null, noticesUrl: DEFAULT_NOTICES_URL });
+  expect(await read()).toEqual({
+    name: null,
+    contact: null,
+    noticesUrl: DEFAULT_NOTICES_URL,
+    privacyUrl: null,
+  });
 
   const settings = {
     name: 'Example Institute',
     contact: 'office@example.com',
     noticesUrl: 'https://example.com/',
+    privacyUrl: 'https://example.com/privacy',
   };
   await server.db.updateTable('institute').set(settings).execute();
   expect(await read()).toEqual(settings);

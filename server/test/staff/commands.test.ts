@@ -29,6 +29,7 @@ describe('the command line', () => {
     [['import', 'a.csv', '--replace', '--keep-missing'], /cannot be used with/],
     [['students', 'entitle', 'one@example.com', 'library'], /"library" is not a list of colleges/],
     [['institute', '--notices-url', 'javascript:alert(1)'], /not a web address/],
+    [['institute', '--privacy-url', 'example.com'], /not a web address/],
     [['students', 'list'], /^DATABASE_URL must look like/],
   ])('refuses %j with a plain message', async (args, message) => {
     const { status, out, err } = await runStaff({ DATABASE_URL: 'nonsense' }, ...args);
@@ -85,9 +86,14 @@ describeOnBothDatabases('staff commands beside a server', (database) => {
     expect((await student.post('/auth/refresh')).body.code).toBe('account_disabled');
     await expect(staff('students', 'code', student.email)).rejects.toThrow(/is disabled/);
     await staff('students', 'enable', student.enrollmentId);
+    expect((await student.post('/auth/refresh')).body.code).toBe('unauthenticated');
+
+    const { body } = await clientOf(server).post('/auth/login', student);
+    const again = clientOf(server, body.token);
+    await staff('students', 'enable', student.enrollmentId);
     await staff('students', 'entitle', student.email, 'rankScope', 'colleges');
-    expect((await student.get('/attempts')).body.code).toBe('not_entitled');
-    expect((await student.post('/auth/refresh')).body.user.entitlements).toEqual([
+    expect((await again.get('/attempts')).body.code).toBe('not_entitled');
+    expect((await again.post('/auth/refresh')).body.user.entitlements).toEqual([
       'colleges',
       'rankScope',
     ]);
@@ -114,11 +120,18 @@ describeOnBothDatabases('staff commands beside a server', (database) => {
       '--notices-url',
       'https://example.com/notices'
     );
-    await staff('institute', '--contact', 'office@example.com');
+    await staff(
+      'institute',
+      '--contact',
+      'office@example.com',
+      '--privacy-url',
+      'https://example.com/privacy'
+    );
     expect(await shown()).toEqual({
       name: 'Example Academy',
       contact: 'office@example.com',
       noticesUrl: 'https://example.com/notices',
+      privacyUrl: 'https://example.com/privacy',
     });
     expect(await staff('institute', '--notices-url', '')).toContain('Example Academy');
     expect((await shown()).noticesUrl).toBe(DEFAULT_NOTICES_URL);

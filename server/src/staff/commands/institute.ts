@@ -5,7 +5,7 @@ import { DEFAULT_NOTICES_URL, instituteSchema } from '@mcg/core';
 import { type Cell, orUnsaid, readAs, text } from '../../import/cells';
 import { type Context, inColumns, parseWith, withDatabase, withExamples } from '../context';
 
-type Options = Partial<Record<'name' | 'contact' | 'noticesUrl', string>>;
+type Options = Partial<Record<'name' | 'contact' | 'noticesUrl' | 'privacyUrl', string>>;
 
 const link = readAs(
   'a web address that starts with https://',
@@ -18,36 +18,47 @@ const orCleared = (cell: Cell<string>) =>
 export function addInstituteCommand(program: Command, context: Context): void {
   const command = program
     .command('institute')
-    .summary("show or set the institute's name, contact and notices link")
+    .summary("show or set the institute's name, contact and links")
     .description(
       'Show or set what the app says of the institute. Anyone can see it, signed in or not. "" clears a value.'
     )
     .option('--name <name>', "the institute's name", orCleared(text))
     .option('--contact <text>', 'how a student who cannot sign in reaches you', orCleared(text))
     .option('--notices-url <address>', 'the page of official counselling notices', orCleared(link))
+    .option(
+      '--privacy-url <address>',
+      'your privacy policy, which both stores require',
+      orCleared(link)
+    )
     .action((options: Options) =>
-      withDatabase(context, async (db) => {
-        const changes = Object.entries(options).map(
-          ([column, value]) => [column, value || null] as const
-        );
-        if (changes.length > 0)
-          await db.updateTable('institute').set(Object.fromEntries(changes)).execute();
-        const { name, contact, noticesUrl } = await db
-          .selectFrom('institute')
-          .selectAll()
-          .executeTakeFirstOrThrow();
-        context.print(
-          inColumns([
-            ['Name', name ?? '(not set)'],
-            ['Contact', contact ?? '(not set)'],
-            ['Notices', noticesUrl ?? DEFAULT_NOTICES_URL],
-          ])
-        );
-      })
+      withDatabase(
+        context,
+        async (db) => {
+          const changes = Object.entries(options).map(
+            ([column, value]) => [column, value || null] as const
+          );
+          if (changes.length > 0)
+            await db.updateTable('institute').set(Object.fromEntries(changes)).execute();
+          const { name, contact, noticesUrl, privacyUrl } = await db
+            .selectFrom('institute')
+            .selectAll()
+            .executeTakeFirstOrThrow();
+          context.print(
+            inColumns([
+              ['Name', name ?? '(not set)'],
+              ['Contact', contact ?? '(not set)'],
+              ['Notices', noticesUrl ?? DEFAULT_NOTICES_URL],
+              ['Privacy policy', privacyUrl ?? '(not set)'],
+            ])
+          );
+        },
+        { ifMissing: Object.keys(options).length > 0 ? 'create' : 'refuse' }
+      )
     );
   withExamples(
     command,
     'institute',
-    'institute --name "Example Academy" --contact "office@example.com, 9 to 5"'
+    'institute --name "Example Academy" --contact "office@example.com, 9 to 5"',
+    'institute --privacy-url https://example.com/privacy'
   );
 }

@@ -55,17 +55,21 @@ function addAdd(students: Command, context: Context) {
     .requiredOption('--enrollment-id <id>', 'their enrollment ID', enrollmentId)
     .requiredOption('--entitlements <list>', FEATURES, entitlements)
     .action((address: string, facts: Pick<User, 'name' | 'enrollmentId' | 'entitlements'>) =>
-      withDatabase(context, async (db) => {
-        const { row, password } = await newAccount({
-          ...facts,
-          email: address,
-          active: true,
-          password: undefined,
-        });
-        await refuseTaken(db, row);
-        await db.insertInto('students').values(row).execute();
-        context.print(`Added ${address}. Their password, which is not shown again: ${password}`);
-      })
+      withDatabase(
+        context,
+        async (db) => {
+          const { row, password } = await newAccount({
+            ...facts,
+            email: address,
+            active: true,
+            password: undefined,
+          });
+          await refuseTaken(db, row);
+          await db.insertInto('students').values(row).execute();
+          context.print(`Added ${address}. Their password, which is not shown again: ${password}`);
+        },
+        { ifMissing: 'create' }
+      )
     );
   withExamples(
     command,
@@ -107,7 +111,7 @@ function addAccess(students: Command, context: Context) {
 
   const enable = students
     .command('enable')
-    .description('let disabled students sign in again')
+    .description('let disabled students sign in again; their old sign-ins stay ended')
     .argument('<student...>', WHO)
     .action((who: string[]) => update(who, { active: 1 }));
   withExamples(enable, 'students enable one@example.com');

@@ -1,0 +1,42 @@
+import { randomInt } from 'node:crypto';
+import { availableParallelism } from 'node:os';
+
+import pLimit from 'p-limit';
+
+import { Refusal } from '../http/refusal';
+
+/** Well inside the 10 s after which the app stops waiting for a reply. */
+export const MAX_WAIT_MS = 6000;
+
+/**
+ * One more than the cores, since a check also waits for the database. At most three of Node's four
+ * worker threads, which leaves one for files and compression.
+ */
+const CHECKS_AT_ONCE = Math.min(availableParallelism() + 1, 3);
+
+/** Phones come back spread out, and before the queue has run empty. */
+const busy = () => new Refusal('busy', { retryAfterMs: randomInt(MAX_WAIT_MS / 3, MAX_WAIT_MS) });
+
+/**
+ * Hashing is slow by design, so the requests that need it take turns. One that would wait too long
+ * is told at once to come back, and one whose phone has hung up is dropped. Neither has touched the
+ * database, so neither counts as a guess.
+ */
+export function createPasswordQueue() {
+  const inTurn = pLimit(CHECKS_AT_ONCE);
+  let averageCheckMs = 50;
+
+  return async <Result>(connection: { destroyed: boolean }, check: () => Promise<Result>) => {
+    if ((inTurn.pendingCount * averageCheckMs) / CHECKS_AT_ONCE > MAX_WAIT_MS) throw busy();
+    const arrivedAt = performance.now();
+    return inTurn(async () => {
+      const startedAt = performance.now();
+      if (connection.destroyed || startedAt - arrivedAt > MAX_WAIT_MS) throw busy();
+      try {
+        return await check();
+      } finally {
+        averageCheckMs += (performance.now() - startedAt - averageCheckMs) / 20;
+      }
+    });
+  };
+}
