@@ -19,17 +19,19 @@ export type ManagementFilter = (typeof MANAGEMENT_FILTERS)[number];
 
 const keysSchema = z.array(keySchema).max(MAX_FILTER_VALUES);
 
-/** What decides which seats a student can take. */
-export const eligibilitySchema = z.object({
+/** A student's rank, and what decides which seats they can take. */
+export const candidateSchema = z.object({
+  /** Null until the student has given one. */
+  rank: rankSchema.nullable().default(null),
   category: z.enum(STUDENT_CATEGORIES).default('General'),
   pwd: z.boolean().default(false),
   quotas: keysSchema.min(1, 'Choose at least one quota').default(() => [...DEFAULT_QUOTAS]),
   stray: z.boolean().default(false),
 });
-export type Eligibility = z.infer<typeof eligibilitySchema>;
+export type Candidate = z.infer<typeof candidateSchema>;
 
 /** An empty `states`, `managements` or `courseCodes` means all. */
-export const searchSchema = eligibilitySchema.extend({
+export const searchSchema = candidateSchema.extend({
   rank: rankSchema,
   year: yearSchema,
   states: keysSchema.default([]),

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { BUILT_IN_QUOTAS, eligibilitySchema, searchSchema } from '@mcg/core';
+import { BUILT_IN_QUOTAS, candidateSchema, searchSchema } from '@mcg/core';
 
 import { createHttpApi } from '~/api/httpApi';
 import { readCollege, readRankedColleges } from '~/data/directory/college';
@@ -32,7 +32,7 @@ const STUDENTS = [
   },
   { rank: 30_000, category: 'EWS', pwd: true },
   { rank: null, category: 'ST', stray: true },
-].map((student) => ({ ...student, ...eligibilitySchema.parse(student) }));
+].map((student) => ({ ...student, ...candidateSchema.parse(student) }));
 
 describe.runIf(needs('the real closing ranks', realDataDir))('every real college', () => {
   let db;

@@ -9,7 +9,7 @@ export function DirectoryBanners() {
   if (!data) return null;
   return (
     <>
-      {unchecked && (
+      {unchecked && data.complete && (
         <Notice
           tone="caution"
           text="Data may be out of date"

@@ -33,15 +33,17 @@ function FirstDownload() {
 }
 
 interface DirectoryGateProps {
+  /** Also waits for the cutoffs, which a first download stores after the colleges. */
+  needsCutoffs?: boolean;
   children: (directory: CachedDirectory) => ReactNode;
 }
 
 /** Within a `Screen`: the first download's progress or failure, until the cache has data. */
-export function DirectoryGate({ children }: DirectoryGateProps) {
+export function DirectoryGate({ needsCutoffs = false, children }: DirectoryGateProps) {
   const { data, error, refetch } = useDirectory();
-  if (data) return children(data);
+  if (data && (data.complete || !needsCutoffs)) return children(data);
   if (error) return <ErrorState error={error} onRetry={refetch} />;
-  return data === null ? <FirstDownload /> : <Skeleton />;
+  return data === undefined ? <Skeleton /> : <FirstDownload />;
 }
 
 const styles = StyleSheet.create({ page: { flexGrow: 1 } });

@@ -1,8 +1,8 @@
 import { BUILT_IN_QUOTAS, DEFAULT_QUOTAS, STUDENT_CATEGORIES } from '@mcg/core';
 
+import { estimableQuotas } from '~/data/directory/closingRanks';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { byDegreeAndName, courseLabel, managementLabel, quotaLabel } from '~/data/directory/labels';
-import { estimableQuotas } from '~/data/directory/seats';
 
 export const stateOptions = ({ states }: CachedDirectory) =>
   states.map((state) => ({ value: state, label: state }));

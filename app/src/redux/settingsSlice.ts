@@ -1,31 +1,33 @@
 import { type PayloadAction, createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { eligibilitySchema } from '@mcg/core';
+import { type Candidate, candidateSchema } from '@mcg/core';
 
-const standingSchema = eligibilitySchema.extend({ rank: z.int().nullable().default(null) });
-/** A student's rank, and what decides which seats they can take. */
-export type Standing = z.infer<typeof standingSchema>;
-export const DEFAULT_STANDING = standingSchema.parse({});
+const NEW_CANDIDATE = candidateSchema.parse({});
 
 export const settingsSchema = z.object({
-  standings: z.record(z.string(), standingSchema).default({}),
+  standings: z.record(z.string(), candidateSchema).default({}),
 });
 
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState: settingsSchema.parse({}),
   reducers: {
-    standingChanged(
+    candidateChanged(
       { standings },
-      { payload }: PayloadAction<{ userId: string; change: Partial<Standing> }>
+      { payload }: PayloadAction<{ userId: string; change: Partial<Candidate> }>
     ) {
-      standings[payload.userId] = standingSchema.parse({
+      standings[payload.userId] = candidateSchema.parse({
         ...standings[payload.userId],
         ...payload.change,
       });
     },
   },
+  selectors: {
+    candidateOf: ({ standings }, userId: string) => standings[userId] ?? NEW_CANDIDATE,
+  },
 });
 
-export const { standingChanged } = settingsSlice.actions;
+export const { candidateChanged } = settingsSlice.actions;
+export const { candidateOf } = settingsSlice.selectors;
+export const standingChanged = candidateChanged;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { MAX_RANK, SEAT_CATEGORIES, STUDENT_CATEGORIES, eligibilitySchema } from '@mcg/core';
+import { MAX_RANK, SEAT_CATEGORIES, STUDENT_CATEGORIES, candidateSchema } from '@mcg/core';
 
 import { readCollege, readColleges } from '~/data/directory/college';
 import { NO_FILTERS, filterColleges, indexColleges } from '~/data/directory/collegeSearch';
@@ -18,14 +18,14 @@ import { smallContent } from '../support/content';
 const SEEDED = { seed: 2024 };
 const anyRank = fc.oneof(fc.integer({ min: 1, max: 30 }), fc.integer({ min: 1, max: MAX_RANK }));
 
-async function pageOf(content, standing, id = 'C1') {
-  const student = { ...standing, ...eligibilitySchema.parse(standing) };
+async function pageOf(content, candidate, id = 'C1') {
+  const student = { ...candidate, ...candidateSchema.parse(candidate) };
   return buildCollegePage((await readCollege(await filledCache(content), id, student))!, student);
 }
 
 describe('a page', () => {
-  const paediatrics = async (standing) =>
-    (await pageOf(collegeContent(), standing)).courses.find(
+  const paediatrics = async (candidate) =>
+    (await pageOf(collegeContent(), candidate)).courses.find(
       ({ code }) => code === 'MD-PAEDIATRICS'
     )!;
 
@@ -66,16 +66,16 @@ describe('a page', () => {
       stray: fc.boolean(),
     });
     await fc.assert(
-      fc.asyncProperty(cutoffs, student, async (rows, standing) => {
+      fc.asyncProperty(cutoffs, student, async (rows, candidate) => {
         const content = smallContent();
         content.cutoffs[0].seats[0][3] = rows;
-        const [{ history, verdict }] = (await pageOf(content, standing)).courses[0].quotas;
-        const drawn = chartLines(history, standing, 2024)[0]?.points ?? [];
+        const [{ history, verdict }] = (await pageOf(content, candidate)).courses[0].quotas;
+        const drawn = chartLines(history, candidate, 2024)[0]?.points ?? [];
         expect(Math.max(0, ...drawn.map(({ closingRank }) => closingRank))).toBe(
           verdict?.closingRank ?? 0
         );
-        const round = earliestRound(history[0], standing, standing.rank);
-        expect(round !== null && (round <= 3 || standing.stray)).toBe(verdict?.mark === 'within');
+        const round = earliestRound(history[0], candidate, candidate.rank);
+        expect(round !== null && (round <= 3 || candidate.stray)).toBe(verdict?.mark === 'within');
       }),
       SEEDED
     );

@@ -1,9 +1,9 @@
 import { createContext, use, useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import type { Entitlement, User } from '@mcg/core';
+import type { Candidate, Entitlement, User } from '@mcg/core';
 
-import { DEFAULT_STANDING, type Standing, standingChanged } from '~/redux/settingsSlice';
+import { candidateChanged, candidateOf } from '~/redux/settingsSlice';
 import type { AppState } from '~/redux/store';
 
 import type { Student } from './sessions';
@@ -25,13 +25,13 @@ export const useEntitled = (feature: Entitlement): boolean =>
   useUser().entitlements.includes(feature);
 
 /** The rank, category and quotas that the app remembers for this student. */
-export function useStanding(): [Standing, (change: Partial<Standing>) => void] {
+export function useCandidate(): [Candidate, (change: Partial<Candidate>) => void] {
   const userId = useStudent().id;
   const dispatch = useDispatch();
-  const standing = useAppSelector(({ settings }) => settings.standings[userId] ?? DEFAULT_STANDING);
+  const candidate = useAppSelector((state) => candidateOf(state, userId));
   const change = useCallback(
-    (fields: Partial<Standing>) => void dispatch(standingChanged({ userId, change: fields })),
+    (fields: Partial<Candidate>) => void dispatch(candidateChanged({ userId, change: fields })),
     [dispatch, userId]
   );
-  return [standing, change];
+  return [candidate, change];
 }

@@ -2,7 +2,7 @@ import { type Course, MANAGEMENT_FILTERS, type ManagementFilter } from '@mcg/cor
 
 import type { Database } from '~/data/storage/Database';
 
-import { readJson } from './readJson';
+import { readJson, sql } from './sql';
 
 /** What the cache holds, and so what a filter can offer. */
 export interface CachedDirectory {
@@ -14,23 +14,25 @@ export interface CachedDirectory {
   years: number[];
   updatedAt: string;
   sample: boolean;
+  /** False while a first download has stored the colleges, and not yet their cutoffs. */
+  complete: boolean;
 }
 
-/** Null until the first download is whole. */
+/** Null until a first download has stored the colleges. */
 export async function readDirectory(db: Database): Promise<CachedDirectory | null> {
   const found = await readJson<CachedDirectory>(
     db,
-    `SELECT json_object(
+    sql`SELECT json_object(
        'courses', (SELECT json_group_array(json_object('code', code, 'name', name, 'degree', degree))
                    FROM courses),
        'states', (SELECT json_group_array(DISTINCT state) FROM colleges),
        'managements', (SELECT json_group_array(DISTINCT coalesce(management, 'unknown')) FROM colleges),
        'quotas', json(quotas),
-       'years', (SELECT json_group_array(year ORDER BY year DESC) FROM editions WHERE live),
+       'years', (SELECT json_group_array(year ORDER BY year DESC) FROM years),
        'updatedAt', updated_at,
-       'sample', json(iif(sample, 'true', 'false'))
-     ) AS json FROM directory`,
-    []
+       'sample', json(iif(sample, 'true', 'false')),
+       'complete', json(iif(complete, 'true', 'false'))
+     ) AS json FROM directory`
   );
   return (
     found && {

@@ -2,9 +2,10 @@ import type { Directory, PackedCutoffs } from '@mcg/core';
 
 import type { StudentApi } from '~/api/Api';
 import { ApiError, failedWith } from '~/api/ApiError';
-import type { Database, SqlValue } from '~/data/storage/Database';
+import type { Database } from '~/data/storage/Database';
 
-import { toSeatRow } from './seats';
+import { type Sql, readJson, sql, transact } from './sql';
+import { directoryWrites, yearWrites } from './writes';
 
 /** How often a download starts over because staff changed the data under it. */
 const MAX_TRIES = 3;
@@ -18,17 +19,27 @@ export interface DownloadProgress {
 }
 
 type Source = Pick<StudentApi, 'directory' | 'cutoffs'>;
-type ProgressListener = (progress: DownloadProgress) => void;
 
-async function write(db: Database, view: string, values: SqlValue[]): Promise<void> {
-  try {
-    await db.runAsync(`INSERT INTO ${view} VALUES (${values.map(() => '?').join()})`, values);
-  } catch (cause) {
+interface Listeners {
+  onProgress?: (progress: DownloadProgress) => void;
+  /** A first download has stored the colleges, and goes on to their cutoffs. */
+  onColleges?: () => void;
+}
+
+/** What the cache holds: null before any download. */
+const readHeld = (db: Database) =>
+  readJson<{ etag: string | null; complete: 0 | 1; versions: Record<number, string> }>(
+    db,
+    sql`SELECT json_object('etag', etag, 'complete', complete,
+          'versions', (SELECT json_group_object(year, version) FROM years)) AS json FROM directory`
+  );
+
+const save = (db: Database, writes: Sql[]) =>
+  transact(db, writes).catch((cause: unknown) => {
     throw new Error('The college data could not be saved. Free some space, then try again.', {
       cause,
     });
-  }
-}
+  });
 
 /** A seat of an unlisted college or course would be counted, and yet have no row to show. */
 function checkAgainst({ colleges, courses }: Directory, { seats }: PackedCutoffs): void {
@@ -37,66 +48,59 @@ function checkAgainst({ colleges, courses }: Directory, { seats }: PackedCutoffs
   if (!seats.every(([id, code]) => ids.has(id) && codes.has(code))) throw new ApiError('bad_reply');
 }
 
-/** Tells a round that the data lacks from one in which a college allotted nothing. */
-function roundsByCourse({ seats }: PackedCutoffs): Record<string, number[]> {
-  const found = new Map<string, Set<number>>();
-  for (const [, code, , cutoffs] of seats) {
-    const rounds = found.get(code) ?? new Set();
-    for (const cutoff of cutoffs) rounds.add(cutoff[0]);
-    found.set(code, rounds);
-  }
-  return Object.fromEntries([...found].map(([code, rounds]) => [code, [...rounds]]));
-}
-
-/** A staged year is hidden from reads, and outlasts a failure, so the next try does not fetch it. */
-async function stageYears(
-  db: Database,
-  api: Source,
-  directory: Directory,
-  onProgress: ProgressListener
-): Promise<'staged' | 'outdated'> {
-  const held = await db.getAllAsync<Directory['years'][number]>(
-    'SELECT year, version FROM editions',
-    []
-  );
-  for (const [index, { year, version }] of directory.years.entries()) {
-    if (held.some((edition) => edition.year === year && edition.version === version)) continue;
-    onProgress({ year, done: index + 1, total: directory.years.length + 1 });
-    const packed = await api.cutoffs(year).catch((error: unknown) => {
-      if (failedWith(error, 'not_found')) return null;
-      throw error;
-    });
-    if (packed?.year !== year || packed.version !== version) return 'outdated';
-    checkAgainst(directory, packed);
-    await write(db, 'incoming_edition', [
-      year,
-      version,
-      JSON.stringify(roundsByCourse(packed)),
-      JSON.stringify(packed.seats.map(toSeatRow)),
-    ]);
-  }
-  return 'staged';
-}
-
-async function download(db: Database, api: Source, onProgress: ProgressListener) {
-  const [held] = await db.getAllAsync<{ etag: string | null }>('SELECT etag FROM directory', []);
-  for (let tries = 0; tries < MAX_TRIES; tries++) {
-    const reply = await api.directory(held?.etag ?? null);
-    if (!reply) return 'unchanged';
-    if ((await stageYears(db, api, reply.directory, onProgress)) === 'outdated') continue;
-    const { updatedAt, sample, quotas, years, colleges, courses, seats } = reply.directory;
-    const lists = [quotas, years, colleges, courses, seats].map((list) => JSON.stringify(list));
-    await write(db, 'incoming_directory', [reply.etag, updatedAt, Number(sample), ...lists]);
-    return 'replaced';
-  }
-  throw new Error('The college data is being updated. Try again in a minute.');
-}
-
 /** Brings the cache up to date, whole or not at all. Calls wait their turn, across sign-ins too. */
 export function createDownloader(db: Database) {
+  /** Kept until they are saved, so that a try after a lost connection fetches only the rest. */
+  const fetched = new Map<number, PackedCutoffs>();
   let last: Promise<unknown> = Promise.resolve();
-  return (api: Source, onProgress: ProgressListener = () => undefined) => {
-    const outcome = last.then(() => download(db, api, onProgress));
+
+  /** Null when staff have changed a year since `directory` was sent. */
+  async function fetchYears(
+    api: Source,
+    directory: Directory,
+    heldVersions: Record<number, string>,
+    { onProgress }: Listeners
+  ): Promise<PackedCutoffs[] | null> {
+    const changed: PackedCutoffs[] = [];
+    for (const [index, { year, version }] of directory.years.entries()) {
+      if (heldVersions[year] === version) continue;
+      let cutoffs = fetched.get(year);
+      if (cutoffs?.version !== version) {
+        onProgress?.({ year, done: index + 1, total: directory.years.length + 1 });
+        cutoffs = await api.cutoffs(year).catch((error: unknown) => {
+          if (failedWith(error, 'not_found')) return undefined;
+          throw error;
+        });
+      }
+      if (cutoffs?.year !== year || cutoffs.version !== version) return null;
+      checkAgainst(directory, cutoffs);
+      fetched.set(year, cutoffs);
+      changed.push(cutoffs);
+    }
+    return changed;
+  }
+
+  async function download(api: Source, listeners: Listeners) {
+    const held = await readHeld(db);
+    for (let tries = 0; tries < MAX_TRIES; tries++) {
+      const reply = await api.directory(held?.etag ?? null);
+      if (!reply) return 'unchanged';
+      const { directory, etag } = reply;
+      if (!held?.complete) {
+        await save(db, directoryWrites(directory, null, false));
+        listeners.onColleges?.();
+      }
+      const years = await fetchYears(api, directory, held?.versions ?? {}, listeners);
+      if (!years) continue;
+      fetched.clear();
+      await save(db, [...directoryWrites(directory, etag, true), ...years.flatMap(yearWrites)]);
+      return 'replaced';
+    }
+    throw new Error('The college data is being updated. Try again in a minute.');
+  }
+
+  return (api: Source, listeners: Listeners = {}) => {
+    const outcome = last.then(() => download(api, listeners));
     last = outcome.catch(() => undefined);
     return outcome;
   };

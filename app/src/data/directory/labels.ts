@@ -1,7 +1,7 @@
 import {
+  type Candidate,
   type CollegeFacts,
   type Course,
-  type Eligibility,
   type ManagementFilter,
   PAID_QUOTA,
   formatCount,
@@ -27,7 +27,7 @@ export const placeLabel = ({ city, state }: Pick<CollegeFacts, 'city' | 'state'>
 export const courseLabel = ({ degree, name }: Pick<Course, 'degree' | 'name'>): string =>
   `${degree} ${name}`;
 
-export const categoryLabel = ({ category, pwd }: Pick<Eligibility, 'category' | 'pwd'>): string =>
+export const categoryLabel = ({ category, pwd }: Pick<Candidate, 'category' | 'pwd'>): string =>
   pwd ? `${category} PwD` : category;
 
 export const roundLabel = (round: number): string =>

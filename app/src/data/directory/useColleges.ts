@@ -1,11 +1,13 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import type { Candidate } from '@mcg/core';
+
 import { useServices } from '~/data/useServices';
 
+import type { Seat } from './closingRanks';
 import { readCollege, readColleges, readRankedColleges } from './college';
 import { indexColleges } from './collegeSearch';
 import { placingOf } from './placing';
-import type { Candidate, Seat } from './seats';
 import { cacheQuery } from './useDirectory';
 
 export function useColleges() {
@@ -18,9 +20,8 @@ export function useColleges() {
 }
 
 /** Its data is null for an unknown id. While a new category loads, the last record stays. */
-export function useCollege(id: string, { category, pwd, stray }: Candidate) {
+export function useCollege(id: string, candidate: Candidate) {
   const { directoryDb } = useServices();
-  const candidate = { category, pwd, stray };
   return useQuery({
     ...cacheQuery('college', id, candidate),
     queryFn: () => readCollege(directoryDb, id, candidate),

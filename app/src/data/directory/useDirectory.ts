@@ -17,7 +17,7 @@ export const cacheQuery = (...key: unknown[]) => ({
   staleTime: Infinity,
 });
 
-/** Its data is null until the first download is whole. */
+/** Its data is null until a first download has stored the colleges. */
 export function useDirectory() {
   const { directoryDb } = useServices();
   return useQuery({ ...cacheQuery('summary'), queryFn: () => readDirectory(directoryDb) });
@@ -29,15 +29,17 @@ function useDownloadOptions() {
   return queryOptions({
     queryKey: ['download', 'outcome'],
     async queryFn({ client }) {
-      client.setQueryData(PROGRESS_KEY, null);
-      const outcome = await downloadDirectory(api, (progress) =>
-        client.setQueryData(PROGRESS_KEY, progress)
-      );
-      if (outcome === 'replaced') {
+      async function readAgain() {
         // A first read that is still under way would otherwise be taken for the fresh one.
         await client.cancelQueries({ queryKey: [CACHE_KEY] });
         await client.invalidateQueries({ queryKey: [CACHE_KEY] });
       }
+      client.setQueryData(PROGRESS_KEY, null);
+      const outcome = await downloadDirectory(api, {
+        onProgress: (progress) => client.setQueryData(PROGRESS_KEY, progress),
+        onColleges: () => void readAgain(),
+      });
+      if (outcome === 'replaced') await readAgain();
       return outcome;
     },
   });
@@ -53,7 +55,7 @@ export function useDirectoryUpkeep(): void {
     refetchOnWindowFocus: 'always',
     notifyOnChangeProps: [],
   });
-  // The phone's word is only a hint. It is a check that fails which raises the banner.
+  // The phone may be wrong about being offline, so only a failed check raises the banner.
   useEffect(() => {
     if (enabled) return onNetworkLoss(() => void refetch({ cancelRefetch: false }));
   }, [enabled, refetch]);

@@ -6,14 +6,14 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 
-import type { Eligibility, Search } from '@mcg/core';
+import type { Candidate, Search } from '@mcg/core';
 
 import type { Database } from '~/data/storage/Database';
 import { useServices } from '~/data/useServices';
 
+import type { Seat } from './closingRanks';
 import { readComparison } from './comparison';
 import { FIRST_PAGE_ROWS, type Match, type MatchFilter, readEstimate } from './estimate';
-import type { Seat } from './seats';
 import { cacheQuery } from './useDirectory';
 import { findWiderSearches } from './widerSearches';
 
@@ -56,10 +56,10 @@ export function useWiderSearches(search: Search, years: readonly number[]) {
   });
 }
 
-export function useComparison(eligibility: Eligibility, seats: readonly Seat[]) {
+export function useComparison(candidate: Candidate, seats: readonly Seat[]) {
   const { directoryDb } = useServices();
   return useQuery({
-    ...cacheQuery('comparison', eligibility, seats),
-    queryFn: () => readComparison(directoryDb, eligibility, seats),
+    ...cacheQuery('comparison', candidate, seats),
+    queryFn: () => readComparison(directoryDb, candidate, seats),
   });
 }

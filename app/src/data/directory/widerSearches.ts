@@ -16,7 +16,7 @@ export async function findWiderSearches(
   search: Search,
   years: readonly number[]
 ): Promise<WiderSearch[]> {
-  async function fruitful(changes: [label: string, change: Partial<Search>][]) {
+  async function withMatches(changes: [label: string, change: Partial<Search>][]) {
     const tried = changes.map(async ([label, change]) => {
       const wider = { ...search, ...change };
       return { label, search: wider, matches: await countMatches(db, wider) };
@@ -25,7 +25,7 @@ export async function findWiderSearches(
   }
 
   const otherYear = years.find((year) => year !== search.year);
-  const oneChange = await fruitful([
+  const oneChange = await withMatches([
     ['All states', { states: [] }],
     ['Any management', { managements: [] }],
     ['All courses', { courseCodes: [] }],
@@ -33,5 +33,5 @@ export async function findWiderSearches(
     [`Data of ${otherYear ?? search.year}`, { year: otherYear ?? search.year }],
   ]);
   if (oneChange.length > 0) return oneChange;
-  return fruitful([['Clear filters', { states: [], managements: [], courseCodes: [] }]]);
+  return withMatches([['Clear filters', { states: [], managements: [], courseCodes: [] }]]);
 }

@@ -21,7 +21,7 @@ function OneCollege({ route, navigation }: StackProps<'College'>) {
       title="College"
       headerRight={<IconButton label="What the words mean" icon="help-circle" onPress={explain} />}
     >
-      <DirectoryGate>
+      <DirectoryGate needsCutoffs>
         {(directory) => {
           if (error) return <ErrorState error={error} onRetry={retry} />;
           if (page === undefined) return <Skeleton />;

@@ -5,8 +5,8 @@ import { Disclaimer } from '~/components/Disclaimer';
 import { Screen } from '~/components/Screen';
 import { Text } from '~/components/Text';
 import { ErrorState, Skeleton } from '~/components/states';
+import type { Seat } from '~/data/directory/closingRanks';
 import type { CachedDirectory } from '~/data/directory/directory';
-import type { Seat } from '~/data/directory/seats';
 import { useComparison } from '~/data/directory/useEstimate';
 import type { StackProps } from '~/navigation/types';
 

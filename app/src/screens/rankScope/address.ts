@@ -12,8 +12,8 @@ import {
   typedRankSchema,
 } from '@mcg/core';
 
+import type { Seat } from '~/data/directory/closingRanks';
 import type { CachedDirectory } from '~/data/directory/directory';
-import type { Seat } from '~/data/directory/seats';
 import type { SearchParams } from '~/navigation/types';
 
 const LONGEST_ECHO = 40;

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 
 import { type Search, formatNumber, searchSchema, typedRankSchema } from '@mcg/core';
 
-import { useStanding } from '~/data/account/useStudent';
+import { useCandidate } from '~/data/account/useStudent';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { useForm } from '~/hooks/useForm';
 import type { SearchParams } from '~/navigation/types';
@@ -18,15 +18,15 @@ type Values = Omit<Search, 'rank' | 'year'> & { rank: string; year: number | nul
 const NO_FILTERS = { year: null, states: [], managements: [], courseCodes: [] };
 const asTyped = (rank: number | null) => (rank === null ? '' : formatNumber(rank));
 
-/** The form follows the student's standing, which other screens change too, and the address's preset. */
+/** The form follows the student's candidate, which other screens change too, and the address's preset. */
 export function useSearchForm(directory: CachedDirectory, params: SearchParams | undefined) {
-  const [standing] = useStanding();
+  const [candidate] = useCandidate();
   const preset = useMemo(() => readParams(params ?? {}, directory), [params, directory]);
   const presetOver = (values: Values): Values => {
     const { rank, ...fields } = preset.fields;
     return { ...values, ...NO_FILTERS, ...fields, rank: rank ? asTyped(rank) : values.rank };
   };
-  const own = { ...standing, rank: asTyped(standing.rank) };
+  const own = { ...candidate, rank: asTyped(candidate.rank) };
   const yearOf = (chosen: number | null) =>
     directory.years.find((year) => year === chosen) ?? directory.years[0];
 
@@ -40,13 +40,13 @@ export function useSearchForm(directory: CachedDirectory, params: SearchParams |
     onSubmit: () => undefined,
   });
 
-  const takeStanding = useEffectEvent(() => {
-    // After Estimate the standing is the form's own, and the results must not wait for a redraw.
+  const takeCandidate = useEffectEvent(() => {
+    // After Estimate the candidate is the form's own, and the results must not wait for a redraw.
     const values = { ...form.values, ...own };
     const [before, after] = [searchOf(form.values), searchOf(values)];
     if (!before || JSON.stringify(before) !== JSON.stringify(after)) form.update(() => values);
   });
-  useEffect(() => takeStanding(), [standing]);
+  useEffect(() => takeCandidate(), [candidate]);
 
   const takePreset = useEffectEvent(() => {
     if (Object.keys(params ?? {}).length > 0) form.update(presetOver);

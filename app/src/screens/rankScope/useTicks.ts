@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { MAX_COMPARE_ROWS } from '@mcg/core';
 
-import type { Seat } from '~/data/directory/seats';
+import type { Seat } from '~/data/directory/closingRanks';
 
 import { seatKey } from './address';
 

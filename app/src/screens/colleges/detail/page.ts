@@ -1,18 +1,20 @@
-import { BUILT_IN_QUOTAS, type CollegeFacts, type Course, SEPARATE_MERIT_QUOTA } from '@mcg/core';
+import {
+  BUILT_IN_QUOTAS,
+  type Candidate,
+  type CollegeFacts,
+  type Course,
+  SEPARATE_MERIT_QUOTA,
+} from '@mcg/core';
 
 import type { CollegeRecord } from '~/data/directory/college';
 import { byDegreeAndName } from '~/data/directory/labels';
 import { type Mark, markOf } from '~/data/directory/marks';
-import type { Candidate } from '~/data/directory/seats';
 
 import { type SeatYear, type Trend, seatHistory, trendOf } from './seatHistory';
 
-/** Who reads the page. */
-interface Reader {
-  /** Null shows no marks. */
-  rank: number | null;
-  /** Null for a student who has no quotas to choose, and so sees them all. */
-  quotas: readonly string[] | null;
+interface PageOptions {
+  /** A student without Rank Scope sees every quota, and no marks. */
+  estimates?: boolean;
   /** The year to mark. One that the data lacks gives way to the college's latest. */
   year?: number;
 }
@@ -65,7 +67,7 @@ export const verdictOf = (rank: number | null, closingRank: number | undefined):
 
 export const isInReach = ({ mark }: PageCourse): boolean => mark === 'within' || mark === 'near';
 
-function accessTo(quota: string, { quotas }: Reader): QuotaSeat['access'] {
+function accessTo(quota: string, quotas: readonly string[] | null): QuotaSeat['access'] {
   if (quota === SEPARATE_MERIT_QUOTA) return 'separateMerit';
   return quotas === null || quotas.includes(quota) ? 'own' : 'other';
 }
@@ -78,19 +80,21 @@ const ownFirst = (a: QuotaSeat, b: QuotaSeat) =>
   quotaPlace(a.quota) - quotaPlace(b.quota) ||
   (a.quota < b.quota ? -1 : 1);
 
-function yearToMark({ years, allotments }: CollegeRecord, wanted: number | undefined) {
+function yearToMark({ years, cutoffs }: CollegeRecord, wanted: number | undefined) {
   if (wanted !== undefined && years.some(({ year }) => year === wanted)) return wanted;
-  if (allotments.length > 0) return Math.max(...allotments.map(({ year }) => year));
+  if (cutoffs.length > 0) return Math.max(...cutoffs.map(({ year }) => year));
   return years[years.length - 1]?.year ?? null;
 }
 
-export function buildCollegePage(record: CollegeRecord, reader: Reader): CollegePage {
+export function buildCollegePage(record: CollegeRecord, options: PageOptions): CollegePage {
   const { college, candidate } = record;
-  const year = yearToMark(record, reader.year);
+  const { estimates = true } = options;
+  const ownRank = estimates ? candidate.rank : null;
+  const year = yearToMark(record, options.year);
 
   function quotaSeat(courseCode: string, quota: string): QuotaSeat {
-    const access = accessTo(quota, reader);
-    const rank = access === 'own' ? reader.rank : null;
+    const access = accessTo(quota, estimates ? candidate.quotas : null);
+    const rank = access === 'own' ? ownRank : null;
     const history = seatHistory(record, courseCode, quota);
     const closing = history.find((entry) => entry.year === year)?.closing;
     const trend = access === 'separateMerit' ? null : trendOf(history, candidate);
@@ -98,7 +102,7 @@ export function buildCollegePage(record: CollegeRecord, reader: Reader): College
   }
 
   const courses = [...record.courses].sort(byDegreeAndName).map((course) => {
-    const offered = record.allotments.filter(({ courseCode }) => courseCode === course.code);
+    const offered = record.cutoffs.filter(({ courseCode }) => courseCode === course.code);
     const quotas = [...new Set(offered.map(({ quota }) => quota))]
       .map((quota) => quotaSeat(course.code, quota))
       .sort(ownFirst);
@@ -114,7 +118,7 @@ export function buildCollegePage(record: CollegeRecord, reader: Reader): College
   return {
     college,
     candidate,
-    rank: reader.rank,
+    rank: ownRank,
     years: record.years.map((entry) => entry.year),
     year,
     courses,

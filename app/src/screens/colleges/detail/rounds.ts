@@ -1,4 +1,5 @@
 import {
+  type Candidate,
   LAST_REGULAR_ROUND,
   SEAT_CATEGORIES,
   type SeatCategory,
@@ -6,7 +7,6 @@ import {
 } from '@mcg/core';
 
 import { markOf } from '~/data/directory/marks';
-import type { Candidate } from '~/data/directory/seats';
 
 import { type SeatYear, countsRound, inOwnCategories } from './seatHistory';
 

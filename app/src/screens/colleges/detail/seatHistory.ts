@@ -1,7 +1,7 @@
-import { eligibleCategories, isStrayRound } from '@mcg/core';
+import type { Candidate } from '@mcg/core';
 
+import { type SeatCutoff, countedCutoffs } from '~/data/directory/closingRanks';
 import type { CollegeRecord } from '~/data/directory/college';
-import type { Candidate, SeatCutoff } from '~/data/directory/seats';
 
 /** Why a year has no closing rank for the student. */
 export type Absence = 'noData' | 'noAllotment' | 'otherCategories' | 'strayOnly';
@@ -22,12 +22,12 @@ export interface Trend {
   change: number | null;
 }
 
-export const countsRound = ({ stray }: Candidate, round: number): boolean =>
-  stray || !isStrayRound(round);
+export const countsRound = (candidate: Candidate, round: number): boolean =>
+  round <= countedCutoffs(candidate).lastRound;
 
-export const inOwnCategories = ({ category, pwd }: Candidate, cutoffs: readonly SeatCutoff[]) => {
-  const own = eligibleCategories(category, pwd);
-  return cutoffs.filter((cutoff) => own.includes(cutoff.category));
+export const inOwnCategories = (candidate: Candidate, cutoffs: readonly SeatCutoff[]) => {
+  const { categories } = countedCutoffs(candidate);
+  return cutoffs.filter(({ category }) => categories.includes(category));
 };
 
 /** An entry for every year of the data, oldest first. */
@@ -35,9 +35,7 @@ export function seatHistory(record: CollegeRecord, courseCode: string, quota: st
   return record.years.map(({ year, rounds }) => {
     const isThisSeat = (row: { courseCode: string; quota: string; year: number }) =>
       row.courseCode === courseCode && row.quota === quota && row.year === year;
-    const cutoffs = (record.allotments.find(isThisSeat)?.cutoffs ?? []).map(
-      ([round, category, closingRank]) => ({ year, round, category, closingRank })
-    );
+    const cutoffs = record.cutoffs.filter(isThisSeat);
     const known = { year, cutoffs, roundsOnRecord: rounds[courseCode] ?? [] };
     const closing = record.closings.find(isThisSeat);
     if (closing) return { ...known, closing, absence: null };
@@ -46,7 +44,7 @@ export function seatHistory(record: CollegeRecord, courseCode: string, quota: st
     if (inOwnCategories(record.candidate, cutoffs).length > 0) return absent('strayOnly');
     if (cutoffs.length > 0) return absent('otherCategories');
     const onRecord =
-      known.roundsOnRecord.length > 0 && record.allotments.some((row) => row.year === year);
+      known.roundsOnRecord.length > 0 && record.cutoffs.some((row) => row.year === year);
     return absent(onRecord ? 'noAllotment' : 'noData');
   });
 }

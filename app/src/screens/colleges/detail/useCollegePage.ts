@@ -1,20 +1,18 @@
 import { useMemo } from 'react';
 
-import { useEntitled, useStanding } from '~/data/account/useStudent';
+import { useCandidate, useEntitled } from '~/data/account/useStudent';
 import { useCollege } from '~/data/directory/useColleges';
 
 import { buildCollegePage } from './page';
 
 /** `page` is undefined while it loads, and null for an unknown id. */
 export function useCollegePage(id: string, year: string | undefined) {
-  const [standing] = useStanding();
+  const [candidate] = useCandidate();
   const estimates = useEntitled('rankScope');
-  const { data: record, error, refetch } = useCollege(id, standing);
-  const rank = estimates ? standing.rank : null;
-  const quotas = estimates ? standing.quotas : null;
+  const { data: record, error, refetch } = useCollege(id, candidate);
   const page = useMemo(
-    () => record && buildCollegePage(record, { rank, quotas, year: Number(year) }),
-    [record, rank, quotas, year]
+    () => record && buildCollegePage(record, { estimates, year: Number(year) }),
+    [record, estimates, year]
   );
   return { page, error, retry: refetch };
 }

@@ -1,7 +1,12 @@
-import { eligibleCategories, formatCount, formatNumber, isStrayRound } from '@mcg/core';
+import {
+  type Candidate,
+  eligibleCategories,
+  formatCount,
+  formatNumber,
+  isStrayRound,
+} from '@mcg/core';
 
 import type { Placing } from '~/data/directory/placing';
-import type { Candidate } from '~/data/directory/seats';
 
 import type { CollegePage, QuotaSeat } from './page';
 import type { Absence, Trend } from './seatHistory';

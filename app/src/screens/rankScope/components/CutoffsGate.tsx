@@ -17,7 +17,7 @@ function Waiting({ title }: { title: string }) {
   return (
     <Screen title={title} onRefresh={refresh}>
       <DirectoryBanners />
-      <DirectoryGate>
+      <DirectoryGate needsCutoffs>
         {() => (
           <EmptyState
             icon="inbox"

@@ -9,11 +9,11 @@ import type { CachedDirectory } from '~/data/directory/directory';
 
 import type { CollegePage } from '../page';
 import { listOf } from '../wording';
+import { CandidateCard } from './CandidateCard';
 import { CollegeFacts } from './CollegeFacts';
 import { CourseGroup } from './CourseGroup';
 import { CourseList } from './CourseList';
 import { CourseSheet, type SheetChoice } from './CourseSheet';
-import { StandingCard } from './StandingCard';
 
 interface CollegeDetailProps {
   page: CollegePage;
@@ -50,7 +50,7 @@ export function CollegeDetail(props: CollegeDetailProps) {
         />
       )}
       {page.year !== null && (
-        <StandingCard
+        <CandidateCard
           page={page}
           year={page.year}
           directory={directory}

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { formatNumber } from '@mcg/core';
+import { type Candidate, formatNumber } from '@mcg/core';
 
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
@@ -10,10 +10,10 @@ import { Notice } from '~/components/Notice';
 import { Row } from '~/components/Row';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
+import type { Seat } from '~/data/directory/closingRanks';
 import { placeLabel } from '~/data/directory/labels';
 import { markOf } from '~/data/directory/marks';
 import type { Placing } from '~/data/directory/placing';
-import type { Candidate, Seat } from '~/data/directory/seats';
 import { usePlacing } from '~/data/directory/useColleges';
 import type { StackParams } from '~/navigation/types';
 import { useAppearance } from '~/styles/appearance';

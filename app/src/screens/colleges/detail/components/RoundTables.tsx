@@ -5,8 +5,8 @@ import { formatNumber, isStrayRound } from '@mcg/core';
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
 import { Text } from '~/components/Text';
+import type { SeatCutoff } from '~/data/directory/closingRanks';
 import { roundLabel } from '~/data/directory/labels';
-import type { SeatCutoff } from '~/data/directory/seats';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 

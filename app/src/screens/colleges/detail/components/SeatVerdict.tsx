@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatNumber } from '@mcg/core';
+import { type Candidate, formatNumber } from '@mcg/core';
 
 import { Card } from '~/components/Card';
 import { Fact } from '~/components/Fact';
@@ -9,7 +9,6 @@ import { Notice } from '~/components/Notice';
 import { Row } from '~/components/Row';
 import { Text } from '~/components/Text';
 import { gapLabel, quotaLabel, roundLabel } from '~/data/directory/labels';
-import type { Candidate } from '~/data/directory/seats';
 
 import { type QuotaSeat, verdictOf } from '../page';
 import { earliestRound, missingRounds } from '../rounds';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { eligibilitySchema, typedRankSchema, yearSchema } from '@mcg/core';
+import { candidateSchema, typedRankSchema, yearSchema } from '@mcg/core';
 
 import { Button } from '~/components/Button';
 import { ChoiceField } from '~/components/ChoiceField';
@@ -12,12 +12,12 @@ import { PickerSheet } from '~/components/PickerSheet';
 import { SwitchRow } from '~/components/SwitchRow';
 import { TextField } from '~/components/TextField';
 import { CATEGORY_OPTIONS, quotaOptions } from '~/components/pickerOptions';
-import { useEntitled, useStanding } from '~/data/account/useStudent';
+import { useCandidate, useEntitled } from '~/data/account/useStudent';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { useForm } from '~/hooks/useForm';
 
 /** Before the results are out, a student has a category and no rank. */
-const formSchema = eligibilitySchema.extend({
+const formSchema = candidateSchema.extend({
   rank: z
     .string()
     .transform((typed) => typed.trim() || null)
@@ -25,21 +25,21 @@ const formSchema = eligibilitySchema.extend({
   year: yearSchema,
 });
 
-interface StandingFormProps {
+interface CandidateFormProps {
   year: number;
   directory: CachedDirectory;
   onDone: (year: number) => void;
 }
 
-export function StandingForm({ year, directory, onDone }: StandingFormProps) {
-  const [standing, changeStanding] = useStanding();
+export function CandidateForm({ year, directory, onDone }: CandidateFormProps) {
+  const [candidate, changeCandidate] = useCandidate();
   const estimates = useEntitled('rankScope');
   const [picking, setPicking] = useState(false);
   const form = useForm({
     schema: formSchema,
-    initialValues: { ...standing, rank: String(standing.rank ?? ''), year },
+    initialValues: { ...candidate, rank: String(candidate.rank ?? ''), year },
     onSubmit({ year: chosenYear, ...chosen }) {
-      changeStanding(chosen);
+      changeCandidate(chosen);
       onDone(chosenYear);
     },
   });

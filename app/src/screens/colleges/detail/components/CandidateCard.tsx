@@ -15,10 +15,10 @@ import { categoryLabel } from '~/data/directory/labels';
 
 import type { CollegePage } from '../page';
 import { coverageLabel } from '../wording';
+import { CandidateForm } from './CandidateForm';
 import { ReachSummary } from './ReachSummary';
-import { StandingForm } from './StandingForm';
 
-interface StandingCardProps {
+interface CandidateCardProps {
   page: CollegePage;
   year: number;
   directory: CachedDirectory;
@@ -26,7 +26,7 @@ interface StandingCardProps {
 }
 
 /** Whose closing ranks the page shows, what they add up to, and the way to change them. */
-export function StandingCard({ page, year, directory, onChooseYear }: StandingCardProps) {
+export function CandidateCard({ page, year, directory, onChooseYear }: CandidateCardProps) {
   const { rank, candidate, courses } = page;
   const [editing, setEditing] = useState(false);
   const lacksRank = useEntitled('rankScope') && rank === null;
@@ -58,7 +58,7 @@ export function StandingCard({ page, year, directory, onChooseYear }: StandingCa
           </Text>
         </Tappable>
         {editing && (
-          <StandingForm
+          <CandidateForm
             year={year}
             directory={directory}
             onDone={(chosenYear) => {

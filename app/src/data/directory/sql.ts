@@ -1,0 +1,55 @@
+import type { Database, SqlValue } from '~/data/storage/Database';
+
+/** A piece of SQL with the values of its placeholders, in order. */
+export interface Sql {
+  text: string;
+  params: SqlValue[];
+}
+
+type Part = Sql | SqlValue | readonly SqlValue[];
+
+function toSql(part: Part): Sql {
+  if (part === null || typeof part !== 'object') return { text: '?', params: [part] };
+  return 'text' in part ? part : { text: `(${part.map(() => '?').join()})`, params: [...part] };
+}
+
+/** In this template a value becomes a placeholder, and a list becomes `(?, ?, …)`. */
+export function sql(texts: TemplateStringsArray, ...parts: Part[]): Sql {
+  const pieces = parts.map(toSql);
+  return {
+    text: texts.map((text, index) => text + (pieces[index]?.text ?? '')).join(''),
+    params: pieces.flatMap(({ params }) => params),
+  };
+}
+
+const lastUse = new WeakMap<Database, Promise<unknown>>();
+
+/** Reads and downloads share one connection. They take turns, so no read sees half a download. */
+function inTurn<T>(db: Database, work: () => Promise<T>): Promise<T> {
+  const outcome = (lastUse.get(db) ?? Promise.resolve()).then(work, work);
+  lastUse.set(db, outcome);
+  return outcome;
+}
+
+/**
+ * Runs a query whose one row has one column, `json`. Null when there is no row.
+ * One JSON value crosses from SQLite to JavaScript far faster than many rows do.
+ */
+export async function readJson<T>(db: Database, { text, params }: Sql): Promise<T | null> {
+  const row = await inTurn(db, () => db.getFirstAsync<{ json: string }>(text, params));
+  return row ? (JSON.parse(row.json) as T) : null;
+}
+
+/** Runs all of the statements, or none. */
+export const transact = (db: Database, statements: readonly Sql[]): Promise<void> =>
+  inTurn(db, async () => {
+    await db.execAsync('BEGIN');
+    try {
+      for (const { text, params } of statements) await db.runAsync(text, params);
+      await db.execAsync('COMMIT');
+    } catch (error) {
+      // SQLite has already rolled back after some failures, and then refuses a second rollback.
+      await db.execAsync('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+  });
