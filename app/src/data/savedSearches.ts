@@ -3,55 +3,39 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { type NewSavedSearch, type SavedSearch, savedSearchListSchema } from '@mcg/core';
 
 import { failedWith } from '~/api/ApiError';
-import type { Student } from '~/data/account/sessions';
-import { useStudent } from '~/data/account/useStudent';
+import { useEntitled, useStudent } from '~/data/account/useStudent';
+import { persisterOf } from '~/data/storage/persister';
 
 const KEY = 'savedSearches';
-const STORED_KEY = [KEY, 'stored'];
 
-const readStored = async ({ snapshots }: Student) =>
-  (await snapshots.read(KEY, savedSearchListSchema))?.items ?? null;
-
-/** The screen shows the phone's copy alone, so the list is the same online and off. */
-function useStore() {
-  const student = useStudent();
-  const client = useQueryClient();
-
-  async function store(items: SavedSearch[]): Promise<void> {
-    await student.snapshots.write(KEY, { items });
-    await client.cancelQueries({ queryKey: STORED_KEY });
-    client.setQueryData(STORED_KEY, items);
-  }
-
-  const fetching = queryOptions({
-    queryKey: [KEY, 'fetched'],
-    async queryFn({ signal }) {
-      const items = await student.api.savedSearches();
-      // A list asked for before a change would undo it.
-      if (!signal.aborted) await store(items);
-      return null;
-    },
+function useList() {
+  const { api, snapshots } = useStudent();
+  const persister = persisterOf(snapshots, KEY, savedSearchListSchema);
+  const list = queryOptions({
+    queryKey: [KEY],
+    queryFn: async () => ({ items: await api.savedSearches() }),
+    persister: persister.persisterFn,
   });
-  return { student, client, store, fetching };
+  return { api, list, persister };
+}
+
+/** Fetches the list at sign-in and at launch, so that a second phone has it offline. */
+export function useSavedSearchUpkeep(): void {
+  const enabled = useEntitled('rankScope');
+  useQuery({ ...useList().list, enabled, staleTime: Infinity, notifyOnChangeProps: [] });
 }
 
 export function useSavedSearches() {
-  const { student, fetching } = useStore();
-  const stored = useQuery({ queryKey: STORED_KEY, queryFn: () => readStored(student) });
-  const fetched = useQuery(fetching);
-  return {
-    /** Null while neither the phone nor the server has a list. */
-    searches: stored.data ?? null,
-    error: stored.isPending ? null : fetched.error,
-    refetch: fetched.refetch,
-  };
+  const { data, error, refetch } = useQuery(useList().list);
+  /** `searches` is null while neither the phone nor the server has a list. */
+  return { searches: data?.items ?? null, error, refetch };
 }
 
 /** Each change is made on the server first, and rejects with a message that is fit to show. */
 export function useSavedSearchChanges() {
-  const { student, client, store, fetching } = useStore();
-  const { api } = student;
-  const catchUp = () => void client.query(fetching).catch(() => undefined);
+  const { api, list, persister } = useList();
+  const client = useQueryClient();
+  const catchUp = () => void client.query(list).catch(() => undefined);
 
   async function change<Reply>(
     request: Promise<Reply>,
@@ -65,8 +49,10 @@ export function useSavedSearchChanges() {
       catchUp();
       throw failedWith(error, 'not_found') ? new Error('This search has been deleted.') : error;
     });
-    await client.cancelQueries(fetching);
-    await store(apply((await readStored(student)) ?? [], reply));
+    // A list that was asked for before the change would undo it.
+    await client.cancelQueries(list);
+    client.setQueryData(list.queryKey, (known) => ({ items: apply(known?.items ?? [], reply) }));
+    await persister.persistQueryByKey(list.queryKey, client);
     catchUp();
   }
 

@@ -7,6 +7,7 @@ import type { Student } from '~/data/account/sessions';
 import { useInstitute } from '~/data/account/useInstitute';
 import { StudentContext } from '~/data/account/useStudent';
 import { useDirectoryUpkeep } from '~/data/directory/useDirectory';
+import { useSavedSearchUpkeep } from '~/data/savedSearches';
 import { createQueryClient } from '~/data/storage/queryClient';
 import { retireHistory } from '~/platform/retireHistory';
 import { onWakeUp } from '~/platform/wakeUps';
@@ -21,6 +22,7 @@ interface SignedInProps {
 function Upkeep() {
   useDirectoryUpkeep();
   useInstitute();
+  useSavedSearchUpkeep();
   return null;
 }
 

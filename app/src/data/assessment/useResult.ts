@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { NO_FINDINGS, type Result, resultSchema } from '@mcg/core';
 
 import { useStudent } from '~/data/account/useStudent';
+import { persisterOf } from '~/data/storage/persister';
 
 import { isClosed, phaseOf } from './progress';
 import { type Records, unsentAnswers } from './records';
@@ -44,34 +45,25 @@ export function useResult(): ResultQuery {
     isClosed(lastPhase) && (lastPhase !== 'submitted' || unsentAnswers(records).length > 0);
   const enabled = records.attempts !== null && !serverIsBehind;
 
-  const stored = useQuery({
-    queryKey: [KEY, 'stored'],
-    queryFn: () => snapshots.read(KEY, storedSchema),
-  });
-  const fetched = useQuery({
-    queryKey: [KEY, 'fetched', basis],
+  // The stored result may rest on other answers than those that the phone holds now.
+  const current = (reply?: z.infer<typeof storedSchema>) =>
+    reply?.basis === basis ? reply.result : undefined;
+  const query = useQuery({
+    queryKey: [KEY, basis],
     enabled,
-    async queryFn() {
-      const result = await api.result();
-      // A full phone can still show the result.
-      await snapshots.write(KEY, { basis, result }).catch(() => undefined);
-      return result;
-    },
+    queryFn: async () => ({ basis, result: await api.result() }),
+    persister: persisterOf(snapshots, KEY, storedSchema).persisterFn,
     refetchInterval: ({ state: { data, dataUpdateCount, errorUpdateCount } }) => {
-      const awaited = data ? data.state === 'pending' : lastPhase === 'submitted';
+      const result = current(data);
+      const awaited = result ? result.state === 'pending' : lastPhase === 'submitted';
       const delay = FIRST_POLL_MS * 1.5 ** (dataUpdateCount + errorUpdateCount);
       return awaited && Math.min(delay, SLOWEST_POLL_MS);
     },
   });
 
-  const refetch = () => Promise.all([assessment.refetch(), enabled && fetched.refetch()]);
+  const refetch = () => Promise.all([assessment.refetch(), enabled && query.refetch()]);
   if (!enabled) {
     return { data: serverIsBehind ? pending : undefined, error: assessment.error, refetch };
   }
-  const remembered = stored.data?.basis === basis ? stored.data.result : undefined;
-  return {
-    data: fetched.data === undefined ? remembered : fetched.data,
-    error: stored.isPending ? null : fetched.error,
-    refetch,
-  };
+  return { data: current(query.data), error: query.error, refetch };
 }
