@@ -138,9 +138,9 @@ export function createFakeServer(content: FakeContent) {
         }),
         attempts: call('attempts', () => attempts().all(), true),
         attemptStatus: call('attemptStatus', (id) => attempts().status(id), true),
-        startPart: call('startPart', (partId) => attempts().start(partId), true),
+        startPart: call('startPart', (...args) => attempts().start(...args), true),
         saveAnswer: call('saveAnswer', (answer) => attempts().save(answer), true),
-        submitAttempt: call('submitAttempt', (id) => attempts().submit(id), true),
+        submitAttempt: call('submitAttempt', (...args) => attempts().submit(...args), true),
         result: call('result', () => attempts().result()),
       };
     }

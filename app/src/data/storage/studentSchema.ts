@@ -22,4 +22,6 @@ export const STUDENT_MIGRATIONS = [
      attempt_id TEXT NOT NULL,
      PRIMARY KEY (user_id, attempt_id)
    ) WITHOUT ROWID`,
+
+  `ALTER TABLE queued_submits ADD COLUMN times_reopened INTEGER NOT NULL DEFAULT 0`,
 ];
