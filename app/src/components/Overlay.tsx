@@ -1,10 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
+import { type ReactNode, use, useId, useLayoutEffect } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { useSingleTap } from '~/hooks/useSingleTap';
+import { releaseFocus } from '~/platform/overlays';
 import { useAppearance } from '~/styles/appearance';
+
+import { OverlayHostContext } from './OverlayHost';
 
 interface OverlayProps {
   label: string;
@@ -14,21 +16,20 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The layer under a sheet or a dialog. Android's Back closes the keyboard, then this. */
+/**
+ * The layer under a sheet or a dialog. It is drawn by `OverlayHost`, so of the contexts that lie
+ * within a screen, its children see only the screen's navigation and route.
+ */
 export function Overlay({ label, onClose, closesOnScrim = true, children }: OverlayProps) {
+  const host = use(OverlayHostContext);
+  if (!host) throw new Error('A sheet or a dialog needs an OverlayHost above it');
+  const id = useId();
+  const shown = useIsFocused();
   const { colors } = useAppearance();
   const scrimTap = useSingleTap(closesOnScrim ? onClose : undefined);
-  // It lies above every screen, so it steps aside while its own is not in front.
-  if (!useIsFocused()) return null;
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
-    >
-      <GestureHandlerRootView>
+  const content = (
+    <NavigationContext value={use(NavigationContext)}>
+      <NavigationRouteContext value={use(NavigationRouteContext)}>
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -36,7 +37,13 @@ export function Overlay({ label, onClose, closesOnScrim = true, children }: Over
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
         {children}
-      </GestureHandlerRootView>
-    </Modal>
+      </NavigationRouteContext>
+    </NavigationContext>
   );
+
+  useLayoutEffect(releaseFocus, []);
+  useLayoutEffect(() => () => host.remove(id), [host, id]);
+  // Before the frame is painted, so that the overlay never lags behind its screen.
+  useLayoutEffect(() => host.put({ id, label, shown, onClose, content }));
+  return null;
 }

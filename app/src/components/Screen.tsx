@@ -1,5 +1,6 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { useHeaderHeight } from '@react-navigation/elements';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +24,26 @@ interface ScreenProps {
   footer?: ReactNode;
 }
 
+function HeaderTitle({ title, headline }: Pick<ScreenProps, 'title' | 'headline'>) {
+  return (
+    <View role="banner" style={styles.title}>
+      <Text
+        role="heading"
+        aria-level={1}
+        size={headline ? 'tiny' : 'title'}
+        weight="bold"
+        centered
+        // The navigator's header has a fixed height.
+        maxScale={1.2}
+      >
+        {title}
+      </Text>
+      {headline}
+    </View>
+  );
+}
+
+/** The frame of a screen. It fills the navigator's header, and keeps clear of the keyboard. */
 export function Screen(props: ScreenProps) {
   const { title, children, scroll = true, onRefresh, headerRight, headline, footer } = props;
   const { colors } = useAppearance();
@@ -30,9 +51,7 @@ export function Screen(props: ScreenProps) {
   const navigation = useNavigation();
   const [refreshing, setRefreshing] = useState(false);
   const isTab = navigation.getState()?.type === 'tab';
-  const { key } = useRoute();
-  // `canGoBack` is out of date in the first render after sign-in follows a link.
-  const hasBack = useNavigationState(({ routes }) => !isTab && routes[0]?.key !== key);
+  const canRefresh = onRefresh !== undefined;
 
   function refresh() {
     setRefreshing(true);
@@ -40,39 +59,27 @@ export function Screen(props: ScreenProps) {
     onRefresh?.().then(done, done);
   }
 
+  const refreshLatest = useEffectEvent(refresh);
+  useLayoutEffect(() => {
+    const corner =
+      headerRight ??
+      (canRefresh && (
+        <IconButton label="Refresh" icon="refresh-cw" onPress={() => refreshLatest()} />
+      ));
+    navigation.setOptions({
+      title,
+      headerTitle: () => <HeaderTitle title={title} headline={headline} />,
+      headerRight: corner ? () => corner : undefined,
+    });
+  }, [navigation, title, headline, headerRight, canRefresh]);
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.fill, { backgroundColor: colors.background }]}
+      keyboardVerticalOffset={useHeaderHeight()}
+      style={styles.fill}
     >
-      <View
-        role="main"
-        style={[styles.page, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}
-      >
-        <View style={styles.header}>
-          <View style={headline ? styles.leftHalf : styles.corner}>
-            {hasBack && (
-              <IconButton label="Back" icon="arrow-left" onPress={() => navigation.goBack()} />
-            )}
-          </View>
-          <View style={headline ? undefined : styles.fill}>
-            <Text
-              role="heading"
-              aria-level={1}
-              size={headline ? 'tiny' : 'title'}
-              weight="bold"
-              centered
-              maxScale={1.3}
-            >
-              {title}
-            </Text>
-            {headline}
-          </View>
-          <View style={headline ? styles.rightHalf : styles.corner}>
-            {headerRight ??
-              (onRefresh && <IconButton label="Refresh" icon="refresh-cw" onPress={refresh} />)}
-          </View>
-        </View>
+      <View role="main" style={[styles.page, { paddingBottom: isTab ? 0 : insets.bottom }]}>
         {scroll ? (
           <ScrollView
             tabIndex={0}
@@ -103,10 +110,7 @@ export function Screen(props: ScreenProps) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { flex: 1, width: '100%', maxWidth: metrics.maxWidth, alignSelf: 'center' },
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: 4 },
-  corner: { minWidth: metrics.target },
-  leftHalf: { flex: 1, alignItems: 'flex-start' },
-  rightHalf: { flex: 1, alignItems: 'flex-end' },
+  title: { alignItems: 'center' },
   content: { flexGrow: 1, paddingHorizontal: metrics.margin, paddingBottom: 16, gap: 12 },
   list: { flex: 1, paddingHorizontal: metrics.margin, gap: metrics.gap },
   footer: { paddingHorizontal: metrics.margin, paddingVertical: metrics.gap, gap: metrics.gap },

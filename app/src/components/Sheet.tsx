@@ -16,6 +16,7 @@ import { Heading } from './Text';
 const TALLEST_SHARE = 0.9;
 const HANDLE_HEIGHT = 16;
 const OPENING = { duration: 180 };
+const REMOUNT_AFTER_MS = 1000;
 
 interface SheetProps {
   title: string;
@@ -39,7 +40,26 @@ const Handle = () => {
   );
 };
 
-/** A bottom sheet that fits its content and scrolls the rest. It is open while it is rendered. */
+/**
+ * A sheet that mounts while the phone is busy can miss all its animated reactions, and then stays
+ * off screen (react-native-bottom-sheet#2721). One that has not begun to move is mounted again.
+ */
+function useMountUntilAlive() {
+  const [key, setKey] = useState(0);
+  const [alive, setAlive] = useState(false);
+  useEffect(() => {
+    if (alive) return;
+    // The wait grows, so that a sheet which is merely slow gets its time.
+    const timer = setTimeout(() => setKey(key + 1), REMOUNT_AFTER_MS * 2 ** key);
+    return () => clearTimeout(timer);
+  }, [alive, key]);
+  return { key, onAlive: () => setAlive(true) };
+}
+
+/**
+ * A bottom sheet that fits its content and scrolls the rest. It is open while it is rendered,
+ * and keeps its place under another sheet or screen.
+ */
 export function Sheet(props: SheetProps) {
   const { title, onClose, header, footer, tall = false, scrollTo = 0, children } = props;
   const { colors } = useAppearance();
@@ -54,6 +74,7 @@ export function Sheet(props: SheetProps) {
   const bodyTop = windowHeight - height + HANDLE_HEIGHT;
   const content = useRef<BottomSheetScrollViewMethods>(null);
   const [opened, setOpened] = useState(false);
+  const mount = useMountUntilAlive();
 
   // The library holds the content at its top until the sheet stands still.
   useEffect(() => {
@@ -63,12 +84,17 @@ export function Sheet(props: SheetProps) {
   return (
     <Overlay label={title} onClose={onClose}>
       <BottomSheet
+        key={mount.key}
+        onAnimate={mount.onAlive}
         snapPoints={[height]}
         enableDynamicSizing={false}
         enablePanDownToClose
         enableOverDrag={false}
         animationConfigs={OPENING}
-        onChange={(index) => setOpened(index === 0)}
+        onChange={(index) => {
+          mount.onAlive();
+          setOpened(index === 0);
+        }}
         onClose={onClose}
         accessible={false}
         accessibilityRole={null}

@@ -16,7 +16,10 @@ interface InputProps extends Omit<TextInputProps, 'style'> {
 }
 
 function InputBox(props: InputProps & { leading?: ReactNode; trailing?: ReactNode }) {
-  const { label, error, leading, trailing, ...input } = props;
+  const { label, error, leading, trailing, value, onChangeText, ...input } = props;
+  // In a sheet or a dialog the new `value` comes one render late, which would move the caret.
+  const [typed, setTyped] = useState({ text: value, over: value });
+  if (typed.over !== value) setTyped({ text: value, over: value });
   const { colors, fontScale } = useAppearance();
   const [focused, setFocused] = useState(false);
   const restingBorder = focused ? colors.text : colors.border;
@@ -30,6 +33,11 @@ function InputBox(props: InputProps & { leading?: ReactNode; trailing?: ReactNod
       {leading}
       <TextInput
         {...input}
+        value={typed.text}
+        onChangeText={(text) => {
+          setTyped({ text, over: value });
+          onChangeText?.(text);
+        }}
         aria-label={label}
         allowFontScaling={false}
         onFocus={() => setFocused(true)}

@@ -10,6 +10,7 @@ import { RankScopeScreen } from '~/screens/rankScope/RankScopeScreen';
 
 import { TABS, TabBar } from './TabBar';
 import { gates } from './gates';
+import { HEADER_OPTIONS } from './header';
 import type { TabParams } from './types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -25,7 +26,7 @@ export function HomeTabs() {
       initialRouteName={inMidPart ? 'Assessment' : firstOpen?.name}
       backBehavior="initialRoute"
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={HEADER_OPTIONS}
     >
       <Tabs.Screen name="Colleges" component={CollegesScreen} layout={gates.colleges} />
       <Tabs.Screen name="RankScope" component={RankScopeScreen} layout={gates.rankScope} />

@@ -16,6 +16,7 @@ import { useAppearance } from '~/styles/appearance';
 import { HomeTabs } from './HomeTabs';
 import { SignedIn } from './SignedIn';
 import { gates } from './gates';
+import { stackOptions } from './header';
 import { linking } from './linking';
 import type { StackParams } from './types';
 
@@ -29,13 +30,18 @@ export function RootNavigator() {
   const theme: Theme = {
     ...DefaultTheme,
     dark,
-    colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.background },
+    colors: {
+      ...DefaultTheme.colors,
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.background,
+    },
   };
 
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={stackOptions}
         // A link that was opened while signed out is followed after sign-in.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         layout={({ children }) =>
@@ -50,7 +56,7 @@ export function RootNavigator() {
       >
         {user && student ? (
           <>
-            <Stack.Screen name="Home" component={HomeTabs} />
+            <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
             <Stack.Screen name="College" component={CollegeScreen} layout={gates.colleges} />
             <Stack.Group screenLayout={gates.rankScope}>
               <Stack.Screen name="Estimate" component={EstimateScreen} />

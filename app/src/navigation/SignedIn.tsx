@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 
 import type { User } from '@mcg/core';
 
+import { OverlayHost } from '~/components/OverlayHost';
 import type { Student } from '~/data/account/sessions';
 import { useInstitute } from '~/data/account/useInstitute';
 import { StudentContext } from '~/data/account/useStudent';
@@ -46,7 +47,7 @@ export function SignedIn({ student, user, children }: SignedInProps) {
     <StudentContext value={signedIn}>
       <QueryClientProvider client={queryClient}>
         <Upkeep />
-        {children}
+        <OverlayHost>{children}</OverlayHost>
       </QueryClientProvider>
     </StudentContext>
   );

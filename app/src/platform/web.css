@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A browser scrolls even a box that hides its overflow, to reach a field in a sheet that is rising. */
+[role='dialog'] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}

@@ -1,5 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { render } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { App } from '~/App';
 import { openServices } from '~/data/services';
@@ -8,6 +8,8 @@ import { thisDevice } from '~/platform/device';
 import { createFakeServer } from '../fake/fakeServer';
 import { smallContent } from './content';
 import { nodeDevice } from './nodeDevice';
+
+export * from './gestures';
 
 /** A fake server with one student, and a phone on which that student is signed in. */
 export async function signedInPhone({ content = smallContent(), user = {} } = {}) {
@@ -26,17 +28,4 @@ export function launch(device, path = '') {
     .mocked(Linking.getInitialURL)
     .mockResolvedValue(path ? `medicalcollegeguide://${path}` : null);
   return render(<App />);
-}
-
-export const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-export function returnToForeground() {
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  calls.forEach(([event, listener], index) => {
-    const removed = results[index].value.remove.mock.calls.length > 0;
-    if (event === 'change' && !removed) listener('active');
-  });
 }

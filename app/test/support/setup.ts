@@ -21,10 +21,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('../fake/fakeBottomSheet'));
+jest.mock('react-native-gesture-handler', () => ({
+  GestureHandlerRootView: jest.requireActual('react-native').View,
 }));
+// Jest runs as iOS, which has no Back button.
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android')
+);
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('~/platform/device', () => ({ thisDevice: jest.fn() }));
 // FlashList lays out nothing until it has measured its window.
