@@ -16,12 +16,17 @@ import { entitlementOf, fold } from './spellings';
 /** Turns the text of a cell, or of a command's argument, into a value. */
 export type Cell<Value> = z.ZodType<Value, string>;
 
-const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+/** After a vowel sign or virama, a joiner is part of how an Indic word is spelt. */
+const INVISIBLE = /(?!(?<=\p{M})\p{Join_Control})\p{Default_Ignorable_Code_Point}/gu;
+/** The mark with which an export keeps a cell from being taken as a formula. */
+const TEXT_MARK = /^'(?=[=+\-@])/;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?]|#+)$/;
 const NOT_KNOWN = /^([-–—]*|n\/?a|n\.a\.|null|unknown|not known)$/i;
 
+export const withoutInvisible = (cell: string): string => cell.replace(INVISIBLE, '');
+
 const tidy = (cell: string) =>
-  cell.normalize('NFC').replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
+  withoutInvisible(cell).normalize('NFC').replace(/\s+/g, ' ').trim().replace(TEXT_MARK, '');
 
 const tidied = z
   .string()
@@ -30,12 +35,14 @@ const tidied = z
   .refine((cell) => !cell.includes('\ufffd'), 'a letter was lost in saving. Save it as CSV UTF-8')
   .refine((cell) => !FORMULA_ERROR.test(cell), 'the spreadsheet shows an error here, not a value');
 
-const textUpTo = (limit: number): Cell<string> =>
-  tidied.pipe(z.string().min(1, 'it is empty').max(limit, `it is longer than ${limit} characters`));
+export const blankOrTextUpTo = (limit: number): Cell<string> =>
+  tidied.pipe(z.string().max(limit, `it is longer than ${limit} characters`));
 
-export const text = textUpTo(MAX_KEY_LENGTH);
+const textUpTo = (limit: number) => blankOrTextUpTo(limit).pipe(z.string().min(1, 'it is empty'));
+
+export const text: Cell<string> = textUpTo(MAX_KEY_LENGTH);
 /** Such as an institute's name with its address. */
-export const longText = textUpTo(1000);
+export const longText: Cell<string> = textUpTo(1000);
 
 /** `read` gives nothing for a cell that it cannot read without guessing. */
 export function readAs<Value>(
@@ -67,24 +74,32 @@ function readNumber(cell: string): number | null {
     : null;
 }
 
-export function wholeNumber(min: number, max: number, show = formatNumber, prefix = /^/) {
+export function wholeNumber(min: number, max: number, show = formatNumber) {
   return readAs(`a whole number from ${show(min)} to ${show(max)}`, (cell) => {
-    const value = readNumber(cell.normalize('NFKC').replace(prefix, ''));
+    const value = readNumber(cell.normalize('NFKC'));
     return value !== null && value >= min && value <= max ? value : undefined;
   });
 }
 
-const NUMBER_WITH_MARKS = /^(\d\.\d+e\+\d+|\d{1,3}(,\d{2,3})*,\d{3})$/i;
+const NUMBER_WITH_MARKS = /^(\d(\.\d+)?e\+\d+|\d{1,3}(,\d{2,3})*,\d{3})$/i;
+/** How Excel saves `1-3` or `2027-01` in a CSV file, once it has taken them for dates. */
+const SAVED_DATE = /^(?=.*\d)(\d\d?-)?(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)(-\d\d|-\d{4})?$/;
+
+/** Full-width digits and the many kinds of dash look like what a keyboard types. */
+const asTyped = (id: string) => id.normalize('NFKC').replace(/\p{Pd}/gu, '-');
 
 /** An ID is text: `001234` keeps its zeros. */
 export const identifier = readAs(
-  'an ID: the spreadsheet has made a number of it. Format the column as text',
+  'an ID: the spreadsheet has made a number or a date of it. Format the column as text',
   (cell) =>
-    NUMBER_WITH_MARKS.test(cell) ? undefined : cell.normalize('NFKC').replace(/^(\d+)\.0$/, '$1')
+    NUMBER_WITH_MARKS.test(cell) || SAVED_DATE.test(cell)
+      ? undefined
+      : asTyped(cell).replace(/^(\d+)\.0$/, '$1')
 );
 
 /** The same for IDs that differ only as a spreadsheet or a typist makes them differ. */
-export const looseId = (id: string): string => id.toLowerCase().replace(/^0+(?=\d+$)/, '');
+export const looseId = (id: string): string =>
+  asTyped(withoutInvisible(id)).toLowerCase().replace(/^0+(?=\d+$)/, '');
 
 export const email = readAs('an e-mail address', (cell) => {
   const address = emailSchema.safeParse(cell).data;
@@ -109,5 +124,5 @@ export const entitlements: Cell<Entitlement[]> = readAs(
 export const orUnsaid = <Value>(cell: Cell<Value>): Cell<Value | undefined> =>
   z
     .string()
-    .transform((value) => value.trim() || undefined)
+    .transform((value) => withoutInvisible(value).trim() || undefined)
     .pipe(cell.optional());

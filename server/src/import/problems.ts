@@ -6,9 +6,11 @@ const MAX_SHOWN = 30;
 export interface Place {
   source: string;
   line: number;
+  /** What `line` counts, if not lines. */
+  unit?: 'page';
 }
 
-export const describePlace = ({ source, line }: Place): string => `${source}, line ${line}`;
+export const describePlace = ({ source, line, unit }: Place): string => `${source}, ${unit ?? 'line'} ${line}`;
 
 export const quoted = (text: string): string =>
   JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text);

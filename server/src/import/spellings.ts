@@ -32,13 +32,13 @@ function listed<Name extends string>(spellings: Record<Name, string[]>): Vocabul
 }
 
 const CATEGORIES: Record<string, string[]> = {
-  Open: ['General', 'Gen', 'GN', 'UR', 'Unreserved', 'OP'],
+  Open: ['General', 'Gen', 'GN', 'UR', 'Unreserved', 'OP', 'Open Seat'],
   EWS: ['EW', 'Gen-EWS', 'General-EWS', 'Economically Weaker Section'],
-  OBC: ['BC', 'OBC-NCL', 'Other Backward Class', 'Other Backward Classes'],
-  SC: ['Scheduled Caste'],
-  ST: ['Scheduled Tribe'],
+  OBC: ['BC', 'OBC-NCL', 'Other Backward Class', 'Other Backward Classes', 'Other Backward Class (OBC-NCL)'],
+  SC: ['Scheduled Caste', 'Schedule Caste', 'Schedule Caste (SC)'],
+  ST: ['Scheduled Tribe', 'Schedule Tribe', 'Schedule Tribe (ST)'],
 };
-const PWD = ['PwD', 'PwBD', 'PH'];
+const PWD = ['PwD', 'PwBD', 'PH', 'Person with Disability'];
 
 export const categoryOf: Vocabulary<SeatCategory> = vocabulary(SEAT_CATEGORIES, (category) => {
   const [base = '', pwd] = category.split(' ');
@@ -48,9 +48,12 @@ export const categoryOf: Vocabulary<SeatCategory> = vocabulary(SEAT_CATEGORIES, 
   return base === 'Open' ? [...marked, ...PWD] : marked;
 });
 
+/** The two-letter codes are those of the legend in MCC's results. */
 const QUOTAS: Record<string, string[]> = {
   'All India': ['AIQ', 'AI'],
+  DNB: ['AD'],
   Deemed: [
+    'PS',
     'Deemed/Paid Seats',
     'Management/Paid Seats',
     'Self-Financed Merit Seat',
@@ -60,10 +63,12 @@ const QUOTAS: Record<string, string[]> = {
   ],
   'Delhi University': ['DU'],
   'IP University': ['IP', 'IPU', 'GGSIPU'],
-  AMU: ['Aligarh Muslim University'],
-  BHU: ['Banaras Hindu University'],
-  NRI: ['Non-Resident Indian'],
-  'Armed Forces': ['AFMS', 'Armed Forces Medical', 'Armed Forces Medical Services'],
+  AMU: ['AM', 'Aligarh Muslim University'],
+  BHU: ['BH', 'Banaras Hindu University'],
+  'Jain Minority': ['JM'],
+  'Muslim Minority': ['MM'],
+  NRI: ['NR', 'Non-Resident Indian'],
+  'Armed Forces': ['AF', 'AFMS', 'Armed Forces Medical', 'Armed Forces Medical Services'],
 };
 
 export const quotasWith = (declared: readonly string[]): Vocabulary<string> =>

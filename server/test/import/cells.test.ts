@@ -32,6 +32,7 @@ readsAs('a category', cutoffs.category, [
   ['BC PwD', 'OBC PwD'],
   ['OBC-NCL (PwBD)', 'OBC PwD'],
   ['PwD-SC', 'SC PwD'],
+  ['Schedule Tribe (ST) (Person with Disability)', 'ST PwD'],
   ['MBC', REFUSED],
   ['SC/ST', REFUSED],
   ['Non-PH', REFUSED],
@@ -40,6 +41,10 @@ readsAs('a category', cutoffs.category, [
 
 readsAs('a quota', cutoffs.quota, [
   ...BUILT_IN_QUOTAS.map((name): [string, unknown] => [`${name} quota`, name]),
+  ...'AI AD PS DU IP AM BH JM MM NR AF'
+    .split(' ')
+    .map((code, at): [string, unknown] => [code, BUILT_IN_QUOTAS[at]]),
+  ['MANAGE MENT/PAI D SEATS QUOTA', 'Deemed'],
   ['AIQ', 'All India'],
   ['Deemed/Paid Seats Quota', 'Deemed'],
   ['Self-Financed Merit Seat', 'Deemed'],
@@ -68,7 +73,20 @@ readsAs('a closing rank', cutoffs.closingRank, [
 readsAs('a round', cutoffs.round, [
   ['Round 2', 2],
   ['R3', 3],
-  ['stray', REFUSED],
+  ['Round-1', 1],
+  ['AIQ_R2', 2],
+  ['2nd Round', 2],
+  ['Round III', 3],
+  ['Mop-Up', 3],
+  ['stray', 4],
+  ['Stray Vacancy Round', 4],
+  ['Special Stray', 5],
+  ['Special Stray Round 2', REFUSED],
+  ['KEA_R1', REFUSED],
+  ['1-2', REFUSED],
+  ['-1', REFUSED],
+  ['2.5', REFUSED],
+  ['Round', REFUSED],
   ['0', REFUSED],
 ]);
 readsAs('a year', cutoffs.year, [
@@ -101,6 +119,8 @@ readsAs('a degree', courses.degree, [
 ]);
 readsAs('a name', colleges.name, [
   [' Rene\u0301e\u00a0\n College ', 'Renée College'],
+  ['क्\u200dष', 'क्\u200dष'],
+  ["'=1+1", '=1+1'],
   ['A\0', REFUSED],
   ['A\ufffd', REFUSED],
   ['x'.repeat(255), REFUSED],
@@ -110,6 +130,12 @@ readsAs('an ID', students.enrollmentId, [
   ['1234.0', '1234'],
   ['2.02701E+11', REFUSED],
   ['2,027,001', REFUSED],
+  ['\u202aB2\u202c', 'B2'],
+  ['\u2066B\u200d3\u2069', 'B3'],
+  ['PG27\u2011001', 'PG27-001'],
+  ['03-Jan', REFUSED],
+  ['Jan-27', REFUSED],
+  ['JAN-27', 'JAN-27'],
 ]);
 readsAs('an e-mail', students.email, [
   [' One@Example.COM ', 'one@example.com'],
@@ -126,7 +152,8 @@ readsAs('entitlements', students.entitlements, [
   ['Colleges, Rank Scope and Assessment', ['colleges', 'rankScope', 'assessment']],
   ['all', ['colleges', 'rankScope', 'assessment']],
   ['rank_scope', ['rankScope']],
-  ['', []],
+  ['', undefined],
+  ['none', []],
   ['colleges library', REFUSED],
 ]);
 

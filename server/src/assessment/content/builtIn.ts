@@ -5,9 +5,4 @@ import { type QuestionSet, frameSchema } from './questionSet';
 import { fromTables } from './tables';
 
 // The built-in tables pass the same checks as those that faculty edit.
-const reading = fromTables(frameSchema.parse(frame), { questions, key });
-if (!reading.ok) {
-  throw new Error(`The built-in assessment is faulty: ${JSON.stringify(reading.problems)}`);
-}
-
-export const builtInQuestionSet: QuestionSet = reading.set;
+export const builtInQuestionSet: QuestionSet = fromTables(frameSchema.parse(frame), { questions, key });

@@ -1,10 +1,10 @@
 import { type Frame, type QuestionSet, SCALE_POINTS, type Specialty } from './questionSet';
-import { type Report, type Row, type Table, readRows, sameName } from './table';
+import { type Row, type Rows, type Table, sameName } from './table';
 
 /** A result names a top three. */
 const MIN_SPECIALTIES = 3;
 
-const keyColumns = (frame: Frame) => [
+export const keyColumns = (frame: Frame) => [
   'specialty',
   ...frame.dimensions.map(({ id }) => id),
   'courses',
@@ -27,15 +27,12 @@ function readRating(row: Row, column: string): number {
   return NaN;
 }
 
-export function readKeyTable(frame: Frame, table: Table, report: Report): Specialty[] {
-  const rows = readRows(table, keyColumns(frame), report);
-  if (!rows) return [];
-
-  const specialties = rows.map((row) => {
+export function readKeyTable(frame: Frame, rows: Rows): Specialty[] {
+  const specialties = rows.all.map((row) => {
     const name = row.required('specialty');
-    const first = rows.find((other) => sameName(other.optional('specialty'), name));
+    const first = rows.all.find((other) => sameName(other.optional('specialty'), name));
     if (name !== '' && first && first !== row) {
-      row.refuse('specialty', `"${name}" is already in row ${first.number}`);
+      row.refuse('specialty', `"${name}" is already in line ${first.cells.line}`);
     }
     return {
       name,
@@ -49,13 +46,13 @@ export function readKeyTable(frame: Frame, table: Table, report: Report): Specia
   });
 
   if (specialties.length < MIN_SPECIALTIES) {
-    report(null, 'specialty', `The key needs at least ${MIN_SPECIALTIES} specialties`);
+    rows.refuse('specialty', `The key needs at least ${MIN_SPECIALTIES} specialties`);
     return specialties;
   }
   frame.dimensions.forEach(({ id }, index) => {
     const column = specialties.map(({ ratings }) => ratings[index]);
     if (column.every((rating) => rating === column[0])) {
-      report(null, id, 'Every specialty has the same rating, so the column tells none apart');
+      rows.refuse(id, 'Every specialty has the same rating, so the column tells none apart');
     }
   });
   return specialties;

@@ -2,17 +2,17 @@ import type { PartId } from '@mcg/core';
 
 import { readKeyCells, writeKeyCells } from './questionKeyCells';
 import type { Frame, QuestionKey, QuestionSet, Section } from './questionSet';
-import { type Report, type Row, type Table, readRows, sameName } from './table';
+import { type Row, type Rows, type Table, sameName } from './table';
 
-const COLUMNS = ['part', 'section', 'type', 'key', 'text', 'firstOption', 'secondOption'] as const;
+export const QUESTION_COLUMNS = ['part', 'section', 'type', 'key', 'text', 'firstOption', 'secondOption'] as const;
 
 export const writeQuestionTable = (set: QuestionSet): Table => ({
-  header: [...COLUMNS],
+  header: [...QUESTION_COLUMNS],
   rows: set.parts.flatMap((part) =>
     part.sections.flatMap((section) =>
       section.questions.map(({ text, key }) => {
         const cells = { part: part.id, section: section.title, text, ...writeKeyCells(set, key) };
-        return COLUMNS.map((column) => cells[column] ?? '');
+        return QUESTION_COLUMNS.map((column) => cells[column] ?? '');
       })
     )
   ),
@@ -42,18 +42,18 @@ function groupIntoSections(entries: Entry[]): Section[] {
   return sections;
 }
 
-function reportGaps(frame: Frame, specialties: string[], entries: Entry[], report: Report) {
+function reportGaps(frame: Frame, specialties: string[], entries: Entry[], rows: Rows) {
   for (const { id } of frame.parts) {
-    if (!entries.some(({ partId }) => partId === id)) report(null, 'part', `${id} has no question`);
+    if (!entries.some(({ partId }) => partId === id)) rows.refuse('part', `${id} has no question`);
   }
   for (const { id } of frame.dimensions) {
     if (!entries.some(({ key }) => key.type === 'statement' && key.dimension === id)) {
-      report(null, 'key', `No statement measures ${id}`);
+      rows.refuse('key', `No statement measures ${id}`);
     }
   }
   for (const name of specialties) {
     if (!entries.some(({ key }) => key.type === 'situation' && key.specialty === name)) {
-      report(null, 'key', `No situation shows ${name}`);
+      rows.refuse('key', `No situation shows ${name}`);
     }
   }
 }
@@ -61,14 +61,10 @@ function reportGaps(frame: Frame, specialties: string[], entries: Entry[], repor
 export function readQuestionTable(
   frame: Frame,
   specialties: string[],
-  table: Table,
-  report: Report
+  rows: Rows
 ): QuestionSet['parts'] {
-  const rows = readRows(table, COLUMNS, report);
-  if (!rows) return [];
-
   const partIds = frame.parts.map(({ id }) => id);
-  const entries = rows.flatMap((row): Entry[] => {
+  const entries = rows.all.flatMap((row): Entry[] => {
     const partId = row.oneOf('part', partIds);
     const title = row.required('section');
     const key = readKeyCells(frame, specialties, row);
@@ -76,7 +72,7 @@ export function readQuestionTable(
     return partId && key ? [{ row, partId, title, text, key }] : [];
   });
   // An unreadable row may be the very one that fills a gap.
-  if (entries.length === rows.length) reportGaps(frame, specialties, entries, report);
+  if (entries.length === rows.all.length) reportGaps(frame, specialties, entries, rows);
 
   return frame.parts.map(({ id, title, durationSec }) => ({
     id,

@@ -1,21 +1,23 @@
-/** A sheet of text cells. Blank rows are skipped, and still count in row numbers. */
+import { formatNumber } from '@mcg/core';
+
+import { blankOrTextUpTo } from '../../import/cells';
+import { type Place, type Problems, quoted } from '../../import/problems';
+import { column } from '../../import/read/columns';
+
+/** A sheet of text cells, as it is exported and as the built-in ones are kept. */
 export interface Table {
   header: string[];
   rows: string[][];
 }
 
-export interface TableProblem {
-  table: 'questions' | 'key';
-  /** As a spreadsheet numbers it: the header is row 1. Null when no one row is at fault. */
-  row: number | null;
-  column: string;
-  cause: string;
-}
-
-export type Report = (row: number | null, column: string, cause: string) => void;
+/** A row as the reader of files gives it: its place, and a text under each column's name. */
+export type Cells = Place & Record<string, unknown>;
 
 const MAX_ROWS = 1000;
 const MAX_CELL_LENGTH = 500;
+
+export const textColumns = (names: readonly string[]) =>
+  Object.fromEntries(names.map((name) => [name, column(blankOrTextUpTo(MAX_CELL_LENGTH))]));
 
 /** Names typed in a spreadsheet match whatever their letter case and spacing. */
 export const sameName = (a: string, b: string): boolean => folded(a) === folded(b);
@@ -23,17 +25,17 @@ const folded = (name: string) => name.replace(/\s/g, '').toLowerCase();
 
 export class Row {
   constructor(
-    readonly number: number,
-    private readonly cells: ReadonlyMap<string, string>,
-    private readonly report: Report
+    readonly cells: Cells,
+    private readonly problems: Problems
   ) {}
 
   refuse(column: string, cause: string): void {
-    this.report(this.number, column, cause);
+    this.problems.inCell(this.cells, column, cause);
   }
 
   optional(column: string): string {
-    return this.cells.get(column) ?? '';
+    const text = this.cells[column];
+    return typeof text === 'string' ? text : '';
   }
 
   required(column: string): string {
@@ -49,38 +51,32 @@ export class Row {
     text = this.optional(column)
   ): Name | undefined {
     const name = names.find((candidate) => sameName(candidate, text));
-    if (name === undefined) this.refuse(column, `"${text}" is not one of: ${names.join(', ')}`);
+    if (name === undefined) this.refuse(column, `${quoted(text)} is not one of: ${names.join(', ')}`);
     return name;
   }
 }
 
-/** The filled rows, or null when the table as a whole cannot be read. */
-export function readRows(table: Table, columns: readonly string[], report: Report): Row[] | null {
-  const positions = columns.map((column) => {
-    const count = table.header.filter((heading) => sameName(heading, column)).length;
-    if (count !== 1) report(1, column, `The column ${count === 0 ? 'is missing' : 'occurs twice'}`);
-    const index = table.header.findIndex((heading) => sameName(heading, column));
-    return { column, index, usable: count === 1 };
-  });
-  if (positions.some(({ usable }) => !usable)) return null;
+/** The rows of one sheet, whose rules look across rows and across the two sheets. */
+export class Rows {
+  readonly all: Row[];
 
-  const filled = table.rows
-    .map((cells, index) => ({ cells, number: index + 2 }))
-    .filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
-  const excess = filled[MAX_ROWS];
-  if (excess) {
-    report(excess.number, columns[0] ?? '', `A table holds at most ${MAX_ROWS} rows`);
-    return null;
+  constructor(
+    private readonly cells: Cells[],
+    private readonly problems: Problems
+  ) {
+    if (cells.length > MAX_ROWS) {
+      problems.inFile(this.source, `A table holds at most ${formatNumber(MAX_ROWS)} rows`);
+      throw problems.toError();
+    }
+    this.all = cells.map((row) => new Row(row, problems));
   }
 
-  return filled.map(({ cells, number }) => {
-    const texts = positions.map(({ column, index }) => {
-      const text = (cells[index] ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
-      if (text.length > MAX_CELL_LENGTH) {
-        report(number, column, `A cell holds at most ${MAX_CELL_LENGTH} characters`);
-      }
-      return [column, text] as const;
-    });
-    return new Row(number, new Map(texts), report);
-  });
+  private get source() {
+    return this.cells[0]?.source ?? 'An empty table';
+  }
+
+  /** For a fault that lies in no one row. */
+  refuse(column: string, cause: string): void {
+    this.problems.inFile(`${this.source}, column ${column}`, cause);
+  }
 }

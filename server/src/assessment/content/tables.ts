@@ -1,37 +1,54 @@
-import { readKeyTable, writeKeyTable } from './keyTable';
+import { Problems } from '../../import/problems';
+import { sheetOf } from '../../import/read/sheet';
+import { readTable } from '../../import/read/table';
+import { keyColumns, readKeyTable, writeKeyTable } from './keyTable';
 import type { Frame, QuestionSet } from './questionSet';
-import { readQuestionTable, writeQuestionTable } from './questionTable';
-import type { Report, Table, TableProblem } from './table';
+import { QUESTION_COLUMNS, readQuestionTable, writeQuestionTable } from './questionTable';
+import { type Cells, Rows, type Table, textColumns } from './table';
 
-export type Tables = Record<TableProblem['table'], Table>;
+export type TableName = 'questions' | 'key';
+export type Tables = Record<TableName, Table>;
 
 export const toTables = (set: QuestionSet): Tables => ({
   questions: writeQuestionTable(set),
   key: writeKeyTable(set),
 });
 
-/**
- * Builds a set from edited tables. Durations, scales and the wording of dimensions and goals come
- * from `frame`, which any question set can serve as.
- */
-export function fromTables(
-  frame: Frame,
-  tables: Tables
-): { ok: true; set: QuestionSet } | { ok: false; problems: TableProblem[] } {
-  const problems: TableProblem[] = [];
-  const reportIn =
-    (table: TableProblem['table']): Report =>
-    (row, column, cause) =>
-      problems.push({ table, row, column, cause });
+/** The two kinds of sheet, for the reader of files. */
+export const sheetKinds = (frame: Frame) => ({
+  questions: textColumns(QUESTION_COLUMNS),
+  key: textColumns(keyColumns(frame)),
+});
 
-  const specialties = readKeyTable(frame, tables.key, reportIn('key'));
+/** Reads a table that is in memory by the same rules as one in a file. */
+export function cellsOf(frame: Frame, name: TableName, { header, rows }: Table): Cells[] {
+  const problems = new Problems();
+  const sheet = sheetOf(`The ${name} in use`, [header, ...rows]);
+  const table = readTable(sheet, { [name]: sheetKinds(frame)[name] }, {}, problems);
+  problems.throwIfAny();
+  return table?.rows ?? [];
+}
+
+/**
+ * Builds a set from edited sheets, or throws one error that lists their problems. Durations, scales
+ * and the wording of dimensions and goals come from `frame`, which any question set can serve as.
+ */
+export function fromCells(frame: Frame, sheets: Record<TableName, Cells[]>): QuestionSet {
+  const problems = new Problems();
+  const specialties = readKeyTable(frame, new Rows(sheets.key, problems));
   // Questions are checked against the key, so a faulty key would put the blame on sound rows.
-  if (problems.length > 0) return { ok: false, problems };
+  problems.throwIfAny();
 
   const names = specialties.map(({ name }) => name);
-  const parts = readQuestionTable(frame, names, tables.questions, reportIn('questions'));
-  if (problems.length > 0) return { ok: false, problems };
+  const parts = readQuestionTable(frame, names, new Rows(sheets.questions, problems));
+  problems.throwIfAny();
 
   const { scales, dimensions, goals } = frame;
-  return { ok: true, set: { format: 1, parts, scales, dimensions, goals, specialties } };
+  return { format: 1, parts, scales, dimensions, goals, specialties };
 }
+
+export const fromTables = (frame: Frame, tables: Tables): QuestionSet =>
+  fromCells(frame, {
+    questions: cellsOf(frame, 'questions', tables.questions),
+    key: cellsOf(frame, 'key', tables.key),
+  });

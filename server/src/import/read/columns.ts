@@ -4,8 +4,13 @@ export interface Column<Value = unknown> {
   cell: Cell<Value>;
   /** Headings that are taken besides the column's own name. */
   headings: string[];
+  /** Headings that are taken only where the file has none of those. */
+  fallbackHeadings?: string[];
   required: boolean;
 }
+
+/** The kinds of file that a command takes, each with its columns. */
+export type Kinds = Record<string, Record<string, Column>>;
 
 export const column = <Value>(cell: Cell<Value>, ...headings: string[]): Column<Value> => ({
   cell,

@@ -4,10 +4,11 @@ import { chardet } from 'jschardet';
 
 import { formatNumber } from '@mcg/core';
 
-import { HEADER_SEARCH_ROWS, type Sheet } from './sheet';
+import { MAX_IMPORT_BYTES } from './files';
+import { HEADER_SEARCH_ROWS, type Sheet, type SheetRow } from './sheet';
 
 /** What Excel and other spreadsheets write. */
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
+const includeEncodings = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Above a spreadsheet's last row, since an export can fill them all with bare separators. */
 const MAX_LINES = 1_100_000;
@@ -19,14 +20,8 @@ const CSV: Options = {
   trim: true,
 };
 
-function decode(bytes: Buffer): string {
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: ENCODINGS,
-    maxBytes: bytes.length || 1,
-  });
-  if (!encoding) throw new Error('this is not a text file. Save it as CSV or as .xlsx.');
-  return legacyHookDecode(bytes, encoding);
-}
+const decode = (bytes: Buffer) =>
+  legacyHookDecode(bytes, chardet.detect(bytes, { includeEncodings, maxBytes: MAX_IMPORT_BYTES }).encoding ?? undefined);
 
 const linesIn = (cells: string[]) =>
   cells.reduce(
@@ -34,12 +29,12 @@ const linesIn = (cells: string[]) =>
     1
   );
 
-function startingLines(rows: string[][]): number[] {
+function numbered(rows: string[][]): SheetRow[] {
   let next = 1;
   return rows.map((cells) => {
     const line = next;
     next += linesIn(cells);
-    return line;
+    return { line, cells };
   });
 }
 
@@ -91,9 +86,8 @@ export function readDelimited(
     }));
   });
   const [best] = rated.sort((a, b) => b.rating - a.rating);
-  const rows = best?.rating ? parseAll(text, best.delimiter, best.width) : [];
-  const lines = startingLines(rows);
-  const swallowing = lines.find((_, at) => rows[at]?.some(runsOn));
-  if (swallowing) throw new Error(unpairedQuotes(swallowing));
-  return { source, rows, lines };
+  const rows = numbered(best?.rating ? parseAll(text, best.delimiter, best.width) : []);
+  const swallowing = rows.find(({ cells }) => cells.some(runsOn));
+  if (swallowing) throw new Error(unpairedQuotes(swallowing.line));
+  return { source, rows, isText: true };
 }

@@ -9,6 +9,8 @@ export const MAX_IMPORT_BYTES = 50 * MEGABYTE;
 const TABLE_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx', '.xlsm', '.xls', '.ods'];
 /** Hidden files, and the lock file that Excel keeps beside an open workbook. */
 const NOT_DATA = /^(\.|~\$)/;
+/** What an earlier import wrote beside its class list. It would pass for a class list itself. */
+const PASSWORDS = /^passwords-[\d-]+[\da-f]{4}\.csv$/;
 
 interface InputFile {
   path: string;
@@ -40,7 +42,7 @@ function refuseOversize(files: readonly InputFile[]): void {
 /** The files that the paths name or hold. Subfolders are not entered. */
 export async function listFiles(paths: readonly string[]) {
   const files: InputFile[] = [];
-  const passedOver: string[] = [];
+  const notes: string[] = [];
   for (const path of paths) {
     const stats = await statOf(path);
     if (stats.isFile()) files.push({ path, size: stats.size, named: true });
@@ -50,11 +52,12 @@ export async function listFiles(paths: readonly string[]) {
         const inside = join(path, name);
         const isTable = TABLE_EXTENSIONS.includes(extname(name).toLowerCase());
         const found = isTable && !NOT_DATA.test(name) ? await statOf(inside) : undefined;
-        if (found?.isFile()) files.push({ path: inside, size: found.size, named: false });
-        else passedOver.push(inside);
+        if (PASSWORDS.test(name)) notes.push(`${inside} still holds passwords. Hand them out, then delete it.`);
+        else if (found?.isFile()) files.push({ path: inside, size: found.size, named: false });
+        else notes.push(`Passed over ${inside}: not a CSV, TSV or XLSX file.`);
       }
     }
   }
   refuseOversize(files);
-  return { files, passedOver };
+  return { files, notes };
 }

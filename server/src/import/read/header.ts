@@ -1,52 +1,55 @@
-import { GENERAL_KINDS, type Kind, type Kinds } from '../kinds';
+import { GENERAL_KINDS } from '../kinds';
 import { fold } from '../spellings';
-import type { Column } from './columns';
+import type { Column, Kinds } from './columns';
 
 export interface Header {
-  kind: Kind;
+  kind: string;
   columns: { name: string; column: Column; index: number }[];
   /** The required columns that it lacks. */
   missing: string[];
 }
 
-/** One known heading, such as `Name`, can be anything. */
-const MIN_KNOWN_HEADINGS = 2;
+/** An option can stand in for these columns. */
+export const OPTION_COLUMNS = ['year', 'round'] as const;
+
+/** One known heading, such as `Name`, can be anything, unless any one column makes a whole file. */
+const minKnownHeadings = (columns: Kinds[string]) =>
+  Object.values(columns).some(({ required }) => required) ? 2 : 1;
+
+export const lackedBy = ({ missing }: Header): string[] =>
+  missing.filter((name) => !OPTION_COLUMNS.some((option) => option === name));
+
+const isComplete = (header: Header) => lackedBy(header).length === 0;
+const isGeneral = ({ kind }: Header) => GENERAL_KINDS.some((general) => general === kind);
 
 /** Higher for more known headings; of two kinds with as many, for the one that lacks nothing. */
 export function ratingOf(header: Header | undefined): number {
-  return header ? header.columns.length * 2 + (header.missing.length === 0 ? 1 : 0) : 0;
+  return header ? header.columns.length * 2 + (isComplete(header) ? 1 : 0) : 0;
 }
 
-/** Gives a function that reads a row as the header of the kind that it fits best. */
-export function headerReader(kinds: Kinds): (cells: string[]) => Header | undefined {
-  const expected = Object.entries(kinds).map(([kind, columns]) => ({
-    kind: kind as Kind,
-    columns: Object.entries<Column>(columns).map(([name, column]) => ({
-      name,
-      column,
-      headings: [name, ...column.headings].map(fold),
-    })),
-  }));
-
-  return (cells) => {
-    const headings = cells.map(fold);
-    const fits = expected.map(({ kind, columns }): Header => {
-      const found = headings.flatMap((heading, index) =>
-        columns
-          .filter((candidate) => candidate.headings.includes(heading))
-          .map(({ name, column }) => ({ name, column, index }))
-      );
-      const missing = columns
-        .filter(({ name, column }) => column.required && !found.some((it) => it.name === name))
-        .map(({ name }) => name);
-      return { kind, columns: found, missing };
-    });
-    const isSpecific = fits.some(
-      (fit) => !GENERAL_KINDS.includes(fit.kind) && fit.missing.length === 0
-    );
-    const best = fits
-      .filter(({ kind }) => !(isSpecific && GENERAL_KINDS.includes(kind)))
-      .reduce((a, b) => (ratingOf(b) > ratingOf(a) ? b : a));
-    return best.columns.length >= MIN_KNOWN_HEADINGS ? best : undefined;
+function headerOf(kind: string, columns: Kinds[string], headings: string[]): Header {
+  const indexesOf = (wanted: string[]) => {
+    const folded = wanted.map(fold);
+    return headings.flatMap((heading, index) => (folded.includes(heading) ? [index] : []));
   };
+  const header: Header = { kind, columns: [], missing: [] };
+  for (const [name, column] of Object.entries(columns)) {
+    const named = indexesOf([name, ...column.headings]);
+    const indexes = named.length > 0 ? named : indexesOf(column.fallbackHeadings ?? []);
+    header.columns.push(...indexes.map((index) => ({ name, column, index })));
+    if (column.required && indexes.length === 0) header.missing.push(name);
+  }
+  return header;
+}
+
+/** Reads a row as the header of the kind that it fits best. */
+export function readHeader(cells: string[], kinds: Kinds): Header | undefined {
+  const headings = cells.map(fold);
+  const fits = Object.entries(kinds)
+    .map(([kind, columns]) => headerOf(kind, columns, headings))
+    .filter(({ kind, columns }) => columns.length >= minKnownHeadings(kinds[kind] ?? {}));
+  const isSpecific = fits.some((fit) => !isGeneral(fit) && isComplete(fit));
+  return fits
+    .filter((fit) => !(isSpecific && isGeneral(fit)))
+    .sort((a, b) => ratingOf(b) - ratingOf(a))[0];
 }

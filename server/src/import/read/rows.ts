@@ -1,51 +1,53 @@
 import type { ZodSafeParseResult } from 'zod';
 
+import { withoutInvisible } from '../cells';
 import type { Kind, Values } from '../kinds';
-import type { Place, Problems } from '../problems';
-import { fold } from '../spellings';
+import { type Place, type Problems, describePlace } from '../problems';
 import type { Header } from './header';
-import { type Sheet, refuseExtraCells } from './sheet';
+import type { Sheet, SheetRow } from './sheet';
 
 export type Row<K extends Kind> = Values<K> & Place;
+export type UntypedRow = Place & Record<string, unknown>;
 
-const isBlank = (cells: string[]) => cells.every((cell) => cell.trim() === '');
+const DATE_CELL =
+  'the spreadsheet has made a date of this cell. Format the column as text, and type the value again';
 
-/** The last row, if it sums up the others. */
-export function findTotalRow({ source, rows, lines }: Sheet) {
-  const index = rows.findLastIndex((cells) => !isBlank(cells));
-  const label = rows[index]?.find((cell) => cell.trim() !== '') ?? '';
-  return /^(grand)?totals?$/.test(fold(label))
-    ? { source, line: lines[index] ?? 0, index }
-    : undefined;
-}
+export const isBlank = (cell = ''): boolean => withoutInvisible(cell).trim() === '';
 
-/** The typed rows between the header, which is row `start` of the sheet, and row `end`. */
+/** Checks every cell of the rows, and gives their values. */
 export function readRows(
-  { source, rows, lines }: Sheet,
-  { header, start, end = rows.length }: { header: Header; start: number; end?: number },
+  { source, unit, isText }: Sheet,
+  header: Header,
+  width: number,
+  rows: SheetRow[],
   problems: Problems
-): Row<Kind>[] {
-  const headings = rows[start] ?? [];
+): UntypedRow[] {
   // Most cells repeat a few values, so each value is checked once and held in memory once.
   const columns = header.columns.map((found) => ({
     ...found,
     seen: new Map<string, ZodSafeParseResult<unknown>>(),
   }));
-  const repeatsHeader = (cells: string[]) => headings.every((heading, at) => cells[at] === heading);
 
-  const read: Row<Kind>[] = [];
-  rows.forEach((cells, at) => {
-    if (at <= start || at >= end || isBlank(cells) || repeatsHeader(cells)) return;
-    const row: Place & Record<string, unknown> = { source, line: lines[at] ?? 0 };
-    if (refuseExtraCells(cells, headings, row, problems)) return;
+  const read: UntypedRow[] = [];
+  for (const { line, cells, dates } of rows) {
+    const row: UntypedRow = unit ? { source, line, unit } : { source, line };
+    if (isText && cells.length > width) {
+      problems.inFile(
+        describePlace(row),
+        `it has ${cells.length} cells, but the header has ${width} columns. ` +
+          'A value that holds a comma needs quotation marks, as in "1,23,456".'
+      );
+      continue;
+    }
     for (const { name, column, index, seen } of columns) {
       const cell = cells[index] ?? '';
       let result = seen.get(cell);
       if (!result) seen.set(cell, (result = column.cell.safeParse(cell)));
-      if (result.success) row[name] = result.data;
+      if (dates?.includes(index)) problems.inCell(row, name, DATE_CELL);
+      else if (result.success) row[name] = result.data;
       else problems.inCell(row, name, result.error.issues[0]?.message ?? 'it cannot be read');
     }
-    read.push(row as unknown as Row<Kind>);
-  });
+    read.push(row);
+  }
   return read;
 }

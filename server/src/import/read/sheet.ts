@@ -1,27 +1,26 @@
-import { type Place, type Problems, describePlace } from '../problems';
+import type { Place } from '../problems';
 
 /** A header may stand this far down, below a title or the details of an export. */
 export const HEADER_SEARCH_ROWS = 30;
 
-export interface Sheet {
-  source: string;
-  rows: string[][];
-  /** The line of the file on which each row starts. */
-  lines: number[];
+export interface SheetRow {
+  /** Where the row starts in its file. */
+  line: number;
+  cells: string[];
+  hidden?: boolean;
+  /** The positions of the cells that a workbook holds as dates. */
+  dates?: number[];
 }
 
-/** An unquoted comma moves every later value of its row into the wrong column. */
-export function refuseExtraCells(
-  cells: string[],
-  header: string[],
-  place: Place,
-  problems: Problems
-): boolean {
-  if (cells.length <= header.length) return false;
-  problems.inFile(
-    describePlace(place),
-    `it has ${cells.length} cells, but the header has ${header.length} columns. ` +
-      'A value that holds a comma needs quotation marks, as in "1,23,456".'
-  );
-  return true;
+/** A text file, one sheet of a workbook, or the table of a PDF. */
+export interface Sheet extends Omit<Place, 'line'> {
+  rows: SheetRow[];
+  /** In a text file, an unquoted separator moves the rest of its row into the wrong columns. */
+  isText?: boolean;
 }
+
+/** A sheet of cells that are in memory already. */
+export const sheetOf = (source: string, rows: string[][]): Sheet => ({
+  source,
+  rows: rows.map((cells, at) => ({ line: at + 1, cells })),
+});

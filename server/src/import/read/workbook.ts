@@ -1,87 +1,121 @@
-import { posix } from 'node:path';
-
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import readXlsxFile from 'read-excel-file/node';
+import { type CellObject, type Range, SSF, type WorkSheet, read, utils } from '@e965/xlsx';
+import { unzipSync } from 'fflate';
 
 import { MEGABYTE } from './files';
-import { attributeOf, fillMerged, paddingOfStyles, tagsOf, withShownZeros } from './formatting';
-import type { Sheet } from './sheet';
+import type { Sheet, SheetRow } from './sheet';
 
 const MAX_UNPACKED_BYTES = 150 * MEGABYTE;
+const MAX_FILLED_COLUMNS = 256;
+/** A spreadsheet keeps 15 digits of a number, and turns the rest into zeros. */
+const DIGITS_KEPT = 15;
 const UNREADABLE =
   'this workbook cannot be read. Save it as an Excel Workbook (.xlsx) with no password, or as CSV.';
-const XML_PART = /\.(xml|rels)$/;
-const ERROR_CELL = /(<(?:\w+:)?c\s[^>]*?\bt=)"e"/g;
 
-function unpackedSize(bytes: Buffer): number {
-  let size = 0;
+const { is_date: isDateFormat, format: show } = SSF as {
+  is_date: (format: string) => boolean;
+  format: (format: string, value: number) => string;
+};
+
+/** The size that each part of the workbook unpacks to. */
+function partSizes(bytes: Buffer): Map<string, number> {
+  const sizes = new Map<string, number>();
   unzipSync(bytes, {
     filter({ name, originalSize }) {
-      if (XML_PART.test(name)) size += originalSize;
+      sizes.set(name, originalSize);
       return false;
     },
   });
-  return size;
+  return sizes;
 }
 
-/**
- * Gives the workbook for the reader, and each sheet's merged ranges. The reader gives a failed
- * formula (`#REF!`) as an empty cell, which here means "not known", so such cells are marked as
- * text first. No part can unpack to more than the size that it declares.
- */
-function prepare(bytes: Buffer): { workbook: Buffer; merged: string[][] } {
-  const parts = unzipSync(bytes, { filter: ({ name }) => XML_PART.test(name) });
-  const xmlOf = (name: string) => strFromU8(parts[name] ?? new Uint8Array());
-  const padding = paddingOfStyles(xmlOf('xl/styles.xml'));
-  const targets = new Map(
-    tagsOf(xmlOf('xl/_rels/workbook.xml.rels'), 'Relationship').map((tag) => [
-      attributeOf(tag, 'Id'),
-      attributeOf(tag, 'Target'),
-    ])
-  );
-  const merged = tagsOf(xmlOf('xl/workbook.xml'), 'sheet').map((tag) => {
-    const name = posix.resolve('/xl', targets.get(attributeOf(tag, 'id')) ?? '').slice(1);
-    const xml = xmlOf(name);
-    parts[name] = strToU8(withShownZeros(xml.replace(ERROR_CELL, '$1"str"'), padding));
-    return tagsOf(xml, 'mergeCell').map((merge) => attributeOf(merge, 'ref') ?? '');
-  });
-  return { workbook: Buffer.from(zipSync(parts, { level: 0 }).buffer), merged };
-}
-
-async function orUnreadable<T>(read: () => T | Promise<T>): Promise<T> {
+function orUnreadable<T>(work: () => T): T {
   try {
-    return await read();
+    return work();
   } catch (cause) {
     throw new Error(UNREADABLE, { cause });
   }
 }
 
-function textOf(cell: unknown): string {
-  if (cell instanceof Date) return cell.toJSON().slice(0, 10);
-  // Excel shows 15 digits, and a formula's result can be off in the 17th.
-  if (typeof cell === 'number')
-    return String(Number.isInteger(cell) ? cell : Number(cell.toPrecision(15)));
-  return typeof cell === 'string' || typeof cell === 'boolean' ? String(cell) : '';
+const formatOf = ({ z }: CellObject) => String(z ?? 'General');
+const isDate = (cell: CellObject) => cell.t === 'n' && isDateFormat(formatOf(cell));
+
+/** Such as `000000` or `"PG27-"000`, where what staff see is the ID and the number is only a part. */
+const spellsAnId = (format: string) => /^[^#.,%E]*0[^#.,%E]*$/.test(format.replace(/".*?"/g, ''));
+
+function textOf(cell: CellObject): string {
+  // A failed formula, or one that was never calculated, must not pass for an empty cell.
+  if (cell.t === 'e') return utils.format_cell(cell) || '#N/A';
+  if (cell.t === 'z' || cell.v === undefined) return cell.f ? '#N/A' : '';
+  if (typeof cell.v !== 'number') return String(cell.v);
+  if (Math.abs(cell.v) >= 10 ** DIGITS_KEPT) return cell.v.toExponential();
+  const value = Number(cell.v.toPrecision(DIGITS_KEPT));
+  const format = formatOf(cell);
+  return Number.isInteger(value) && spellsAnId(format) && !isDate(cell)
+    ? show(format, value)
+    : String(value);
 }
 
-export async function readWorkbook(path: string, bytes: Buffer): Promise<Sheet[]> {
-  if ((await orUnreadable(() => unpackedSize(bytes))) > MAX_UNPACKED_BYTES) {
+/** The arrays of a sheet have gaps, which a loop over their length would have to walk. */
+const filled = <T>(sparse: T[]) => Object.keys(sparse).map(Number);
+
+/** A cell that is merged across rows belongs to each of them, but is stored in the first alone. */
+function fillMerged(grid: CellObject[][], ranges: Range[]) {
+  for (const { s: first, e: last } of ranges) {
+    const cell = grid[first.r]?.[first.c];
+    if (!cell) continue;
+    for (let at = first.r + 1; at <= Math.min(last.r, grid.length); at++) {
+      const cells = grid[at];
+      if (cells && Object.values(cells).some(textOf)) cells[first.c] = cell;
+    }
+  }
+}
+
+/** Empty rows and columns are left out, so a stray cell in a far corner costs one cell. */
+function rowsOf(sheet: WorkSheet, isSheetHidden: boolean): SheetRow[] {
+  const grid = (sheet['!data'] ?? []) as CellObject[][];
+  fillMerged(grid, sheet['!merges'] ?? []);
+  const positions = new Map<number, number>();
+  const rows: SheetRow[] = [];
+  for (const at of filled(grid)) {
+    const row: SheetRow = { line: at + 1, cells: [] };
+    for (const [column, cell] of Object.entries(grid[at] ?? [])) {
+      const text = textOf(cell);
+      if (text === '') continue;
+      const position = positions.get(Number(column)) ?? positions.size;
+      if (position >= MAX_FILLED_COLUMNS)
+        throw new Error(`a sheet fills more than ${MAX_FILLED_COLUMNS} columns. Delete the others.`);
+      positions.set(Number(column), position);
+      while (row.cells.length < position) row.cells.push('');
+      row.cells[position] = text;
+      if (isDate(cell)) (row.dates ??= []).push(position);
+    }
+    const { hidden, hpt: height } = sheet['!rows']?.[at] ?? {};
+    if (isSheetHidden || hidden || height === 0) row.hidden = true;
+    if (row.cells.length > 0) rows.push(row);
+  }
+  return rows;
+}
+
+export function readWorkbook(path: string, bytes: Buffer): Sheet[] {
+  const sizes = orUnreadable(() => partSizes(bytes));
+  if ([...sizes.values()].reduce((sum, size) => sum + size, 0) > MAX_UNPACKED_BYTES) {
     throw new Error(
       `this workbook unpacks to more than ${MAX_UNPACKED_BYTES / MEGABYTE} MB. Split it, or save it as CSV.`
     );
   }
-  return orUnreadable(async () => {
-    const { workbook, merged } = prepare(bytes);
-    const sheets = await readXlsxFile(workbook);
-    return sheets.map(({ sheet, data }, at) => {
-      // Whatever its type says, a sheet that holds only a chart has no data.
-      const rows = ((data as typeof data | undefined) ?? []).map((cells) => cells.map(textOf));
-      fillMerged(rows, merged[at] ?? []);
-      return {
-        source: sheets.length > 1 ? `${path}, sheet ${sheet}` : path,
-        rows,
-        lines: rows.map((_, index) => index + 1),
-      };
-    });
+  // The library reads other formats too, but does not tell all of their hidden rows.
+  if (!sizes.has('xl/workbook.xml')) throw new Error(UNREADABLE);
+  const { SheetNames, Sheets, Workbook } = orUnreadable(() =>
+    // `cellStyles` gives formats and hidden rows.
+    read(bytes, { dense: true, cellStyles: true, cellText: false, cellHTML: false })
+  );
+  return SheetNames.map((name, at) => {
+    const sheet = Sheets[name];
+    // The library leaves out a sheet that it fails to read.
+    if (!sheet) throw new Error(UNREADABLE);
+    return {
+      source: SheetNames.length > 1 ? `${path}, sheet ${name}` : path,
+      rows: rowsOf(sheet, Boolean(Workbook?.Sheets?.[at]?.Hidden)),
+    };
   });
 }

@@ -6,18 +6,23 @@ import { yesOrNoOf } from '../spellings';
 
 const active = readAs('yes or no', yesOrNoOf).transform((answer) => answer === 'yes');
 
+const numbered = (...words: string[]) =>
+  words.flatMap((word) => [`${word} id`, `${word} no`, `${word} number`]);
+
 export const STUDENT_COLUMNS = {
-  email: column(email, 'e-mail address', 'e-mail id'),
-  name: column(text, 'student name', 'full name'),
-  enrollmentId: column(
-    identifier,
-    'enrolment id',
-    'enrollment no',
-    'enrolment no',
-    'enrollment number',
-    'enrolment number'
-  ),
-  entitlements: optional(entitlements, 'features'),
+  email: {
+    ...column(email, 'e-mail address', 'e-mail id'),
+    fallbackHeadings: ['mail', 'mail id', 'student e-mail', 'student e-mail id'],
+  },
+  name: {
+    ...column(text, 'student name', 'full name'),
+    fallbackHeadings: ['student', 'name of student', 'name of the student', 'candidate name'],
+  },
+  enrollmentId: {
+    ...column(identifier, ...numbered('enrollment', 'enrolment')),
+    fallbackHeadings: numbered('roll', 'student', 'admission', 'registration', 'reg'),
+  },
+  entitlements: optional(orUnsaid(entitlements), 'features'),
   active: optional(orUnsaid(active)),
   password: optional(orUnsaid(newPasswordSchema)),
 };

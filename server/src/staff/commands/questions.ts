@@ -4,6 +4,7 @@ import { formatCount } from '@mcg/core';
 
 import { allQuestions } from '../../assessment/content/questionSet';
 import { type Context, withDatabase, withExamples } from '../context';
+import { hiddenRowsOption } from './importOptions';
 
 const questionFiles = () => import('../questionFiles');
 
@@ -19,7 +20,7 @@ export function addQuestionCommands(program: Command, context: Context): void {
     .argument('<folder>', 'where to write them')
     .action(async (folder: string) => {
       const { exportQuestions } = await questionFiles();
-      const paths = await withDatabase(context, (db) => exportQuestions(db, folder));
+      const paths = await withDatabase(context, (db) => exportQuestions(db, folder), { ifMissing: 'empty' });
       context.print(
         `Wrote ${paths.join(' and ')}. Both show how answers are scored, so keep them from students.`
       );
@@ -31,11 +32,13 @@ export function addQuestionCommands(program: Command, context: Context): void {
     .description('check edited questions, an edited key or both, and put them in use')
     .argument('<path...>', 'CSV, TSV or XLSX files, or their folder')
     .option('--dry-run', 'check the files, but save nothing')
+    .addOption(hiddenRowsOption())
     .action(async (paths: string[], options: { dryRun?: boolean }) => {
       const { loadQuestions } = await questionFiles();
-      const { set, changed } = await withDatabase(context, (db) =>
-        loadQuestions(db, paths, options)
+      const { set, changed, notes } = await withDatabase(context, (db) =>
+        loadQuestions(db, paths, options), { ifMissing: options.dryRun ? 'empty' : 'create' }
       );
+      for (const note of notes) context.report(note);
       const size = `${formatCount(allQuestions(set).length, 'question')} and ${formatCount(set.specialties.length, 'specialty', 'specialties')}`;
       if (!changed) context.print(`These ${size} are in use already. Nothing changed.`);
       else if (options.dryRun) context.print(`Dry run: the ${size} are sound. Nothing was saved.`);

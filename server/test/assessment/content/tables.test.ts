@@ -13,7 +13,13 @@ import { scoreAssessment } from '../../../src/assessment/scoring';
 function edited(change) {
   const tables = toTables(set);
   change(tables);
-  return fromTables(set, tables);
+  try {
+    return { ok: true, set: fromTables(set, tables) };
+  } catch ({ message }) {
+    const [heading, ...problems] = message.split('\n  ');
+    expect(heading).toMatch(/^Nothing was imported/);
+    return { ok: false, problems };
+  }
 }
 const put = (table, row, column, text) => {
   table.rows[row - 2][table.header.indexOf(column)] = text;
@@ -51,13 +57,13 @@ test.each([
   ['key', 3, 'children', '6', '"6" is not a whole number from 1 to 5'],
   ['key', 3, 'children', '2.5', '"2.5" is not a whole number'],
   ['key', 3, 'children', '', '"" is not a whole number'],
-  ['key', 4, 'specialty', 'paediatrics', 'already in row 3'],
+  ['key', 4, 'specialty', 'paediatrics', 'already in line 3'],
   ['key', 4, 'specialty', '', 'empty'],
   ['questions', 5, 'part', 'P3', '"P3" is not one of: P1, P2'],
   ['questions', 5, 'type', 'essay', '"essay" is not one of: statement'],
   ['questions', 5, 'key', 'luck', '"luck" is not one of: operating'],
   ['questions', 5, 'text', ' ', 'empty'],
-  ['questions', 5, 'text', 'a'.repeat(501), 'at most 500 characters'],
+  ['questions', 5, 'text', 'a'.repeat(501), 'longer than 500 characters'],
   ['questions', 5, 'firstOption', 'Yes', 'Only a goal pair'],
   ['questions', 72, 'section', 'Hands-on', 'Keep the rows of "Hands-on" together'],
   ['questions', rowOf('situation'), 'key', 'Cardiology', '"Cardiology" is not one of'],
@@ -68,9 +74,11 @@ test.each([
   ['questions', rowOf('attention check'), 'key', 'Maybe', '"Maybe" is not one of'],
   ['questions', rowOf('attention check'), 'text', 'Choose Agree.', 'must name the option'],
 ])('a fault in %s, row %i, column %s is named (%#)', (table, row, column, text, cause) => {
-  expect(edited((tables) => put(tables[table], row, column, text)).problems).toEqual([
-    { table, row, column, cause: expect.stringContaining(cause) },
+  const { problems } = edited((tables) => put(tables[table], row, column, text));
+  expect(problems).toEqual([
+    expect.stringContaining(`The ${table} in use, line ${row}, column ${column}: `),
   ]);
+  expect(problems[0]).toContain(cause);
 });
 
 test('every fault is reported, by row numbers that count blank rows', () => {
@@ -79,7 +87,7 @@ test('every fault is reported, by row numbers that count blank rows', () => {
     put(key, 3, 'breadth', 'x');
     put(key, 9, 'operating', '0');
   });
-  expect(problems.map(({ row, column }) => `${row} ${column}`)).toEqual([
+  expect(problems.map((problem) => /line (\d+), column (\w+)/.exec(problem).slice(1).join(' '))).toEqual([
     '3 breadth',
     '9 operating',
   ]);
@@ -90,16 +98,16 @@ const dropping = (text) => (tables) => {
 };
 
 test.each([
-  ['The column is missing', ({ key }) => key.header.pop()],
-  ['The column occurs twice', ({ questions }) => questions.header.push('Text')],
+  ['it has no column courses', ({ key }) => key.header.pop()],
+  ['two columns give text', ({ questions }) => questions.header.push('Text')],
   ['The key needs at least 3 specialties', ({ key }) => key.rows.splice(2)],
   ['the same rating', ({ key }) => key.rows.forEach((row) => (row[1] = '3'))],
-  ['at most 1000 rows', ({ key }) => key.rows.push(...Array(971).fill(['x']))],
+  ['at most 1,000 rows', ({ key }) => key.rows.push(...Array(971).fill(['x']))],
   ['No statement measures breadth', dropping('breadth')],
   ['No situation shows ENT', dropping('ENT')],
   ['P2 has no question', dropping('P2')],
 ])('a fault of a whole table is refused: %s', (cause, change) => {
-  expect(edited(change).problems[0].cause).toContain(cause);
+  expect(edited(change).problems[0]).toContain(cause);
 });
 
 test('whatever is typed in a cell, the outcome is a problem or a set that scores', () => {
@@ -124,7 +132,7 @@ test('whatever is typed in a cell, the outcome is a problem or a set that scores
         .map(({ id, options }, at) => [id, options[at % options.length].key]);
       const { specialtyRanks } = scoreAssessment(stored, new Map(answers));
       expect(specialtyRanks.filter(({ score }) => Number.isInteger(score))).toHaveLength(30);
-      expect(fromTables(stored, toTables(stored))).toEqual(reading);
+      expect(fromTables(stored, toTables(stored))).toEqual(reading.set);
     }),
     { seed: 1, numRuns: 200 }
   );
