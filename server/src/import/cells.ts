@@ -83,7 +83,8 @@ export function wholeNumber(min: number, max: number, show = formatNumber) {
 
 const NUMBER_WITH_MARKS = /^(\d(\.\d+)?e\+\d+|\d{1,3}(,\d{2,3})*,\d{3})$/i;
 /** How Excel saves `1-3` or `2027-01` in a CSV file, once it has taken them for dates. */
-const SAVED_DATE = /^(?=.*\d)(\d\d?-)?(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)(-\d\d|-\d{4})?$/;
+const SAVED_DATE =
+  /^(?=.*\d)(\d\d?-)?(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)(-\d\d|-\d{4})?$/;
 
 /** Full-width digits and the many kinds of dash look like what a keyboard types. */
 const asTyped = (id: string) => id.normalize('NFKC').replace(/\p{Pd}/gu, '-');
@@ -99,7 +100,9 @@ export const identifier = readAs(
 
 /** The same for IDs that differ only as a spreadsheet or a typist makes them differ. */
 export const looseId = (id: string): string =>
-  asTyped(withoutInvisible(id)).toLowerCase().replace(/^0+(?=\d+$)/, '');
+  asTyped(withoutInvisible(id))
+    .toLowerCase()
+    .replace(/^0+(?=\d+$)/, '');
 
 export const email = readAs('an e-mail address', (cell) => {
   const address = emailSchema.safeParse(cell).data;

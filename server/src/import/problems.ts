@@ -10,7 +10,8 @@ export interface Place {
   unit?: 'page';
 }
 
-export const describePlace = ({ source, line, unit }: Place): string => `${source}, ${unit ?? 'line'} ${line}`;
+export const describePlace = ({ source, line, unit }: Place): string =>
+  `${source}, ${unit ?? 'line'} ${line}`;
 
 export const quoted = (text: string): string =>
   JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text);

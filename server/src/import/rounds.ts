@@ -10,7 +10,9 @@ const NAMED: Record<string, number> = {
   mopup: LAST_REGULAR_ROUND,
   stray: STRAY_ROUND,
   'special stray': STRAY_ROUND + 1,
-  ...Object.fromEntries([ROMAN, ORDINALS].flatMap((names) => names.map((name, at) => [name, at + 1]))),
+  ...Object.fromEntries(
+    [ROMAN, ORDINALS].flatMap((names) => names.map((name, at) => [name, at + 1]))
+  ),
 };
 const ROUNDS = new Map(Object.entries(NAMED));
 

@@ -34,7 +34,13 @@ function listed<Name extends string>(spellings: Record<Name, string[]>): Vocabul
 const CATEGORIES: Record<string, string[]> = {
   Open: ['General', 'Gen', 'GN', 'UR', 'Unreserved', 'OP', 'Open Seat'],
   EWS: ['EW', 'Gen-EWS', 'General-EWS', 'Economically Weaker Section'],
-  OBC: ['BC', 'OBC-NCL', 'Other Backward Class', 'Other Backward Classes', 'Other Backward Class (OBC-NCL)'],
+  OBC: [
+    'BC',
+    'OBC-NCL',
+    'Other Backward Class',
+    'Other Backward Classes',
+    'Other Backward Class (OBC-NCL)',
+  ],
   SC: ['Scheduled Caste', 'Schedule Caste', 'Schedule Caste (SC)'],
   ST: ['Scheduled Tribe', 'Schedule Tribe', 'Schedule Tribe (ST)'],
 };

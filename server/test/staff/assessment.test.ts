@@ -101,7 +101,7 @@ describeOnBothDatabases('staff and the assessment', (database) => {
       staff('questions', 'load', write('bad/key.csv', `Title\n\n${stringify(rows)}`))
     ).rejects.toThrow(/key\.csv, line 5, column operating: "9" is not a whole number from 1 to 5/);
     await expect(staff('questions', 'load', write('bad/other.csv', 'a,b\n'))).rejects.toThrow(
-      /neither the questions nor the key/
+      /no header of questions or key/
     );
   });
 });

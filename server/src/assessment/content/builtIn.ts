@@ -5,4 +5,7 @@ import { type QuestionSet, frameSchema } from './questionSet';
 import { fromTables } from './tables';
 
 // The built-in tables pass the same checks as those that faculty edit.
-export const builtInQuestionSet: QuestionSet = fromTables(frameSchema.parse(frame), { questions, key });
+export const builtInQuestionSet: QuestionSet = fromTables(frameSchema.parse(frame), {
+  questions,
+  key,
+});

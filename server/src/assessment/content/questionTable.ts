@@ -4,7 +4,15 @@ import { readKeyCells, writeKeyCells } from './questionKeyCells';
 import type { Frame, QuestionKey, QuestionSet, Section } from './questionSet';
 import { type Row, type Rows, type Table, sameName } from './table';
 
-export const QUESTION_COLUMNS = ['part', 'section', 'type', 'key', 'text', 'firstOption', 'secondOption'] as const;
+export const QUESTION_COLUMNS = [
+  'part',
+  'section',
+  'type',
+  'key',
+  'text',
+  'firstOption',
+  'secondOption',
+] as const;
 
 export const writeQuestionTable = (set: QuestionSet): Table => ({
   header: [...QUESTION_COLUMNS],

@@ -51,7 +51,8 @@ export class Row {
     text = this.optional(column)
   ): Name | undefined {
     const name = names.find((candidate) => sameName(candidate, text));
-    if (name === undefined) this.refuse(column, `${quoted(text)} is not one of: ${names.join(', ')}`);
+    if (name === undefined)
+      this.refuse(column, `${quoted(text)} is not one of: ${names.join(', ')}`);
     return name;
   }
 }

@@ -21,7 +21,10 @@ const CSV: Options = {
 };
 
 const decode = (bytes: Buffer) =>
-  legacyHookDecode(bytes, chardet.detect(bytes, { includeEncodings, maxBytes: MAX_IMPORT_BYTES }).encoding ?? undefined);
+  legacyHookDecode(
+    bytes,
+    chardet.detect(bytes, { includeEncodings, maxBytes: MAX_IMPORT_BYTES }).encoding ?? undefined
+  );
 
 const linesIn = (cells: string[]) =>
   cells.reduce(

@@ -52,7 +52,8 @@ export async function listFiles(paths: readonly string[]) {
         const inside = join(path, name);
         const isTable = TABLE_EXTENSIONS.includes(extname(name).toLowerCase());
         const found = isTable && !NOT_DATA.test(name) ? await statOf(inside) : undefined;
-        if (PASSWORDS.test(name)) notes.push(`${inside} still holds passwords. Hand them out, then delete it.`);
+        if (PASSWORDS.test(name))
+          notes.push(`${inside} still holds passwords. Hand them out, then delete it.`);
         else if (found?.isFile()) files.push({ path: inside, size: found.size, named: false });
         else notes.push(`Passed over ${inside}: not a CSV, TSV or XLSX file.`);
       }

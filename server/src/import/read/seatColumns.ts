@@ -6,13 +6,19 @@ import { categoryOf, quotasWith } from '../spellings';
 import { column } from './columns';
 
 export const year = wholeNumber(yearSchema.minValue ?? 0, new Date().getFullYear() + 1, String);
-export const round = readAs(`a round: 1 to ${MAX_ROUND}, Mop-Up, Stray or Special Stray`, (cell) => {
-  const number = roundOf(cell);
-  return number && number <= MAX_ROUND ? number : undefined;
-});
+export const round = readAs(
+  `a round: 1 to ${MAX_ROUND}, Mop-Up, Stray or Special Stray`,
+  (cell) => {
+    const number = roundOf(cell);
+    return number && number <= MAX_ROUND ? number : undefined;
+  }
+);
 export const rank = wholeNumber(1, MAX_RANK);
 
-const category = readAs(`one of ${STUDENT_CATEGORIES.join(', ')}, with or without PwD. State counselling with categories of its own is not in this release`, categoryOf);
+const category = readAs(
+  `one of ${STUDENT_CATEGORIES.join(', ')}, with or without PwD. State counselling with categories of its own is not in this release`,
+  categoryOf
+);
 const quota = (declared: readonly string[]) =>
   readAs(
     'a known quota. If it is a new one, declare it first: medical-college-guide quotas add "NAME"',
@@ -38,7 +44,13 @@ export const seatColumns = (declaredQuotas: readonly string[]) => ({
 /** One candidate's newly allotted seat. The institute and the course are free text. */
 export const allotmentColumns = (declaredQuotas: readonly string[]) => ({
   rank: column(rank, 'all india rank', 'air', 'neet rank', 'neet pg rank'),
-  institute: column(longText, 'allotted institute', 'alloted institute', 'college/institute', 'college'),
+  institute: column(
+    longText,
+    'allotted institute',
+    'alloted institute',
+    'college/institute',
+    'college'
+  ),
   course: column(course, 'allotted course', 'alloted course'),
   ...seatColumns(declaredQuotas),
 });

@@ -69,7 +69,12 @@ function dataRows({ source }: Sheet, below: SheetRow[], headings: string[], note
 }
 
 /** Gives each row the year and round of the options, unless its file has its own. */
-function applyOptions(rows: UntypedRow[], header: Header, options: TableOptions, problems: Problems) {
+function applyOptions(
+  rows: UntypedRow[],
+  header: Header,
+  options: TableOptions,
+  problems: Problems
+) {
   for (const name of OPTION_COLUMNS) {
     const given = options[name];
     if (given === undefined) continue;

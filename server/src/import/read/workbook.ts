@@ -56,7 +56,7 @@ function textOf(cell: CellObject): string {
 }
 
 /** The arrays of a sheet have gaps, which a loop over their length would have to walk. */
-const filled = <T>(sparse: T[]) => Object.keys(sparse).map(Number);
+const filled = (sparse: unknown[]) => Object.keys(sparse).map(Number);
 
 /** A cell that is merged across rows belongs to each of them, but is stored in the first alone. */
 function fillMerged(grid: CellObject[][], ranges: Range[]) {
@@ -72,7 +72,7 @@ function fillMerged(grid: CellObject[][], ranges: Range[]) {
 
 /** Empty rows and columns are left out, so a stray cell in a far corner costs one cell. */
 function rowsOf(sheet: WorkSheet, isSheetHidden: boolean): SheetRow[] {
-  const grid = (sheet['!data'] ?? []) as CellObject[][];
+  const grid = sheet['!data'] ?? [];
   fillMerged(grid, sheet['!merges'] ?? []);
   const positions = new Map<number, number>();
   const rows: SheetRow[] = [];
@@ -83,7 +83,9 @@ function rowsOf(sheet: WorkSheet, isSheetHidden: boolean): SheetRow[] {
       if (text === '') continue;
       const position = positions.get(Number(column)) ?? positions.size;
       if (position >= MAX_FILLED_COLUMNS)
-        throw new Error(`a sheet fills more than ${MAX_FILLED_COLUMNS} columns. Delete the others.`);
+        throw new Error(
+          `a sheet fills more than ${MAX_FILLED_COLUMNS} columns. Delete the others.`
+        );
       positions.set(Number(column), position);
       while (row.cells.length < position) row.cells.push('');
       row.cells[position] = text;

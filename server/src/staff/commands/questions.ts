@@ -20,7 +20,9 @@ export function addQuestionCommands(program: Command, context: Context): void {
     .argument('<folder>', 'where to write them')
     .action(async (folder: string) => {
       const { exportQuestions } = await questionFiles();
-      const paths = await withDatabase(context, (db) => exportQuestions(db, folder), { ifMissing: 'empty' });
+      const paths = await withDatabase(context, (db) => exportQuestions(db, folder), {
+        ifMissing: 'empty',
+      });
       context.print(
         `Wrote ${paths.join(' and ')}. Both show how answers are scored, so keep them from students.`
       );
@@ -35,8 +37,10 @@ export function addQuestionCommands(program: Command, context: Context): void {
     .addOption(hiddenRowsOption())
     .action(async (paths: string[], options: { dryRun?: boolean }) => {
       const { loadQuestions } = await questionFiles();
-      const { set, changed, notes } = await withDatabase(context, (db) =>
-        loadQuestions(db, paths, options), { ifMissing: options.dryRun ? 'empty' : 'create' }
+      const { set, changed, notes } = await withDatabase(
+        context,
+        (db) => loadQuestions(db, paths, options),
+        { ifMissing: options.dryRun ? 'empty' : 'create' }
       );
       for (const note of notes) context.report(note);
       const size = `${formatCount(allQuestions(set).length, 'question')} and ${formatCount(set.specialties.length, 'specialty', 'specialties')}`;

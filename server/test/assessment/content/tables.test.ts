@@ -87,10 +87,9 @@ test('every fault is reported, by row numbers that count blank rows', () => {
     put(key, 3, 'breadth', 'x');
     put(key, 9, 'operating', '0');
   });
-  expect(problems.map((problem) => /line (\d+), column (\w+)/.exec(problem).slice(1).join(' '))).toEqual([
-    '3 breadth',
-    '9 operating',
-  ]);
+  expect(
+    problems.map((problem) => /line (\d+), column (\w+)/.exec(problem).slice(1).join(' '))
+  ).toEqual(['3 breadth', '9 operating']);
 });
 
 const dropping = (text) => (tables) => {
