@@ -6,12 +6,12 @@ const MAX_SHOWN = 30;
 export interface Place {
   source: string;
   line: number;
-  /** What `line` counts, if not lines. */
-  unit?: 'page';
+  /** In a PDF, `line` is the page. */
+  isPdf?: boolean;
 }
 
-export const describePlace = ({ source, line, unit }: Place): string =>
-  `${source}, ${unit ?? 'line'} ${line}`;
+export const describePlace = ({ source, line, isPdf }: Place): string =>
+  `${source}, ${isPdf ? 'page' : 'line'} ${line}`;
 
 export const quoted = (text: string): string =>
   JSON.stringify(text.length > 60 ? `${text.slice(0, 60)}…` : text);

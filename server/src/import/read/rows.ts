@@ -16,7 +16,7 @@ export const isBlank = (cell = ''): boolean => withoutInvisible(cell).trim() ===
 
 /** Checks every cell of the rows, and gives their values. */
 export function readRows(
-  { source, unit, isText }: Sheet,
+  { source, isPdf, isText }: Sheet,
   header: Header,
   width: number,
   rows: SheetRow[],
@@ -30,7 +30,7 @@ export function readRows(
 
   const read: UntypedRow[] = [];
   for (const { line, cells, dates } of rows) {
-    const row: UntypedRow = unit ? { source, line, unit } : { source, line };
+    const row: UntypedRow = isPdf ? { source, line, isPdf } : { source, line };
     if (isText && cells.length > width) {
       problems.inFile(
         describePlace(row),
@@ -43,7 +43,7 @@ export function readRows(
       const cell = cells[index] ?? '';
       let result = seen.get(cell);
       if (!result) seen.set(cell, (result = column.cell.safeParse(cell)));
-      if (dates?.includes(index)) problems.inCell(row, name, DATE_CELL);
+      if (dates?.includes(index) && !column.takesDates) problems.inCell(row, name, DATE_CELL);
       else if (result.success) row[name] = result.data;
       else problems.inCell(row, name, result.error.issues[0]?.message ?? 'it cannot be read');
     }

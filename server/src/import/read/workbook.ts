@@ -13,7 +13,7 @@ const UNREADABLE =
 
 const { is_date: isDateFormat, format: show } = SSF as {
   is_date: (format: string) => boolean;
-  format: (format: string, value: number) => string;
+  format: (format: string, value: number, options?: { date1904?: boolean }) => string;
 };
 
 /** The size that each part of the workbook unpacks to. */
@@ -50,9 +50,7 @@ function textOf(cell: CellObject): string {
   if (Math.abs(cell.v) >= 10 ** DIGITS_KEPT) return cell.v.toExponential();
   const value = Number(cell.v.toPrecision(DIGITS_KEPT));
   const format = formatOf(cell);
-  return Number.isInteger(value) && spellsAnId(format) && !isDate(cell)
-    ? show(format, value)
-    : String(value);
+  return Number.isInteger(value) && spellsAnId(format) ? show(format, value) : String(value);
 }
 
 /** The arrays of a sheet have gaps, which a loop over their length would have to walk. */
@@ -71,7 +69,7 @@ function fillMerged(grid: CellObject[][], ranges: Range[]) {
 }
 
 /** Empty rows and columns are left out, so a stray cell in a far corner costs one cell. */
-function rowsOf(sheet: WorkSheet, isSheetHidden: boolean): SheetRow[] {
+function rowsOf(sheet: WorkSheet, isSheetHidden: boolean, date1904 = false): SheetRow[] {
   const grid = sheet['!data'] ?? [];
   fillMerged(grid, sheet['!merges'] ?? []);
   const positions = new Map<number, number>();
@@ -88,7 +86,9 @@ function rowsOf(sheet: WorkSheet, isSheetHidden: boolean): SheetRow[] {
         );
       positions.set(Number(column), position);
       while (row.cells.length < position) row.cells.push('');
-      row.cells[position] = text;
+      row.cells[position] = isDate(cell)
+        ? show('yyyy-mm-dd', Number(cell.v), { date1904 }) || text
+        : text;
       if (isDate(cell)) (row.dates ??= []).push(position);
     }
     const { hidden, hpt: height } = sheet['!rows']?.[at] ?? {};
@@ -117,7 +117,7 @@ export function readWorkbook(path: string, bytes: Buffer): Sheet[] {
     if (!sheet) throw new Error(UNREADABLE);
     return {
       source: SheetNames.length > 1 ? `${path}, sheet ${name}` : path,
-      rows: rowsOf(sheet, Boolean(Workbook?.Sheets?.[at]?.Hidden)),
+      rows: rowsOf(sheet, Boolean(Workbook?.Sheets?.[at]?.Hidden), Workbook?.WBProps?.date1904),
     };
   });
 }
