@@ -7,6 +7,8 @@ export interface Column<Value = unknown> {
   /** Headings that are taken only where the file has none of those. */
   fallbackHeadings?: string[];
   required: boolean;
+  /** Where a kind marks optional columns thus, a file of that kind has at least one of them. */
+  identifies?: boolean;
   /** A workbook's date cell comes as `2027-01-06`. In any other column it is refused. */
   takesDates?: boolean;
 }

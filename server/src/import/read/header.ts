@@ -12,9 +12,8 @@ export interface Header {
 /** An option can stand in for these columns. */
 export const OPTION_COLUMNS = ['year', 'round'] as const;
 
-/** One known heading, such as `Name`, can be anything, unless any one column makes a whole file. */
-const minKnownHeadings = (columns: Kinds[string]) =>
-  Object.values(columns).some(({ required }) => required) ? 2 : 1;
+/** One known heading, such as `Name`, can be anything. */
+const MIN_KNOWN_HEADINGS = 2;
 
 export const lackedBy = ({ missing }: Header): string[] =>
   missing.filter((name) => !OPTION_COLUMNS.some((option) => option === name));
@@ -45,9 +44,13 @@ function headerOf(kind: string, columns: Kinds[string], headings: string[]): Hea
 /** Reads a row as the header of the kind that it fits best. */
 export function readHeader(cells: string[], kinds: Kinds): Header | undefined {
   const headings = cells.map(fold);
-  const fits = Object.entries(kinds)
-    .map(([kind, columns]) => headerOf(kind, columns, headings))
-    .filter(({ kind, columns }) => columns.length >= minKnownHeadings(kinds[kind] ?? {}));
+  const fits = Object.entries(kinds).flatMap(([kind, columns]) => {
+    const header = headerOf(kind, columns, headings);
+    const isOfKind = Object.values(columns).some(({ identifies }) => identifies)
+      ? header.columns.some(({ column }) => column.identifies)
+      : header.columns.length >= MIN_KNOWN_HEADINGS;
+    return isOfKind ? [header] : [];
+  });
   const isSpecific = fits.some((fit) => !isGeneral(fit) && isComplete(fit));
   return fits
     .filter((fit) => !(isSpecific && isGeneral(fit)))

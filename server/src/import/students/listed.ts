@@ -4,10 +4,11 @@ import { readInputs } from '../read/inputs';
 import type { TableOptions } from '../read/table';
 import { STUDENT_COLUMNS } from './columns';
 
+const EITHER = { required: false, identifies: true };
 const KINDS = {
   students: {
-    email: { ...STUDENT_COLUMNS.email, cell: orUnsaid(email), required: false },
-    enrollmentId: { ...STUDENT_COLUMNS.enrollmentId, cell: orUnsaid(identifier), required: false },
+    email: { ...STUDENT_COLUMNS.email, cell: orUnsaid(email), ...EITHER },
+    enrollmentId: { ...STUDENT_COLUMNS.enrollmentId, cell: orUnsaid(identifier), ...EITHER },
   },
 };
 
