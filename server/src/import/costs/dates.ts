@@ -18,7 +18,10 @@ export function readDate(cell: string): string | undefined {
   const words = cell
     .toLowerCase()
     .replace(/\b0(?=\d\b)/g, '')
-    .replace(/([a-z])([a-z]{2})[a-z]*/, (_, initial: string, rest) => initial.toUpperCase() + rest)
+    .replace(
+      /([a-z])([a-z]{2})[a-z]*/,
+      (_, initial: string, rest: string) => initial.toUpperCase() + rest
+    )
     .replace(/[\s,./-]+/g, ' ');
   const readings = FORMS.flatMap(([stored, written]) =>
     written
