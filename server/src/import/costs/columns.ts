@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type Cell, identifier, readAs, text } from '../cells';
+import { type Cell, identifier, readAs, text, withoutInvisible } from '../cells';
 import { type ValuesOf, column, optional } from '../read/columns';
 import { readDate } from './dates';
 
@@ -10,12 +10,7 @@ const MAX_CELL_LENGTH = 100;
 /** Whatever a college typed. No such cell stops an import: `costsOf` reports those it cannot use. */
 const declared = z
   .string()
-  .transform((cell) =>
-    cell
-      .replace(/\p{Cf}/gu, '')
-      .replace(/\s+/g, ' ')
-      .trim()
-  )
+  .transform((cell) => withoutInvisible(cell).replace(/\s+/g, ' ').trim())
   .transform((cell) =>
     cell.length > MAX_CELL_LENGTH ? `${cell.slice(0, MAX_CELL_LENGTH)}…` : cell
   );
@@ -30,9 +25,13 @@ const EVERY = /^(-*|any|all( courses| quotas)?)$/i;
 const NO_DATE = /^(-*|n\/?a)$/i;
 const date = readAs('a date, such as 2026-02-14, Feb 2026 or 2026', readDate);
 
+const amount = (...headings: string[]) => ({
+  ...optional(declared, ...headings),
+  identifies: true,
+});
+
 const stipend = (year: number, ordinal: string, ...headings: string[]) =>
-  optional(
-    declared,
+  amount(
     `stipend ${year}`,
     `year ${year} stipend`,
     `${ordinal} year stipend`,
@@ -46,16 +45,24 @@ export const costColumns = (quota: Cell<string>) => ({
   /** A course's code, or its degree and name. */
   course: optional(orNull(EVERY, text), 'course code', 'course name'),
   quota: optional(orNull(EVERY, quota)),
-  annualFee: optional(
-    declared,
-    ...['fee', 'fees', 'annual fees', 'yearly fee', 'fee per year', 'tuition fee', 'tuition fees']
+  annualFee: amount(
+    'fee',
+    'fees',
+    'annual fees',
+    'yearly fee',
+    'fee per year',
+    'tuition fee',
+    'tuition fees'
   ),
   stipendYear1: stipend(1, '1st', 'first year stipend', 'stipend', 'monthly stipend'),
   stipendYear2: stipend(2, '2nd', 'second year stipend'),
   stipendYear3: stipend(3, '3rd', 'third year stipend'),
-  bondYears: optional(declared, 'bond', 'bond period', 'bond duration', 'service bond'),
-  bondPenalty: optional(declared, 'bond amount', 'penalty'),
-  declaredOn: optional(orNull(NO_DATE, date), 'date', 'as of', 'as on', 'declared'),
+  bondYears: amount('bond', 'bond period', 'bond duration', 'service bond'),
+  bondPenalty: amount('bond amount', 'penalty'),
+  declaredOn: {
+    ...optional(orNull(NO_DATE, date), 'date', 'as of', 'as on', 'declared'),
+    takesDates: true,
+  },
 });
 
 export type CostRow = ValuesOf<ReturnType<typeof costColumns>>;
