@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { IconButton } from '~/components/Button';
 import { DirectoryGate } from '~/components/DirectoryGate';
+import { GlossarySheet } from '~/components/GlossarySheet';
 import { Screen } from '~/components/Screen';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
 import type { StackProps } from '~/navigation/types';
 
 import { CollegeDetail } from './detail/components/CollegeDetail';
-import { GlossarySheet } from './detail/components/GlossarySheet';
 import { useCollegePage } from './detail/useCollegePage';
 
 function OneCollege({ route, navigation }: StackProps<'College'>) {
