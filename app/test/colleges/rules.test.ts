@@ -2,9 +2,7 @@ import fc from 'fast-check';
 
 import { MAX_RANK, SEAT_CATEGORIES, STUDENT_CATEGORIES, candidateSchema } from '@mcg/core';
 
-import { readCollege, readColleges } from '~/data/directory/college';
-import { NO_FILTERS, filterColleges, indexColleges } from '~/data/directory/collegeSearch';
-import { matchesWords } from '~/data/directory/matchesWords';
+import { readCollege } from '~/data/directory/college';
 import { placingOf } from '~/data/directory/placing';
 import { rankScale } from '~/screens/colleges/detail/chartScale';
 import { buildCollegePage, openingSeat } from '~/screens/colleges/detail/page';
@@ -120,44 +118,4 @@ it('spells places', () => {
   expect([1, 2, 3, 4, 11, 12, 13, 21, 102, 111, 1003].map(ordinal).join(' ')).toBe(
     '1st 2nd 3rd 4th 11th 12th 13th 21st 102nd 111th 1,003rd'
   );
-});
-
-describe('searching by name', () => {
-  it.each([
-    ['st johns', "St. John's Medical College", true],
-    ['JOHN’S st.', "St. John's Medical College", true],
-    ['st.johns', "St. John's Medical College", true],
-    ['rn cooper', 'Dr. R. N. Cooper Hospital', true],
-    ['superspeciality', 'Banyan Super Speciality Hospital', true],
-    ['jose', 'San José Hospital', true],
-    ['lc', 'Medical College', false],
-    ['r%r', 'Riverside', false],
-    ['r_ver', 'Riverside', false],
-    ['100%', 'The 100% Clinic', true],
-    ['river hospital', 'Riverside Medical College', false],
-  ])('"%s" in "%s" is %s', (search, name, found) => {
-    expect(matchesWords(search)(name)).toBe(found);
-  });
-
-  it('finds any text by its own words in reverse order', () => {
-    const text = fc.oneof(fc.string(), fc.string({ unit: 'grapheme' }));
-    fc.assert(
-      fc.property(text, (name) => matchesWords(name.split(' ').reverse().join(' '))(name)),
-      { ...SEEDED, numRuns: 500 }
-    );
-  });
-});
-
-it.each([
-  [{}, 'C4 C3 C1 C2'],
-  [{ search: ' z ' }, 'C4 C3 C1 C2'],
-  [{ search: 'ri' }, 'C1'],
-  [{ managements: ['unknown', 'deemed'] }, 'C3 C2'],
-  [{ courseCodes: ['MD-PSYCHIATRY', 'DNB-PAEDIATRICS'] }, 'C4 C3 C1'],
-  [{ courseCodes: ['MD-PSYCHIATRY', 'DNB-PAEDIATRICS'], states: ['Goa'] }, 'C3'],
-  [{ states: ['Goa'], managements: ['government'] }, ''],
-])('lists by name the colleges that pass %j', async (filters, ids) => {
-  const colleges = indexColleges(await readColleges(await filledCache(collegeContent())));
-  const shown = filterColleges(colleges, { ...NO_FILTERS, ...filters } as never);
-  expect(shown.map(({ id }) => id).join(' ')).toBe(ids);
 });

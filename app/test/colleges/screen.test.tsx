@@ -140,9 +140,9 @@ it('lists the courses before staff have loaded any cutoffs', async () => {
   const content = collegeContent();
   content.directory.years = [];
   await openCollege('C2', { content });
+  expect(await screen.findByText(/No closing ranks have been loaded yet/)).toBeVisible();
   await tap(/^MD Paediatrics/);
   expect(await screen.findByText(/The course may be new/)).toBeVisible();
-  expect(screen.getByText(/No closing ranks have been loaded yet/)).toBeVisible();
 });
 
 it('follows a correction that is downloaded while the page is open', async () => {

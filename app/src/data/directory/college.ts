@@ -83,12 +83,12 @@ export async function readRankedColleges(
   return ranked ?? [];
 }
 
-export type ListedCollege = CollegeFacts & { courseCodes: string[] };
+export type ListedCollege = CollegeFacts & { aliases: string[]; courseCodes: string[] };
 
 export async function readColleges(db: Database): Promise<ListedCollege[]> {
   const colleges = await readJson<ListedCollege[]>(
     db,
-    sql`SELECT json_group_array(json_object(${COLLEGE_FIELDS}, 'courseCodes', (
+    sql`SELECT json_group_array(json_object(${COLLEGE_FIELDS}, 'aliases', json(aliases), 'courseCodes', (
           SELECT json_group_array(course_code) FROM college_courses WHERE college_id = colleges.id
         ))) AS json FROM colleges`
   );

@@ -1,9 +1,17 @@
 import type { ManagementFilter } from '@mcg/core';
 
-import type { ListedCollege } from './college';
-import { foldText, matchesFoldedWords } from './matchesWords';
+import { FILLER_WORDS, type IndexedCollege, withoutFillers } from './collegeIndex';
+import { initialsPatterns } from './initials';
+import { foldText, wordPattern } from './matchesWords';
+import { usualSpelling } from './otherSpellings';
 
 const MIN_SEARCH_LENGTH = 2;
+/** Two letters alone are part of too many names' initials to mean any of them. */
+const MIN_PARTIAL_INITIALS = 3;
+
+/** Candidates add these freely: "Govt Stanley Hospital" means "Stanley Medical College". */
+const GENERAL_WORDS =
+  'government medical college hospital institute sciences research centre university'.split(' ');
 
 /** An empty list means all. */
 export interface CollegeFilters {
@@ -20,30 +28,58 @@ export const NO_FILTERS: CollegeFilters = {
   courseCodes: [],
 };
 
-export type IndexedCollege = ListedCollege & { foldedName: string };
+/** The colleges that hold every word: exact initials and names, then partial initials, then the rest. */
+function holdingAll(colleges: readonly IndexedCollege[], words: readonly string[]) {
+  const terms = words.map((word) => {
+    const { whole, part } = (FILLER_WORDS.includes(word) ? null : initialsPatterns(word)) ?? {};
+    const partCounts = words.length > 1 || word.length >= MIN_PARTIAL_INITIALS;
+    return { start: ` ${word}`, inName: wordPattern(word), whole, part: partCounts ? part : whole };
+  });
+  const typed = new Set(words.map(usualSpelling));
+  const isTyped = (name: string[]) => name.length > 0 && name.every((word) => typed.has(word));
 
-const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
-
-/** Sorted by name, whatever its case and punctuation, and namesakes by place. */
-export const indexColleges = (colleges: readonly ListedCollege[]): IndexedCollege[] =>
-  colleges
-    .map((college) => ({ ...college, foldedName: foldText(college.name) }))
-    .sort(
-      (a, b) =>
-        compare(a.foldedName, b.foldedName) ||
-        compare(a.city ?? a.state, b.city ?? b.state) ||
-        compare(a.id, b.id)
+  const exact: IndexedCollege[] = [];
+  const partial: IndexedCollege[] = [];
+  const others: IndexedCollege[] = [];
+  for (const college of colleges) {
+    const { foldedName, otherWords, initials, fullNames } = college;
+    const holdsAll = terms.every(
+      ({ start, inName, part }) =>
+        otherWords.includes(start) || inName.test(foldedName) || part?.test(initials)
     );
+    if (!holdsAll) continue;
+    if (fullNames.some(isTyped) || terms.some(({ whole }) => whole?.test(initials))) {
+      exact.push(college);
+    } else if (terms.some(({ part }) => part?.test(initials))) partial.push(college);
+    else others.push(college);
+  }
+  return [...exact, ...partial, ...others];
+}
+
+/** Finds colleges by name, alias, initials, city, state or MCC's code. A short search finds all. */
+export function searchColleges(
+  colleges: readonly IndexedCollege[],
+  search: string
+): readonly IndexedCollege[] {
+  if (search.trim().length < MIN_SEARCH_LENGTH) return colleges;
+  // "B J" and "B.J." are both the initials "bj".
+  const typed = foldText(search)
+    .replace(/(?<=(?:^| )[a-z]) (?=[a-z](?: |$))/g, '')
+    .split(' ');
+  const found = holdingAll(colleges, typed);
+  if (found.length > 0) return found;
+  const telling = withoutFillers(typed).filter(
+    (word) => !GENERAL_WORDS.includes(usualSpelling(word))
+  );
+  return telling.length > 0 && telling.length < typed.length ? holdingAll(colleges, telling) : [];
+}
 
 export function filterColleges(colleges: readonly IndexedCollege[], filters: CollegeFilters) {
   const { search, states, managements, courseCodes } = filters;
-  const matches = matchesFoldedWords(search.trim().length < MIN_SEARCH_LENGTH ? '' : search);
-  return colleges.filter(
+  return searchColleges(colleges, search).filter(
     (college) =>
       (states.length === 0 || states.includes(college.state)) &&
       (managements.length === 0 || managements.includes(college.management ?? 'unknown')) &&
-      (courseCodes.length === 0 ||
-        courseCodes.some((code) => college.courseCodes.includes(code))) &&
-      matches(college.foldedName)
+      (courseCodes.length === 0 || courseCodes.some((code) => college.courseCodes.includes(code)))
   );
 }

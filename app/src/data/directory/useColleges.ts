@@ -6,7 +6,8 @@ import { useServices } from '~/data/useServices';
 
 import type { Seat } from './closingRanks';
 import { readCollege, readColleges, readRankedColleges } from './college';
-import { indexColleges } from './collegeSearch';
+import { indexColleges } from './collegeIndex';
+import { readCosts } from './costs';
 import { placingOf } from './placing';
 import { cacheQuery } from './useDirectory';
 
@@ -16,6 +17,18 @@ export function useColleges() {
     ...cacheQuery('colleges'),
     queryFn: async () => indexColleges(await readColleges(directoryDb)),
     structuralSharing: false,
+  });
+}
+
+/** The colleges that look the same as this one. None until the list has been read. */
+export const useTwins = (id: string) =>
+  useColleges().data?.find((college) => college.id === id)?.twins ?? [];
+
+export function useCosts(collegeId: string) {
+  const { directoryDb } = useServices();
+  return useQuery({
+    ...cacheQuery('costs', collegeId),
+    queryFn: () => readCosts(directoryDb, collegeId),
   });
 }
 

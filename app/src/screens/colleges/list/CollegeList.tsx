@@ -5,15 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '@mcg/core';
 
 import { DirectoryBanners } from '~/components/DirectoryBanners';
-import { Text } from '~/components/Text';
+import { LiveText } from '~/components/LiveText';
 import { SearchBox } from '~/components/TextField';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
-import {
-  type CollegeFilters,
-  type IndexedCollege,
-  NO_FILTERS,
-  filterColleges,
-} from '~/data/directory/collegeSearch';
+import type { IndexedCollege } from '~/data/directory/collegeIndex';
+import { type CollegeFilters, NO_FILTERS, filterColleges } from '~/data/directory/collegeSearch';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { useColleges } from '~/data/directory/useColleges';
 import { useDirectorySync } from '~/data/directory/useDirectory';
@@ -76,9 +72,9 @@ export function CollegeList({ directory }: { directory: CachedDirectory }) {
           <View style={styles.header}>
             <FilterChips directory={directory} filters={filters} onChange={change} />
             <DirectoryBanners />
-            <Text size="small" color="quiet" aria-live="polite">
+            <LiveText size="small" color="quiet">
               {formatCount(shown.length, 'college')}
-            </Text>
+            </LiveText>
           </View>
         }
         ListEmptyComponent={

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CollegeFacts } from '@mcg/core';
-
 import { Card } from '~/components/Card';
 import { Row } from '~/components/Row';
 import { Tag } from '~/components/Tag';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
+import { CodeAndDegrees } from '~/components/TwinNote';
+import type { IndexedCollege } from '~/data/directory/collegeIndex';
 import { managementLabel, placeLabel } from '~/data/directory/labels';
 import { metrics } from '~/styles/theme';
 
-export const CollegeRow = memo(function CollegeRow({ college }: { college: CollegeFacts }) {
+export const CollegeRow = memo(function CollegeRow({ college }: { college: IndexedCollege }) {
   const navigation = useNavigation();
   return (
     <Tappable onPress={() => navigation.navigate('College', { id: college.id })} style={styles.row}>
@@ -26,6 +26,7 @@ export const CollegeRow = memo(function CollegeRow({ college }: { college: Colle
           </Text>
           {college.management && <Tag label={managementLabel(college.management)} />}
         </Row>
+        {college.twins.length > 0 && <CodeAndDegrees college={college} />}
       </Card>
     </Tappable>
   );
