@@ -32,7 +32,7 @@ it.runIf(hasRealData)('the known estimates come out of the downloaded cache', as
     const { counts, rows } = await readEstimate(db, search, { show: 'all', after: null, limit: 3 });
     expect(counts, JSON.stringify(asked)).toEqual(expected);
     expect(
-      rows.map(({ college, course, ...row }) => ({
+      rows.map(({ college, course, otherClosingRank, ...row }) => ({
         ...row,
         mark: markOf(search.rank, row.closingRank),
       }))

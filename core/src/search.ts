@@ -30,15 +30,25 @@ export const candidateSchema = z.object({
 });
 export type Candidate = z.infer<typeof candidateSchema>;
 
-/** An empty `states`, `managements` or `courseCodes` means all. */
+/** An empty list means all. A seat has to pass every list. */
+export const searchFiltersSchema = z.object({
+  states: keysSchema.default([]),
+  managements: z.array(z.enum(MANAGEMENT_FILTERS)).max(MAX_FILTER_VALUES).default([]),
+  specialties: keysSchema.default([]),
+  degrees: keysSchema.default([]),
+  courseCodes: keysSchema.default([]),
+});
+export type SearchFilters = z.infer<typeof searchFiltersSchema>;
+
 export const searchSchema = candidateSchema.extend({
   rank: rankSchema,
   year: yearSchema,
-  states: keysSchema.default([]),
-  managements: z.array(z.enum(MANAGEMENT_FILTERS)).max(MAX_FILTER_VALUES).default([]),
-  courseCodes: keysSchema.default([]),
+  ...searchFiltersSchema.shape,
 });
 export type Search = z.infer<typeof searchSchema>;
+
+export const ROW_FILTERS = ['all', 'well', 'within', 'near'] as const;
+export type RowFilter = (typeof ROW_FILTERS)[number];
 
 const NAME_LENGTH = `Use 1 to ${MAX_SEARCH_NAME_LENGTH} characters`;
 

@@ -8,6 +8,14 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+const WORDS = [
+  'An estimate, not a prediction or guarantee of admission or seat allotment. The ',
+  'official counselling notices',
+  ' are final.',
+] as const;
+
+export const DISCLAIMER = WORDS.join('');
+
 /** Stands wherever a mark does. The whole banner opens the official notices. */
 export function Disclaimer() {
   const { colors } = useAppearance();
@@ -19,11 +27,11 @@ export function Disclaimer() {
       style={[styles.banner, { backgroundColor: colors.infoTint }]}
     >
       <Text size="tiny" color="info" style={styles.text}>
-        An estimate, not a prediction or guarantee of admission or seat allotment. The{' '}
+        {WORDS[0]}
         <Text size="tiny" weight="bold" color="info" style={styles.link}>
-          official counselling notices
-        </Text>{' '}
-        are final.
+          {WORDS[1]}
+        </Text>
+        {WORDS[2]}
       </Text>
       <Icon name="external-link" size={16} color="info" />
     </Tappable>

@@ -1,6 +1,11 @@
-import type { Mark } from '~/data/directory/marks';
+import { StyleSheet, View } from 'react-native';
+
+import type { Step } from '~/data/directory/marks';
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
 
 import { Tag } from './Tag';
+import { Text } from './Text';
 
 const TAGS = {
   within: { label: 'Within previous closing rank', brief: 'Within', tone: 'good', icon: 'check' },
@@ -8,8 +13,38 @@ const TAGS = {
   out: { label: 'Out of reach', brief: 'Out of reach', tone: 'quiet', icon: 'minus' },
 } as const;
 
-/** `brief` is for a table cell or a crowded row. */
-export function MarkTag({ mark, brief = false }: { mark: Mark; brief?: boolean }) {
+/** The only solid tag, so that it stands out from Within in a long list. */
+function WellTag() {
+  const { colors } = useAppearance();
+  return (
+    <View style={[styles.well, { backgroundColor: colors.good }]}>
+      <Text size="tiny" weight="bold" style={{ color: colors.background }}>
+        Well within
+      </Text>
+    </View>
+  );
+}
+
+/** `brief` is for a table cell or a crowded row. In full, Well within is a second tag. */
+export function MarkTag({ mark, brief = false }: { mark: Step; brief?: boolean }) {
+  if (mark === 'well') {
+    return (
+      <>
+        {!brief && <MarkTag mark="within" />}
+        <WellTag />
+      </>
+    );
+  }
   const tag = TAGS[mark];
   return <Tag label={brief ? tag.brief : tag.label} tone={tag.tone} icon={tag.icon} />;
 }
+
+const styles = StyleSheet.create({
+  well: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: 7,
+    paddingVertical: 3,
+    borderRadius: metrics.tagRadius,
+  },
+});

@@ -17,6 +17,8 @@ export interface PickerOption<Value extends string> {
   value: Value;
   label: string;
   detail?: string;
+  /** Other words by which the search box finds it. */
+  keywords?: string;
   /** Neighbouring options of one group stand under its name. */
   group?: string;
 }
@@ -38,7 +40,9 @@ export function PickerSheet<Value extends string>(props: PickerSheetProps<Value>
   const [refused, setRefused] = useState(false);
   const searchable = options.length >= SEARCHABLE_FROM;
   const matches = matchesWords(search);
-  const shown = options.filter(({ label, group = '' }) => matches(`${group} ${label}`));
+  const shown = options.filter(({ label, group = '', keywords = '' }) =>
+    matches(`${group} ${label} ${keywords}`)
+  );
 
   function change(next: Value[]) {
     const tooMany = limit !== undefined && next.length > limit.count;

@@ -1,6 +1,7 @@
 import { BUILT_IN_QUOTAS, DEFAULT_QUOTAS, STUDENT_CATEGORIES } from '@mcg/core';
 
 import { estimableQuotas } from '~/data/directory/closingRanks';
+import { courseWords } from '~/data/directory/courses';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { byDegreeAndName, courseLabel, managementLabel, quotaLabel } from '~/data/directory/labels';
 
@@ -11,9 +12,12 @@ export const managementOptions = ({ managements }: CachedDirectory) =>
   managements.map((management) => ({ value: management, label: managementLabel(management) }));
 
 export const courseOptions = ({ courses }: CachedDirectory) =>
-  [...courses]
-    .sort(byDegreeAndName)
-    .map((course) => ({ value: course.code, label: courseLabel(course), group: course.degree }));
+  [...courses].sort(byDegreeAndName).map((course) => ({
+    value: course.code,
+    label: courseLabel(course),
+    keywords: courseWords(course),
+    group: course.degree,
+  }));
 
 export const CATEGORY_OPTIONS = STUDENT_CATEGORIES.map((value) => ({ value, label: value }));
 

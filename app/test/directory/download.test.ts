@@ -5,7 +5,7 @@ import { searchSchema } from '@mcg/core';
 import { readColleges } from '~/data/directory/college';
 import { readDirectory } from '~/data/directory/directory';
 import { createDownloader } from '~/data/directory/download';
-import { countMatches } from '~/data/directory/estimate';
+import { countMatches } from '~/data/directory/matches';
 import { openServices } from '~/data/services';
 
 import { emptyCache } from '../support/cache';

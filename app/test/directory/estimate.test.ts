@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { SEAT_CATEGORIES, STUDENT_CATEGORIES, searchSchema } from '@mcg/core';
 
 import { readComparison } from '~/data/directory/comparison';
-import { MATCH_FILTERS, readEstimate } from '~/data/directory/estimate';
+import { readEstimate } from '~/data/directory/estimate';
 import { markOf } from '~/data/directory/marks';
 import { findWiderSearches } from '~/data/directory/widerSearches';
 
@@ -49,7 +49,10 @@ async function readAll(db, search, show, limit) {
   for (let page = first; page.rows.length === limit; rows.push(...page.rows)) {
     page = await readEstimate(db, search, { show, after: rows.at(-1), limit });
   }
-  return { counts: first.counts, rows: rows.map(({ college, course, ...cutoff }) => cutoff) };
+  return {
+    counts: first.counts,
+    rows: rows.map(({ college, course, otherClosingRank, ...cutoff }) => cutoff),
+  };
 }
 
 // Few closing ranks, so that ties are common, and ranks on each side of both their boundaries.
@@ -84,6 +87,8 @@ const anySearch = fc.record({
   quotas: fc.subarray(QUOTAS, { minLength: 1 }),
   states: mostlyAll(['Kerala', 'Goa']),
   managements: mostlyAll(['government', 'private', 'unknown']),
+  specialties: fc.constant([]),
+  degrees: fc.constant([]),
   courseCodes: mostlyAll(COURSES),
 });
 
@@ -91,7 +96,7 @@ it('lists, counts, marks and pages as a naive statement of the rule does', async
   const seen = { within: 0, near: 0 };
   const views = fc.tuple(
     anySearch,
-    fc.constantFrom(...MATCH_FILTERS),
+    fc.constantFrom('all', 'within', 'near'),
     fc.integer({ min: 1, max: 9 })
   );
   await fc.assert(

@@ -10,6 +10,7 @@ const directory = {
   managements: [],
   quotas: ['State ~ 50%'],
   years: [2024, 2023],
+  defaultYear: 2024,
   updatedAt: '',
   sample: false,
 };
@@ -24,6 +25,8 @@ it('gives an address of a rank alone the defaults and the latest year', () => {
     quotas: DEFAULT_QUOTAS,
     states: [],
     managements: [],
+    specialties: [],
+    degrees: [],
     courseCodes: [],
   });
 });
@@ -38,6 +41,8 @@ it('reads back every search that it writes', () => {
     quotas: fc.subarray(['DNB', ...directory.quotas], { minLength: 1 }),
     states: fc.subarray(directory.states),
     managements: fc.subarray(['private', 'unknown']),
+    specialties: fc.constant([]),
+    degrees: fc.constant([]),
     courseCodes: fc.subarray(['MD-A']),
   });
   fc.assert(

@@ -1,17 +1,24 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Keyboard, KeyboardAvoidingView, Linking, Modal } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Linking } from 'react-native';
 
 import { MAX_SAVED_SEARCHES, newSavedSearchSchema } from '@mcg/core';
 
-import { launch, returnToForeground, signedInPhone, tap, type } from '../support/launch';
+import {
+  launch,
+  overlayInFront,
+  pressBack,
+  returnToForeground,
+  signedInPhone,
+  tap,
+  type,
+} from '../support/launch';
 import { contentWithRanks } from '../support/ranks';
 
 const twoCategories = (version?) =>
   contentWithRanks([{ closingRank: 1000 }, { category: 'SC', closingRank: 9000 }], version);
 const see = async (text) => expect(await screen.findByText(text)).toBeVisible();
 const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
-const pressBack = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 const planA = newSavedSearchSchema.parse({ name: 'Plan A', rank: 900, year: 2024 });
 
 async function openAt(path, { prepare = (_phone) => undefined, ...options } = {}) {
@@ -81,7 +88,7 @@ it('closes the keyboard on Back, then the course filter, and stays on the form',
 it('lifts the course filter’s options and buttons above the keyboard', async () => {
   await openAt('rank-scope');
   await tap('All courses', 'switch');
-  const lifted = screen.UNSAFE_getByType(Modal).findByType(KeyboardAvoidingView);
+  const lifted = overlayInFront().findByType(KeyboardAvoidingView);
   expect(within(lifted).getByText('MD Paediatrics')).toBeVisible();
   expect(within(lifted).getByText('Done')).toBeVisible();
 });
@@ -90,7 +97,7 @@ it('closes the keyboard on Back, then Save search, and stays on the results', as
   await openAt('rank-scope/results?rank=900');
   await tap('Save search');
   await type('Name', 'Plan');
-  const lifted = screen.UNSAFE_getByType(Modal).findByType(KeyboardAvoidingView);
+  const lifted = overlayInFront().findByType(KeyboardAvoidingView);
   expect(within(lifted).getByLabelText('Name')).toBeVisible();
   expect(within(lifted).getByText('Save')).toBeVisible();
   jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
@@ -193,12 +200,12 @@ it('names preset filters beside Estimate, since their fields can be out of sight
 it('sets a picker aside while another screen is in front', async () => {
   await openAt('rank-scope');
   await tap(/^States/);
-  expect(screen.UNSAFE_queryByType(Modal)).not.toBeNull();
+  expect(overlayInFront()).not.toBeNull();
   await act(async () => {
     for (const [, follow] of jest.mocked(Linking.addEventListener).mock.calls.slice(-1)) {
       follow({ url: 'medicalcollegeguide://profile' });
     }
   });
   await see('Sign out');
-  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  expect(overlayInFront()).toBeNull();
 });

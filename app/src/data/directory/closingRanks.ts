@@ -46,6 +46,12 @@ export const closingRanks = (counted: Counted, where: Sql): Sql => sql`(
   GROUP BY year, college_id, course_code, quota
 )`;
 
+/** For a row of `closingRanks` named `seat`, the same seat's closing rank in another year. */
+export const closingRankIn = (counted: Counted, year: number): Sql => sql`(
+  SELECT max(closing_rank) FROM cutoffs WHERE ${counts(counted)}
+    AND (year, college_id, course_code, quota) = (${year}, seat.college_id, seat.course_code, seat.quota)
+)`;
+
 export const EVERY_YEAR = sql`year IN (SELECT year FROM years)`;
 
 /**

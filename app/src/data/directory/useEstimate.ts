@@ -6,21 +6,25 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 
-import type { Candidate, Search } from '@mcg/core';
+import type { Candidate, RowFilter, Search } from '@mcg/core';
 
 import type { Database } from '~/data/storage/Database';
 import { useServices } from '~/data/useServices';
 
 import type { Seat } from './closingRanks';
 import { readComparison } from './comparison';
-import { FIRST_PAGE_ROWS, type Match, type MatchFilter, readEstimate } from './estimate';
+import { readCourseCounts } from './courseCounts';
+import { type Match, readEstimate } from './estimate';
+import type { WellFrom } from './marks';
+import type { Scope } from './matches';
 import { cacheQuery } from './useDirectory';
 import { findWiderSearches } from './widerSearches';
 
+const FIRST_PAGE_ROWS = 20;
 const LATER_PAGE_ROWS = 250;
 const rowsAfter = (row: Match | null) => (row ? LATER_PAGE_ROWS : FIRST_PAGE_ROWS);
 
-const estimateOptions = (db: Database, search: Search | undefined, show: MatchFilter) =>
+const estimateOptions = (db: Database, search: Search | undefined, show: RowFilter) =>
   infiniteQueryOptions({
     ...cacheQuery('estimate', search, show),
     queryFn: search
@@ -34,7 +38,7 @@ const estimateOptions = (db: Database, search: Search | undefined, show: MatchFi
   });
 
 /** A change of `show` keeps the rows until the next ones come, so mount this anew for each search. */
-export function useEstimate(search: Search, show: MatchFilter) {
+export function useEstimate(search: Search, show: RowFilter) {
   const { directoryDb } = useServices();
   return useInfiniteQuery({
     ...estimateOptions(directoryDb, search, show),
@@ -46,6 +50,14 @@ export function useEstimate(search: Search, show: MatchFilter) {
 export function useEstimateAhead(search: Search | undefined): void {
   const { directoryDb } = useServices();
   useInfiniteQuery({ ...estimateOptions(directoryDb, search, 'all'), notifyOnChangeProps: [] });
+}
+
+export function useCourseCounts(scope: Scope | null, wellFrom: WellFrom = null) {
+  const { directoryDb } = useServices();
+  return useQuery({
+    ...cacheQuery('courseCounts', scope, wellFrom),
+    queryFn: scope ? () => readCourseCounts(directoryDb, scope, wellFrom) : skipToken,
+  });
 }
 
 export function useWiderSearches(search: Search, years: readonly number[]) {

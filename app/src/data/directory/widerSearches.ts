@@ -2,7 +2,8 @@ import type { Search } from '@mcg/core';
 
 import type { Database } from '~/data/storage/Database';
 
-import { countMatches } from './estimate';
+import { ALL_COURSES } from './courses';
+import { countMatches } from './matches';
 
 interface WiderSearch {
   label: string;
@@ -28,10 +29,10 @@ export async function findWiderSearches(
   const oneChange = await withMatches([
     ['All states', { states: [] }],
     ['Any management', { managements: [] }],
-    ['All courses', { courseCodes: [] }],
+    ['All courses', ALL_COURSES],
     ['Include stray rounds', { stray: true }],
     [`Data of ${otherYear ?? search.year}`, { year: otherYear ?? search.year }],
   ]);
   if (oneChange.length > 0) return oneChange;
-  return withMatches([['Clear filters', { states: [], managements: [], courseCodes: [] }]]);
+  return withMatches([['Clear filters', { states: [], managements: [], ...ALL_COURSES }]]);
 }

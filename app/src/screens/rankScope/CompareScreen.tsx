@@ -18,7 +18,15 @@ import { TICK_TO_COMPARE, describeCoverage } from './wording';
 
 const TITLE = 'Compare';
 
-function Comparison({ search, seats, years }: { search: Search; seats: Seat[]; years: number[] }) {
+function Comparison({
+  search,
+  seats,
+  directory,
+}: {
+  search: Search;
+  seats: Seat[];
+  directory: CachedDirectory;
+}) {
   const { data, error, refetch } = useComparison(search, seats);
   const usable = data?.filter(
     ({ quota, closings }) => search.quotas.includes(quota) && closings.length > 0
@@ -35,11 +43,15 @@ function Comparison({ search, seats, years }: { search: Search; seats: Seat[]; y
         <Text size="tiny" weight="bold">
           Rank {formatNumber(search.rank)}
         </Text>{' '}
-        · {describeCoverage(search)}
+        · {describeCoverage(search, directory)}
       </Text>
       {error && <ErrorState error={error} onRetry={refetch} />}
       {!error &&
-        (usable ? <CompareTable seats={usable} search={search} years={years} /> : <Skeleton />)}
+        (usable ? (
+          <CompareTable seats={usable} search={search} years={directory.years} />
+        ) : (
+          <Skeleton />
+        ))}
     </Screen>
   );
 }
@@ -51,7 +63,7 @@ export function CompareScreen({ route }: StackProps<'Compare'>) {
   function content(directory: CachedDirectory) {
     const { search, problem = TICK_TO_COMPARE } = readSearch(params, directory);
     if (!search || !seats) return <BadAddress title={TITLE} params={params} problem={problem} />;
-    return <Comparison search={search} seats={seats} years={directory.years} />;
+    return <Comparison search={search} seats={seats} directory={directory} />;
   }
   return <CutoffsGate title={TITLE}>{content}</CutoffsGate>;
 }

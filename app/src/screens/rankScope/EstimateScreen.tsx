@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
+import { ROW_FILTERS } from '@mcg/core';
+
 import type { CachedDirectory } from '~/data/directory/directory';
-import { MATCH_FILTERS } from '~/data/directory/estimate';
 import type { StackProps } from '~/navigation/types';
 
 import { readSearch } from './address';
@@ -17,7 +18,7 @@ function AddressedResults({
 }: StackProps<'Estimate'> & { directory: CachedDirectory }) {
   const { params, show, search, problem } = useMemo(() => {
     const { show: wanted = 'all', ...params } = route.params ?? {};
-    const show = MATCH_FILTERS.find((filter) => filter === wanted);
+    const show = ROW_FILTERS.find((filter) => filter === wanted);
     return { params, show, ...readSearch(params, directory) };
   }, [route.params, directory]);
 

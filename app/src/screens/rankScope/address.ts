@@ -2,12 +2,14 @@ import { z } from 'zod';
 
 import {
   BUILT_IN_QUOTAS,
+  type Candidate,
   MANAGEMENT_FILTERS,
   MAX_COMPARE_ROWS,
   MIN_COMPARE_ROWS,
   SEPARATE_MERIT_QUOTA,
   STUDENT_CATEGORIES,
   type Search,
+  candidateSchema,
   searchSchema,
   typedRankSchema,
 } from '@mcg/core';
@@ -93,9 +95,16 @@ export function readParams(params: SearchParams, directory: CachedDirectory) {
 /** The whole search of an address, or else what is wrong with it. */
 export function readSearch(params: SearchParams, directory: CachedDirectory) {
   const { fields, problems } = readParams(params, directory);
-  const read = searchSchema.safeParse({ year: directory.years[0], ...fields });
+  const read = searchSchema.safeParse({ year: directory.defaultYear, ...fields });
   const problem = problems[0] ?? read.error?.issues[0]?.message;
   return read.success && problem === undefined ? { search: read.data } : { problem };
+}
+
+/** The candidate of the search that led to a screen. Null when its address names none. */
+export function readCandidate(params: SearchParams, directory: CachedDirectory): Candidate | null {
+  const { rank, category, pwd, stray, quotas } = params;
+  const { fields, problems } = readParams({ rank, category, pwd, stray, quotas }, directory);
+  return fields.rank && problems.length === 0 ? candidateSchema.parse(fields) : null;
 }
 
 /** A seat's identity, in a list and in Compare's address. */

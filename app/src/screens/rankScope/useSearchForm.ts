@@ -15,7 +15,14 @@ const formSchema = typedSearchSchema.omit({ year: true });
 /** A null `year` follows the latest. */
 type Values = Omit<Search, 'rank' | 'year'> & { rank: string; year: number | null };
 
-const NO_FILTERS = { year: null, states: [], managements: [], courseCodes: [] };
+const NO_FILTERS = {
+  year: null,
+  states: [],
+  managements: [],
+  specialties: [],
+  degrees: [],
+  courseCodes: [],
+};
 const asTyped = (rank: number | null) => (rank === null ? '' : formatNumber(rank));
 
 /** The form follows the student's candidate, which other screens change too, and the address's preset. */

@@ -1,12 +1,14 @@
 import {
   BUILT_IN_QUOTAS,
   type Course,
-  LAST_REGULAR_ROUND,
   MAX_COMPARE_ROWS,
   MIN_COMPARE_ROWS,
   type Search,
+  isStrayRound,
 } from '@mcg/core';
 
+import { countedCutoffs } from '~/data/directory/closingRanks';
+import type { CachedDirectory } from '~/data/directory/directory';
 import { categoryLabel, courseLabel, managementLabel } from '~/data/directory/labels';
 
 export const TICK_TO_COMPARE = `Tick ${MIN_COMPARE_ROWS} to ${MAX_COMPARE_ROWS} rows to compare them`;
@@ -35,18 +37,28 @@ export const describeFilters = (
     .map(shortList)
     .join(' · ');
 
-export const describeRounds = (stray: boolean): string =>
-  stray ? 'All rounds, stray too' : `Rounds 1–${LAST_REGULAR_ROUND}`;
+/** `Rounds 1–3`, `Round 1` or `Rounds 1, 3`. */
+export function describeRounds(rounds: readonly number[]): string {
+  const [first = 0] = rounds;
+  if (rounds.length < 2) return rounds.length === 0 ? 'No regular round' : `Round ${first}`;
+  const isRun = rounds.every((round, index) => round === first + index);
+  return `Rounds ${isRun ? `${first}–${first + rounds.length - 1}` : rounds.join(', ')}`;
+}
+
+export const yearLabel = (year: number, { partialYears }: CachedDirectory): string =>
+  partialYears.includes(year) ? `${year} (partial)` : String(year);
 
 /** Which seats a search counts. A quota that staff declared is taken for a state's. */
-export function describeCoverage(search: Search): string {
-  const { year, quotas, stray } = search;
+export function describeCoverage(search: Search, directory: CachedDirectory): string {
+  const { year, quotas } = search;
+  const { lastRound } = countedCutoffs(search);
+  const rounds = directory.rounds[year]?.filter((round) => round <= lastRound) ?? [];
   const hasStateQuota = quotas.some((quota) => !BUILT_IN_QUOTAS.includes(quota));
   return [
-    `${year} data`,
+    `${yearLabel(year, directory)} data`,
     categoryLabel(search),
     `${quotas.join(', ')} ${quotas.length === 1 ? 'quota' : 'quotas'}`,
-    describeRounds(stray),
+    describeRounds(rounds) + (rounds.some(isStrayRound) ? ', stray too' : ''),
     hasStateQuota ? 'Other state counselling is not included' : 'State counselling is not included',
   ].join(' · ');
 }

@@ -12,7 +12,7 @@ import { quotaOptions } from '~/components/pickerOptions';
 import type { CachedDirectory } from '~/data/directory/directory';
 
 import type { SearchForm } from '../useSearchForm';
-import { describeRounds, shortList } from '../wording';
+import { shortList } from '../wording';
 
 export function MoreOptions({ form, directory }: { form: SearchForm; directory: CachedDirectory }) {
   const [open, setOpen] = useState(false);
@@ -29,7 +29,7 @@ export function MoreOptions({ form, directory }: { form: SearchForm; directory: 
         </Tappable>
         {!open && (
           <Text size="small" color="quiet" style={styles.summary}>
-            {shortList(quotas) || 'No quota'} · {describeRounds(stray)}
+            {shortList(quotas) || 'No quota'} · {stray ? 'With' : 'No'} stray rounds
           </Text>
         )}
       </View>

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type Search, formatNumber } from '@mcg/core';
+import { type RowFilter, type Search, formatNumber } from '@mcg/core';
 
 import { IconButton } from '~/components/Button';
 import { Notice } from '~/components/Notice';
@@ -11,7 +11,7 @@ import { Screen } from '~/components/Screen';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
 import { useEntitled } from '~/data/account/useStudent';
 import type { CachedDirectory } from '~/data/directory/directory';
-import type { Match, MatchFilter } from '~/data/directory/estimate';
+import type { Match } from '~/data/directory/estimate';
 import { useEstimate } from '~/data/directory/useEstimate';
 import { useSavedSearchChanges } from '~/data/savedSearches';
 import type { StackProps } from '~/navigation/types';
@@ -28,7 +28,7 @@ import { ResultsHeader } from './ResultsHeader';
 
 interface ResultsProps {
   search: Search;
-  show: MatchFilter;
+  show: RowFilter;
   directory: CachedDirectory;
 }
 
@@ -124,7 +124,7 @@ export function Results({ search, show, directory }: ResultsProps) {
         ListHeaderComponent={
           <ResultsHeader
             search={search}
-            courses={directory.courses}
+            directory={directory}
             counts={counts}
             show={show}
             onShow={(filter) =>

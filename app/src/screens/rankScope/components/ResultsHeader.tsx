@@ -1,6 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type Course, MIN_COMPARE_ROWS, type Search, formatCount, formatNumber } from '@mcg/core';
+import {
+  MIN_COMPARE_ROWS,
+  type RowFilter,
+  type Search,
+  formatCount,
+  formatNumber,
+} from '@mcg/core';
 
 import { IconButton } from '~/components/Button';
 import { ChipChoice } from '~/components/Chip';
@@ -8,7 +14,8 @@ import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { Disclaimer } from '~/components/Disclaimer';
 import { Row } from '~/components/Row';
 import { Heading, Text } from '~/components/Text';
-import type { MatchCounts, MatchFilter } from '~/data/directory/estimate';
+import type { CachedDirectory } from '~/data/directory/directory';
+import type { StepCounts } from '~/data/directory/marks';
 import { metrics } from '~/styles/theme';
 
 import { toParams } from '../address';
@@ -23,15 +30,15 @@ const FILTERS = [
 
 interface ResultsHeaderProps {
   search: Search;
-  courses: readonly Course[];
-  counts: MatchCounts | null | undefined;
-  show: MatchFilter;
-  onShow: (show: MatchFilter) => void;
+  directory: CachedDirectory;
+  counts: Omit<StepCounts, 'well'> | null | undefined;
+  show: RowFilter;
+  onShow: (show: RowFilter) => void;
 }
 
-export function ResultsHeader({ search, courses, counts, show, onShow }: ResultsHeaderProps) {
+export function ResultsHeader({ search, directory, counts, show, onShow }: ResultsHeaderProps) {
   const edit = useEditSearch();
-  const filters = describeFilters(search, courses);
+  const filters = describeFilters(search, directory.courses);
   return (
     <View style={styles.header}>
       <Disclaimer />
@@ -47,7 +54,7 @@ export function ResultsHeader({ search, courses, counts, show, onShow }: Results
             </Text>
           )}
           <Text size="tiny" color="quiet">
-            {describeCoverage(search)}
+            {describeCoverage(search, directory)}
           </Text>
         </View>
       )}
