@@ -7,7 +7,7 @@ const timeouts = { testTimeout: 60_000, hookTimeout: 120_000 };
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'core', include: ['core/test/**/*.test.ts'] } },
+      { test: { name: 'core', include: ['{core,scripts}/test/**/*.test.ts'] } },
       {
         test: {
           name: 'server',
