@@ -2,11 +2,16 @@ import { readdir, stat } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 
 export const MEGABYTE = 1024 * 1024;
-/** For all the files of one import together, which are held in memory. */
+/** For all the tables of one import together, which are held in memory. */
 export const MAX_IMPORT_BYTES = 50 * MEGABYTE;
+/** For each PDF. MCC's longest results have under 6,000 pages. */
+export const MAX_PDF_BYTES = 150 * MEGABYTE;
+export const MAX_PDF_PAGES = 12_000;
+
+export const isPdf = (path: string): boolean => extname(path).toLowerCase() === '.pdf';
 
 /** Older workbooks are read too, only to tell staff how to save them. */
-const TABLE_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx', '.xlsm', '.xls', '.ods'];
+const TABLE_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx', '.xlsm', '.xls', '.ods', '.pdf'];
 /** Hidden files, and the lock file that Excel keeps beside an open workbook. */
 const NOT_DATA = /^(\.|~\$)/;
 /** What an earlier import wrote beside its class list. It would pass for a class list itself. */
@@ -28,12 +33,15 @@ async function statOf(path: string) {
   }
 }
 
-function refuseOversize(files: readonly InputFile[]): void {
+function refuseOversize(all: readonly InputFile[]): void {
+  const pdf = all.find(({ path, size }) => isPdf(path) && size > MAX_PDF_BYTES);
+  if (pdf) throw new Error(`${pdf.path}: a PDF may have at most ${MAX_PDF_BYTES / MEGABYTE} MB.`);
+  const files = all.filter(({ path }) => !isPdf(path));
   const total = files.reduce((sum, { size }) => sum + size, 0);
   if (total <= MAX_IMPORT_BYTES) return;
   const largest = files.reduce((a, b) => (b.size > a.size ? b : a));
   throw new Error(
-    `One import takes at most ${MAX_IMPORT_BYTES / MEGABYTE} MB, and this is ` +
+    `One import takes at most ${MAX_IMPORT_BYTES / MEGABYTE} MB of tables, and this is ` +
       `${Math.ceil(total / MEGABYTE)} MB (the largest file is ${largest.path}). ` +
       'Import one year at a time.'
   );
@@ -55,7 +63,7 @@ export async function listFiles(paths: readonly string[]) {
         if (PASSWORDS.test(name))
           notes.push(`${inside} still holds passwords. Hand them out, then delete it.`);
         else if (found?.isFile()) files.push({ path: inside, size: found.size, named: false });
-        else notes.push(`Passed over ${inside}: not a CSV, TSV or XLSX file.`);
+        else notes.push(`Passed over ${inside}: not a CSV, TSV, XLSX or PDF file.`);
       }
     }
   }

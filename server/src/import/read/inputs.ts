@@ -7,8 +7,9 @@ import type { Kinds as ImportKinds } from '../kinds';
 import { type Place, Problems, messageOf } from '../problems';
 import type { Kinds, ValuesOf } from './columns';
 import { readDelimited } from './delimited';
-import { listFiles } from './files';
+import { isPdf, listFiles } from './files';
 import { ratingOf, readHeader } from './header';
+import { NotAResult } from './pdf/resultRows';
 import type { Sheet } from './sheet';
 import { type TableOptions, readTable } from './table';
 
@@ -23,8 +24,10 @@ export interface ReadOptions extends TableOptions {
 
 const WORKBOOK = /^\.(xls.?|ods)$/i;
 
-async function readSheets(path: string, kinds: Kinds): Promise<Sheet[]> {
+async function readSheets(path: string, kinds: Kinds, options: ReadOptions): Promise<Sheet[]> {
+  if (isPdf(path) && !kinds.allotments) throw new NotAResult('this command reads no PDF.');
   const bytes = await readFile(path);
+  if (isPdf(path)) return [await (await import('./pdf')).readResultPdf(path, bytes, options)];
   if (WORKBOOK.test(extname(path))) return (await import('./workbook')).readWorkbook(path, bytes);
   return [readDelimited(path, bytes, (cells) => ratingOf(readHeader(cells, kinds)))];
 }
@@ -45,9 +48,11 @@ export async function readInputs<Given extends Kinds>(
   for (const { path, named } of files) {
     let sheets;
     try {
-      sheets = await readSheets(path, kinds);
+      sheets = await readSheets(path, kinds, options);
     } catch (error) {
-      problems.inFile(path, messageOf(error));
+      if (error instanceof NotAResult && !named)
+        notes.push(`Passed over ${path}: ${error.message}`);
+      else problems.inFile(path, messageOf(error));
       continue;
     }
     let hasTable = false;

@@ -17,6 +17,8 @@ export interface Sheet extends Omit<Place, 'line'> {
   rows: SheetRow[];
   /** In a text file, an unquoted separator moves the rest of its row into the wrong columns. */
   isText?: boolean;
+  /** What staff are told about its reading. */
+  note?: string;
 }
 
 /** A sheet of cells that are in memory already. */

@@ -93,7 +93,7 @@ export function readTable(sheet: Sheet, kinds: Kinds, options: TableOptions, pro
   if (!found) return undefined;
   const { header, index, headings, line } = found;
   const { source } = sheet;
-  const notes: string[] = [];
+  const notes = sheet.note ? [sheet.note] : [];
   const table = { kind: header.kind, rows: [] as UntypedRow[], notes };
 
   let rows = dataRows(sheet, sheet.rows.slice(index + 1), headings, notes);
