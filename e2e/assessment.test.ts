@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 
 import type { Attempt } from '@mcg/core';
 
+import { reopenPart } from '../server/src/assessment/reopen';
 import { resetAssessment } from '../server/src/assessment/reset';
 import { signedIn } from '../server/test/api/client';
 import { type Phone, type PhoneOptions, accessViolations } from './support/phone';
@@ -11,11 +12,11 @@ const option = ({ page }: Phone, index: number) => page.getByRole('radio').nth(i
 const card = ({ page }: Phone, name: string) => page.getByRole('region', { name });
 const SAVED = /^Saved$/;
 
-/** Picks these options, for one question after another. */
+/** Picks these options from question 1 on, with one tap each, and ends at the question after. */
 async function answer(phone: Phone, ...indexes: number[]) {
   for (const [position, index] of indexes.entries()) {
-    if (position > 0) await phone.button('Next').click();
     await option(phone, index).click();
+    await phone.see(`Question ${position + 2} of`);
   }
 }
 
@@ -54,9 +55,9 @@ describeInBrowser('the timed assessment', ({ site, newPhone }) => {
       [2, 3],
       [1, 0],
     ] as const) {
+      await phone.button('Prev').click();
       await phone.see(`Question ${order} of 71`);
       expect(await option(phone, index).isChecked()).toBe(true);
-      if (order > 1) await phone.button('Prev').click();
     }
     await phone.see('3/71 answered');
   });
@@ -151,12 +152,58 @@ describeInBrowser('the timed assessment', ({ site, newPhone }) => {
     await phone.page.reload();
     await phone.see('2 answers did not count');
     expect(await accessViolations(phone.page)).toEqual([]);
-    await phone.button('OK').click();
     await phone.button('Start').click();
     await phone.see('Question 1 of 71');
+    expect(await phone.page.getByText('did not count').count()).toBe(0);
     await answer(phone, 4);
     await phone.see(SAVED);
     expect(await stored()).toEqual({ 'P1-Q1': '5' });
+  });
+
+  it('keeps the part after a lost reply to Start, and leads to the result after a reopening', async () => {
+    const { server } = site();
+    const student = await signedIn(server);
+    await student.submit(await student.start('P1'));
+    const phone = await newPhone({ width: 360, height: 740 });
+    await phone.signIn(student, 'assessment');
+    await phone.context.route('**/start', async (route) => {
+      await route.fetch();
+      await route.abort();
+    });
+    await phone.button('Start').click();
+    await phone.see('Your last Start was not confirmed');
+    await phone.context.unroute('**/start');
+    server.clock.advance(3_600_000);
+    await phone.page.reload();
+    await phone.button('Start').click();
+    await phone.page.getByRole('timer', { name: /^2[45]:\d\d left/ }).waitFor();
+
+    const tabs = await phone.page.getByRole('tablist', { name: 'Sections' }).getByRole('tab').all();
+    expect(tabs).toHaveLength(3);
+    for (const tab of tabs) {
+      const { x, width } = (await tab.boundingBox())!;
+      expect(x >= 0 && x + width <= 360).toBe(true);
+    }
+    await phone.button('Next').dblclick({ delay: 50 });
+    await option(phone, 0).dblclick({ delay: 50 });
+    await phone.see('Question 3 of 71');
+    // A key press stands for a screen reader's, which never moves on.
+    await option(phone, 1).press('Enter');
+    await phone.see('2/71 answered');
+    await phone.page.waitForTimeout(600);
+    await phone.see('Question 3 of 71');
+
+    await phone.button('Submit part').click();
+    await phone.button('Submit').click();
+    await phone.see('We could not prepare your result');
+    await reopenPart({ db: server.db, now: server.clock.now }, student.id, 'P2', 300_000);
+    await phone.open('profile');
+    await phone.see('Part 2 is running');
+    await phone.button('Sign out').click();
+    await phone.see('Signing out does not stop the timer');
+    await phone.button('Stay signed in').click();
+    await phone.button(/^Part 2 is running/).click();
+    await phone.see('2/71 answered');
   });
 
   it('keeps the options and Next in place on a small phone, and is accessible', async () => {
@@ -167,7 +214,6 @@ describeInBrowser('the timed assessment', ({ site, newPhone }) => {
       );
     const first = await places();
     await answer(phone, 2);
-    await phone.button('Next').click();
     expect(await places()).toEqual(first);
     await phone.tab('Working life').click();
     await phone.see('Question 56 of 71');

@@ -177,6 +177,34 @@ describe.each([
     await expect(api.startPart('P2')).rejects.toMatchObject(refusal('part_locked'));
   });
 
+  it('sets a new timer for a later try of a Start, until another phone has started', async () => {
+    const api = await signIn();
+    const lost = await api.startPart('P1', { key: 'phone', number: 1 });
+    backend.clock.advance(DAY_MS);
+    const seen = await api.startPart('P1', { key: 'phone', number: 2 });
+    expect(seen).toMatchObject({ id: lost.id, state: 'in_progress', startKey: 'phone' });
+    await api.startPart('P1');
+    backend.clock.advance(1000);
+    const later = await api.startPart('P1', { key: 'phone', number: 3 });
+    expect(later).toEqual({ ...seen, startKey: null });
+  });
+
+  it('reopens a part when the clock returns or staff ask, and ignores an older submit', async () => {
+    const { api, attempt } = await startPartOne();
+    const state = async () => (await api.attemptStatus(attempt.id)).state;
+    backend.clock.advance(DAY_MS);
+    expect(await state()).toBe('submitted');
+    backend.clock.advance(-DAY_MS);
+    expect(await state()).toBe('in_progress');
+
+    await api.submitAttempt(attempt.id, 0);
+    await backend.reopen(api.student, 'P1', 60_000);
+    const reopened = await api.submitAttempt(attempt.id, 0);
+    expect(reopened).toMatchObject({ state: 'in_progress', timesReopened: 1 });
+    expect((await api.attemptStatus(attempt.id)).endsAt).toBe(reopened.endsAt);
+    expect((await api.submitAttempt(attempt.id, 1)).state).toBe('submitted');
+  });
+
   it('keeps the latest pick, whatever the order of arrival', async () => {
     const { pick, picked } = await startPartOne();
     backend.clock.advance(5000);

@@ -52,6 +52,10 @@ const attemptSchema = z.object({
   endsAt: timestampSchema,
   /** Equal to `endsAt` when the time ran out. */
   submittedAt: timestampSchema.nullable(),
+  /** The key of the `StartTry` that set the timer, for as long as a later try would set it anew. */
+  startKey: z.string().nullable().default(null),
+  /** How often staff have reopened the part after it had closed. */
+  timesReopened: z.int().default(0),
   answeredCount: z.int(),
   answers: z.array(answerSchema),
 });
@@ -63,8 +67,17 @@ export const attemptListSchema = serverTimeSchema.extend({ items: z.array(attemp
 
 /** An attempt's state without its answers, which is cheap for a whole class to ask for at once. */
 export const attemptStatusSchema = attemptSchema
-  .pick({ state: true, submittedAt: true, answeredCount: true })
+  .pick({ state: true, submittedAt: true, endsAt: true, answeredCount: true })
+  .partial({ endsAt: true })
   .extend(serverTimeSchema.shape);
 export type AttemptStatus = z.infer<typeof attemptStatusSchema>;
 
 export const pickSchema = z.object({ optionKey: keySchema, savedAt: timestampSchema.optional() });
+
+/** A phone keeps one random key, and counts its tries up, until a reply to Start reaches it. */
+const startTrySchema = z.object({ key: keySchema, number: z.int32().positive() });
+export type StartTry = z.infer<typeof startTrySchema>;
+export const startSchema = z.object({ startTry: startTrySchema.optional() });
+
+/** The attempt's `timesReopened` when the student submitted. */
+export const submitSchema = z.object({ timesReopened: z.int().nonnegative().optional() });

@@ -2,6 +2,7 @@ import { createHttpApi } from '~/api/httpApi';
 
 import { createFakeServer } from '../../app/test/fake/fakeServer';
 import { smallContent } from '../../app/test/support/content';
+import { reopenPart } from '../../server/src/assessment/reopen';
 import { issueResetCode } from '../../server/src/auth/resetCodes';
 import { importPaths } from '../../server/src/import/importPaths';
 import { startTestServer } from '../../server/test/support/testServer';
@@ -24,6 +25,8 @@ export async function realBackend() {
     addStudent: server.addStudent,
     issueCode: async (student) =>
       (await issueResetCode(server.db, student, server.clock.now())).code,
+    reopen: ({ id }, partId, ms) =>
+      reopenPart({ db: server.db, now: server.clock.now }, id, partId, ms),
     close: server.close,
   };
 }
@@ -43,6 +46,7 @@ export async function fakeBackend() {
       return { ...account.user, password: account.password, account };
     },
     issueCode: async ({ account }) => (account.resetCode = 'ABCD-EFGH'),
+    reopen: ({ account }, partId, ms) => account.attempts.reopen(partId, ms),
     close: async () => undefined,
   };
 }

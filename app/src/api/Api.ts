@@ -13,6 +13,7 @@ import type {
   Result,
   SavedSearch,
   Session,
+  StartTry,
 } from '@mcg/core';
 
 /** The calls of one signed-in student. Each rejects with an `ApiError`. */
@@ -32,10 +33,10 @@ export interface StudentApi {
   assessment: () => Promise<Assessment>;
   attempts: () => Promise<Attempt[]>;
   attemptStatus: (attemptId: string) => Promise<AttemptStatus>;
-  startPart: (partId: PartId) => Promise<Attempt>;
+  startPart: (partId: PartId, startTry?: StartTry) => Promise<Attempt>;
   saveAnswer: (answer: Answer) => Promise<void>;
-  submitAttempt: (attemptId: string) => Promise<Attempt>;
-  /** Null before Part 2 is submitted. */
+  submitAttempt: (attemptId: string, timesReopened?: number) => Promise<Attempt>;
+  /** Null until both parts are submitted. */
   result: () => Promise<Result | null>;
 }
 

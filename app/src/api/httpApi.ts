@@ -76,8 +76,8 @@ function createStudentApi({ raw, read, command }: ReturnType<typeof createCaller
     attempts: async () => (await read(attemptListSchema, { url: '/attempts' })).items,
     attemptStatus: (attemptId) =>
       read(attemptStatusSchema, { url: `/attempts/${segment(attemptId)}` }),
-    startPart: async (partId) =>
-      (await read(attemptReplySchema, post(`/assessment/${partId}/start`))).attempt,
+    startPart: async (partId, startTry) =>
+      (await read(attemptReplySchema, post(`/assessment/${partId}/start`, { startTry }))).attempt,
     async saveAnswer({ attemptId, questionId, optionKey, savedAt }) {
       await read(serverTimeSchema, {
         method: 'PUT',
@@ -85,8 +85,13 @@ function createStudentApi({ raw, read, command }: ReturnType<typeof createCaller
         data: { optionKey, savedAt },
       });
     },
-    submitAttempt: async (attemptId) =>
-      (await read(attemptReplySchema, post(`/attempts/${segment(attemptId)}/submit`))).attempt,
+    submitAttempt: async (attemptId, timesReopened) =>
+      (
+        await read(
+          attemptReplySchema,
+          post(`/attempts/${segment(attemptId)}/submit`, { timesReopened })
+        )
+      ).attempt,
     result: () =>
       read(resultSchema, { url: '/result' }).catch((error: unknown) => {
         if (failedWith(error, 'not_found')) return null;

@@ -1,3 +1,5 @@
+import { refusalsToShow } from '~/data/assessment/records';
+
 import { MINUTE, PART, SLOWEST_RETRY, begun, pass, runApp, storedPicks } from '../support/sitting';
 
 beforeEach(() => jest.useFakeTimers());
@@ -174,4 +176,14 @@ describe('a second device', () => {
     await again.sitting.forgetRefused(again.sitting.read().refused);
     expect((await again.restart()).sitting.read().refused).toEqual([]);
   });
+});
+
+it('tells of answers lost to a reset only until the student starts again', async () => {
+  const { account, app } = await begun();
+  account.attempts.reset();
+  await app.pick(1, '1');
+  await pass(1000);
+  expect(refusalsToShow(app.sitting.read())).toMatchObject([{ refusal: 'not_found' }]);
+  await app.sitting.start('P1');
+  expect((await app.restart()).sitting.read().refused).toEqual([]);
 });

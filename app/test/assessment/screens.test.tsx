@@ -1,10 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import * as option from '~/components/Option';
 
-import { launch, returnToForeground, signedInPhone, tap } from '../support/launch';
+import { launch, pressBack, returnToForeground, signedInPhone, tap } from '../support/launch';
 import { storedPicks } from '../support/sitting';
 
 const see = (text) => screen.findByText(text);
@@ -17,7 +17,18 @@ async function inPartOne() {
   return { ...phone, attempt, app };
 }
 
+// Fake timers spare the tests the waits for the timer, for moving on and for the tap guard.
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const GUARD_MS = 400;
+const SHOW_PICK_MS = 350;
+
+async function pickAndMoveOn(name = 'Agree') {
+  await tap(name, 'radio');
+  await wait(SHOW_PICK_MS);
+  await wait(GUARD_MS);
+}
 
 it('does not redraw the question when the timer ticks', async () => {
   const drawn = jest.spyOn(option, 'Option');
@@ -37,14 +48,53 @@ it('does not redraw the question when the timer ticks', async () => {
 
 it('closes the palette on Back, and stays in the part', async () => {
   await inPartOne();
-  await tap('Agree', 'radio');
-  await tap('Next');
+  await pickAndMoveOn();
   await tap('Question palette');
   expect(await screen.findByLabelText('Question 1, answered')).toBeVisible();
   expect(screen.getByLabelText('Question 2, unanswered, current')).toBeVisible();
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  pressBack();
   expect(screen.queryByLabelText('Question 1, answered')).toBeNull();
   expect(screen.getByText('Statement 2 of P1')).toBeVisible();
+});
+
+it('moves on after a first pick, but not after a change or under a dialog', async () => {
+  const { account } = await inPartOne();
+  const isAt = (order) => expect(screen.getByText(`Statement ${order} of P1`)).toBeVisible();
+  await tap('Agree', 'radio');
+  await wait(SHOW_PICK_MS - 1);
+  await tap('Agree', 'radio');
+  isAt(1);
+  await wait(1);
+  isAt(2);
+  await tap('Agree', 'radio');
+  await tap('Next');
+  await wait(GUARD_MS);
+  isAt(2);
+  expect(storedPicks(account)).toEqual({ 'P1-1': '3' });
+
+  await tap('Agree', 'radio');
+  await wait(100);
+  await pickAndMoveOn('Neutral');
+  await pickAndMoveOn('Agree');
+  isAt(2);
+
+  await tap('Next');
+  await wait(GUARD_MS);
+  await tap('Agree', 'radio');
+  await wait(100);
+  await tap('Submit part');
+  await wait(SHOW_PICK_MS);
+  await tap('Keep answering');
+  await wait(SHOW_PICK_MS);
+  isAt(3);
+});
+
+it('stays on the question with a screen reader', async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  await inPartOne();
+  await pickAndMoveOn();
+  expect(screen.getByRole('radio', { name: 'Agree' })).toBeChecked();
+  expect(screen.getByText('Statement 1 of P1')).toBeVisible();
 });
 
 /** A touch at the same spot of the screen, at `time` milliseconds. */
@@ -55,7 +105,7 @@ async function touch(time, name, role = 'button') {
   fireEvent.press(control, event);
 }
 
-it('neither answers nor starts a timer by the second half of a double tap', async () => {
+it('neither answers, skips nor starts a timer by the second half of a double tap', async () => {
   const { account, device } = await signedInPhone();
   launch(device, 'assessment');
   await touch(1000, 'Start');
@@ -63,9 +113,12 @@ it('neither answers nor starts a timer by the second half of a double tap', asyn
   expect(screen.getByRole('radio', { name: 'Agree' })).not.toBeChecked();
   await touch(2000, 'Next');
   await touch(2200, 'Next');
+  await touch(2300, 'Neutral', 'radio');
+  await wait(GUARD_MS);
+  expect(screen.getByRole('radio', { name: 'Neutral' })).not.toBeChecked();
   await touch(3000, 'Agree', 'radio');
   await see('Saved');
-  expect(storedPicks(account)).toEqual({ 'P1-3': '3' });
+  expect(storedPicks(account)).toEqual({ 'P1-2': '3' });
 
   await touch(3500, 'Submit part');
   await touch(4000, 'Submit');
@@ -120,8 +173,7 @@ it('follows the server’s replies, whatever NetInfo says', async () => {
 it('says how many are unanswered, and warns only while that is too many', async () => {
   await inPartOne();
   for (const left of ['3 questions are', '2 questions are', '1 question is']) {
-    await tap('Agree', 'radio');
-    await tap('Next');
+    await pickAndMoveOn();
     await tap('Submit part');
     await see(new RegExp(`^${left} unanswered`));
     expect(screen.queryByText(/may get no result/) === null).toBe(left === '1 question is');
@@ -144,12 +196,23 @@ it('locks a part submitted offline, says what is waiting, and warns at sign-out'
   await tap('Profile', 'tab');
   await tap('Sign out');
   await see('1 answer is not sent yet');
+  expect(screen.queryByText(/does not stop the timer/)).toBeNull();
   await tap('Stay signed in');
   server.failure = () => null;
   await act(async () => returnToForeground());
   await waitFor(() => expect(attempt.state).toBe('submitted'));
   await tap('Sign out');
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+it('keeps the notice of a refused answer until OK is tapped', async () => {
+  const { account, attempt } = await inPartOne();
+  account.attempts.submit(attempt.id);
+  await wait(1000);
+  await tap('Agree', 'radio');
+  await see('1 answer did not count. The part had already closed.');
+  await tap('OK');
+  await waitFor(() => expect(screen.queryByText(/did not count/)).toBeNull());
 });
 
 it.each([

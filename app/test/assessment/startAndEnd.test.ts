@@ -6,7 +6,7 @@ import { savedAtFor, withAnswers } from '~/data/assessment/records';
 import { createFakeAttempts } from '../fake/fakeAttempts';
 import { createFakeServer } from '../fake/fakeServer';
 import { smallContent } from '../support/content';
-import { MINUTE, PART, SLOWEST_RETRY, begun, pass, runApp } from '../support/sitting';
+import { MINUTE, PART, SLOWEST_RETRY, begun, pass, runApp, storedPicks } from '../support/sitting';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -39,6 +39,42 @@ describe('the end of a part', () => {
     expect(app.part().phase).toBe('open');
     await pass(1);
     expect(app.part().phase).toBe('submitted');
+  });
+
+  it('goes on by itself after the server’s clock has jumped for a second', async () => {
+    const { server, account, app } = await begun();
+    server.clock.advance(60 * MINUTE);
+    await app.pick(1, '1');
+    await pass(1000);
+    expect(app.part().phase).toBe('submitted');
+    server.clock.advance(-60 * MINUTE);
+    await pass(1000);
+    await app.pick(2, '2');
+    await pass();
+    expect(storedPicks(account)).toEqual({ 'P1-1': '1', 'P1-2': '2' });
+  });
+
+  it('moves when staff add time, and a submit from before a reopening does not bring it', async () => {
+    const { account, app, fail, attempt } = await begun();
+    account.attempts.reopen('P1', MINUTE);
+    await pass(PART + 1000);
+    expect(app.part()).toMatchObject({ phase: 'open', attempt: { endsAt: attempt.endsAt } });
+
+    fail('offline');
+    await app.sitting.submit('P1');
+    await pass(2 * MINUTE);
+    account.attempts.reopen('P1', MINUTE);
+    const again = await app.restart();
+    fail(null);
+    await pass(SLOWEST_RETRY);
+    expect([again.part().phase, attempt.state]).toEqual(['open', 'in_progress']);
+
+    await again.sitting.submit('P1');
+    await pass();
+    account.attempts.reopen('P1', MINUTE);
+    again.sitting.checkForChanges();
+    await pass();
+    expect(again.part().phase).toBe('open');
   });
 
   it('takes two starts, and two submits just at zero, as one of each', async () => {
@@ -98,18 +134,49 @@ describe('starting', () => {
     expect(account.attempts.all()).toEqual([]);
   });
 
-  it('finds the running part by itself when the reply to Start is lost', async () => {
-    const { account, app, attempt } = await begun((api) => ({
-      async startPart(partId) {
-        const started = await api.startPart(partId);
-        if (partId === 'P2') throw new ApiError('timeout');
+  /** Part 1 is submitted, and the reply to the Start of Part 2 is lost. */
+  async function afterLostReply() {
+    let repliesToLose = 1;
+    const scene = await begun((api) => ({
+      async startPart(partId, startTry) {
+        const started = await api.startPart(partId, startTry);
+        if (partId === 'P2' && repliesToLose-- > 0) throw new ApiError('timeout');
         return started;
       },
     }));
-    account.attempts.submit(attempt.id);
-    await expect(app.sitting.start('P2')).rejects.toThrow('too long');
+    await scene.app.sitting.submit('P1');
     await pass();
-    expect(app.part(1)).toMatchObject({ phase: 'open', attempt: account.attempts.all()[1] });
+    await expect(scene.app.sitting.start('P2')).rejects.toThrow('too long');
+    return scene;
+  }
+  const timeLeft = (app) => Date.parse(app.part(1).attempt.endsAt) - app.clock.now();
+
+  it.each([MINUTE, 2 * PART])('keeps the whole part %d ms after a lost reply', async (wait) => {
+    const { app, fail } = await afterLostReply();
+    fail('offline');
+    await pass(wait);
+    fail(null);
+    const again = await app.restart();
+    await again.sitting.refresh();
+    expect(again.part(1)).toMatchObject({ phase: 'ready', attempt: null });
+    expect(again.sitting.read().unconfirmedStart?.partId).toBe('P2');
+    await again.sitting.start('P2');
+    expect(timeLeft(again)).toBe(PART);
+
+    await pass(MINUTE);
+    const later = await again.restart();
+    await later.sitting.start('P2');
+    expect(timeLeft(later)).toBe(PART - MINUTE);
+  });
+
+  it('gives no new timer once another phone could show the questions', async () => {
+    const { server, account, app } = await afterLostReply();
+    await pass(MINUTE);
+    const second = await runApp(server, account);
+    await second.sitting.refresh();
+    expect(second.part(1).phase).toBe('open');
+    await app.sitting.start('P2');
+    expect(timeLeft(app)).toBe(PART - MINUTE);
   });
 
   it('takes the attempt’s own questions when staff replace the set at that moment', async () => {

@@ -6,6 +6,7 @@ import {
   NO_FINDINGS,
   type PartId,
   type Result,
+  type StartTry,
 } from '@mcg/core';
 
 import { ApiError } from '~/api/ApiError';
@@ -18,14 +19,16 @@ export function createFakeAttempts(userId: string, assessment: Assessment, now: 
   const pending: Result = { ...NO_FINDINGS, userId, state: 'pending', readyAt: null };
   let scored: Result | null = null;
 
-  function close(attempt: Attempt, at: string) {
-    attempt.state = 'submitted';
-    attempt.submittedAt ??= at;
-  }
+  /** When the student submitted each attempt, and the try that last set its timer. */
+  const submits = new Map<Attempt, number>();
+  const tries = new Map<Attempt, number>();
 
   function all(): Attempt[] {
     for (const attempt of attempts) {
-      if (now() >= Date.parse(attempt.endsAt)) close(attempt, attempt.endsAt);
+      const end = Date.parse(attempt.endsAt);
+      const closed = submits.has(attempt) || now() >= end;
+      attempt.state = closed ? 'submitted' : 'in_progress';
+      attempt.submittedAt = closed ? iso(Math.min(submits.get(attempt) ?? end, end)) : null;
     }
     return attempts;
   }
@@ -42,15 +45,16 @@ export function createFakeAttempts(userId: string, assessment: Assessment, now: 
   return {
     all,
     status(id: string): AttemptStatus {
-      const { state, submittedAt, answeredCount } = byId(id);
-      return { state, submittedAt, answeredCount, serverTime: iso(now()) };
+      const { state, submittedAt, endsAt, answeredCount } = byId(id);
+      return { state, submittedAt, endsAt, answeredCount, serverTime: iso(now()) };
     },
-    start(partId: PartId): Attempt {
-      const started = ofPart(partId);
-      if (started) return started;
+    start(partId: PartId, startTry?: StartTry): Attempt {
+      const begun = ofPart(partId);
+      if (begun && begun.startKey !== startTry?.key) begun.startKey = null;
+      if (begun && !(begun.startKey && startTry!.number > tries.get(begun)!)) return begun;
       if (partId === 'P2' && ofPart('P1')?.state !== 'submitted') throw new ApiError('part_locked');
       const attempt: Attempt = {
-        id: `${userId}-${partId}-${now()}`,
+        id: begun?.id ?? `${userId}-${partId}-${now()}`,
         userId,
         partId,
         questionSetId: assessment.questionSetId,
@@ -58,11 +62,15 @@ export function createFakeAttempts(userId: string, assessment: Assessment, now: 
         startedAt: iso(now()),
         endsAt: iso(now() + (partOf(partId)?.durationSec ?? 0) * 1000),
         submittedAt: null,
+        startKey: startTry?.key ?? null,
+        timesReopened: 0,
         answeredCount: 0,
         answers: [],
       };
-      attempts.push(attempt);
-      return attempt;
+      if (begun) Object.assign(begun, attempt);
+      else attempts.push(attempt);
+      tries.set(begun ?? attempt, startTry?.number ?? 0);
+      return begun ?? attempt;
     },
     save(answer: Answer): void {
       const attempt = byId(answer.attemptId);
@@ -79,14 +87,30 @@ export function createFakeAttempts(userId: string, assessment: Assessment, now: 
       if (earlier && Date.parse(earlier.savedAt) > savedAt) return;
       attempt.answers = [...attempt.answers.filter((other) => other !== earlier), { ...answer }];
       attempt.answeredCount = attempt.answers.length;
+      attempt.startKey = null;
       scored = null;
     },
-    submit(id: string): Attempt {
+    submit(id: string, timesReopened = Infinity): Attempt {
       const attempt = byId(id);
-      close(attempt, iso(now()));
-      return attempt;
+      if (!submits.has(attempt) && timesReopened >= attempt.timesReopened) {
+        submits.set(attempt, now());
+        attempt.startKey = null;
+      }
+      return byId(id);
     },
-    result: () => (ofPart('P2')?.state === 'submitted' ? (scored ?? pending) : null),
+    /** As the staff command does. */
+    reopen(partId: PartId, extraMs: number): void {
+      const attempt = ofPart(partId)!;
+      const wasClosed = attempt.state === 'submitted';
+      attempt.endsAt = iso((wasClosed ? now() : Date.parse(attempt.endsAt)) + extraMs);
+      attempt.timesReopened += Number(wasClosed);
+      attempt.startKey = null;
+      submits.delete(attempt);
+      scored = null;
+    },
+    reset: () => void (attempts.length = 0),
+    result: () =>
+      all().filter(({ state }) => state === 'submitted').length === 2 ? (scored ?? pending) : null,
     /** Scoring is the server's, so a test says what it found. */
     score(result: Partial<Result>): void {
       scored = { ...pending, state: 'ready', readyAt: iso(now()), ...result };

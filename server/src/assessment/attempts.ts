@@ -6,11 +6,12 @@ import { closedAt } from './closing';
 import type { AttemptRow } from './locks';
 import { startPart } from './start';
 
-function stateOf(row: AttemptRow, now: number): Pick<Attempt, 'state' | 'submittedAt'> {
+function stateOf(row: AttemptRow, now: number): Pick<Attempt, 'state' | 'submittedAt' | 'endsAt'> {
   const closed = closedAt(row, now);
+  const endsAt = toTimestamp(row.endsAt);
   return closed === null
-    ? { state: 'in_progress', submittedAt: null }
-    : { state: 'submitted', submittedAt: toTimestamp(closed) };
+    ? { state: 'in_progress', submittedAt: null, endsAt }
+    : { state: 'submitted', submittedAt: toTimestamp(closed), endsAt };
 }
 
 /** The student's attempts, Part 1 first. */
@@ -32,7 +33,8 @@ export async function readAttempts({ db, now }: Services, studentId: string): Pr
       questionSetId: row.questionSetId,
       ...stateOf(row, time),
       startedAt: toTimestamp(row.startedAt),
-      endsAt: toTimestamp(row.endsAt),
+      startKey: answers.length === 0 ? row.startKey : null,
+      timesReopened: row.timesReopened,
       answeredCount: answers.length,
       answers: answers.map((answer) => ({ ...answer, savedAt: toTimestamp(answer.savedAt) })),
     };

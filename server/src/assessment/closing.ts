@@ -1,73 +1,85 @@
 import type { DatabaseTransaction } from '../database/tables';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../http/services';
-import { type AttemptRow, lockAttempts } from './locks';
+import { type AttemptRow, attemptsForUpdate, lockAttempts } from './locks';
 
 const CLOSE_AT_ONCE = 200;
 
-/** An overdue attempt counts as submitted from its end, even before a server has recorded that. */
-export const closedAt = (
-  { submittedAt, endsAt }: Pick<AttemptRow, 'submittedAt' | 'endsAt'>,
-  now: number
-): number | null => submittedAt ?? (now >= endsAt ? endsAt : null);
+type Times = Pick<AttemptRow, 'submittedAt' | 'endsAt'>;
 
-/** Closes those of the locked attempts that are open. Each Part 2 gets its pending result. */
+const studentSubmitted = ({ submittedAt, endsAt }: Times) =>
+  submittedAt !== null && submittedAt !== endsAt;
+
+/**
+ * When the attempt closed, or null while it is open. Unless the student has submitted, the clock
+ * alone decides, whatever is recorded: a part that a wrong clock closed goes on once it is right.
+ */
+export function closedAt(attempt: Times, now: number): number | null {
+  if (studentSubmitted(attempt)) return Math.min(attempt.submittedAt ?? Infinity, attempt.endsAt);
+  return now >= attempt.endsAt ? attempt.endsAt : null;
+}
+
+/**
+ * Records that these locked attempts were submitted: by the student at `submittedAt` or, without
+ * it, by the timer. Each Part 2 gets its pending result.
+ */
 export async function closeAttempts(
   trx: DatabaseTransaction,
   attempts: AttemptRow[],
-  now: number
+  submittedAt?: number
 ): Promise<void> {
-  const open = attempts.filter(({ submittedAt }) => submittedAt === null);
-  if (open.length === 0) return;
+  const ids = attempts.map(({ id }) => id);
   await trx
     .updateTable('attempts')
-    .set((eb) => ({
-      submittedAt: eb
-        .case()
-        .when('endsAt', '>', now)
-        .then(eb.val(now))
-        .else(eb.ref('endsAt'))
-        .end(),
-    }))
-    .where(
-      'id',
-      'in',
-      open.map(({ id }) => id)
+    .set((eb) =>
+      submittedAt === undefined
+        ? { submittedAt: eb.ref('endsAt') }
+        : { submittedAt, startKey: null }
     )
+    .where('id', 'in', ids)
     .execute();
 
-  const finished = open.filter(({ partId }) => partId === 'P2');
+  const finished = attempts.filter(({ partId }) => partId === 'P2');
   if (finished.length === 0) return;
   await trx
     .insertInto('results')
     .values(finished.map(({ studentId }) => ({ studentId, state: 'pending' as const })))
+    .onConflict((conflict) => conflict.column('studentId').doNothing())
     .execute();
 }
 
-export function submitAttempt({ db, now }: Services, studentId: string, id: string): Promise<void> {
+/** A submit from before staff reopened the part, as its `timesReopened` shows, is ignored. */
+export function submitAttempt(
+  { db, now }: Services,
+  studentId: string,
+  id: string,
+  timesReopened = Infinity
+): Promise<void> {
   return db.transaction().execute(async (trx) => {
-    const attempt = (await lockAttempts(trx, 'studentId', [studentId])).find(
-      (own) => own.id === id
-    );
+    const own = await lockAttempts(trx, 'studentId', [studentId]);
+    const attempt = own.find((one) => one.id === id);
     if (!attempt) throw new Refusal('not_found');
+    if (studentSubmitted(attempt) || timesReopened < attempt.timesReopened) return;
     await closeAttempts(trx, [attempt], now());
   });
 }
 
-/** Closes some overdue attempts, and says whether there were any. */
+/** Closes some overdue attempts, and says whether it did. Locked ones are left for the next run. */
 export async function closeOverdue({ db, now }: Services): Promise<boolean> {
-  const time = now();
-  const overdue = await db
+  const overdue = db
     .selectFrom('attempts')
     .select('id')
     .where('submittedAt', 'is', null)
-    .where('endsAt', '<=', time)
-    .limit(CLOSE_AT_ONCE)
-    .execute();
-  if (overdue.length === 0) return false;
-  await db.transaction().execute(async (trx) => {
-    const ids = overdue.map(({ id }) => id);
-    await closeAttempts(trx, await lockAttempts(trx, 'id', ids), time);
+    .where('endsAt', '<=', now());
+  if (!(await overdue.limit(1).executeTakeFirst())) return false;
+  return db.transaction().execute(async (trx) => {
+    const attempts = await attemptsForUpdate(trx)
+      .skipLocked()
+      .where('submittedAt', 'is', null)
+      .where('endsAt', '<=', now())
+      .limit(CLOSE_AT_ONCE)
+      .execute();
+    if (attempts.length > 0) await closeAttempts(trx, attempts);
+    return attempts.length > 0;
   });
-  return true;
 }

@@ -1,12 +1,12 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { sql } from 'kysely';
 
-import { type Findings, NO_FINDINGS, type Result } from '@mcg/core';
+import { type Findings, NO_FINDINGS, PART_IDS, type Result } from '@mcg/core';
 
 import type { Database, DatabaseTransaction } from '../database/tables';
 import { type Services, toTimestamp } from '../http/services';
 import { closedAt } from './closing';
-import { type AttemptRow, lockAttempts } from './locks';
+import { type AttemptRow, attemptsForUpdate } from './locks';
 import { loadQuestionSet } from './questionSets';
 import { scoreAssessment } from './scoring';
 
@@ -15,22 +15,24 @@ const SCORE_AT_ONCE = 20;
 
 const SCORER_FAULT: Findings = { ...NO_FINDINGS, failureReason: 'The server could not score it.' };
 
-/** The student's result, or null until Part 2 has closed. */
+/** The student's result, or null until both parts are closed. */
 export async function readResult({ db, now }: Services, userId: string): Promise<Result | null> {
   const time = now();
-  const row = await db
+  const rows = await db
     .selectFrom('attempts')
     .leftJoin('results', 'results.studentId', 'attempts.studentId')
     .select(['endsAt', 'submittedAt', 'state', 'findings', 'readyAt'])
     .where('attempts.studentId', '=', userId)
-    .where('partId', '=', 'P2')
-    .executeTakeFirst();
-  if (!row || closedAt(row, time) === null) return null;
+    .execute();
+  const closed = rows.filter((attempt) => closedAt(attempt, time) !== null);
+  const [row] = closed;
+  if (!row || closed.length < PART_IDS.length) return null;
   return {
     ...(row.findings === null ? NO_FINDINGS : (JSON.parse(row.findings) as Findings)),
     userId,
     state: row.state ?? 'pending',
-    readyAt: row.readyAt === null ? null : toTimestamp(row.readyAt),
+    // A clock that had jumped forward must not leave the result dated in the future.
+    readyAt: row.readyAt === null ? null : toTimestamp(Math.min(row.readyAt, now())),
   };
 }
 
@@ -43,8 +45,23 @@ export async function markResultsPending(trx: DatabaseTransaction, studentIds: s
     .execute();
 }
 
-const pendingResults = (db: Database) =>
-  db.selectFrom('results').select('studentId').where('state', '=', 'pending');
+/** A result waits while staff have reopened one of its parts. */
+const resultsToScore = (db: Database) =>
+  db
+    .selectFrom('results')
+    .select('studentId')
+    .where('state', '=', 'pending')
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('attempts')
+            .select('id')
+            .whereRef('attempts.studentId', '=', 'results.studentId')
+            .where('submittedAt', 'is', null)
+        )
+      )
+    );
 
 async function scoreStudent(
   trx: DatabaseTransaction,
@@ -83,7 +100,7 @@ export async function scorePending(
   log: FastifyBaseLogger
 ): Promise<boolean> {
   // At random, so that several servers seldom choose the same students.
-  const pending = await pendingResults(db)
+  const pending = await resultsToScore(db)
     .orderBy(sql`random()`)
     .limit(SCORE_AT_ONCE)
     .execute();
@@ -91,12 +108,19 @@ export async function scorePending(
   const studentIds = pending.map(({ studentId }) => studentId);
   return db.transaction().execute(async (trx) => {
     // With the attempts locked, an answer is either scored here or marks the result pending again.
-    const attempts = await lockAttempts(trx, 'studentId', studentIds);
-    const stillPending = await pendingResults(trx).where('studentId', 'in', studentIds).execute();
-    for (const { studentId } of stillPending) {
-      const attempt = attempts.find((one) => one.studentId === studentId);
-      if (attempt) await scoreStudent(trx, attempt, now(), log);
+    // A student whose attempts another transaction holds is left for the next run.
+    const locked = await attemptsForUpdate(trx)
+      .skipLocked()
+      .where('studentId', 'in', studentIds)
+      .execute();
+    const stillDue = await resultsToScore(trx).where('studentId', 'in', studentIds).execute();
+    let scored = false;
+    for (const { studentId } of stillDue) {
+      const [first, second] = locked.filter((attempt) => attempt.studentId === studentId);
+      if (!first || !second) continue;
+      await scoreStudent(trx, second, now(), log);
+      scored = true;
     }
-    return stillPending.length > 0;
+    return scored;
   });
 }

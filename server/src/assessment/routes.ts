@@ -11,15 +11,17 @@ import {
   pickSchema,
   resultSchema,
   serverTimeSchema,
+  startSchema,
+  submitSchema,
 } from '@mcg/core';
 
 import { studentIdOf } from '../auth/access';
-import { batched } from '../database/batch';
+import { batchedWrites } from '../database/batch';
 import { type PreparedReply, prepareReply, sendPrepared } from '../http/preparedReply';
 import { Refusal } from '../http/refusal';
 import { repeat } from '../http/repeat';
 import { type Routes, toTimestamp } from '../http/services';
-import { type ArrivedPick, saveAnswers } from './answers';
+import { saveAnswers } from './answers';
 import { readAttempts, readStatus } from './attempts';
 import { closeOverdue, submitAttempt } from './closing';
 import { loadQuestionSet, questionSetIdFor } from './questionSets';
@@ -36,9 +38,7 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
   const { db, now, isScoringHeld } = services;
   const serverTime = () => toTimestamp(now());
   // A write waits for the disk, so answers that arrive together share one commit.
-  const saveAnswer = batched((picks: ArrivedPick[]) =>
-    db.transaction().execute((trx) => saveAnswers(trx, picks))
-  );
+  const saveAnswer = batchedWrites(db, saveAnswers);
   const preparedSets = new Map<string, PreparedReply>();
 
   const closeAndScoreSoon = repeat(app, { name: 'closing and scoring', everyMs: 500 }, async () => {
@@ -76,12 +76,13 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
       schema: {
         summary: 'Start a part, or get the attempt that has begun',
         params: z.object({ partId: partIdSchema }),
+        body: startSchema.nullish(),
         response: { 200: attemptReplySchema },
       },
     },
     async (request) => {
       const studentId = studentIdOf(request);
-      await startPart(services, studentId, request.params.partId);
+      await startPart(services, studentId, request.params.partId, request.body?.startTry);
       return attemptReply(studentId, ({ partId }) => partId === request.params.partId);
     }
   );
@@ -145,12 +146,13 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
       schema: {
         summary: 'Submit a part; repeating it changes nothing',
         params: z.object({ id: keySchema }),
+        body: submitSchema.nullish(),
         response: { 200: attemptReplySchema },
       },
     },
     async (request) => {
       const studentId = studentIdOf(request);
-      await submitAttempt(services, studentId, request.params.id);
+      await submitAttempt(services, studentId, request.params.id, request.body?.timesReopened);
       closeAndScoreSoon();
       return attemptReply(studentId, ({ id }) => id === request.params.id);
     }

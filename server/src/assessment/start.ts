@@ -1,28 +1,61 @@
 import { randomUUID } from 'node:crypto';
 
-import type { PartId } from '@mcg/core';
+import type { PartId, StartTry } from '@mcg/core';
 
+import type { DatabaseTransaction } from '../database/tables';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../http/services';
-import { closeAttempts, closedAt } from './closing';
-import { lockAttempts } from './locks';
+import { closedAt } from './closing';
+import { type AttemptRow, lockAttempts } from './locks';
 import { loadPart, newestQuestionSetId } from './questionSets';
+import { openAgain } from './reopen';
 
-/** Starts the part's timer. A part that has begun is left as it is. */
-export function startPart({ db, now }: Services, studentId: string, partId: PartId): Promise<void> {
+/**
+ * A phone sends a later try of the same key only if no reply has reached it, so it has shown no
+ * question. Any other caller is about to show them, which ends that phone's right to a new timer.
+ */
+async function startsAfresh(trx: DatabaseTransaction, attempt: AttemptRow, startTry?: StartTry) {
+  if (attempt.startKey === null) return false;
+  if (attempt.startKey !== startTry?.key) {
+    await trx
+      .updateTable('attempts')
+      .set({ startKey: null })
+      .where('id', '=', attempt.id)
+      .execute();
+    return false;
+  }
+  const answers = trx.selectFrom('answers').select('savedAt').where('attemptId', '=', attempt.id);
+  return startTry.number > attempt.startTry && !(await answers.limit(1).executeTakeFirst());
+}
+
+/** Starts the part's timer. A part that has begun keeps its timer, unless nobody has seen it. */
+export function startPart(
+  { db, now }: Services,
+  studentId: string,
+  partId: PartId,
+  startTry?: StartTry
+): Promise<void> {
   return db.transaction().execute(async (trx) => {
-    const [first] = await lockAttempts(trx, 'studentId', [studentId]);
+    const own = await lockAttempts(trx, 'studentId', [studentId]);
+    const [first] = own;
+    const begun = own.find((attempt) => attempt.partId === partId);
+    if (begun && !(await startsAfresh(trx, begun, startTry))) return;
+
     const startedAt = now();
-    if (partId === 'P2') {
-      if (!first || closedAt(first, startedAt) === null) throw new Refusal('part_locked');
-      // Recorded before Part 2 exists, so that a late answer to Part 1 has the result scored again.
-      await closeAttempts(trx, [first], startedAt);
-    }
+    const firstIsClosed = first && closedAt(first, startedAt) !== null;
+    if (partId === 'P2' && !firstIsClosed) throw new Refusal('part_locked');
     const questionSetId = first?.questionSetId ?? (await newestQuestionSetId(trx));
-    const endsAt = startedAt + (await loadPart(trx, questionSetId, partId)).durationSec * 1000;
+    const { durationSec } = await loadPart(trx, questionSetId, partId);
+    const timer = {
+      startedAt,
+      endsAt: startedAt + durationSec * 1000,
+      startKey: startTry?.key,
+      startTry: startTry?.number,
+    };
+    if (begun) return openAgain(trx, begun, timer);
     await trx
       .insertInto('attempts')
-      .values({ id: randomUUID(), studentId, partId, questionSetId, startedAt, endsAt })
+      .values({ id: randomUUID(), studentId, partId, questionSetId, ...timer })
       .onConflict((conflict) => conflict.columns(['studentId', 'partId']).doNothing())
       .execute();
   });

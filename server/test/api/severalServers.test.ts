@@ -5,6 +5,7 @@ import { saveAnswers } from '../../src/assessment/answers';
 import { closeAttempts } from '../../src/assessment/closing';
 import { lockAttempts } from '../../src/assessment/locks';
 import { resetAssessment } from '../../src/assessment/reset';
+import { scorePending } from '../../src/assessment/results';
 import { MAX_GUESSES } from '../../src/auth/throttle';
 import { createLocation } from '../support/location';
 import { needs } from '../support/needs';
@@ -83,7 +84,7 @@ describe.runIf(needs('PostgreSQL', postgresBin))(
     });
 
     test('wait with scoring for a late Part 1 answer that is not yet committed', async () => {
-      const { everywhere, db } = await startThree();
+      const { servers, everywhere, db } = await startThree();
       const { id: studentId, on } = await everywhere();
       const first = await on[0].start('P1');
       await on[0].submit(first);
@@ -109,7 +110,10 @@ describe.runIf(needs('PostgreSQL', postgresBin))(
           .set({ endsAt: Date.now() })
           .where('id', '=', second.id)
           .execute();
-        await expect.poll(waitingForLocks(db), { timeout: 20_000 }).toBeGreaterThan(0);
+        const stored = () => db.selectFrom('results').select('state').execute();
+        await expect.poll(stored, { timeout: 20_000 }).toHaveLength(1);
+        expect(await scorePending({ db, now: Date.now }, servers[0].app.log)).toBe(false);
+        expect(await stored()).toEqual([{ state: 'pending' }]);
       });
       expect(await on[1].scoredResult()).toMatchObject({
         state: 'ready',

@@ -1,9 +1,16 @@
-import { type AssessmentPart, type Attempt, MIN_ANSWERED_SHARE, type PartId } from '@mcg/core';
+import {
+  type AssessmentPart,
+  type Attempt,
+  MIN_ANSWERED_SHARE,
+  PART_IDS,
+  type PartId,
+} from '@mcg/core';
 
 import {
   type Records,
   countQuestions,
   hasMatchingQuestions,
+  isSubmitting,
   unsentAnswers,
   withAnswers,
 } from './records';
@@ -30,12 +37,19 @@ export function phaseOf(records: Records, partId: PartId): Phase {
     return partId === 'P1' || attemptOf(records, 'P1')?.state === 'submitted' ? 'ready' : 'locked';
   }
   if (attempt.state === 'submitted') return 'submitted';
-  if (records.submits.includes(attempt.id)) return 'submitting';
+  if (isSubmitting(records, attempt)) return 'submitting';
   return records.overdue.includes(attempt.id) ? 'timeUp' : 'open';
 }
 
 export const isClosed = (phase: Phase): boolean =>
   phase === 'submitting' || phase === 'timeUp' || phase === 'submitted';
+
+export const hasFinished = (records: Records): boolean =>
+  PART_IDS.every((partId) => isClosed(phaseOf(records, partId)));
+
+/** The attempt whose timer is running and that the student can still answer, if there is one. */
+export const openAttemptOf = (records: Records): Attempt | undefined =>
+  records.attempts?.find(({ partId }) => phaseOf(records, partId) === 'open');
 
 /** Both parts as the student sees them, or null until the phone has what it needs to show them. */
 export function progressOf(records: Records): PartProgress[] | null {

@@ -8,6 +8,12 @@ export interface QueuedAnswer extends Answer {
   refusal: string | null;
 }
 
+export interface QueuedSubmit {
+  attemptId: string;
+  /** As it was at the tap, so that an old submit cannot close a part that staff have reopened. */
+  timesReopened: number;
+}
+
 const COLUMNS = `id, attempt_id AS attemptId, question_id AS questionId, option_key AS optionKey,
   saved_at AS savedAt, refusal`;
 
@@ -34,23 +40,22 @@ export function queueTables(db: Database, userId: string) {
         JSON.stringify(ids),
       ]),
 
-    async submits(): Promise<string[]> {
-      const rows = await db.getAllAsync<{ attemptId: string }>(
-        'SELECT attempt_id AS attemptId FROM queued_submits WHERE user_id = ?',
+    submits: () =>
+      db.getAllAsync<QueuedSubmit>(
+        `SELECT attempt_id AS attemptId, times_reopened AS timesReopened
+         FROM queued_submits WHERE user_id = ?`,
         [userId]
-      );
-      return rows.map(({ attemptId }) => attemptId);
-    },
-    addSubmit: (attemptId: string) =>
-      db.runAsync('INSERT OR IGNORE INTO queued_submits (user_id, attempt_id) VALUES (?, ?)', [
-        userId,
-        attemptId,
-      ]),
-    removeSubmit: (attemptId: string) =>
-      db.runAsync('DELETE FROM queued_submits WHERE user_id = ? AND attempt_id = ?', [
-        userId,
-        attemptId,
-      ]),
+      ),
+    addSubmit: ({ attemptId, timesReopened }: QueuedSubmit) =>
+      db.runAsync(
+        'INSERT OR REPLACE INTO queued_submits (user_id, attempt_id, times_reopened) VALUES (?, ?, ?)',
+        [userId, attemptId, timesReopened]
+      ),
+    removeSubmit: ({ attemptId, timesReopened }: QueuedSubmit) =>
+      db.runAsync(
+        'DELETE FROM queued_submits WHERE user_id = ? AND attempt_id = ? AND times_reopened = ?',
+        [userId, attemptId, timesReopened]
+      ),
   };
 }
 

@@ -10,9 +10,17 @@ import {
 
 import type { Snapshots } from '~/data/storage/snapshots';
 
-import type { QueueTables, QueuedAnswer } from './queueTables';
-import { type Records, isOnServer, isSameQuestion, runningAttempts, withAnswers } from './records';
+import type { QueueTables, QueuedAnswer, QueuedSubmit } from './queueTables';
+import {
+  type Records,
+  isOnServer,
+  isSameQuestion,
+  refusalsToShow,
+  runningAttempts,
+  withAnswers,
+} from './records';
 import type { ServerClock } from './serverClock';
+import { type UnconfirmedStart, unconfirmedStartSchema } from './unconfirmedStart';
 
 const STORAGE_FAILURE = 'This phone could not save. Free some storage, then try again.';
 
@@ -26,6 +34,7 @@ export interface RecordSources {
 
 async function readRecords({ tables, snapshots }: RecordSources): Promise<Records> {
   const attempts = await snapshots.read('attempts', attemptListSchema.shape.items);
+  const start = await snapshots.read('start', unconfirmedStartSchema);
   const rows = await tables.answers();
   // A kill can leave a row that the server already has. Sent again, it could be refused as late.
   const alreadySent = rows.filter((row) => row.refusal === null && isOnServer(row, attempts ?? []));
@@ -39,6 +48,7 @@ async function readRecords({ tables, snapshots }: RecordSources): Promise<Record
     queued: rows.filter((row) => row.refusal === null && !alreadySent.includes(row)),
     refused: rows.filter(({ refusal }) => refusal !== null),
     submits: await tables.submits(),
+    unconfirmedStart: attempts?.some(({ partId }) => partId === start?.partId) ? null : start,
     overdue: [],
     failure: null,
   };
@@ -83,6 +93,21 @@ export async function openRecordStore(sources: RecordSources) {
     attempt,
   ];
 
+  async function forgetRefused(seen: QueuedAnswer[]) {
+    update({ refused: records.refused.filter((row) => !seen.includes(row)) });
+    await tryToStore(() => tables.removeAnswers(seen.map(({ id }) => id)));
+  }
+
+  /** Also drops what these attempts outdate: an unconfirmed Start, and refusals from before a reset. */
+  async function keepAttempts(attempts: Attempt[]) {
+    const hasBegun = attempts.some(({ partId }) => partId === records.unconfirmedStart?.partId);
+    update({ attempts, unconfirmedStart: hasBegun ? null : records.unconfirmedStart });
+    await tryToStore(storeAttempts);
+    if (hasBegun) await tryToStore(() => snapshots.write('start', records.unconfirmedStart));
+    const outdated = records.refused.filter((row) => !refusalsToShow(records).includes(row));
+    if (outdated.length > 0) await forgetRefused(outdated);
+  }
+
   update({});
   return {
     read: () => records,
@@ -101,13 +126,18 @@ export async function openRecordStore(sources: RecordSources) {
       await mustStore(() => snapshots.write('assessment', assessment));
       update({ assessment });
     },
-    async keepAttempts(attempts: Attempt[]) {
-      update({ attempts });
-      await tryToStore(storeAttempts);
+    keepAttempts,
+    keepAttempt: (attempt: Attempt) => keepAttempts(withAttempt(attempt)),
+
+    async startRequested(unconfirmedStart: UnconfirmedStart) {
+      await mustStore(() => snapshots.write('start', unconfirmedStart));
+      update({ unconfirmedStart });
     },
-    async keepAttempt(attempt: Attempt) {
-      update({ attempts: withAttempt(attempt) });
-      await tryToStore(storeAttempts);
+    /** Stored before it shows, so that no later launch can take a part that was seen for unseen. */
+    async startConfirmed(attempt: Attempt) {
+      if (!isSignedIn()) return;
+      await mustStore(() => snapshots.write('attempts', withAttempt(attempt)));
+      await keepAttempts(withAttempt(attempt));
     },
 
     /** The pick shows at once, and is taken back if SQLite fails to store it. */
@@ -132,21 +162,21 @@ export async function openRecordStore(sources: RecordSources) {
       update({ refused, queued: without(records.queued, row) });
       await tryToStore(() => tables.markRefused(row.id, refusal));
     },
-    async forgetRefused(seen: QueuedAnswer[]) {
-      update({ refused: records.refused.filter((row) => !seen.includes(row)) });
-      await tryToStore(() => tables.removeAnswers(seen.map(({ id }) => id)));
-    },
+    forgetRefused,
 
-    async queueSubmit(attemptId: string) {
-      await mustStore(() => tables.addSubmit(attemptId));
-      update({ submits: [...without(records.submits, attemptId), attemptId] });
+    async queueSubmit(submit: QueuedSubmit) {
+      await mustStore(() => tables.addSubmit(submit));
+      update({ submits: [...records.submits, submit] });
     },
     /** `attempt` is null when the server no longer has it. */
-    async submitAnswered(attemptId: string, attempt: Attempt | null) {
-      const others = records.attempts?.filter(({ id }) => id !== attemptId) ?? null;
+    async submitAnswered(submit: QueuedSubmit, attempt: Attempt | null) {
+      const others = records.attempts?.filter(({ id }) => id !== submit.attemptId) ?? null;
       const attempts = attempt ? withAttempt(attempt) : others;
-      update({ attempts, submits: without(records.submits, attemptId) });
-      await tryToStore(() => storeAttempts().then(() => tables.removeSubmit(attemptId)));
+      const submits = records.submits.filter(
+        (one) => one.attemptId !== submit.attemptId || one.timesReopened > submit.timesReopened
+      );
+      update({ attempts, submits });
+      await tryToStore(() => storeAttempts().then(() => tables.removeSubmit(submit)));
     },
   };
 }

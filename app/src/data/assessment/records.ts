@@ -1,6 +1,7 @@
 import type { Answer, Assessment, Attempt } from '@mcg/core';
 
-import type { QueuedAnswer } from './queueTables';
+import type { QueuedAnswer, QueuedSubmit } from './queueTables';
+import type { UnconfirmedStart } from './unconfirmedStart';
 
 /** All that this phone knows of one student's assessment. */
 export interface Records {
@@ -15,8 +16,9 @@ export interface Records {
   queued: QueuedAnswer[];
   /** Picks that the server refused, until the student dismisses the notice. */
   refused: QueuedAnswer[];
-  /** The ids of attempts that the student has submitted, until the server acknowledges it. */
-  submits: string[];
+  /** The student's submits, until the server acknowledges them. */
+  submits: QueuedSubmit[];
+  unconfirmedStart: UnconfirmedStart | null;
   /** The ids of attempts whose time is up by this phone's clock, until the server confirms it. */
   overdue: string[];
   /** Why the last call to the server failed, if it did. */
@@ -68,6 +70,16 @@ export function savedAtFor({ answers, endsAt }: Attempt, now: number): string {
   const raised = Math.max(Math.min(now, end - HEADROOM_MS), ...afterAll);
   return new Date(Math.min(raised, end)).toISOString();
 }
+
+/** Whether the student has submitted the attempt on this phone since it was last opened. */
+export const isSubmitting = ({ submits }: Records, { id, timesReopened }: Attempt): boolean =>
+  submits.some((submit) => submit.attemptId === id && submit.timesReopened >= timesReopened);
+
+/** What was refused because of a reset no longer matters once the student has started again. */
+export const refusalsToShow = ({ refused, attempts }: Records): QueuedAnswer[] =>
+  attempts?.length
+    ? refused.filter(({ attemptId }) => attempts.some(({ id }) => id === attemptId))
+    : refused;
 
 export const runningAttempts = ({ attempts }: Records): Attempt[] =>
   attempts?.filter(({ state }) => state === 'in_progress') ?? [];

@@ -18,7 +18,7 @@ export function createSender(calls: ServerCalls) {
   async function sendAndFetch() {
     try {
       while (running && (await calls.sendNext())) failures = 0;
-      if (running && calls.needsRefresh()) await calls.fetchChanges();
+      if (running && calls.needsRefresh()) await calls.checkOverdue();
       failures = 0;
     } catch {
       // The failed call has recorded its cause for the screens.

@@ -5,9 +5,10 @@ import type { Attempt, PartId } from '@mcg/core';
 import type { StudentApi } from '~/api/Api';
 import { type ApiError, failedWith } from '~/api/ApiError';
 
-import type { QueuedAnswer } from './queueTables';
+import type { QueuedAnswer, QueuedSubmit } from './queueTables';
 import type { RecordStore } from './recordStore';
 import { hasMatchingQuestions } from './records';
+import { isNewHere, nextStart } from './unconfirmedStart';
 
 /** A refusal by our own server that no retry can change. A proxy's 400 or 404 is a `bad_reply`. */
 const isFinal = (error: unknown): error is ApiError =>
@@ -33,42 +34,62 @@ export function createServerCalls(api: StudentApi, store: RecordStore) {
       }
     });
 
-  async function fetchQuestions() {
-    const records = store.read();
-    // Staff may replace the questions until the student has an attempt, which keeps its own.
-    if (records.attempts?.length && hasMatchingQuestions(records)) return;
-    await store.keepQuestions(await api.assessment());
+  const fetchQuestions = async () => store.keepQuestions(await api.assessment());
+
+  /**
+   * An attempt that this phone started without hearing the reply is left out, so the part shows as
+   * not started. One that another phone may yet restart is claimed by a plain Start before it shows.
+   */
+  async function attemptsToShow(): Promise<Attempt[]> {
+    const shown: Attempt[] = [];
+    for (const attempt of await api.attempts()) {
+      const records = store.read();
+      const mayRestart = attempt.startKey !== null && isNewHere(attempt, records);
+      if (mayRestart && attempt.startKey === records.unconfirmedStart?.key) continue;
+      const mustClaim = mayRestart && attempt.state === 'in_progress';
+      shown.push(mustClaim ? await api.startPart(attempt.partId) : attempt);
+    }
+    return shown;
   }
 
   async function fetchAttempts() {
     const wasStale = isStale;
     isStale = false;
     try {
-      await store.keepAttempts(await api.attempts());
+      await store.keepAttempts(await attemptsToShow());
     } catch (error) {
       isStale ||= wasStale;
       throw error;
     }
-    await fetchQuestions();
+    if (!hasMatchingQuestions(store.read())) await fetchQuestions();
   }
 
-  /** True if the short reply was enough: the server holds no answer that this phone lacks. */
+  /** Staff may replace the questions until the student has an attempt, which keeps its own. */
+  async function fetchNewestQuestions() {
+    if (!store.read().attempts?.length) await fetchQuestions();
+  }
+
+  /** True if the short reply was enough: the attempt is as this phone holds it, or has just closed. */
   async function fetchStatus(held: Attempt): Promise<boolean> {
     const status = await api.attemptStatus(held.id).catch((error: unknown) => {
       if (!failedWith(error, 'not_found')) throw error;
       return null;
     });
-    if (status?.answeredCount !== held.answeredCount) return false;
-    await store.keepAttempt({ ...held, state: status.state, submittedAt: status.submittedAt });
-    return true;
+    if (status?.answeredCount !== held.answeredCount || status.endsAt !== held.endsAt) return false;
+    const { state, submittedAt } = status;
+    if (state === held.state) return true;
+    if (state === 'submitted') await store.keepAttempt({ ...held, state, submittedAt });
+    return state === 'submitted';
   }
 
-  /** A whole class runs out of time together, so each phone then asks for as little as it can. */
-  async function fetchChanges() {
-    const records = store.read();
-    const overdue = records.attempts?.find(({ id }) => records.overdue.includes(id));
-    const onlyTimeIsUp = overdue && !isStale && hasMatchingQuestions(records);
-    if (!onlyTimeIsUp || !(await fetchStatus(overdue))) await fetchAttempts();
+  /** A whole class asks at once, so the attempts are fetched whole only if a status differs. */
+  async function fetchChanges(isWanted: (attempt: Attempt) => boolean) {
+    if (isStale || !hasMatchingQuestions(store.read())) return fetchAttempts();
+    for (const held of store.read().attempts?.filter(isWanted) ?? []) {
+      if (await fetchStatus(held)) continue;
+      isStale = true;
+      return fetchAttempts();
+    }
   }
 
   async function sendAnswer(row: QueuedAnswer) {
@@ -82,30 +103,36 @@ export function createServerCalls(api: StudentApi, store: RecordStore) {
     return store.answerAccepted(row);
   }
 
-  async function sendSubmit(attemptId: string) {
-    const attempt = await api.submitAttempt(attemptId).catch((error: unknown) => {
+  async function sendSubmit(submit: QueuedSubmit) {
+    const { attemptId, timesReopened } = submit;
+    const attempt = await api.submitAttempt(attemptId, timesReopened).catch((error: unknown) => {
       if (!failedWith(error, 'not_found')) throw error;
       isStale = true;
       return null;
     });
-    await store.submitAnswered(attemptId, attempt);
+    await store.submitAnswered(submit, attempt);
   }
 
   async function start(partId: PartId) {
     // The timer must not run while the questions download.
-    await fetchQuestions();
-    const attempt = await api.startPart(partId).catch((error: unknown) => {
-      // The reply may be all that was lost, and then the timer is running.
+    await fetchNewestQuestions();
+    const request = nextStart(store.read(), partId);
+    await store.startRequested(request);
+    const { key, number } = request;
+    const attempt = await api.startPart(partId, { key, number }).catch((error: unknown) => {
+      // The refusal may be of a part that another phone or the staff have changed.
       isStale = true;
       throw error;
     });
-    await store.keepAttempt(attempt);
-    await fetchQuestions();
+    if (attempt.questionSetId !== store.read().assessment?.questionSetId) await fetchQuestions();
+    await store.startConfirmed(attempt);
   }
 
   return {
-    refresh: () => inTurn(fetchAttempts),
-    fetchChanges: () => inTurn(fetchChanges),
+    refresh: () => inTurn(() => fetchAttempts().then(fetchNewestQuestions)),
+    fetchAttempts: () => inTurn(fetchAttempts),
+    checkAll: () => inTurn(() => fetchChanges(() => true)),
+    checkOverdue: () => inTurn(() => fetchChanges(({ id }) => store.read().overdue.includes(id))),
     start: (partId: PartId) => inTurn(() => start(partId)),
     markStale() {
       isStale = true;
@@ -114,10 +141,10 @@ export function createServerCalls(api: StudentApi, store: RecordStore) {
     async sendNext(): Promise<boolean> {
       const { queued, writing, submits } = store.read();
       const [row] = queued;
-      const [attemptId] = writing.length === 0 ? submits : [];
+      const [submit] = writing.length === 0 ? submits : [];
       if (row) await inTurn(() => sendAnswer(row));
-      else if (attemptId) await inTurn(() => sendSubmit(attemptId));
-      return Boolean(row ?? attemptId);
+      else if (submit) await inTurn(() => sendSubmit(submit));
+      return Boolean(row ?? submit);
     },
     needsRefresh(): boolean {
       const records = store.read();

@@ -25,6 +25,8 @@ export interface ServerClock {
   correct: ServerTimeListener;
   /** Calls `listener` after the device slept or its clock was changed. */
   onJump: (listener: () => void) => () => void;
+  /** Calls `listener` after a reply's time was far from the estimate. Either clock may be wrong. */
+  onCorrection: (listener: () => void) => () => void;
 }
 
 /** A device's time of day, which can be set, and its elapsed time, which can stop in sleep. */
@@ -35,6 +37,18 @@ export interface DeviceClocks {
 
 const SYSTEM_CLOCKS: DeviceClocks = { wall: () => Date.now(), elapsed: () => performance.now() };
 
+/** Listeners run in a microtask, since they may read the clock that is calling them. */
+function createSignal() {
+  const listeners = new Set<() => void>();
+  return {
+    send: () => listeners.forEach((listener) => void Promise.resolve().then(listener)),
+    listen: (listener: () => void) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
 /**
  * The later of two estimates: the time of day plus an offset, which is right after sleep, and a
  * floor that elapsed time pushes forward, which is right after the clock was set back. A clock set
@@ -44,7 +58,8 @@ export async function loadServerClock(
   settings: KeyValueStore,
   clocks = SYSTEM_CLOCKS
 ): Promise<ServerClock> {
-  const listeners = new Set<() => void>();
+  const jumps = createSignal();
+  const corrections = createSignal();
   const stored = parseStored(readingSchema, await settings.getItem(KEY));
   let { offset, wall, floor } = stored ?? { offset: 0, wall: clocks.wall(), floor: clocks.wall() };
   let elapsed = clocks.elapsed();
@@ -71,7 +86,7 @@ export async function loadServerClock(
     }
 
     if (jumped || elapsed - storedAt >= STORE_EVERY_MS) store();
-    if (jumped) for (const listener of listeners) void Promise.resolve().then(listener);
+    if (jumped) jumps.send();
     return Math.round(Math.max(wall + offset, floor));
   }
 
@@ -85,10 +100,9 @@ export async function loadServerClock(
       floor = Math.min(Math.max(estimate, serverTime), latest);
       offset = floor - wall;
       store();
+      if (Math.abs(floor - estimate) > JUMP_MS) corrections.send();
     },
-    onJump(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    onJump: jumps.listen,
+    onCorrection: corrections.listen,
   };
 }

@@ -9,7 +9,7 @@ import { type RecordSources, openRecordStore } from './recordStore';
 import { runningAttempts, savedAtFor, unsentAnswers, withAnswers } from './records';
 import { createSender } from './sender';
 import { createServerCalls } from './serverCalls';
-import { watchForTimeUp } from './timeUp';
+import { recheckAfterCorrections, watchForTimeUp } from './timeUp';
 
 /** One student's assessment on this phone: what the screens read, and all that they can do. */
 export async function openSitting(api: StudentApi, sources: RecordSources) {
@@ -30,20 +30,42 @@ export async function openSitting(api: StudentApi, sources: RecordSources) {
     sender.wake();
   }
 
+  /** Asks whether staff, the clock or another phone have changed a part. A failure is not retried. */
+  function checkForChanges() {
+    if (!store.read().attempts?.length) return;
+    void calls
+      .checkAll()
+      .catch(() => undefined)
+      .then(sender.wake);
+  }
+
   return {
     read: store.read,
     subscribe: store.subscribe,
     place: await loadPlace(snapshots),
     wake,
+    checkForChanges,
+    /** Fetches the attempts. A phone that has never had them retries until it does. */
+    findAttempts: () => {
+      if (store.read().attempts === null) calls.markStale();
+      else
+        void calls
+          .fetchAttempts()
+          .catch(() => undefined)
+          .then(sender.wake);
+      sender.wake();
+    },
 
     /** Sends and watches the time until the returned function is called. */
     run: () => {
       const stopWatchingTime = watchForTimeUp(store, clock, sender.wake);
       const stopWatchingClock = clock.onJump(wake);
+      const stopRechecking = recheckAfterCorrections(clock, checkForChanges);
       wake();
       sender.start();
       return () => {
         sender.stop();
+        stopRechecking();
         stopWatchingClock();
         stopWatchingTime();
       };
@@ -64,7 +86,7 @@ export async function openSitting(api: StudentApi, sources: RecordSources) {
     submit: async (partId: PartId): Promise<void> => {
       const attempt = openAttempt(partId);
       if (!attempt) return;
-      await store.queueSubmit(attempt.id);
+      await store.queueSubmit({ attemptId: attempt.id, timesReopened: attempt.timesReopened });
       sender.wake();
     },
 

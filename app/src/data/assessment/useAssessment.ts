@@ -1,11 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { useStudent } from '~/data/account/useStudent';
 
 import { progressOf } from './progress';
 import type { Records } from './records';
+
+const CHECK_EVERY_MS = 30_000;
 
 const noSubscription = () => () => undefined;
 
@@ -24,6 +26,13 @@ export function useAssessment() {
     queryFn: () => sitting.refresh().then(() => null),
     subscribed: useIsFocused(),
   });
+  // A student who waits on a screen for staff to give them time sees it without a tap.
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setInterval(sitting.checkForChanges, CHECK_EVERY_MS);
+      return () => clearInterval(timer);
+    }, [sitting])
+  );
   const parts = useMemo(() => progressOf(records), [records]);
   return { records, parts, error: isFetching ? null : records.failure, refetch };
 }

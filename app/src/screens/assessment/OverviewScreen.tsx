@@ -6,7 +6,7 @@ import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import { Heading, Text } from '~/components/Text';
 import { ErrorState, Skeleton } from '~/components/states';
-import { type PartProgress, isClosed } from '~/data/assessment/progress';
+import { type PartProgress, hasFinished, isClosed } from '~/data/assessment/progress';
 import { useAssessment } from '~/data/assessment/useAssessment';
 import type { TabProps } from '~/navigation/types';
 import { useAppearance } from '~/styles/appearance';
@@ -41,10 +41,11 @@ function Lead({ parts, onResult }: { parts: PartProgress[]; onResult: () => void
 }
 
 export function OverviewScreen({ navigation }: TabProps<'Assessment'>) {
-  const { parts, error, refetch } = useAssessment();
+  const { records, parts, error, refetch } = useAssessment();
 
   return (
-    <Screen title="Assessment" onRefresh={refetch}>
+    // The key returns the list to its top, where "View result" appears.
+    <Screen key={String(hasFinished(records))} title="Assessment" onRefresh={refetch}>
       <RefusedNotice />
       {!parts && (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
       {parts && error && (

@@ -2,6 +2,7 @@ import { partIdSchema } from '@mcg/core';
 
 import { Screen } from '~/components/Screen';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import { isClosed } from '~/data/assessment/progress';
 import { useAssessment } from '~/data/assessment/useAssessment';
 import type { StackProps } from '~/navigation/types';
 
@@ -14,6 +15,7 @@ export function PartScreen({ route, navigation }: StackProps<'Part'>) {
   const partId = partIdSchema.safeParse(route.params.partId).data;
   const progress = parts?.find(({ part }) => part.id === partId);
   const toOverview = () => navigation.popTo('Home', { screen: 'Assessment' });
+  const toResult = () => navigation.replace('Result');
 
   if (!partId) {
     return (
@@ -34,19 +36,20 @@ export function PartScreen({ route, navigation }: StackProps<'Part'>) {
     );
   }
   const { phase, attempt } = progress;
+  const isLastPart = parts.every((other) => other === progress || isClosed(other.phase));
   return phase === 'open' && attempt ? (
     <OpenPart
       key={attempt.id}
       progress={progress}
       attempt={attempt}
       parts={parts}
-      onSubmitted={toOverview}
+      onSubmitted={isLastPart ? toResult : toOverview}
     />
   ) : (
     <ClosedPart
       progress={progress}
       onOverview={toOverview}
-      onResult={() => navigation.replace('Result')}
+      onResult={isLastPart ? toResult : undefined}
     />
   );
 }

@@ -18,7 +18,8 @@ function headingOf(name: string, phase: Phase, ranOut: boolean): [IconName, stri
 interface ClosedPartProps {
   progress: PartProgress;
   onOverview: () => void;
-  onResult: () => void;
+  /** Undefined while the other part is still to be finished. */
+  onResult: (() => void) | undefined;
 }
 
 /** A part that takes no answers. Only the overview's Start begins one, so a link never does. */
@@ -30,7 +31,7 @@ export function ClosedPart({ progress, onOverview, onResult }: ClosedPartProps) 
     ? `${describeProgress(progress)}\n${describeWaiting(progress) ?? ''}`.trim()
     : 'The timer runs only once you start it from the overview.';
   const action =
-    attempt && part.id === 'P2'
+    attempt && onResult
       ? { label: 'View result', onPress: onResult }
       : { label: 'Go to overview', onPress: onOverview };
 

@@ -11,7 +11,6 @@ import { Row } from '~/components/Row';
 import { Tag } from '~/components/Tag';
 import { Heading, Text } from '~/components/Text';
 import type { PartProgress, Phase } from '~/data/assessment/progress';
-import { useStartPart } from '~/data/assessment/useAssessment';
 import { useAppearance } from '~/styles/appearance';
 
 import { useSecondsLeft } from '../useSecondsLeft';
@@ -22,6 +21,7 @@ import {
   formatDuration,
   formatSeconds,
 } from '../wording';
+import { StartPart } from './StartPart';
 import { UnwrittenNotice } from './UnwrittenNotice';
 
 const TAGS: Record<Phase, ComponentProps<typeof Tag>> = {
@@ -54,22 +54,6 @@ function Sections({ progress: { part } }: { progress: PartProgress }) {
         </Row>
       ))}
     </View>
-  );
-}
-
-function Start({ progress: { part }, onOpen }: PartCardProps) {
-  const start = useStartPart(onOpen);
-  return (
-    <>
-      <Notice text="The timer cannot be paused, even if you close the app. There are no right answers: pick what is true of you." />
-      {start.error && <Notice tone="accent" text={`Could not start. ${start.error.message}`} />}
-      <Button
-        label="Start"
-        icon="play"
-        busy={start.isPending}
-        onPress={() => start.mutate(part.id)}
-      />
-    </>
   );
 }
 
@@ -113,7 +97,7 @@ export function PartCard({ progress, onOpen }: PartCardProps) {
           Opens when Part 1 is submitted.
         </Text>
       )}
-      {phase === 'ready' && <Start progress={progress} onOpen={onOpen} />}
+      {phase === 'ready' && <StartPart part={part} onStarted={onOpen} />}
       {phase === 'open' && <Button label="Resume" icon="play" onPress={onOpen} />}
     </Card>
   );

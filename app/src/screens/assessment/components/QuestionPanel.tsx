@@ -1,12 +1,18 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import {
+  type GestureResponderEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Question } from '@mcg/core';
 
+import { useAnnouncement } from '~/components/LiveText';
 import { Option } from '~/components/Option';
 import { Heading, Text } from '~/components/Text';
-import { useStudent } from '~/data/account/useStudent';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
@@ -26,25 +32,28 @@ interface QuestionPanelProps {
   chosenKey: string | undefined;
   /** Shown above the wording, where they move no option. */
   notices: ReactNode;
+  onPick: (optionKey: string, press?: GestureResponderEvent) => void;
 }
 
 /**
  * The options stand at the bottom and the wording takes what is left, so that no option moves
  * from one question to the next. Where large text leaves no room for that, the two scroll as one.
  */
-export function QuestionPanel({ question, total, chosenKey, notices }: QuestionPanelProps) {
-  const { sitting } = useStudent();
+export function QuestionPanel(props: QuestionPanelProps) {
+  const { question, total, chosenKey, notices, onPick } = props;
   const { colors, fontScale } = useAppearance();
   const insets = useSafeAreaInsets();
   const room = (useWindowDimensions().height - insets.top - insets.bottom) / fontScale;
   const roomy = room >= ROOMY_HEIGHT;
   const isPair = question.options.length === 2;
+  const position = `Question ${question.order} of ${total}`;
+  useAnnouncement(`${position}. ${question.text}`);
 
   const wording = (
     <View style={styles.wording}>
       {!roomy && notices}
       <Text size={roomy ? 'small' : 'tiny'} weight="medium" color="accent">
-        {`Question ${question.order} of ${total}`}
+        {position}
       </Text>
       <Heading size={wordingSize(room)} weight="medium">
         {question.text}
@@ -64,7 +73,7 @@ export function QuestionPanel({ question, total, chosenKey, notices }: QuestionP
           label={text}
           checked={key === chosenKey}
           style={[roomy ? styles.roomyOption : styles.option, isPair && styles.oneOfTwo]}
-          onPress={() => void sitting.pick(question.partId, question.id, key)}
+          onPress={(press?: GestureResponderEvent) => onPick(key, press)}
         />
       ))}
     </View>

@@ -10,15 +10,25 @@ import { metrics } from '~/styles/theme';
 
 /** Leaves the end of the tab before in view, as a sign that the strip scrolls. */
 const PEEK = 32;
+const MIN_TAB_WIDTH = 72;
+const MAX_SCALE = 1.2;
 
 interface SectionTabsProps {
-  sections: AssessmentPart['sections'];
+  part: AssessmentPart;
   currentId: string;
   onChoose: (sectionId: string) => void;
 }
 
-export function SectionTabs({ sections, currentId, onChoose }: SectionTabsProps) {
-  const { colors } = useAppearance();
+/** `1–30`, which tells two sections apart even if their titles are alike or cut short. */
+function rangeOf({ questions }: AssessmentPart, id: string): string {
+  const orders = questions.filter(({ sectionId }) => sectionId === id).map(({ order }) => order);
+  return [...new Set([orders[0], orders.at(-1)])].join('–');
+}
+
+/** The tabs share the width, so that all are in view. Only many sections make the strip scroll. */
+export function SectionTabs({ part, currentId, onChoose }: SectionTabsProps) {
+  const { colors, fontScale } = useAppearance();
+  const minWidth = MIN_TAB_WIDTH * Math.min(fontScale, MAX_SCALE) * part.sections.length;
   const strip = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Record<string, number>>({});
   const offset = offsets[currentId] ?? 0;
@@ -33,30 +43,33 @@ export function SectionTabs({ sections, currentId, onChoose }: SectionTabsProps)
         ref={strip}
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.grow}
+        contentContainerStyle={[styles.strip, { minWidth }]}
       >
         <View role="tablist" aria-label="Sections" style={styles.tabs}>
-          {sections.map(({ id, title }) => {
+          {part.sections.map(({ id, title }) => {
             const active = id === currentId;
+            const range = rangeOf(part, id);
+            const text = {
+              size: 'tiny',
+              color: active ? 'accent' : 'quiet',
+              maxScale: MAX_SCALE,
+            } as const;
             return (
               <Tappable
                 key={id}
                 role="tab"
                 aria-selected={active}
+                aria-label={`${title}, questions ${range}`}
                 onPress={() => onChoose(id)}
                 onLayout={({ nativeEvent: { layout } }) =>
                   setOffsets((known) => ({ ...known, [id]: layout.x }))
                 }
                 style={[styles.tab, { borderColor: active ? colors.primary : colors.border }]}
               >
-                <Text
-                  size="small"
-                  weight="medium"
-                  color={active ? 'accent' : 'quiet'}
-                  maxScale={1.5}
-                >
+                <Text {...text} weight="medium" centered numberOfLines={2}>
                   {title}
                 </Text>
+                <Text {...text}>{range}</Text>
               </Tappable>
             );
           })}
@@ -67,13 +80,14 @@ export function SectionTabs({ sections, currentId, onChoose }: SectionTabsProps)
 }
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-  tabs: { flexGrow: 1, flexDirection: 'row' },
+  strip: { width: '100%' },
+  tabs: { flex: 1, flexDirection: 'row' },
   tab: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 6,
+    justifyContent: 'flex-end',
+    paddingHorizontal: 2,
+    paddingBottom: 4,
     borderBottomWidth: metrics.border,
   },
 });

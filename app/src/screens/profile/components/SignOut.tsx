@@ -4,19 +4,40 @@ import { formatCount } from '@mcg/core';
 
 import { Button } from '~/components/Button';
 import { Dialog } from '~/components/Dialog';
-import { countQuestions, unsentAnswers } from '~/data/assessment/records';
+import { openAttemptOf } from '~/data/assessment/progress';
+import { type Records, countQuestions, unsentAnswers } from '~/data/assessment/records';
 import { useRecords } from '~/data/assessment/useAssessment';
 import { useServices } from '~/data/useServices';
+import { PART_NAMES } from '~/screens/assessment/wording';
 
-/** Signs out at once, unless the assessment's queue still holds something. */
+/** What a student must know before signing out, if anything: a title and a message for each. */
+function warningsOf(records: Records): [string, string][] {
+  const warnings: [string, string][] = [];
+  const answers = countQuestions(unsentAnswers(records));
+  if (answers > 0 || records.submits.length > 0) {
+    const unsent =
+      answers > 0 ? formatCount(answers, 'answer is', 'answers are') : 'Your submission is';
+    warnings.push([
+      `${unsent} not sent yet`,
+      'What is not sent stays on this phone, and counts only after you sign in here again with a connection.',
+    ]);
+  }
+  const running = openAttemptOf(records);
+  if (running) {
+    const name = PART_NAMES[running.partId];
+    warnings.push([
+      `${name} is running`,
+      `Signing out does not stop the timer. At zero, ${name} is submitted with the answers that you have picked.`,
+    ]);
+  }
+  return warnings;
+}
+
+/** Signs out at once, unless a part is running or something is not sent. */
 export function SignOut() {
   const { sessions } = useServices();
-  const records = useRecords();
+  const warnings = warningsOf(useRecords());
   const [asking, setAsking] = useState(false);
-  const answers = countQuestions(unsentAnswers(records));
-  const hasUnsent = answers > 0 || records.submits.length > 0;
-  const unsent =
-    answers > 0 ? formatCount(answers, 'answer is', 'answers are') : 'Your submission is';
   const signOut = () => void sessions.signOut();
 
   return (
@@ -25,16 +46,12 @@ export function SignOut() {
         label="Sign out"
         variant="secondary"
         icon="log-out"
-        onPress={hasUnsent ? () => setAsking(true) : signOut}
+        onPress={warnings.length > 0 ? () => setAsking(true) : signOut}
       />
       {asking && (
         <Dialog
-          title={hasUnsent ? `${unsent} not sent yet` : 'Everything is sent now'}
-          message={
-            hasUnsent
-              ? 'What is not sent stays on this phone, and counts only after you sign in here again with a connection.'
-              : undefined
-          }
+          title={warnings[0]?.[0] ?? 'Everything is sent now'}
+          message={warnings.map(([, message]) => message).join('\n\n') || undefined}
           confirm={{ label: 'Sign out anyway', onPress: signOut }}
           cancelLabel="Stay signed in"
           onCancel={() => setAsking(false)}
