@@ -3,7 +3,16 @@ import { createHash } from 'node:crypto';
 import type { AssessmentPart, PartId } from '@mcg/core';
 
 import type { Database } from '../database/tables';
-import { type QuestionSet, builtInQuestionSet, publicParts, questionSetSchema } from './content';
+import {
+  type QuestionSet,
+  builtInQuestionSet,
+  publicParts,
+  questionSetSchema,
+  withBuiltInText,
+} from './content';
+
+/** The ids of the sets that earlier releases came with. Add the last one whenever the set changes. */
+const EARLIER_BUILT_IN_IDS = ['b58d7c4dcd2e06e31c56'];
 
 /**
  * Makes `set` the one that students start with from now on, and returns its id. Equal content has
@@ -31,9 +40,11 @@ const findNewest = (db: Database) =>
     .limit(1)
     .executeTakeFirst();
 
-/** A database that has no set yet gets the built-in one. */
+/** Until faculty load a set of their own, this is the present release's built-in set. */
 export async function newestQuestionSetId(db: Database): Promise<string> {
-  return (await findNewest(db))?.id ?? storeQuestionSet(db, builtInQuestionSet);
+  const newest = await findNewest(db);
+  if (newest && !EARLIER_BUILT_IN_IDS.includes(newest.id)) return newest.id;
+  return storeQuestionSet(db, builtInQuestionSet);
 }
 
 export async function readQuestionSet(db: Database, id: string): Promise<QuestionSet> {
@@ -42,7 +53,7 @@ export async function readQuestionSet(db: Database, id: string): Promise<Questio
     .select('content')
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  return questionSetSchema.parse(JSON.parse(content));
+  return withBuiltInText(questionSetSchema.parse(JSON.parse(content)));
 }
 
 interface LoadedSet {

@@ -1,5 +1,7 @@
+import { builtInCareer } from './builtInText';
+import { careerColumns, readCareerCells, writeCareerCells } from './careerCells';
 import { type Frame, type QuestionSet, SCALE_POINTS, type Specialty } from './questionSet';
-import { type Row, type Rows, type Table, sameName } from './table';
+import { type Row, type Rows, type Table, joinList, sameName, splitList } from './table';
 
 /** A result names a top three. */
 const MIN_SPECIALTIES = 3;
@@ -11,11 +13,12 @@ export const keyColumns = (frame: Frame) => [
 ];
 
 export const writeKeyTable = (set: QuestionSet): Table => ({
-  header: keyColumns(set),
-  rows: set.specialties.map(({ name, ratings, courseNames }) => [
+  header: [...keyColumns(set), ...careerColumns(set)],
+  rows: set.specialties.map(({ name, ratings, courseNames, career }) => [
     name,
     ...ratings.map(String),
-    courseNames.join('; '),
+    joinList(courseNames),
+    ...Object.values(writeCareerCells(set, career)),
   ]),
 });
 
@@ -27,21 +30,22 @@ function readRating(row: Row, column: string): number {
   return NaN;
 }
 
-export function readKeyTable(frame: Frame, rows: Rows): Specialty[] {
+export function readKeyTable(
+  frame: Frame & Partial<Pick<QuestionSet, 'specialties'>>,
+  rows: Rows
+): Specialty[] {
   const specialties = rows.all.map((row) => {
     const name = row.required('specialty');
     const first = rows.all.find((other) => sameName(other.optional('specialty'), name));
     if (name !== '' && first && first !== row) {
       row.refuse('specialty', `"${name}" is already in line ${first.cells.line}`);
     }
+    const inUse = frame.specialties?.find((specialty) => sameName(specialty.name, name));
     return {
       name,
       ratings: frame.dimensions.map(({ id }) => readRating(row, id)),
-      courseNames: row
-        .optional('courses')
-        .split(';')
-        .map((course) => course.trim())
-        .filter((course) => course !== ''),
+      courseNames: splitList(row.optional('courses')),
+      career: readCareerCells(frame, row, inUse?.career ?? builtInCareer(name)),
     };
   });
 

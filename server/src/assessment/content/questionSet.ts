@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { partIdSchema } from '@mcg/core';
+import { careerFactsSchema, partIdSchema } from '@mcg/core';
 
 export const SCALE_POINTS = 5;
 
@@ -42,18 +42,30 @@ export const frameSchema = z.object({
   parts: z.array(partFrameSchema),
   /** Option labels, from point 1 to point 5. */
   scales: z.object({ agreement: scaleSchema, enjoyment: scaleSchema }),
-  /** `high` and `low` complete "you prefer …". The order breaks ties between reasons. */
-  dimensions: z.array(z.object({ id: z.string(), high: z.string(), low: z.string() })),
-  /** `aim` completes "Your aim is to …". The order breaks ties between goals. */
+  /** `high` and `low` complete "You prefer …". The order breaks ties between reasons. */
+  dimensions: z.array(
+    z.object({ id: z.string(), label: z.string().optional(), high: z.string(), low: z.string() })
+  ),
+  /** `aim` completes "Your aim is to …". */
   goals: z.array(z.object({ id: z.string(), aim: z.string() })),
 });
 export type Frame = z.infer<typeof frameSchema>;
+
+const careerSchema = careerFactsSchema.extend({
+  /** By goal id: what the specialty means for a student with that goal. */
+  goals: z.record(z.string(), z.string()),
+  /** The ids of the goals that the specialty makes hard. */
+  conflicts: z.array(z.string()),
+});
+export type KeyCareer = z.infer<typeof careerSchema>;
 
 const specialtySchema = z.object({
   name: z.string(),
   /** One for each of the set's dimensions, in their order. */
   ratings: z.array(pointSchema),
+  /** Courses that count as this specialty beside those of the vocabulary. */
   courseNames: z.array(z.string()),
+  career: careerSchema.optional(),
 });
 export type Specialty = z.infer<typeof specialtySchema>;
 

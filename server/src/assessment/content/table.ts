@@ -2,7 +2,7 @@ import { formatNumber } from '@mcg/core';
 
 import { blankOrTextUpTo } from '../../import/cells';
 import { type Place, type Problems, quoted } from '../../import/problems';
-import { column } from '../../import/read/columns';
+import { column, optional } from '../../import/read/columns';
 
 /** A sheet of text cells, as it is exported and as the built-in ones are kept. */
 export interface Table {
@@ -16,8 +16,19 @@ export type Cells = Place & Record<string, unknown>;
 const MAX_ROWS = 1000;
 const MAX_CELL_LENGTH = 500;
 
-export const textColumns = (names: readonly string[]) =>
-  Object.fromEntries(names.map((name) => [name, column(blankOrTextUpTo(MAX_CELL_LENGTH))]));
+const CELL = blankOrTextUpTo(MAX_CELL_LENGTH);
+
+export const textColumns = (required: readonly string[], others: readonly string[] = []) => ({
+  ...Object.fromEntries(required.map((name) => [name, column(CELL)])),
+  ...Object.fromEntries(others.map((name) => [name, optional(CELL)])),
+});
+
+export const joinList = (items: readonly string[] = []): string => items.join('; ');
+export const splitList = (cell: string): string[] =>
+  cell
+    .split(';')
+    .map((item) => item.trim())
+    .filter((item) => item !== '');
 
 /** Names typed in a spreadsheet match whatever their letter case and spacing. */
 export const sameName = (a: string, b: string): boolean => folded(a) === folded(b);
@@ -31,6 +42,10 @@ export class Row {
 
   refuse(column: string, cause: string): void {
     this.problems.inCell(this.cells, column, cause);
+  }
+
+  has(column: string): boolean {
+    return this.cells[column] !== undefined;
   }
 
   optional(column: string): string {

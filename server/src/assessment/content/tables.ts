@@ -1,6 +1,7 @@
 import { Problems } from '../../import/problems';
 import { sheetOf } from '../../import/read/sheet';
 import { readTable } from '../../import/read/table';
+import { careerColumns } from './careerCells';
 import { keyColumns, readKeyTable, writeKeyTable } from './keyTable';
 import type { Frame, QuestionSet } from './questionSet';
 import { QUESTION_COLUMNS, readQuestionTable, writeQuestionTable } from './questionTable';
@@ -17,7 +18,7 @@ export const toTables = (set: QuestionSet): Tables => ({
 /** The two kinds of sheet, for the reader of files. */
 export const sheetKinds = (frame: Frame) => ({
   questions: textColumns(QUESTION_COLUMNS),
-  key: textColumns(keyColumns(frame)),
+  key: textColumns(keyColumns(frame), careerColumns(frame)),
 });
 
 /** Reads a table that is in memory by the same rules as one in a file. */

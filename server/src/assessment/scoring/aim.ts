@@ -1,24 +1,43 @@
-import type { QuestionSet } from '../content/questionSet';
-import type { Duel } from './tally';
+import type { QuestionSet, Specialty } from '../content/questionSet';
+import { careerFor } from './careers';
+import type { Tally } from './tally';
 
 type Goal = QuestionSet['goals'][number];
 
-function withMostWins(goals: Goal[], duels: Duel[]): Goal[] {
-  const wins = goals.map(({ id }) => duels.filter(({ winner }) => winner === id).length);
-  const most = Math.max(...wins);
-  return goals.filter((_, index) => wins[index] === most);
+const hasFewGoalAnswers = ({ goalChoices, goalPairs }: Tally) => goalChoices.length * 2 < goalPairs;
+
+/** The goal that was chosen more often than any other, and more often than it was passed over. */
+export function findGoal(goals: Goal[], tally: Tally): Goal | null {
+  if (hasFewGoalAnswers(tally)) return null;
+  const times = (side: 'chosen' | 'passedOver', { id }: Goal) =>
+    tally.goalChoices.filter((choice) => choice[side] === id).length;
+  const beatsAllOthers = (goal: Goal) =>
+    goals.every((other) => other === goal || times('chosen', other) < times('chosen', goal));
+  const leader = goals.find(beatsAllOthers);
+  return leader && times('chosen', leader) > times('passedOver', leader) ? leader : null;
 }
 
-/** Most wins; among tied goals, most wins against each other; then the set's order. */
-function chooseGoal(goals: Goal[], duels: Duel[]): Goal | undefined {
-  if (duels.length === 0) return undefined;
-  const tied = withMostWins(goals, duels);
-  const amongTied = duels.filter(({ loser }) => tied.some(({ id }) => id === loser));
-  return withMostWins(tied, amongTied)[0];
-}
+/** `ranked` holds every specialty, best first. */
+export function describeAim(
+  goal: Goal | null,
+  tally: Tally,
+  ranked: [Specialty, ...Specialty[]]
+): string {
+  const start = `Start by exploring ${ranked[0].name}`;
+  if (!goal) {
+    const why = hasFewGoalAnswers(tally)
+      ? ', as you answered too few of the goal questions'
+      : ' in your answers';
+    return `No goal stood out${why}. ${start}.`;
+  }
 
-export function describeAim(goals: Goal[], duels: Duel[], topSpecialty: string): string {
-  const goal = chooseGoal(goals, duels);
-  const start = `Start by exploring ${topSpecialty}.`;
-  return goal ? `Your aim is to ${goal.aim}. ${start}` : start;
+  const aim = `Your aim is to ${goal.aim}.`;
+  const noteOn = (specialty: Specialty) => careerFor(specialty, goal.id)?.goalNote;
+  const note = noteOn(ranked[0]);
+  if (!note?.conflict) return `${aim} ${start}.`;
+  const other = ranked.find((specialty) => noteOn(specialty)?.conflict === false);
+  return [
+    `${aim} ${start}, but it conflicts with that aim. ${note.text}`,
+    ...(other ? [`Your best fit without this conflict is ${other.name}.`] : []),
+  ].join(' ');
 }

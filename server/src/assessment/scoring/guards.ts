@@ -17,7 +17,7 @@ export function findFailure(tally: Tally, { ranking }: Scores): string | null {
   const { answered, total, points } = tally;
   const needed = Math.ceil(total * MIN_ANSWERED_SHARE);
   if (answered < needed) {
-    return `You answered ${answered} of ${total} scored questions, and a result needs at least ${needed}.`;
+    return `You answered ${answered} of ${total} questions, and a result needs at least ${needed}.`;
   }
   if (sameOptionShare(points) >= SAME_OPTION_SHARE) {
     return 'Nearly all your answers were the same option, so they do not show what you prefer.';

@@ -1,3 +1,5 @@
+import type { Preference } from '@mcg/core';
+
 import type { QuestionSet } from '../content/questionSet';
 import type { Fit } from './formula';
 import { EPSILON, deviations, products } from './statistics';
@@ -15,8 +17,8 @@ function sharedEnd({ high, low }: Dimension, mean = NaN, rating = NaN): string |
   return null;
 }
 
-/** Why a specialty ranks where it does, worded to follow "{Specialty}: ". */
-export function describeReason(set: QuestionSet, tally: Tally, means: number[], fit: Fit): string {
+/** What draws the student to a specialty, one sentence for each reason. */
+export function listReasons(set: QuestionSet, tally: Tally, means: number[], fit: Fit): string[] {
   const contributions = products(deviations(means), deviations(fit.z));
   const preferences = set.dimensions
     .map((dimension, index) => ({
@@ -29,13 +31,16 @@ export function describeReason(set: QuestionSet, tally: Tally, means: number[], 
     .filter(({ wording, weight }) => wording !== null && weight > 0)
     .sort((a, b) => b.weight - a.weight)
     .slice(0, MAX_PREFERENCES)
-    .map(({ wording }) => wording);
+    .map(({ wording }) => `You prefer ${wording}.`);
 
-  const opening =
-    preferences.length > 0
-      ? `you prefer ${preferences.join(' and ')}.`
-      : 'no single preference stood out.';
-  return fit.c >= LIKED_SITUATIONS
-    ? `${opening} You rated its work situations above your average.`
-    : opening;
+  return [
+    ...(preferences.length > 0 ? preferences : ['No single preference stood out.']),
+    ...(fit.c >= LIKED_SITUATIONS ? ['You rated its work situations above your average.'] : []),
+  ];
 }
+
+export const listPreferences = (set: QuestionSet, tally: Tally, means: number[]): Preference[] =>
+  set.dimensions.map(({ id, label = id }, index) => ({
+    label,
+    mean: tally.statements.has(id) ? Math.round((means[index] ?? NaN) * 10) / 10 : null,
+  }));

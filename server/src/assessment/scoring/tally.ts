@@ -1,13 +1,15 @@
 import { optionKeyAt, optionTexts } from '../content/options';
 import { type QuestionSet, SCALE_POINTS, allQuestions } from '../content/questionSet';
 
-export interface Duel {
-  winner: string;
-  loser: string;
+/** The answer to a goal pair, as goal ids. */
+export interface GoalChoice {
+  chosen: string;
+  passedOver: string;
 }
 
-/** A student's answers, sorted by what they measure. Attention checks count in no total. */
+/** A student's answers, sorted by what they measure. */
 export interface Tally {
+  /** Of all questions, attention checks included, as the student saw them counted. */
   total: number;
   answered: number;
   /** Every five-point answer as it was picked, before reverse-keying. */
@@ -16,7 +18,8 @@ export interface Tally {
   statements: Map<string, number[]>;
   /** By specialty name. */
   situations: Map<string, number[]>;
-  duels: Duel[];
+  goalPairs: number;
+  goalChoices: GoalChoice[];
   missedCheck: boolean;
 }
 
@@ -26,36 +29,39 @@ function append(groups: Map<string, number[]>, name: string, value: number) {
 
 /** An answer that names no question or option of the set counts as blank. */
 export function tallyAnswers(set: QuestionSet, answers: ReadonlyMap<string, string>): Tally {
+  const questions = allQuestions(set);
+  const picks = questions.map(({ id, key }) => {
+    const picked = answers.get(id);
+    return optionTexts(set.scales, key).findIndex((_, at) => optionKeyAt(at) === picked) + 1;
+  });
   const tally: Tally = {
-    total: 0,
-    answered: 0,
+    total: questions.length,
+    answered: picks.filter((point) => point > 0).length,
     points: [],
     statements: new Map(),
     situations: new Map(),
-    duels: [],
+    goalPairs: 0,
+    goalChoices: [],
     missedCheck: false,
   };
 
-  for (const { id, key } of allQuestions(set)) {
-    const picked = answers.get(id);
-    const point = optionTexts(set.scales, key).findIndex((_, at) => optionKeyAt(at) === picked) + 1;
+  for (const [index, { key }] of questions.entries()) {
+    const point = picks[index] ?? 0;
     if (key.type === 'attentionCheck') {
-      tally.missedCheck ||= point !== key.expected;
-      continue;
-    }
-    tally.total += 1;
-    if (point === 0) continue;
-    tally.answered += 1;
-
-    if (key.type === 'goalPair') {
+      // A blank check counts only between two answers, which show that the student came to it.
+      const seen = point > 0 || Boolean(picks[index - 1] && picks[index + 1]);
+      tally.missedCheck ||= seen && point !== key.expected;
+    } else if (key.type === 'goalPair') {
+      tally.goalPairs += 1;
+      if (point === 0) continue;
       const [first, second] = key.options;
-      const [winner, loser] = point === 1 ? [first, second] : [second, first];
-      tally.duels.push({ winner: winner.goal, loser: loser.goal });
-      continue;
+      const [chosen, passedOver] = point === 1 ? [first, second] : [second, first];
+      tally.goalChoices.push({ chosen: chosen.goal, passedOver: passedOver.goal });
+    } else if (point > 0) {
+      tally.points.push(point);
+      if (key.type === 'situation') append(tally.situations, key.specialty, point);
+      else append(tally.statements, key.dimension, key.reversed ? SCALE_POINTS + 1 - point : point);
     }
-    tally.points.push(point);
-    if (key.type === 'situation') append(tally.situations, key.specialty, point);
-    else append(tally.statements, key.dimension, key.reversed ? SCALE_POINTS + 1 - point : point);
   }
   return tally;
 }

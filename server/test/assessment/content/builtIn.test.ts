@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
 
-import { assessmentSchema } from '@mcg/core';
+import { assessmentSchema, specialtyOf } from '@mcg/core';
 
 import {
   publicParts,
@@ -97,6 +97,19 @@ describe('writing rules', () => {
     expect(textsMatching(new RegExp(`^(\\S+ ){${limit}}|[.?!] |[^.]$`), ofType(type))).toEqual([]);
   });
 
+  test('an attention check puts its option in quotation marks', () => {
+    expect(ofType('attentionCheck').map(({ text }) => text.match(/“(.+)”/)[1])).toEqual([
+      'Disagree',
+      'Would enjoy it a little',
+    ]);
+  });
+
+  test('the sections of a part begin with different words, so a cut-off tab is still clear', () => {
+    for (const { sections } of parts) {
+      expect(new Set(sections.map(({ title }) => title.split(' ')[0])).size).toBe(sections.length);
+    }
+  });
+
   test('no wording is used twice', () => {
     expect(new Set(wording.map(({ text }) => text)).size).toBe(150);
   });
@@ -138,20 +151,21 @@ describe('what a student is sent', () => {
   });
 });
 
-describe('course names', () => {
-  const courseNames = set.specialties.flatMap((specialty) => specialty.courseNames);
+describe('specialties', () => {
+  const known = set.specialties.map(specialtyOf);
 
-  test('every specialty has some, and none is shared', () => {
-    expect(set.specialties.filter((specialty) => specialty.courseNames.length === 0)).toEqual([]);
-    expect(new Set(courseNames).size).toBe(courseNames.length);
+  test('each is a different one of the vocabulary', () => {
+    expect(known.filter(({ group }) => group === null)).toEqual([]);
+    expect(new Set(known).size).toBe(30);
   });
 
   test.runIf(needs('the real course list', realDataDir))('they cover the real course list', () => {
     const courses = parse(readFileSync(`${realDataDir}/mcc/courses.csv`), { columns: true });
-    const real = new Set(courses.map(({ name }) => name));
-    expect(courseNames.filter((name) => !real.has(name))).toEqual([]);
+    const real = new Set(courses.map(specialtyOf));
+    expect(known.filter((specialty) => !real.has(specialty))).toEqual([]);
     // The key rates none of these, and no rated specialty trains for the same work.
-    expect([...real].filter((name) => !courseNames.includes(name)).sort()).toEqual([
+    const unrated = [...real].filter((specialty) => !known.includes(specialty));
+    expect(unrated.map(({ name }) => name).sort()).toEqual([
       'Aerospace Medicine',
       'Cardiovascular and Thoracic Surgery (6 Years)',
       'Diabetology',
@@ -161,5 +175,24 @@ describe('course names', () => {
       'Traumatology and Surgery',
       'Tropical Medicine',
     ]);
+  });
+
+  test('each has a whole career of its own, which promises no income', () => {
+    const careers = set.specialties.map(({ career }) => career);
+    for (const { degrees, routes, practice, goals } of careers) {
+      expect(Math.min(degrees.length, routes.length, practice.length)).toBeGreaterThan(0);
+      expect(Object.keys(goals)).toEqual(set.goals.map(({ id }) => id));
+    }
+    expect(new Set(careers.map(({ residency }) => residency)).size).toBe(30);
+    expect(JSON.stringify(careers)).not.toMatch(
+      /income|salary|\bearn|lakh|lucrative|\bpa(y|id)|₹/i
+    );
+  });
+
+  test('those with the least steady hours in the key conflict with that goal', () => {
+    const hours = set.dimensions.findIndex(({ id }) => id === 'predictableHours');
+    expect(set.specialties.map(({ career }) => career.conflicts.includes('balance'))).toEqual(
+      set.specialties.map(({ ratings }) => ratings[hours] <= 2)
+    );
   });
 });

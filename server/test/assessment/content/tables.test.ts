@@ -53,7 +53,31 @@ test('edits to wording, ratings and courses reach the set', () => {
   expect(next.specialties[0].courseNames).toEqual(['General Medicine', 'Tropical Medicine']);
 });
 
+test('faculty can edit and remove career text, and a key without those columns keeps it', () => {
+  const { set: next } = edited(({ key }) => {
+    put(key, 2, 'routes', 'DM Cardiology ; FNB Sleep Medicine;');
+    put(key, 2, 'residency', '');
+    put(key, 2, 'service', 'Our district posts are few.');
+    put(key, 2, 'conflicts', 'Service; own practice');
+  });
+  const { career } = set.specialties[0];
+  expect(next.specialties[0].career).toEqual({
+    ...career,
+    residency: '',
+    routes: ['DM Cardiology', 'FNB Sleep Medicine'],
+    goals: { ...career.goals, service: 'Our district posts are few.' },
+    conflicts: ['service', 'ownPractice'],
+  });
+
+  const { questions, key } = toTables(next);
+  const ofFirstRelease = (row) => row.slice(0, key.header.indexOf('courses') + 1);
+  const older = { header: ofFirstRelease(key.header), rows: key.rows.map(ofFirstRelease) };
+  expect(fromTables(next, { questions, key: older })).toEqual(next);
+});
+
 test.each([
+  ['key', 2, 'conflicts', 'fame', '"fame" is not one of: mastery'],
+  ['key', 2, 'balance', '', 'among the conflicts, so say why'],
   ['key', 3, 'children', '6', '"6" is not a whole number from 1 to 5'],
   ['key', 3, 'children', '2.5', '"2.5" is not a whole number'],
   ['key', 3, 'children', '', '"" is not a whole number'],
@@ -97,7 +121,7 @@ const dropping = (text) => (tables) => {
 };
 
 test.each([
-  ['it has no column courses', ({ key }) => key.header.pop()],
+  ['it has no column courses', ({ key }) => (key.header[key.header.indexOf('courses')] = 'x')],
   ['two columns give text', ({ questions }) => questions.header.push('Text')],
   ['The key needs at least 3 specialties', ({ key }) => key.rows.splice(2)],
   ['the same rating', ({ key }) => key.rows.forEach((row) => (row[1] = '3'))],
