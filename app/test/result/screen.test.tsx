@@ -5,7 +5,7 @@ import { RefreshControl } from 'react-native';
 
 import { resultDocument } from '~/screens/result/pdf/resultDocument';
 
-import { launch, signedInPhone, tap } from '../support/launch';
+import { launch, signedInPhone, tap, type } from '../support/launch';
 
 const mockFiles = new Map();
 
@@ -27,28 +27,39 @@ jest.mock('expo-file-system', () => ({
 
 const SHARE = 'Download PDF / Share';
 const PDF_FAILED = 'The PDF could not be made or shared.';
-const caveats = ['A reading check was missed.'];
-const topThree = [
-  { specialty: 'Paediatrics', reason: 'you prefer children.', courseNames: ['paediatrics'] },
-  { specialty: 'ENT', reason: 'you prefer scopes.', courseNames: ['ENT'] },
-  { specialty: 'Anatomy', reason: 'you prefer teaching.', courseNames: [] },
-].map((leader) => ({ ...leader, line: `${leader.specialty}: ${leader.reason}` }));
+const names = ['Paediatrics', 'ENT', 'Anatomy', 'Pathology'];
+const careerIn = (name) => ({
+  residency: `Residency in ${name}.`,
+  degrees: ['MD', 'DNB'],
+  routes: [`DM after ${name}`],
+  practice: [],
+  goalNote: { text: `Teaching ${name}.`, conflict: name === 'ENT' },
+});
 const findings = {
   aim: 'Your aim is to teach. Start by exploring Paediatrics.',
-  specialtyRanks: ['Paediatrics', 'ENT', 'Anatomy', 'Pathology'].map((specialty, index) => ({
+  specialtyRanks: names.map((specialty, index) => ({
     specialty,
     rank: index + 1,
     score: 81 - 5 * index,
   })),
-  caveats,
-  topThree,
-  suggestions: [
-    ...caveats,
-    'These two scored close together.',
-    ...topThree.map(({ line }) => line),
-    'Talk to residents.',
-    'This has not been validated.',
-  ],
+  caveats: ['A reading check was missed.'],
+  suggestions: ['A reading check was missed.', 'Paediatrics: you prefer children.'],
+  explanation: {
+    goal: 'academic',
+    closeCall: 'These two scored close together.',
+    preferences: [
+      { label: 'Operating', mean: null },
+      { label: 'Children', mean: 4.6 },
+    ],
+    reasons: [
+      ['You prefer children.', 'You prefer nights.'],
+      ['You prefer scopes.'],
+      ['You prefer teaching.'],
+      [],
+    ],
+    advice: ['Talk to residents.', 'This has not been validated.'],
+  },
+  guides: names.map((specialty) => ({ specialty, courseNames: [], career: careerIn(specialty) })),
   readyAt: '2027-01-06T09:00:00.000Z',
 };
 const SENTENCES = [
@@ -56,8 +67,15 @@ const SENTENCES = [
   /A reading check was missed/,
   /scored close together/,
   /you prefer children/i,
+  /you prefer nights/i,
   /you prefer scopes/i,
   /you prefer teaching/i,
+  /Residency in Paediatrics/,
+  /DM after Paediatrics/,
+  /Conflicts with your aim/,
+  /Teaching Anatomy/,
+  /model-written/,
+  /Not answered/,
   /Talk to residents/,
   /has not been validated/,
   /not a percentage/,
@@ -83,6 +101,7 @@ async function printToCache({ html }) {
   return { uri: 'file:///cache/Print/1.pdf' };
 }
 
+const printedText = () => [...mockFiles.values()].join().replace(/\s*(<[^>]+>\s*)+/g, ' ');
 const isIdle = () => expect(screen.getByRole('button', { name: SHARE })).not.toBeBusy();
 
 beforeEach(() => {
@@ -110,17 +129,21 @@ describe('the screen', () => {
   it('says each thing once', async () => {
     await openReadyResult();
     for (const sentence of SENTENCES) expect(screen.getAllByText(sentence)).toHaveLength(1);
+    expect(screen.getByLabelText(/Children: 4.6 of 5. Operating: not answered/)).toBeVisible();
+    expect(screen.queryByText('DM after ENT')).toBeNull();
+    await tap(/Fit no\. 2/);
+    expect(screen.getByText('DM after ENT')).toBeVisible();
   });
 
   it('gives the reason for a failed result, whom to contact, and no PDF', async () => {
     const { account, device, server } = await submittedPhone();
     server.institute.contact = 'office@example.com';
-    account.attempts.score({ state: 'failed', failureReason: 'You answered 3 of 140 questions.' });
+    account.attempts.score({ state: 'failed', failureReason: 'You answered 3 of 142 questions.' });
     launch(device, 'result');
     expect(
       await screen.findByText('We could not prepare your result; contact the institute')
     ).toBeVisible();
-    expect(screen.getByText('You answered 3 of 140 questions.')).toBeVisible();
+    expect(screen.getByText('You answered 3 of 142 questions.')).toBeVisible();
     expect(await screen.findByText('office@example.com')).toBeVisible();
     expect(screen.queryByRole('button', { name: SHARE })).toBeNull();
   });
@@ -136,11 +159,25 @@ describe('the screen', () => {
     expect(await screen.findByText(findings.aim)).toBeVisible();
   });
 
-  it('links to Rank Scope only for a specialty that has courses', async () => {
+  it('asks for a rank, then links each specialty that has courses to its rows', async () => {
     await openReadyResult();
-    expect(await screen.findAllByRole('button', { name: /^Find seats/ })).toHaveLength(1);
-    expect(screen.getByRole('button', { name: /^Find seats.*Paediatrics/ })).toBeVisible();
-    expect(screen.getAllByText(/no course in this specialty/)).toHaveLength(2);
+    await type('Rank', '0');
+    await tap('Show seats');
+    expect(await screen.findByText(/^Enter a whole number/)).toBeVisible();
+    await type('Rank', '1,000');
+    await tap('Show seats');
+    expect(await screen.findByText(/^An estimate, not a prediction/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^(ENT|Anatomy|Pathology).*within/ })).toBeNull();
+    expect(screen.getAllByText(/no such course/)).toHaveLength(5);
+
+    await tap(SHARE);
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    expect(printedText()).toMatch(
+      /Rank 1,000 · General .+ Paediatrics 1 within your rank An estimate, not a prediction/
+    );
+    await waitFor(isIdle);
+    await tap('Paediatrics, score 81: 1 within your rank');
+    expect(await screen.findByText('1 match · 1 within · 0 near')).toBeVisible();
   });
 });
 
@@ -155,7 +192,8 @@ describe('the PDF', () => {
         UTI: 'com.adobe.pdf',
       })
     );
-    const text = mockFiles.get(uri).replace(/\s*(<[^>]+>\s*)+/g, ' ');
+    expect([...mockFiles.keys()]).toEqual([uri]);
+    const text = printedText();
     expect(text).toContain('Sample Student 6 Jan 2027');
     expect(text).toContain('1 Paediatrics 81 2 ENT 76 3 Anatomy 71 4 Pathology 66');
     for (const sentence of SENTENCES) expect(text.split(sentence)).toHaveLength(2);
@@ -212,18 +250,20 @@ describe('the PDF', () => {
 
   it('keeps markup in any field as text', () => {
     const markup = '<img src=x>';
-    const { html } = resultDocument(
-      { name: markup, enrollmentId: markup },
-      {
-        aim: markup,
-        caveats: [markup],
-        topThree: [{ specialty: markup, reason: markup, line: 'line', courseNames: [] }],
-        specialtyRanks: [{ specialty: markup, rank: 1, score: 50 }],
-        suggestions: [markup, `${markup} note`, 'line', `${markup} advice`],
-      }
+    const marked = JSON.parse(JSON.stringify(findings), (key, value) =>
+      typeof value === 'string' && key !== 'readyAt' ? `${markup}${value}` : value
     );
+    const seats = new Map([[`${markup}Pathology`, { within: 1, paid: 0, search: null }]]);
+    const reach = { candidate: markup, coverage: markup, sample: false, seats };
+    const { html } = resultDocument({ name: markup, enrollmentId: markup }, marked, reach);
     expect(html).not.toContain('<img');
-    expect(html.match(/&lt;img src=x&gt;/g)).toHaveLength(9);
+    expect(html.match(/&lt;img src=x&gt;/g).length).toBeGreaterThan(40);
+  });
+
+  it('shows every sentence of a result of release 1.0.0 once', () => {
+    const old = { ...findings, explanation: undefined, guides: undefined };
+    const { html } = resultDocument({ name: 'A', enrollmentId: '1' }, old);
+    for (const text of [old.aim, ...old.suggestions]) expect(html.split(text)).toHaveLength(2);
   });
 
   it.each([

@@ -2,14 +2,17 @@ import type { Result } from '@mcg/core';
 
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
+import { SharePdfButton } from '~/components/pdf/SharePdfButton';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import { useUser } from '~/data/account/useStudent';
 import { useResult } from '~/data/assessment/useResult';
 import type { StackProps } from '~/navigation/types';
 
 import { RefusedNotice } from '../assessment/components/RefusedNotice';
 import { FailedResult } from './components/FailedResult';
 import { ReadyResult } from './components/ReadyResult';
-import { SharePdfButton } from './components/SharePdfButton';
+import { resultDocument } from './pdf/resultDocument';
+import { useReach } from './reach';
 
 type Navigation = StackProps<'Result'>['navigation'];
 
@@ -38,15 +41,14 @@ function Outcome({ result, navigation }: { result: Result | null; navigation: Na
     case 'failed':
       return <FailedResult reason={result.failureReason} />;
     case 'ready':
-      return (
-        <ReadyResult
-          result={result}
-          onFindSeats={(codes) =>
-            navigation.popTo('Home', { screen: 'RankScope', params: { courses: codes.join(',') } })
-          }
-        />
-      );
+      return <ReadyResult result={result} />;
   }
+}
+
+function ShareResult({ result }: { result: Result }) {
+  const user = useUser();
+  const { reach } = useReach(result);
+  return <SharePdfButton makeDocument={() => resultDocument(user, result, reach)} />;
 }
 
 export function ResultScreen({ navigation }: StackProps<'Result'>) {
@@ -55,7 +57,7 @@ export function ResultScreen({ navigation }: StackProps<'Result'>) {
     <Screen
       title="Result"
       onRefresh={refetch}
-      footer={result?.state === 'ready' && <SharePdfButton result={result} />}
+      footer={result?.state === 'ready' && <ShareResult result={result} />}
     >
       <RefusedNotice />
       {result === undefined ? (

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '~/components/Card';
@@ -8,9 +7,11 @@ import { Heading, Text } from '~/components/Text';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
-import type { Leader } from '../presentation';
+import type { Fit } from '../presentation';
+import { Bullets } from './Bullets';
+import { SeatsLink } from './SeatsLink';
 
-export function LeaderCard({ leader, children }: { leader: Leader; children: ReactNode }) {
+export function LeaderCard({ leader }: { leader: Fit }) {
   const { colors, fontScale } = useAppearance();
   const badge = { width: 28 * fontScale, height: 28 * fontScale, backgroundColor: colors.primary };
   return (
@@ -28,13 +29,18 @@ export function LeaderCard({ leader, children }: { leader: Leader; children: Rea
           <Tag label={`Score ${leader.score}`} tone="accent" />
         </View>
       </Row>
-      <Text>{leader.reason}</Text>
-      {children}
+      <Bullets items={leader.reasons} />
+      <SeatsLink
+        fit={leader}
+        name={leader.specialty}
+        style={[styles.seats, { borderColor: colors.border }]}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center', borderRadius: metrics.pillRadius },
+  seats: { marginTop: 4, marginBottom: -12, paddingVertical: metrics.gap, borderTopWidth: 1 },
   name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Result } from '@mcg/core';
+import { CAREER_NOTE, type Result } from '@mcg/core';
 
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
@@ -12,70 +13,99 @@ import { useEntitled } from '~/data/account/useStudent';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
-import { SCORE_NOTE, arrange } from '../presentation';
-import { FindSeats } from './FindSeats';
+import { PREFERENCES_NOTE, SCORE_NOTE, arrange, countsNote } from '../presentation';
+import { useReach } from '../reach';
+import { CareerCard } from './CareerCard';
 import { LeaderCard } from './LeaderCard';
+import { PreferenceChart } from './PreferenceChart';
 import { Rankings } from './Rankings';
+import { ReachCard } from './ReachCard';
 
-interface ReadyResultProps {
-  result: Result;
-  onFindSeats: (courseCodes: string[]) => void;
+function Section({ title, note, children }: { title: string; note?: string; children: ReactNode }) {
+  return (
+    <View style={styles.section}>
+      <Heading>{title}</Heading>
+      {note && (
+        <Text size="small" color="quiet">
+          {note}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
 }
 
-export function ReadyResult({ result, onFindSeats }: ReadyResultProps) {
+function AimCard({ aim, readyAt }: Pick<Result, 'aim' | 'readyAt'>) {
   const { colors } = useAppearance();
+  return (
+    <View style={[styles.aim, { backgroundColor: colors.accentTint }]}>
+      <Row wrap>
+        <Icon name="compass" size={18} color="accent" />
+        <Heading size="body" color="accent" style={styles.aimTitle}>
+          Aim
+        </Heading>
+        {readyAt && (
+          <Text size="small" color="quiet">
+            {formatDate(readyAt)}
+          </Text>
+        )}
+      </Row>
+      <Text size="large" weight="medium" maxScale={1.5}>
+        {aim}
+      </Text>
+    </View>
+  );
+}
+
+export function ReadyResult({ result }: { result: Result }) {
   const hasRankScope = useEntitled('rankScope');
-  const { leaderNotes, leaders, advice } = arrange(result);
+  const { reach, error, retry } = useReach(result);
+  const { caveats, closeCall, leaders, reachGroups, preferences, careers, advice, fits } = arrange(
+    result,
+    reach?.seats
+  );
   return (
     <>
-      <View style={[styles.aim, { backgroundColor: colors.accentTint }]}>
-        <Row wrap>
-          <Icon name="compass" size={18} color="accent" />
-          <Heading size="body" color="accent" style={styles.aimTitle}>
-            Aim
-          </Heading>
-          {result.readyAt && (
-            <Text size="small" color="quiet">
-              {formatDate(result.readyAt)}
-            </Text>
-          )}
-        </Row>
-        <Text size="title" weight="medium" maxScale={1.5}>
-          {result.aim}
-        </Text>
-      </View>
-      {result.caveats.map((caveat) => (
+      <AimCard aim={result.aim} readyAt={result.readyAt} />
+      {caveats.map((caveat) => (
         <Notice key={caveat} tone="caution" text={caveat} />
       ))}
 
-      <View style={styles.section}>
-        <Heading>Your top three</Heading>
-        <Text size="small" color="quiet">
-          {SCORE_NOTE}
-        </Text>
-        {leaderNotes.map((note) => (
-          <Notice key={note} text={note} />
-        ))}
+      <Section title="Your top three" note={SCORE_NOTE}>
+        {closeCall && <Notice text={closeCall} />}
         {leaders.map((leader) => (
-          <LeaderCard key={leader.rank} leader={leader}>
-            {hasRankScope && <FindSeats leader={leader} onPress={onFindSeats} />}
-          </LeaderCard>
+          <LeaderCard key={leader.rank} leader={leader} />
         ))}
-      </View>
+      </Section>
 
-      <View style={styles.section}>
-        <Heading>Career suggestions</Heading>
+      {hasRankScope && (
+        <Section title="Best fits within reach">
+          <ReachCard reach={reach} groups={reachGroups} error={error} onRetry={retry} />
+        </Section>
+      )}
+
+      <Section title="Career suggestions" note={careers.length > 0 ? CAREER_NOTE : undefined}>
+        {careers.map((fit) => (
+          <CareerCard key={fit.rank} fit={fit} />
+        ))}
         <Card>
           {advice.map((text) => (
-            <Text key={text}>{text}</Text>
+            <Text key={text} size="small">
+              {text}
+            </Text>
           ))}
         </Card>
-      </View>
+      </Section>
 
-      <View style={styles.section}>
-        <Heading>Specialty rankings</Heading>
-        <Rankings ranks={result.specialtyRanks} leaderCount={leaders.length} />
-      </View>
+      {preferences.length > 0 && (
+        <Section title="Your preferences" note={PREFERENCES_NOTE}>
+          <PreferenceChart preferences={preferences} />
+        </Section>
+      )}
+
+      <Section title="Specialty rankings" note={reach && countsNote(reach)}>
+        <Rankings fits={fits} />
+      </Section>
     </>
   );
 }

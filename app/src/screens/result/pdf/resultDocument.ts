@@ -1,86 +1,123 @@
-import { escape } from 'html-escaper';
+import { CAREER_NOTE, type Result, careerSections } from '@mcg/core';
 
-import type { Result, User } from '@mcg/core';
-
-import { formatDate } from '~/components/formatDate';
+import { DISCLAIMER } from '~/components/Disclaimer';
+import { type Markup, html } from '~/components/pdf/html';
+import { type NamedStudent, studentDocument } from '~/components/pdf/studentDocument';
 import type { PdfDocument } from '~/platform/paper';
 
-import { type Leader, MAX_SCORE, SCORE_NOTE, arrange } from '../presentation';
+import {
+  type Arranged,
+  type Fit,
+  LEADER_COUNT,
+  MAX_SCORE,
+  NONE_IN_REACH,
+  PREFERENCES_NOTE,
+  SCORE_NOTE,
+  arrange,
+  countsNote,
+  paidLabel,
+  placeLabel,
+  withinLabel,
+} from '../presentation';
+import type { Reach } from '../reach';
+import { preferenceFigure } from './preferenceFigure';
 import { STYLE } from './style';
 
-/** Even at four bytes a letter, the file name stays within a file system's 255. */
-const MAX_NAME_LETTERS = 50;
+const paragraphs = (texts: string[]) => texts.map((text) => html`<p>${text}</p>`);
+const bullets = (texts: string[]) =>
+  html`<ul>
+    ${texts.map((text) => html`<li>${text}</li>`)}
+  </ul>`;
 
-function fileNameFor(studentName: string): string {
-  const plain = studentName.replace(/['’]/g, '').replace(/[^\p{L}\p{M}\p{N}]+/gu, '-');
-  return `Specialty-result-${[...plain].slice(0, MAX_NAME_LETTERS).join('')}`
-    .replace(/-+/g, '-')
-    .replace(/-$/, '');
+function seatCount({ seats }: Fit): Markup | null {
+  if (!seats) return null;
+  const paid = paidLabel(seats);
+  return html`<span class="${seats.within > 0 ? 'within' : 'quiet'}">${withinLabel(seats)}</span
+    >${paid && html` <span class="paid">· ${paid}</span>`}`;
 }
 
-const paragraphs = (texts: string[]) => texts.map((text) => `<p>${escape(text)}</p>`).join('');
+function boxes(fits: Fit[], contentOf: (fit: Fit) => Markup): Markup {
+  const box = (fit: Fit) =>
+    html`<div>
+      <p class="quiet">${placeLabel(fit)}</p>
+      <h3>${fit.specialty}</h3>
+      ${contentOf(fit)}
+    </div>`;
+  return html`<div class="boxes">${fits.map(box)}</div>`;
+}
 
-const leaderItem = ({ rank, specialty, score, reason }: Leader) => `
-  <li>
-    <p class="quiet">Rank ${rank} · Score ${score}</p>
-    <h3>${escape(specialty)}</h3>
-    <p>${escape(reason)}</p>
-  </li>`;
-
-function rankingTable(ranks: Result['specialtyRanks'], leaderCount: number): string {
-  const rows = ranks.map(
-    ({ rank, specialty, score }) => `
-    <tr${rank <= leaderCount ? ' class="leading"' : ''}>
-      <td class="rank">${rank}</td>
-      <th scope="row">${escape(specialty)}</th>
-      <td class="bar"><div style="width: ${(100 * score) / MAX_SCORE}%"></div></td>
-      <td class="score">${score}</td>
-    </tr>`
+function reachSection({ reachGroups }: Arranged, { candidate, coverage, sample }: Reach): Markup {
+  const groups = reachGroups.map(
+    ({ title, fits }) =>
+      html`${title && html`<p><b>${title}</b></p>`}${boxes(fits, (fit) => html`<p>${seatCount(fit)}</p>`)}`
   );
-  return `<table>${rows.join('')}</table>`;
+  return html`<section class="whole">
+    <h2>Best fits within reach</h2>
+    <p><b>${candidate}</b> <span class="quiet">· ${coverage}</span></p>
+    ${sample && html`<p class="caution">Sample data: these colleges are invented</p>`}
+    ${groups.length > 0 ? groups : paragraphs([NONE_IN_REACH])}
+    <p class="quiet">${DISCLAIMER}</p>
+  </section>`;
 }
 
-/** A ready result as a page for a parent or a mentor. It loads nothing, so it prints offline. */
-export function resultDocument(
-  student: Pick<User, 'name' | 'enrollmentId'>,
-  result: Result
-): PdfDocument {
-  const { aim, caveats, specialtyRanks, readyAt } = result;
-  const { leaderNotes, leaders, advice } = arrange(result);
-  const fileName = fileNameFor(student.name);
-  const facts = [readyAt && formatDate(readyAt), `Enrollment ID ${student.enrollmentId}`];
-  const half = Math.ceil(specialtyRanks.length / 2);
+function careerBlock({ specialty, why, career }: Arranged['careers'][number]): Markup {
+  const rows = careerSections(career).map(
+    ({ title, items, warns }) =>
+      html`<tr class="${warns && 'caution'}">
+        <th scope="row">${title}</th>
+        <td>${items.join('; ')}</td>
+      </tr>`
+  );
+  return html`<div class="career">
+    <h3>${specialty} <span class="quiet">${why}</span></h3>
+    <table>
+      ${rows}
+    </table>
+  </div>`;
+}
 
-  const html = `<!doctype html>
-<html lang="en-IN">
-<head>
-  <meta charset="utf-8">
-  <title>${escape(fileName)}</title>
-  <style>${STYLE}</style>
-</head>
-<body>
-  <header>
-    <p class="kind">Medical College Guide · Specialty assessment result</p>
-    <h1>${escape(student.name)}</h1>
-    <p class="quiet">${escape(facts.filter(Boolean).join(' · '))}</p>
-  </header>
-  <h2>Aim</h2>
-  <p class="aim">${escape(aim)}</p>
-  ${caveats.length > 0 ? `<div class="caveats">${paragraphs(caveats)}</div>` : ''}
-  <h2>Top three</h2>
-  ${paragraphs(leaderNotes)}
-  <ol class="leaders">${leaders.map(leaderItem).join('')}</ol>
-  <h2>Career suggestions</h2>
-  ${paragraphs(advice)}
-  <section class="rankings">
-    <h2>Specialty rankings</h2>
-    <p class="quiet">${escape(SCORE_NOTE)}</p>
-    <div class="columns">
-      ${rankingTable(specialtyRanks.slice(0, half), leaders.length)}
-      ${rankingTable(specialtyRanks.slice(half), leaders.length)}
-    </div>
-  </section>
-</body>
-</html>`;
-  return { html, fileName };
+const rankingRow = (fit: Fit) =>
+  html`<tr class="${fit.rank <= LEADER_COUNT && 'leading'}">
+    <td class="rank">${fit.rank}</td>
+    <th scope="row">${fit.specialty}</th>
+    <td class="bar"><div style="width: ${(100 * fit.score) / MAX_SCORE}%"></div></td>
+    <td class="score">${fit.score}</td>
+    ${fit.seats && html`<td class="seats">${seatCount(fit)}</td>`}
+  </tr>`;
+
+/** A ready result for a parent or a mentor. It has seats when the screen has them. */
+export function resultDocument(student: NamedStudent, result: Result, reach?: Reach): PdfDocument {
+  const arranged = arrange(result, reach?.seats);
+  const { caveats, closeCall, leaders, preferences, careers, advice, fits } = arranged;
+  const preferenceSection = html`<section class="whole">
+    <h2>Your preferences</h2>
+    <p class="quiet">${PREFERENCES_NOTE}</p>
+    ${preferenceFigure(preferences)}
+  </section>`;
+
+  const body = html`<h2>Aim</h2>
+    <p class="aim">${result.aim}</p>
+    ${caveats.length > 0 && html`<div class="caveats">${paragraphs(caveats)}</div>`}
+    <h2>Your top three</h2>
+    ${closeCall && paragraphs([closeCall])} ${boxes(leaders, ({ reasons }) => bullets(reasons))}
+    ${reach && reachSection(arranged, reach)} ${preferences.length > 0 && preferenceSection}
+    <h2>Career suggestions</h2>
+    ${careers.map(careerBlock)} ${careers.length > 0 && html`<p class="quiet">${CAREER_NOTE}</p>`}
+    ${paragraphs(advice)}
+    <section class="rankings whole">
+      <h2>Specialty rankings</h2>
+      <p class="quiet">${SCORE_NOTE} ${reach && countsNote(reach)}</p>
+      <table>
+        ${fits.map(rankingRow)}
+      </table>
+    </section>`;
+
+  return studentDocument({
+    title: 'Specialty assessment result',
+    filePrefix: 'Specialty-result',
+    student,
+    date: result.readyAt,
+    style: STYLE,
+    body,
+  });
 }

@@ -1,23 +1,19 @@
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 
-import type { Result } from '@mcg/core';
-
-import { Button } from '~/components/Button';
-import { Notice } from '~/components/Notice';
-import { useUser } from '~/data/account/useStudent';
+import type { PdfDocument } from '~/platform/paper';
 import { sharePdf } from '~/platform/sharePdf';
 
-import { resultDocument } from '../pdf/resultDocument';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
 
 const SHARING = { mutationKey: ['sharePdf'] };
 
-export function SharePdfButton({ result }: { result: Result }) {
-  const user = useUser();
+export function SharePdfButton({ makeDocument }: { makeDocument: () => PdfDocument }) {
   const client = useQueryClient();
   const busy = useIsMutating(SHARING) > 0;
   const sharing = useMutation({
     ...SHARING,
-    mutationFn: () => sharePdf(resultDocument(user, result)),
+    mutationFn: () => sharePdf(makeDocument()),
   });
 
   function share() {

@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '~/components/Card';
+import { DirectoryBanners } from '~/components/DirectoryBanners';
+import { DirectoryGate } from '~/components/DirectoryGate';
+import { Disclaimer } from '~/components/Disclaimer';
+import { Notice } from '~/components/Notice';
+import { Row } from '~/components/Row';
+import { Tappable } from '~/components/Tappable';
+import { Text } from '~/components/Text';
+import { ErrorState } from '~/components/states';
+import { useCandidate } from '~/data/account/useStudent';
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
+
+import { type Arranged, NONE_IN_REACH, placeLabel } from '../presentation';
+import type { Reach } from '../reach';
+import { RankForm } from './RankForm';
+import { SeatsLink } from './SeatsLink';
+
+interface ReachCardProps {
+  reach: Reach | undefined;
+  groups: Arranged['reachGroups'];
+  error: Error | null;
+  onRetry: () => Promise<unknown>;
+}
+
+function BestFits({ groups }: Pick<ReachCardProps, 'groups'>) {
+  const { colors } = useAppearance();
+  if (groups.length === 0) return <Text size="small">{NONE_IN_REACH}</Text>;
+  return groups.map(({ title, fits }) => (
+    <View key={title}>
+      {title && (
+        <Text size="small" weight="bold" color="caution" style={styles.groupTitle}>
+          {title}
+        </Text>
+      )}
+      {fits.map((fit) => (
+        <SeatsLink key={fit.rank} fit={fit} style={[styles.fit, { borderColor: colors.border }]}>
+          <Row wrap style={styles.line}>
+            <Text weight="bold" style={styles.words}>
+              {fit.specialty}
+            </Text>
+            <Text size="tiny" color="quiet">
+              {placeLabel(fit)}
+            </Text>
+          </Row>
+        </SeatsLink>
+      ))}
+    </View>
+  ));
+}
+
+function SeatsOrForm({ reach, groups, error, onRetry }: ReachCardProps) {
+  const [{ rank }] = useCandidate();
+  const [editing, setEditing] = useState(false);
+  const form = <RankForm onDone={() => setEditing(false)} />;
+  if (rank === null) {
+    return (
+      <Card>
+        <Text size="small">
+          Enter your rank, or the one you expect, to see which of your best fits had seats for it.
+        </Text>
+        {form}
+      </Card>
+    );
+  }
+  if (!reach) {
+    return error ? (
+      <ErrorState error={error} onRetry={onRetry} />
+    ) : (
+      <Notice tone="quiet" text="Counting seats…" />
+    );
+  }
+  return (
+    <>
+      <Card>
+        <Tappable
+          aria-expanded={editing}
+          onPress={() => setEditing(!editing)}
+          style={styles.toggle}
+        >
+          <Row wrap style={styles.line}>
+            <Text weight="medium" style={styles.words}>
+              {reach.candidate}
+            </Text>
+            <Text size="small" weight="medium" color="accent">
+              {editing ? 'Cancel' : 'Change'}
+            </Text>
+          </Row>
+          <Text size="tiny" color="quiet">
+            {reach.coverage}
+          </Text>
+        </Tappable>
+        {editing ? form : <BestFits groups={groups} />}
+      </Card>
+      <Disclaimer />
+      <DirectoryBanners />
+    </>
+  );
+}
+
+/** The best fits whose seats closed at or after the student's rank, or what is needed to find them. */
+export const ReachCard = (props: ReachCardProps) => (
+  <DirectoryGate needsCutoffs>
+    {({ defaultYear }) =>
+      defaultYear === undefined ? (
+        <Notice text="The institute has not loaded closing ranks yet." />
+      ) : (
+        <SeatsOrForm {...props} />
+      )
+    }
+  </DirectoryGate>
+);
+
+const styles = StyleSheet.create({
+  toggle: { justifyContent: 'center', gap: 2 },
+  line: { rowGap: 0 },
+  words: { flexGrow: 1, maxWidth: '100%' },
+  groupTitle: { paddingBottom: metrics.gap },
+  fit: { paddingVertical: metrics.gap, borderTopWidth: 1 },
+});

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon } from '~/components/Icon';
+import { Tappable } from '~/components/Tappable';
+import { Text } from '~/components/Text';
+import { metrics } from '~/styles/theme';
+
+import { toParams } from '../../rankScope/address';
+import { type Fit, paidLabel, withinLabel } from '../presentation';
+
+interface SeatsLinkProps {
+  fit: Fit;
+  /** What a screen reader says before the count, in place of `children`. */
+  name?: string;
+  /** What stands above the count. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A specialty's count of seats, which opens those rows in Rank Scope. */
+export function SeatsLink({ fit, name, children, style }: SeatsLinkProps) {
+  const navigation = useNavigation();
+  const { seats } = fit;
+  if (!seats) return children;
+
+  const { search, within } = seats;
+  const paid = paidLabel(seats);
+  const content = (
+    <View style={styles.content}>
+      {children}
+      <Text size="small" color="quiet">
+        <Text
+          size="small"
+          weight={within > 0 ? 'bold' : 'regular'}
+          color={within > 0 ? 'good' : 'quiet'}
+        >
+          {withinLabel(seats)}
+        </Text>
+        {paid && ` · ${paid}`}
+        {!search && ' · no such course in the college data'}
+      </Text>
+    </View>
+  );
+  if (!search) return <View style={[styles.link, style]}>{content}</View>;
+
+  // With none within, Rank Scope has the near seats to show, or how far off the nearest was.
+  const params = { ...toParams(search), show: within > 0 ? 'within' : 'all' };
+  return (
+    <Tappable
+      aria-label={name && [`${name}: ${withinLabel(seats)}`, paid].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Estimate', params)}
+      style={[styles.link, style]}
+    >
+      {content}
+      <Icon name="chevron-right" size={18} color="quiet" />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center', gap: metrics.gap },
+  content: { flex: 1, gap: 2 },
+});
