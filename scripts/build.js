@@ -1,9 +1,12 @@
 // Builds the named targets, or the server and the web build, into dist/. It skips what is current.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
+import { readFile, readdir, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants } from 'node:zlib';
 
 import { root, whenChanged } from './stamp.js';
 
@@ -32,6 +35,22 @@ function exportApp(outputDir, options, env = {}) {
   );
 }
 
+/** Compressed once and well, a script is a fifth smaller than the server makes it in passing. */
+async function addBrotliCopies(folder) {
+  const names = await readdir(folder, { recursive: true });
+  // The highest quality, 11, takes twice as long and saves 2% more.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
+  await Promise.all(
+    names
+      .filter((name) => /\.(js|wasm|ttf|ico)$/.test(name))
+      .map(async (name) => {
+        const path = join(folder, name);
+        const compressed = await promisify(brotliCompress)(await readFile(path), { params });
+        await writeFile(`${path}.br`, compressed);
+      })
+  );
+}
+
 const targets = {
   server: () =>
     whenChanged('dist/.server-stamp', [...SHARED_INPUTS, 'server/src'], async () => {
@@ -52,9 +71,11 @@ const targets = {
     }),
 
   web: () =>
-    whenChanged('dist/.web-stamp', [...SHARED_INPUTS, ...APP_INPUTS], () =>
-      exportApp(join(root, 'dist/web'), ['--platform', 'web'], { WEB_BASE_URL: '/app' })
-    ),
+    whenChanged('dist/.web-stamp', [...SHARED_INPUTS, ...APP_INPUTS], async () => {
+      const outputDir = join(root, 'dist/web');
+      exportApp(outputDir, ['--platform', 'web'], { WEB_BASE_URL: '/app' });
+      await addBrotliCopies(outputDir);
+    }),
 
   /** Proves that the app bundles for both phones. The store builds make their own bundles. */
   phones() {

@@ -1,9 +1,4 @@
-import { Ubuntu_400Regular } from '@expo-google-fonts/ubuntu/400Regular';
-import { Ubuntu_500Medium } from '@expo-google-fonts/ubuntu/500Medium';
-import { Ubuntu_700Bold } from '@expo-google-fonts/ubuntu/700Bold';
-import Feather from '@expo/vector-icons/Feather';
 import { QueryClientProvider, focusManager, useQuery } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -17,7 +12,9 @@ import { openServices } from '~/data/services';
 import { createQueryClient } from '~/data/storage/queryClient';
 import { ServicesContext } from '~/data/useServices';
 import { RootNavigator } from '~/navigation/RootNavigator';
+import { loadStudentScreens } from '~/navigation/studentScreens';
 import { thisDevice } from '~/platform/device';
+import { loadFonts } from '~/platform/fonts';
 import { onWakeUp } from '~/platform/wakeUps';
 import { AppearanceProvider, useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
@@ -25,7 +22,14 @@ import { metrics } from '~/styles/theme';
 void SplashScreen.preventAutoHideAsync();
 focusManager.setEventListener((refetchStale) => onWakeUp(() => refetchStale()));
 
-const FONT_FILES = { Ubuntu_400Regular, Ubuntu_500Medium, Ubuntu_700Bold, ...Feather.font };
+async function start() {
+  const [services] = await Promise.all([
+    openServices(thisDevice(), loadStudentScreens),
+    // The system's font is better than no app.
+    loadFonts().catch(() => undefined),
+  ]);
+  return services;
+}
 
 function BarePage({ children }: { children?: ReactNode }) {
   const { colors } = useAppearance();
@@ -33,21 +37,20 @@ function BarePage({ children }: { children?: ReactNode }) {
 }
 
 function Startup() {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const opening = useQuery({
     queryKey: ['services'],
-    queryFn: () => openServices(thisDevice()),
+    queryFn: start,
     staleTime: 'static',
     structuralSharing: false,
   });
-  // The system's font is better than no app.
-  const ready = !opening.isPending && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
-    if (ready) SplashScreen.hide();
-  }, [ready]);
+    if (!opening.isPending) SplashScreen.hide();
+    // The rest loads while the student types. Signing in tries again, and shows any failure.
+    opening.data?.prepare().catch(() => undefined);
+  }, [opening.isPending, opening.data]);
 
-  if (!ready) return <BarePage />;
+  if (opening.isPending) return <BarePage />;
   if (opening.isError) {
     return (
       <BarePage>

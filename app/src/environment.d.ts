@@ -11,3 +11,9 @@ declare namespace NodeJS {
     WEB_BASE_URL?: string;
   }
 }
+
+/** On the web, a font's address. */
+declare module '*.woff2' {
+  const url: string;
+  export default url;
+}

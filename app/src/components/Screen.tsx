@@ -1,6 +1,6 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { type ReactNode, type Ref, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +15,7 @@ interface ScreenProps {
   children: ReactNode;
   /** False for a screen that scrolls a list of its own. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Gives the screen pull-to-refresh and, for those who cannot pull, a Refresh button. */
   onRefresh?: () => Promise<unknown>;
   headerRight?: ReactNode;
@@ -82,6 +83,7 @@ export function Screen(props: ScreenProps) {
       <View role="main" style={[styles.page, { paddingBottom: isTab ? 0 : insets.bottom }]}>
         {scroll ? (
           <ScrollView
+            ref={props.scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

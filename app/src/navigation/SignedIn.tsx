@@ -10,8 +10,33 @@ import { StudentContext } from '~/data/account/useStudent';
 import { useDirectoryUpkeep } from '~/data/directory/useDirectory';
 import { useSavedSearchUpkeep } from '~/data/savedSearches';
 import { createQueryClient } from '~/data/storage/queryClient';
-import { retireHistory } from '~/platform/retireHistory';
 import { onWakeUp } from '~/platform/wakeUps';
+import { PartScreen } from '~/screens/assessment/PartScreen';
+import { CollegeScreen } from '~/screens/colleges/CollegeScreen';
+import { CompareScreen } from '~/screens/rankScope/CompareScreen';
+import { EstimateScreen } from '~/screens/rankScope/EstimateScreen';
+import { SavedSearchesScreen } from '~/screens/rankScope/SavedSearchesScreen';
+import { ResultScreen } from '~/screens/result/ResultScreen';
+
+import { HomeTabs } from './HomeTabs';
+import { Stack } from './Stack';
+import { gates } from './gates';
+
+export const SCREENS = (
+  <>
+    <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
+    <Stack.Screen name="College" component={CollegeScreen} layout={gates.colleges} />
+    <Stack.Group screenLayout={gates.rankScope}>
+      <Stack.Screen name="Estimate" component={EstimateScreen} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="SavedSearches" component={SavedSearchesScreen} />
+    </Stack.Group>
+    <Stack.Group screenLayout={gates.assessment}>
+      <Stack.Screen name="Part" component={PartScreen} />
+      <Stack.Screen name="Result" component={ResultScreen} />
+    </Stack.Group>
+  </>
+);
 
 interface SignedInProps {
   student: Student;
@@ -39,7 +64,6 @@ export function SignedIn({ student, user, children }: SignedInProps) {
     return onWakeUp(renew);
   }, [student]);
 
-  useEffect(() => retireHistory, [student]);
   useEffect(() => student.sitting.run(), [student]);
   useEffect(() => onWakeUp(student.sitting.wake), [student]);
 

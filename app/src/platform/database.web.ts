@@ -2,9 +2,13 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Database } from '~/data/storage/Database';
 
+import { LOADING_FAILED } from './loadingFailed';
+
 /** Long enough for the page before a reload to let go. */
 const LOCK_WAIT_MS = 3000;
 const REOPEN_AFTER_MS = 500;
+/** expo-sqlite waits for ever for a worker whose script never came. */
+const LOAD_LIMIT_MS = 60_000;
 
 let lock: Promise<void> | null = null;
 
@@ -25,7 +29,11 @@ function claimForThisTab(): Promise<void> {
 
 export async function openDatabase(name: string): Promise<Database> {
   await (lock ??= claimForThisTab());
-  return openDatabaseAsync(name).catch((error: unknown) => {
+  const opening = new Promise<Database>((resolve, reject) => {
+    setTimeout(() => reject(new Error(LOADING_FAILED)), LOAD_LIMIT_MS);
+    openDatabaseAsync(name).then(resolve, reject);
+  });
+  return opening.catch((error: unknown) => {
     if (!String(error).includes('NoModificationAllowedError')) throw error;
     // The worker of the page before this one can outlive it by a moment, and still holds the files.
     // expo-sqlite tries to open them once in a page's life, so the next try takes a new page.

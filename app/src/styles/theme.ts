@@ -1,3 +1,5 @@
+import { fontFamily } from '~/platform/fontFamily';
+
 const lightColors = {
   primary: '#C62E3E',
   onPrimary: '#FFFFFF',
@@ -55,9 +57,9 @@ export const darkTheme: Theme = {
 };
 
 export const fonts = {
-  regular: 'Ubuntu_400Regular',
-  medium: 'Ubuntu_500Medium',
-  bold: 'Ubuntu_700Bold',
+  regular: fontFamily('Ubuntu_400Regular'),
+  medium: fontFamily('Ubuntu_500Medium'),
+  bold: fontFamily('Ubuntu_700Bold'),
 };
 
 export const textSizes = { tiny: 12, small: 14, body: 16, large: 18, title: 22, display: 26 };

@@ -29,7 +29,7 @@ jest.mock('react-native-gesture-handler', () => ({
 jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
   jest.requireActual('react-native/Libraries/Utilities/BackHandler.android')
 );
-jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
 jest.mock('~/platform/device', () => ({ thisDevice: jest.fn() }));
 // FlashList lays out nothing until it has measured its window.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

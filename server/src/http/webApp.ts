@@ -18,7 +18,13 @@ function sendWebFile(reply: FastifyReply, path: string) {
 
 /** Serves the app's web build under `/app`. Every screen's address gives the same page. */
 export const webApp: FastifyPluginAsync<{ webRoot: string }> = async (app, { webRoot }) => {
-  await app.register(fastifyStatic, { root: resolve(webRoot), serve: false, cacheControl: false });
+  await app.register(fastifyStatic, {
+    root: resolve(webRoot),
+    serve: false,
+    cacheControl: false,
+    // The build leaves a Brotli copy beside each large file.
+    preCompressed: true,
+  });
   app.get('/', page, (_request, reply) => reply.redirect('/app'));
   app.get('/app', page, (_request, reply) => sendWebFile(reply, ''));
   app.get<{ Params: { '*': string } }>('/app/*', page, (request, reply) =>

@@ -18,7 +18,7 @@ const USER_KEY = 'user';
 const TOKEN_KEY = 'token';
 const storedTokenSchema = z.object({ userId: z.string(), token: z.string() });
 
-/** One student's stay, from sign-in to sign-out. */
+/** What belongs to one student from sign-in to sign-out. */
 export interface Student {
   id: string;
   api: StudentApi;
@@ -39,11 +39,12 @@ interface Dependencies {
   settings: KeyValueStore;
   secrets: KeyValueStore;
   studentDb: Database;
+  prepare: () => Promise<unknown>;
 }
 
 /** Resumes the stored session, with no network. */
 export async function loadSessions(dependencies: Dependencies): Promise<Sessions> {
-  const { api, clock, store, settings, secrets, studentDb } = dependencies;
+  const { api, clock, store, settings, secrets, studentDb, prepare } = dependencies;
   let current: Student | null = null;
 
   async function end(notice: string | null): Promise<void> {
@@ -53,6 +54,7 @@ export async function loadSessions(dependencies: Dependencies): Promise<Sessions
   }
 
   async function begin(user: User, token: string): Promise<void> {
+    await prepare();
     const isSignedIn = () => current?.api === studentApi;
     const studentApi: StudentApi = guardSession(api.withToken(token), {
       onRenewed(session) {

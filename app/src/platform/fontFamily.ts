@@ -1,0 +1,1 @@
+export const fontFamily = (name: string): string => name;
