@@ -47,6 +47,7 @@ function HeaderTitle({ title, headline }: Pick<ScreenProps, 'title' | 'headline'
 /** The frame of a screen. It fills the navigator's header, and keeps clear of the keyboard. */
 export function Screen(props: ScreenProps) {
   const { title, children, scroll = true, onRefresh, headerRight, headline, footer } = props;
+  const { scrollRef } = props;
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -83,7 +84,7 @@ export function Screen(props: ScreenProps) {
       <View role="main" style={[styles.page, { paddingBottom: isTab ? 0 : insets.bottom }]}>
         {scroll ? (
           <ScrollView
-            ref={props.scrollRef}
+            ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
