@@ -41,10 +41,9 @@ it.each(releases)('a phone that stored its data as in %s opens it whole', async 
   const { id, sitting, snapshots } = sessions.current();
   expect(store.getState().account.user.email).toBe(expected.email);
   expect(store.getState().settings.standings[id]).toMatchObject(expected.standing);
-  expect((await snapshots.read('savedSearches', savedSearchListSchema)).items).toMatchObject([
-    expected.search,
-  ]);
-  const estimate = await readEstimate(directoryDb, expected.search, {
+  const { items: searches } = await snapshots.read('savedSearches', savedSearchListSchema);
+  expect(searches).toMatchObject([expected.search]);
+  const estimate = await readEstimate(directoryDb, searches[0], {
     show: 'all',
     after: null,
     limit: 5,
