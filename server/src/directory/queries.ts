@@ -1,13 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import type { College, CollegeCourse, CollegeFacts, Course } from '@mcg/core';
+import type { College, CollegeCourse, Cost, Course, DirectoryCollege } from '@mcg/core';
 
+import { groupBy } from '../database/rows';
 import type { Database, Tables } from '../database/tables';
+import { presentIdIn } from './mergedIds';
 
-/** A few hundred cutoffs, which are read in a millisecond or two. */
-const COLLEGES_PER_PAGE = 10;
-/** An answer takes several turns of the event loop, and should wait behind one page at most. */
-const TURNS_BETWEEN_PAGES = 6;
+/** A few thousand cutoffs, which are read in about 10 ms. */
+const COLLEGES_PER_PAGE = 100;
 
 export type Versions = Tables['directory'] & {
   /** Latest year first. */
@@ -21,19 +21,62 @@ export async function readVersions(db: Database): Promise<Versions> {
   return { ...directory, years };
 }
 
-export const readColleges = (db: Database): Promise<CollegeFacts[]> =>
-  db.selectFrom('colleges').selectAll().orderBy('name').orderBy('id').execute();
+export async function readColleges(db: Database, id?: string): Promise<DirectoryCollege[]> {
+  const colleges = db.selectFrom('colleges').selectAll().orderBy('name').orderBy('id');
+  const aliases = db.selectFrom('aliases').selectAll().orderBy('alias');
+  const rows = await (id ? aliases.where('collegeId', '=', id) : aliases).execute();
+  const byCollege = groupBy(rows, ({ collegeId }) => collegeId);
+  return (await (id ? colleges.where('id', '=', id) : colleges).execute()).map((facts) => ({
+    ...facts,
+    aliases: byCollege.get(facts.id)?.map(({ alias }) => alias) ?? [],
+  }));
+}
+
+export async function readMergedColleges(db: Database): Promise<Record<string, string>> {
+  const merges = await db.selectFrom('mergedColleges').selectAll().orderBy('formerId').execute();
+  const presentId = presentIdIn(merges);
+  return Object.fromEntries(merges.map(({ formerId }) => [formerId, presentId(formerId)]));
+}
+
+export const toCost = (row: Tables['costs']): Cost => ({
+  ...row,
+  courseCode: row.courseCode || null,
+  quota: row.quota || null,
+});
+
+export async function readCosts(db: Database, collegeIds: string[]): Promise<Cost[]> {
+  const rows = await db
+    .selectFrom('costs')
+    .selectAll()
+    .where('collegeId', 'in', collegeIds)
+    .orderBy('collegeId')
+    .orderBy('courseCode')
+    .orderBy('quota')
+    .orderBy('item')
+    .execute();
+  return rows.map(toCost);
+}
 
 export const readCourses = (db: Database): Promise<Course[]> =>
   db.selectFrom('courses').selectAll().orderBy('name').orderBy('code').execute();
 
-/** Gives the college ids a page at a time, and lets other requests run between the pages. */
-export async function* collegePages(db: Database): AsyncGenerator<string[]> {
+/** Reads the rows of a few colleges at a time, and lets other requests run in between. */
+export async function inPages<Row>(
+  db: Database,
+  read: (db: Database, collegeIds: string[]) => Promise<Row[]>
+): Promise<Row[]> {
   const colleges = await db.selectFrom('colleges').select('id').orderBy('id').execute();
+  const pages: Row[][] = [];
   for (let first = 0; first < colleges.length; first += COLLEGES_PER_PAGE) {
-    for (let turn = 0; turn < TURNS_BETWEEN_PAGES; turn++) await nextTurn();
-    yield colleges.slice(first, first + COLLEGES_PER_PAGE).map(({ id }) => id);
+    await nextTurn();
+    pages.push(
+      await read(
+        db,
+        colleges.slice(first, first + COLLEGES_PER_PAGE).map(({ id }) => id)
+      )
+    );
   }
+  return pages.flat();
 }
 
 /** A course with cutoffs is offered even when its seat count was never loaded. */
@@ -81,9 +124,8 @@ export function readCutoffs(
     .execute();
 }
 
-export const toCollege = (facts: CollegeFacts, seats: CollegeCourse[]): College => ({
+export const toCollege = (facts: DirectoryCollege, seats: CollegeCourse[]): College => ({
   ...facts,
-  aliases: [],
   nameLower: facts.name.toLowerCase(),
   courseCodes: seats.map(({ courseCode }) => courseCode),
 });
@@ -94,11 +136,7 @@ export function readCollege(db: Database, id: string) {
     .setIsolationLevel('repeatable read')
     .setAccessMode('read only')
     .execute(async (trx) => {
-      const facts = await trx
-        .selectFrom('colleges')
-        .selectAll()
-        .where('id', '=', id)
-        .executeTakeFirst();
+      const [facts] = await readColleges(trx, id);
       if (!facts) return undefined;
       const courses = await readSeats(trx, [id]);
       const { updatedAt } = await readVersions(trx);

@@ -61,7 +61,7 @@ export const directoryRoutes: Routes = (app, { db }, done) => {
   const download = createDownloadCache(db, app.log);
 
   // What the app downloads is built at the start and after an import, not while a class waits.
-  repeat(app, { name: 'building the downloads', everyMs: 30_000 }, async () => {
+  repeat(app, { name: 'building the downloads', everyMs: 5000 }, async () => {
     await download(listOf(db, LISTS[0]));
     for (const { year } of (await readVersions(db)).years) {
       await download(cutoffsOf(db, { year, format: 'packed' }));

@@ -1,33 +1,41 @@
+import { basename } from 'node:path';
+
 import type { Database } from '../database/tables';
-import { markDirectoryChanged } from '../directory/changes';
-import { findSample, removeSample } from '../sample/remove';
-import { LAYOUTS } from './bulk';
-import { type Kind, kindsWith } from './kinds';
-import { planDirectory } from './plan/directory';
-import type { LeftOutPolicy } from './plan/leftOut';
-import type { Outcome } from './plan/outcome';
-import { datedPath, toCsv, writePrivateFile } from './privateFiles';
+import { SETTING_TABLES, readDraft } from '../directory/edit/draft';
+import { lockDirectory, prepareSave } from '../directory/edit/save';
+import { findSample, removeSample } from '../directory/sample';
+import { kindsWith } from './kinds';
+import { readMemories, restoreMemory } from './memory';
+import { type DirectoryPlan, planDirectory } from './plan/directory';
 import { Problems } from './problems';
 import { declaredQuotas } from './quotas';
 import { type ReadOptions, readInputs } from './read/inputs';
 import { type ClassListOptions, planClassLists } from './students';
 
 export interface ImportOptions extends ReadOptions, ClassListOptions {
-  /** The folder that gets copies of removed rows. */
-  dataDir: string;
+  dataDir?: string;
   dryRun?: boolean;
-  leftOut?: LeftOutPolicy;
+  /** The files are the whole of the lists that they have rows for, and the rest of those goes. */
+  replace?: boolean;
   /** From here on, stopping the process could leave passwords of accounts that do not exist. */
   onCommitting?: () => void;
 }
 
-export interface ImportReport {
+export interface ImportReport extends DirectoryPlan {
   dryRun: boolean;
-  outcomes: Partial<Record<Kind, Outcome>>;
   removesSample: boolean;
-  notes: string[];
-  /** The files that the import wrote. */
-  files: Partial<Record<'seats' | 'cutoffs', string>>;
+  changesDirectory: boolean;
+}
+
+async function readPaths(db: Database, paths: readonly string[], options: ImportOptions) {
+  // An export's memory comes first, since it declares quotas that the sheets beside it use.
+  const memories = await readMemories(paths);
+  const exported = [...memories.values()].flatMap(({ quotas }) => quotas.flat());
+  const kinds = kindsWith([...(await declaredQuotas(db)), ...exported]);
+  const sheets = paths.filter((path) => !memories.has(path));
+  const { inputs, notes } = await readInputs(sheets, kinds, options);
+  const isOfMemory = (note: string) => [...memories.keys()].some((path) => note.includes(path));
+  return { memories, inputs, notes: notes.filter((note) => !isOfMemory(note)) };
 }
 
 /**
@@ -37,69 +45,44 @@ export interface ImportReport {
 export async function importPaths(
   db: Database,
   paths: readonly string[],
-  options: ImportOptions
+  options: ImportOptions = {}
 ): Promise<ImportReport> {
-  const { dataDir, dryRun = false, leftOut = 'correct', onProgress = () => undefined } = options;
-  const { inputs, notes } = await readInputs(paths, kindsWith(await declaredQuotas(db)), options);
-
-  const versionQuery = (from: Database) => from.selectFrom('directory').select('version');
-  const { version } = await versionQuery(db).executeTakeFirstOrThrow();
-  const sample = await findSample(db);
-  const problems = new Problems();
-  const directory = await planDirectory(
-    db,
-    inputs,
-    { sample: sample.colleges, policy: leftOut },
-    problems
+  const { dryRun = false, replace = false, year, onProgress = () => undefined } = options;
+  const { memories, inputs, notes } = await readPaths(db, paths, options);
+  const hasDirectory = Object.entries(inputs).some(
+    ([kind, files]) => kind !== 'students' && files.length > 0
   );
+
+  const sample = await findSample(db);
+  const draft = await readDraft(db, sample.colleges || !hasDirectory ? SETTING_TABLES : undefined);
+  if (hasDirectory) for (const memory of memories.values()) restoreMemory(draft, memory);
+  if (inputs.allotments.length > 0) onProgress('Matching institutes and courses');
+  const problems = new Problems();
+  const plan = planDirectory(draft, inputs, { replace, year, sample: sample.colleges }, problems);
   const students = await planClassLists(db, inputs.students, options, problems);
   problems.throwIfAny();
 
-  const planned = Object.entries({
-    ...directory.tables,
-    students: { outcome: { ...students.outcome, removed: [], kept: [] } },
-  });
+  const description = `the import of ${paths.map((path) => basename(path)).join(', ')}`;
+  const saveDirectory = prepareSave(db, draft, description);
   const report: ImportReport = {
+    ...plan,
     dryRun,
-    outcomes: Object.fromEntries(
-      planned
-        .filter(([kind]) => inputs[kind as Kind].length > 0)
-        .map(([kind, { outcome }]) => [kind, outcome])
-    ),
     removesSample: sample.colleges || sample.accounts,
-    notes: [...notes, ...directory.notes, ...students.notes],
-    files: {},
+    changesDirectory: saveDirectory !== undefined,
+    notes: [...notes, ...plan.notes, ...students.notes],
   };
+  if (inputs.students.length > 0) {
+    report.outcomes.students = { ...students.outcome, removed: [], kept: [] };
+  }
   if (dryRun) return report;
 
   const accounts = await students.prepare(onProgress);
-  const directoryQueries = Object.values(directory.tables).flatMap(({ queries }) => queries);
-  if (directoryQueries.length === 0 && accounts.isEmpty) return report;
-
-  const files = new Map<string, string>();
-  for (const table of ['seats', 'cutoffs'] as const) {
-    const columns = [...LAYOUTS[table].key, ...LAYOUTS[table].facts];
-    const removed: Record<string, unknown>[] = directory.tables[table].removed;
-    if (removed.length === 0) continue;
-    const path = (report.files[table] = datedPath(dataDir, `removed-${table}`, 'csv'));
-    files.set(
-      path,
-      toCsv([columns, ...removed.map((row) => columns.map((column) => row[column]))])
-    );
-  }
-
+  if (!saveDirectory && accounts.isEmpty) return { ...report, removesSample: false };
   onProgress('Saving');
   const saving = db.transaction().execute(async (trx) => {
-    const now = await versionQuery(trx).forUpdate().executeTakeFirstOrThrow();
-    if (now.version !== version) {
-      throw new Error(
-        'Nothing was imported: another command changed the data meanwhile. Run it again.'
-      );
-    }
+    await lockDirectory(trx, draft.version);
     await removeSample(trx);
-    for (const query of directoryQueries) await trx.executeQuery(query);
-    if (directoryQueries.length > 0) await markDirectoryChanged(trx, { years: directory.years });
-    for (const [path, content] of files) await writePrivateFile(path, content);
+    await saveDirectory?.(trx);
     options.onCommitting?.();
     await accounts.save(trx);
   });

@@ -1,4 +1,8 @@
+import { BUILT_IN_QUOTAS, formatCount } from '@mcg/core';
+
 import type { Database } from '../database/tables';
+import { readDraft } from '../directory/edit/draft';
+import { saveDraft } from '../directory/edit/save';
 import { quoted } from './problems';
 import { fold, quotasWith } from './spellings';
 
@@ -15,4 +19,36 @@ export async function declareQuota(db: Database, name: string): Promise<void> {
   const known = quotaOf(name) ?? quotaOf(`${name} Quota`);
   if (known) throw new Error(`${quoted(name)} is known already, as the quota ${quoted(known)}.`);
   await db.insertInto('quotas').values({ name }).execute();
+}
+
+/** The quota that staff mean by any of its spellings. */
+export function quotaNamed(declared: readonly string[], name: string): string {
+  const quota = quotasWith(declared)(name);
+  if (!quota) throw new Error(`There is no quota ${quoted(name)}. "quotas list" shows them all.`);
+  return quota;
+}
+
+export async function removeQuota(db: Database, name: string): Promise<string> {
+  const draft = await readDraft(db, ['quotas', 'cutoffs', 'costs']);
+  const quota = quotaNamed(
+    draft.quotas.all().map((row) => row.name),
+    name
+  );
+  if (BUILT_IN_QUOTAS.includes(quota)) throw new Error(`${quota} is built in, and stays.`);
+  const cutoffs = draft.cutoffs.all().filter((row) => row.quota === quota);
+  const cost = draft.costs.all().find((row) => row.quota === quota);
+  if (cutoffs[0]) {
+    const command = `remove cutoffs ${cutoffs[0].year} --quota ${quoted(quota)}`;
+    throw new Error(
+      `${quota} is used by ${formatCount(cutoffs.length, 'cutoff')}. First run: ${command}`
+    );
+  }
+  if (cost) {
+    throw new Error(
+      `${quota} is used by a cost of ${cost.collegeId}. First import its costs with --replace.`
+    );
+  }
+  draft.quotas.delete({ name: quota });
+  await saveDraft(db, draft, `the removal of the quota ${quota}`);
+  return quota;
 }

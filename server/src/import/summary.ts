@@ -1,11 +1,10 @@
 import { formatCount, formatNumber } from '@mcg/core';
 
 import type { ImportReport } from './importPaths';
-import { MAX_DROPPED_ROWS } from './plan/leftOut';
-import type { Outcome } from './plan/outcome';
+import type { Listing, Outcome } from './plan/outcome';
 
 const CHANGES_SHOWN = 10;
-const KEPT_SHOWN = 3;
+const OTHERS_SHOWN = 3;
 
 function countsOf({ added, changed, removed, unchanged }: Outcome): string {
   const counts = { added, changed: changed.length, removed: removed.length, unchanged };
@@ -14,59 +13,48 @@ function countsOf({ added, changed, removed, unchanged }: Outcome): string {
     .join(', ');
 }
 
-function listing(
-  heading: string,
-  rows: (() => string)[],
-  limit: number,
-  closing?: string
-): string[] {
+function show({ heading, rows, closing }: Listing, limit: number): string[] {
   if (rows.length === 0) return [];
-  const more =
-    rows.length > limit
-      ? [`…and ${formatNumber(rows.length - limit)} more (--details lists them all)`]
-      : [];
-  const lines = [...rows.slice(0, limit).map((describe) => describe()), ...more].map(
-    (line) => `  ${line}`
-  );
-  return [[`${heading}:`, ...lines, ...(closing ? [closing] : [])].join('\n')];
+  const lines = rows.slice(0, limit).map((describe) => describe());
+  if (rows.length > limit) {
+    lines.push(`…and ${formatNumber(rows.length - limit)} more (--details lists them all)`);
+  }
+  return [[`${heading}:`, ...lines.map((line) => `  ${line}`), closing].filter(Boolean).join('\n')];
 }
 
 /** What staff read after an import. Without `details`, each list of rows is cut short. */
 export function summarise(report: ImportReport, { details = false } = {}): string {
-  const { dryRun, files, notes, removesSample } = report;
+  const { dryRun, listings, notes, removesSample, changesDirectory } = report;
   const outcomes = Object.entries(report.outcomes);
   const upTo = (limit: number) => (details ? Infinity : limit);
   const did = (verb: string) => (dryRun ? `Would be ${verb.toLowerCase()}` : verb);
-  const copies: Partial<Record<string, string>> = files;
 
   const counts = [
     dryRun ? 'Dry run: nothing was saved. The import would give:' : 'Imported:',
     ...outcomes.map(([kind, outcome]) => `  ${kind.padEnd(9)} ${countsOf(outcome)}`),
   ].join('\n');
   const rows = outcomes.flatMap(([kind, { changed, removed, kept }]) => {
-    const ofKind = (list: unknown[]) => `${formatCount(list.length, 'row')} of ${kind}`;
-    const undo = copies[kind]
-      ? `To put them back, import ${copies[kind]} with --keep-missing.`
-      : 'To keep them, add --keep-missing.';
+    const listing = (verb: string, list: Listing['rows'], which = '') => ({
+      heading: `${did(verb)}, ${formatCount(list.length, 'row')} of ${kind}${which}`,
+      rows: list,
+    });
+    const closing = 'If the files are complete and these are wrong, import again with --replace.';
     return [
-      ...listing(`${did('Changed')}, ${ofKind(changed)}`, changed, upTo(CHANGES_SHOWN)),
-      ...listing(
-        `${did('Removed')}, ${ofKind(removed)} that the files no longer list`,
-        removed,
-        upTo(MAX_DROPPED_ROWS),
-        undo
-      ),
-      ...listing(
-        `${did('Kept')}, ${ofKind(kept)} that the files do not list`,
-        kept,
-        upTo(KEPT_SHOWN),
-        'If the files are complete and these are wrong, import again with --replace.'
+      ...show(listing('Changed', changed), upTo(CHANGES_SHOWN)),
+      ...show(listing('Removed', removed, ' that the files no longer list'), upTo(CHANGES_SHOWN)),
+      ...show(
+        { ...listing('Kept', kept, ' that the files do not list'), closing },
+        upTo(OTHERS_SHOWN)
       ),
     ];
   });
+  const others = listings.flatMap((listing) => show(listing, upTo(OTHERS_SHOWN)));
   const closing = [
     ...(removesSample ? [`${did('Removed')}: the sample colleges and the sample accounts.`] : []),
     ...notes,
+    ...(changesDirectory && !dryRun
+      ? ['To take these changes of the directory back: medical-college-guide undo']
+      : []),
   ];
-  return [counts, ...rows, closing.join('\n')].filter(Boolean).join('\n\n');
+  return [counts, ...rows, ...others, closing.join('\n')].filter(Boolean).join('\n\n');
 }

@@ -102,5 +102,8 @@ export function inventColleges(dice: Dice): SampleCollege[] {
       quotas: quotasOf(management, dice),
     };
   });
+  // MCC gives some colleges a second code for their DNB courses.
+  const [college, twin] = others;
+  if (college && twin) Object.assign(twin, { ...college, id: twin.id, quotas: twin.quotas });
   return [SHOWCASE, ...others];
 }

@@ -2,6 +2,7 @@ import { PAID_QUOTA, SEAT_CATEGORIES, type SeatCategory, isStrayRound } from '@m
 
 import type { Tables } from '../database/tables';
 import { SHOWCASE, type SampleCollege, inventColleges } from './colleges';
+import { inventCosts } from './costs';
 import { SAMPLE_COURSES, type SampleCourse } from './courses';
 import { type Dice, seededDice } from './dice';
 
@@ -113,5 +114,7 @@ export function generateSampleDirectory(seed = SEED) {
     courses: SAMPLE_COURSES.map(({ code, name, degree }) => ({ code, name, degree })),
     seats,
     cutoffs,
+    aliases: [{ collegeId: SHOWCASE.id, alias: 'Old Ferry Hospital' }],
+    costs: inventCosts(colleges, seats, dice),
   };
 }

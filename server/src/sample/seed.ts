@@ -1,7 +1,8 @@
 import type { Database } from '../database/tables';
 import { markDirectoryChanged } from '../directory/changes';
-import { upserts } from '../import/bulk';
-import { newAccount } from '../import/plan/students';
+import { LAYOUTS } from '../directory/edit/layouts';
+import { upserts } from '../directory/edit/statements';
+import { newAccount } from '../import/students/accounts';
 import { SAMPLE_ACCOUNTS, type SampleSignIn } from './accounts';
 import { takeSampleAssessment } from './assessment';
 import { generateSampleDirectory } from './directory';
@@ -22,9 +23,17 @@ export async function acceptsSample(db: Database): Promise<boolean> {
 /** Puts the invented colleges and the sample accounts into an empty database, all or nothing. */
 export async function seedSample(db: Database): Promise<Record<Role, SampleSignIn>> {
   const directory = generateSampleDirectory();
-  const queries = (['colleges', 'courses', 'seats', 'cutoffs'] as const).flatMap((table) =>
-    upserts(db, table, directory[table])
-  );
+  const queries = (
+    ['colleges', 'courses', 'seats', 'cutoffs', 'aliases', 'costs'] as const
+  ).flatMap((table) => {
+    const columns = [...LAYOUTS[table].key, ...LAYOUTS[table].facts];
+    const rows: Record<string, unknown>[] = directory[table];
+    return upserts(
+      db,
+      table,
+      rows.map((row) => columns.map((column) => row[column]))
+    );
+  });
   const accounts = await Promise.all(
     Object.entries(SAMPLE_ACCOUNTS).map(async ([role, account]) => ({
       role,

@@ -2,6 +2,8 @@ import { Command, CommanderError } from 'commander';
 
 import { messageOf } from '../import/problems';
 import { addBackupCommand } from './commands/backup';
+import { addCollegeCommands } from './commands/colleges';
+import { addExportCommands } from './commands/export';
 import { addImportCommand } from './commands/import';
 import { addInstituteCommand } from './commands/institute';
 import { addQuestionCommands } from './commands/questions';
@@ -21,6 +23,8 @@ Settings, as environment variables:
 const COMMANDS = [
   addServeCommand,
   addImportCommand,
+  addCollegeCommands,
+  addExportCommands,
   addStudentCommands,
   addInstituteCommand,
   addQuotaCommands,

@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { onTestFinished } from 'vitest';
 
+import { findLastChange } from '../../src/directory/edit/save';
 import { type ImportOptions, importPaths } from '../../src/import/importPaths';
 import { openTestDatabase } from '../support/databases';
 import type { DatabaseKind } from '../support/location';
@@ -44,7 +45,7 @@ export async function openOffice(kind: DatabaseKind = 'sqlite', { empty = false 
   const { db, dataDir } = await openTestDatabase(kind);
   const { folder, write } = openFolder();
   const loadPaths = (paths: string[], options: Partial<ImportOptions> = {}) =>
-    importPaths(db, paths, { dataDir, ...options });
+    importPaths(db, paths, options);
   const load = (
     content: string | Uint8Array,
     options?: Partial<ImportOptions>,
@@ -60,6 +61,7 @@ export async function openOffice(kind: DatabaseKind = 'sqlite', { empty = false 
     write,
     load,
     loadPaths,
+    undo: async () => (await findLastChange(db)).undo(),
     colleges: () => db.selectFrom('colleges').selectAll().orderBy('id').execute(),
     students: () => db.selectFrom('students').selectAll().orderBy('email').execute(),
     /** Sorted, in the form of a file's lines. */

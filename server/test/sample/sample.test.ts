@@ -4,7 +4,7 @@ import { DEFAULT_QUOTAS, MAX_RANK, SEAT_CATEGORIES } from '@mcg/core';
 
 import { readQuestionSet } from '../../src/assessment/questionSets';
 import { scoreAssessment } from '../../src/assessment/scoring';
-import { toCsv } from '../../src/import/privateFiles';
+import { exportFolder } from '../../src/import/exportFolder';
 import { summarise } from '../../src/import/summary';
 import { renewSampleSignIns } from '../../src/sample/accounts';
 import { generateSampleDirectory } from '../../src/sample/directory';
@@ -26,7 +26,7 @@ describe('the sample directory', () => {
   it('has the shape of real data, holes included', () => {
     const { colleges, seats, cutoffs } = sample;
     expect(colleges).toHaveLength(60);
-    expect(distinct(colleges, 'name')).toHaveLength(59);
+    expect(distinct(colleges, 'name')).toHaveLength(58);
     for (const fact of ['city', 'management', 'established'])
       expect(distinct(colleges, fact)).toContain(null);
     expect(distinct(seats, 'seats')).toContain(null);
@@ -52,12 +52,14 @@ describe('the sample directory', () => {
 
   it('passes every check of the import', async () => {
     const office = await openOffice('sqlite', { empty: true });
-    for (const [name, rows] of Object.entries(sample)) {
-      office.write(`${name}.csv`, toCsv([Object.keys(rows[0]), ...rows.map(Object.values)]));
-    }
-    const { notes, outcomes } = await office.loadPaths([office.folder]);
-    expect(notes).toEqual([]);
+    const seeded = await openOffice('sqlite', { empty: true });
+    await seedSample(seeded.db);
+    await exportFolder(seeded.db, seeded.folder);
+    const { notes, listings, outcomes } = await office.loadPaths([seeded.folder]);
+    expect(notes).toEqual(['New aliases for 1 college.']);
+    expect(listings.flatMap(({ rows }) => rows)).toEqual([]);
     expect(outcomes.cutoffs.added).toBe(sample.cutoffs.length);
+    expect(outcomes.costs.added).toBe(sample.costs.length);
   });
 });
 

@@ -1,152 +1,187 @@
-import type { CompiledQuery } from 'kysely';
-
 import { formatCount } from '@mcg/core';
 
-import type { Database, Tables } from '../../database/tables';
-import { type DirectoryTable, LAYOUTS, deletions, upserts } from '../bulk';
-import { looseId } from '../cells';
+import type { Tables } from '../../database/tables';
+import type { Draft } from '../../directory/edit/draft';
+import { removeCutoffs } from '../../directory/edit/remove';
+import { updateInferredFacts } from '../institutes/facts';
+import { refile } from '../institutes/refile';
+import { likelyPairs, recordAnswers } from '../institutes/review';
+import { isMadeUpId } from '../institutes/text';
 import { type Place, type Problems, quoted } from '../problems';
 import type { Inputs } from '../read/inputs';
-import { stateOf } from '../spellings';
-import { compare } from './difference';
-import { type LeftOutPolicy, type Scope, settleLeftOut } from './leftOut';
-import { type Outcome, describeChange } from './outcome';
+import { addAllottedRanks, addListedInstitutes, listOf, readAllotments } from './allotments';
+import { addColleges, addCourses } from './colleges';
+import { planCosts } from './costs';
+import type { Listing, Outcome } from './outcome';
+import { LABELS, applyRows, distinctIn, outcomeOf } from './rows';
 
-type Stored = { [T in DirectoryTable]: Tables[T][] };
-
-const NOTHING: Stored = { colleges: [], courses: [], seats: [], cutoffs: [] };
-
-const SCOPES: { [T in DirectoryTable]?: Scope<Tables[T]> } = {
-  seats: { listOf: ({ collegeId }) => collegeId, cutBy: ['courseCode'] },
-  cutoffs: {
-    listOf: ({ year, round, quota }) => [year, round, quota].join('\n'),
-    cutBy: ['collegeId', 'courseCode', 'category'],
-    judgedBy: 'year',
-  },
-};
-
-const LABELS: { [T in DirectoryTable]: (row: Tables[T]) => string } = {
-  colleges: ({ id, name }) => `${id} ${name}`,
-  courses: ({ code }) => code,
-  seats: ({ collegeId, courseCode }) => `${collegeId} ${courseCode}`,
-  cutoffs: ({ collegeId, courseCode, year, round, quota, category }) =>
-    `${collegeId} ${courseCode}, ${year} round ${round}, ${quota}, ${category}`,
-};
-
-async function readStored(db: Database, inputs: Inputs): Promise<Stored> {
-  const years = [...new Set(inputs.cutoffs.flat().map(({ year }) => year))];
-  const cutoffs = db.selectFrom('cutoffs').selectAll().where('year', 'in', years);
-  return {
-    colleges: await db.selectFrom('colleges').selectAll().execute(),
-    courses: await db.selectFrom('courses').selectAll().execute(),
-    seats: inputs.seats.length > 0 ? await db.selectFrom('seats').selectAll().execute() : [],
-    cutoffs: years.length > 0 ? await cutoffs.execute() : [],
-  };
+export interface DirectoryOptions {
+  replace: boolean;
+  year?: number;
+  /** Whether the database holds the sample, which the draft leaves out. */
+  sample: boolean;
 }
 
-/** Gives every ID that exists after the import, and refuses one that only looks new. */
-function checkIds<Key extends string>(
-  key: Key,
-  stored: Record<Key, string>[],
-  given: (Place & Record<Key, string>)[],
-  problems: Problems
-): Set<string> {
-  const known = new Map(stored.map((row) => [looseId(row[key]), row[key]]));
-  for (const row of given) {
-    const existing = known.get(looseId(row[key])) ?? row[key];
-    known.set(looseId(existing), existing);
-    if (existing === row[key]) continue;
-    const cause = `${quoted(row[key])} differs from ${quoted(existing)} only in letter case or leading zeros`;
-    problems.inCell(row, key, cause);
-  }
-  return new Set(known.values());
+export interface DirectoryPlan {
+  outcomes: Record<string, Outcome>;
+  listings: Listing[];
+  notes: string[];
 }
 
-function checkReferences(stored: Stored, inputs: Inputs, problems: Problems) {
-  const colleges = checkIds('id', stored.colleges, inputs.colleges.flat(), problems);
-  const courses = checkIds('code', stored.courses, inputs.courses.flat(), problems);
-  const aside = stored === NOTHING ? ', and the sample does not count' : '';
-  function check(row: Place, column: string, kind: string, id: string, known: Set<string>) {
-    if (known.has(id)) return;
-    // One missing college is one problem, however many rows name it.
-    known.add(id);
-    const cause = `there is no ${kind} ${quoted(id)}${aside}. Mend it, or import the ${kind}s before or with this file`;
-    problems.inCell(row, column, cause);
-  }
-  for (const rows of [...inputs.seats, ...inputs.cutoffs]) {
-    for (const row of rows) {
-      check(row, 'collegeId', 'college', row.collegeId, colleges);
-      check(row, 'courseCode', 'course', row.courseCode, courses);
-    }
-  }
-}
+type PresentId = (id: string) => string;
+type OfSeat = Place & { collegeId: string; courseCode: string };
 
-/** Works out the changes to the directory, and writes nothing. The sample counts as not there. */
-export async function planDirectory(
-  db: Database,
-  inputs: Inputs,
-  { sample, policy }: { sample: boolean; policy: LeftOutPolicy },
+function checkReferences(
+  draft: Draft,
+  rows: OfSeat[],
+  presentId: PresentId,
+  aside: string,
   problems: Problems
 ) {
-  const stored = sample ? NOTHING : await readStored(db, inputs);
-  checkReferences(stored, inputs, problems);
-
-  function plan<T extends DirectoryTable>(table: T, files: (Place & Partial<Tables[T]>)[][]) {
-    const layout = LAYOUTS[table];
-    const scope: Scope<Tables[T]> | undefined = SCOPES[table];
-    const { added, changed, unchanged, leftOut } = compare<Tables[T]>(
-      stored[table],
-      files,
-      layout,
-      problems
-    );
-    const written = added.concat(changed.map(({ after }) => after));
-    const { removed, kept, inDoubt } = scope
-      ? settleLeftOut<Tables[T]>({ unchanged, written, leftOut }, scope, policy)
-      : { removed: [], kept: [], inDoubt: [] };
-    const label: (row: Tables[T]) => string = LABELS[table];
-    if (inDoubt[0]) {
-      problems.inFile(
-        [...new Set(files.flatMap((rows) => rows[0]?.source ?? []))].join(', '),
-        `this may be the whole list of ${table} or a part of it. It leaves out ` +
-          `${formatCount(kept.length + removed.length, 'stored row')}, such as ${label(inDoubt[0])}. ` +
-          'Add --replace to remove them, or --keep-missing to keep them.'
-      );
-    }
-    const whole = (row: Tables[T]) => () =>
-      `${label(row)}: ${layout.facts.map((fact) => `${fact} ${String(row[fact] ?? '(blank)')}`).join(', ')}`;
-    const outcome: Outcome = {
-      added: added.length,
-      unchanged: unchanged.length,
-      changed: changed.map(
-        (change) => () => `${label(change.before)}: ${describeChange(change, layout.facts)}`
-      ),
-      removed: removed.map(whole),
-      kept: kept.map(whole),
-    };
-    const queries: CompiledQuery[] = [
-      ...deletions(db, table, removed),
-      ...upserts(db, table, written),
-    ];
-    return { outcome, written, removed, queries };
+  const checked = { collegeId: new Set<string>(), courseCode: new Set<string>() };
+  function check(row: OfSeat, column: keyof typeof checked, kind: string, find: () => unknown) {
+    // One missing college is one problem, however many rows name it.
+    if (checked[column].has(row[column])) return;
+    checked[column].add(row[column]);
+    const cause = `there is no ${kind} ${quoted(row[column])}${aside}. Mend it, or import the ${kind}s before or with this file`;
+    if (!find()) problems.inCell(row, column, cause);
   }
+  for (const row of rows) {
+    check(row, 'collegeId', 'college', () => draft.colleges.get({ id: presentId(row.collegeId) }));
+    check(row, 'courseCode', 'course', () => draft.courses.get({ code: row.courseCode }));
+  }
+}
 
-  const tables = {
-    colleges: plan('colleges', inputs.colleges),
-    courses: plan('courses', inputs.courses),
-    seats: plan('seats', inputs.seats),
-    cutoffs: plan('cutoffs', inputs.cutoffs),
-  };
-  const { written, removed } = tables.cutoffs;
-  const oddStates = new Set(
-    tables.colleges.written.map(({ state }) => state).filter((state) => !stateOf(state))
+/** Takes out the rows that name a merged college by its former id, and gives them the present one. */
+function takeFormer<Row extends OfSeat>(rows: Map<string, Row>, presentId: PresentId): Row[] {
+  const former = [...rows].filter(([, { collegeId }]) => presentId(collegeId) !== collegeId);
+  for (const [key] of former) rows.delete(key);
+  return former.map(([, row]) => ({ ...row, collegeId: presentId(row.collegeId) }));
+}
+
+function givenSeats(draft: Draft, inputs: Inputs, presentId: PresentId, problems: Problems) {
+  const given = distinctIn(draft, 'seats', inputs.seats.flat(), problems);
+  for (const row of takeFormer(given, presentId)) {
+    const key = draft.seats.keyOf(row);
+    const seats = given.get(key)?.seats ?? draft.seats.get(row)?.seats ?? row.seats;
+    given.set(key, { ...row, seats });
+  }
+  return given;
+}
+
+function givenCutoffs(draft: Draft, inputs: Inputs, presentId: PresentId, problems: Problems) {
+  const given = distinctIn<'cutoffs', Place & Tables['cutoffs']>(
+    draft,
+    'cutoffs',
+    inputs.cutoffs.flat(),
+    problems
   );
+  for (const row of takeFormer(given, presentId)) {
+    const key = draft.cutoffs.keyOf(row);
+    const other = (given.get(key) ?? draft.cutoffs.get(row))?.closingRank ?? 0;
+    given.set(key, { ...row, closingRank: Math.max(row.closingRank, other) });
+  }
+  return given;
+}
+
+/** Colleges and courses come from several kinds of file, so what changed is read off the draft. */
+function outcomeSoFar(draft: Draft, name: 'colleges' | 'courses', named: Iterable<string>) {
+  const table = draft[name] as Draft['colleges'];
+  const changes = table.changes().flatMap(({ before, after }) => (after ? { before, after } : []));
+  const changed = new Set(changes.map(({ after }) => table.keyOf(after)));
+  const unchanged = [...new Set(named)].filter((key) => !changed.has(key)).length;
+  return { ...outcomeOf(draft, name, changes), unchanged };
+}
+
+function reviewNote(draft: Draft): string[] {
+  const uncoded = draft.colleges.all().filter(({ id }) => isMadeUpId(id)).length;
+  const pairs = likelyPairs(draft).length;
+  const cause =
+    draft.listedInstitutes.all().length > 0
+      ? "match no code of MCC's list clearly"
+      : "have no code, until you import MCC's institute list";
+  return [
+    ...(uncoded > 0
+      ? [`${formatCount(uncoded, 'college')} ${cause}. Their ranks are all loaded.`]
+      : []),
+    ...(pairs > 0
+      ? [
+          `${formatCount(pairs, 'pair')} of colleges may be the same. To answer: medical-college-guide review review.csv`,
+        ]
+      : []),
+  ];
+}
+
+/** Makes the files' changes in the draft, and says what they are. */
+export function planDirectory(
+  draft: Draft,
+  inputs: Inputs,
+  { replace, year, sample }: DirectoryOptions,
+  problems: Problems
+): DirectoryPlan {
+  const has = (...kinds: (keyof Inputs)[]) => kinds.some((kind) => inputs[kind].length > 0);
+  const notes = addColleges(draft, inputs.colleges.flat(), problems);
+  addCourses(draft, inputs.courses.flat(), problems);
+  addListedInstitutes(draft, inputs.institutes.flat());
+  const answers = recordAnswers(draft, inputs.review.flat(), problems);
+  const ranks = readAllotments(draft, inputs.allotments.flat(), problems);
+
+  const { collegeOf, presentId, merged } = refile(draft);
+  for (const row of ranks) row.collegeId = collegeOf(row);
+  const allotted = addAllottedRanks(draft, ranks, replace);
+
+  const aside = sample ? ', and the sample does not count' : '';
+  checkReferences(draft, [...inputs.seats, ...inputs.cutoffs].flat(), presentId, aside, problems);
+  const seats = applyRows(draft, 'seats', givenSeats(draft, inputs, presentId, problems), {
+    listOf: ({ collegeId }) => collegeId,
+    replace,
+  });
+  const given = givenCutoffs(draft, inputs, presentId, problems);
+  for (const row of allotted.cutoffs) {
+    const key = draft.cutoffs.keyOf(row);
+    if (!given.has(key)) given.set(key, row);
+  }
+  const remove = (goes: (row: Tables['cutoffs']) => boolean) => removeCutoffs(draft, goes);
+  const cutoffs = applyRows(draft, 'cutoffs', given, { listOf, replace, remove });
+  const costs = planCosts(draft, inputs.costs, { year, replace, presentId }, problems);
+  updateInferredFacts(draft);
+
+  const namedColleges = [
+    ...inputs.colleges.flat().map(({ id }) => id),
+    ...inputs.institutes.flat().map(({ code }) => code),
+    ...ranks.map(({ collegeId }) => collegeId),
+  ];
+  const namedCourses = [
+    ...inputs.courses.flat().map(({ code }) => code),
+    ...ranks.map(({ courseCode }) => courseCode),
+  ];
+  if (has('review')) notes.push(`Read ${formatCount(answers, 'answer')} of the review.`);
+  if (merged > 0)
+    notes.push(`${formatCount(merged, 'college')} went into others, with all their closing ranks.`);
+  if (has('allotments', 'institutes', 'review')) notes.push(...reviewNote(draft));
   return {
-    tables,
-    years: new Set(written.concat(removed).map(({ year }) => year)),
-    notes: [...oddStates].map(
-      (state) =>
-        `${quoted(state)} is not a known state or union territory. It is stored as written.`
-    ),
+    outcomes: {
+      ...(has('colleges', 'institutes', 'allotments', 'review') && {
+        colleges: outcomeSoFar(draft, 'colleges', namedColleges.map(presentId)),
+      }),
+      ...(has('courses', 'allotments') && {
+        courses: outcomeSoFar(draft, 'courses', namedCourses),
+      }),
+      ...(has('seats') && { seats }),
+      ...(has('cutoffs', 'allotments') && { cutoffs }),
+      ...(has('costs') && { costs: costs.outcome }),
+    },
+    listings: [
+      {
+        heading: `Kept, ${formatCount(allotted.overruled.length, 'closing rank')} for which the allotments give another`,
+        rows: allotted.overruled.map(
+          (row) => () => `${LABELS.cutoffs(row)}: ${row.stored}, not ${row.closingRank}`
+        ),
+        closing:
+          'A file may be a part of its round. If these are whole, import again with --replace.',
+      },
+      ...costs.listings,
+    ],
+    notes,
   };
 }

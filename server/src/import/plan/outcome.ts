@@ -10,12 +10,19 @@ export interface Outcome {
   kept: (() => string)[];
 }
 
+/** Rows for staff to read, of which the summary shows only the first few unless asked. */
+export interface Listing {
+  heading: string;
+  rows: (() => string)[];
+  closing?: string;
+}
+
 const shown = (value: unknown) =>
   typeof value === 'number' || (typeof value === 'string' && value !== '') ? value : '(blank)';
 
 export function describeChange<Row>(
   { before, after }: Change<Row>,
-  facts: (keyof Row & string)[]
+  facts: readonly (keyof Row & string)[]
 ): string {
   return facts
     .filter((fact) => before[fact] !== after[fact])

@@ -1,7 +1,6 @@
 import { type Command, Option } from 'commander';
 
 import { kindsWith } from '../../import/kinds';
-import { MAX_DROPPED_ROWS } from '../../import/plan/leftOut';
 import type { Column } from '../../import/read/columns';
 import { MAX_IMPORT_BYTES, MEGABYTE } from '../../import/read/files';
 import { summarise } from '../../import/summary';
@@ -10,7 +9,6 @@ import { addFileOptions } from './importOptions';
 
 interface Options {
   dryRun?: boolean;
-  keepMissing?: boolean;
   replace?: boolean;
   details?: boolean;
 }
@@ -30,37 +28,36 @@ function columnsHelp(): string {
 export function addImportCommand(program: Command, context: Context): void {
   const command = program
     .command('import')
-    .summary('load colleges, courses, seats, cutoffs and students from files')
+    .summary("load MCC's results, the directory, costs and students from files")
     .description(
-      `Load CSV, TSV or XLSX files, up to ${MAX_IMPORT_BYTES / MEGABYTE} MB at a time, in any order and all or nothing. ` +
-        'New rows are added and known rows are corrected. A file that repeats all stored cutoffs or seats ' +
-        `but a few (up to ${MAX_DROPPED_ROWS}) removes those; the summary lists them, and a copy is saved.`
+      `Load MCC's result PDFs, and CSV, TSV or XLSX files, up to ${MAX_IMPORT_BYTES / MEGABYTE} MB at a time, in any order and all or nothing. ` +
+        'New rows are added and known rows are corrected. Nothing is removed without --replace, and "undo" takes the last import back.'
     )
     .argument('<path...>', 'files, or folders of files')
     .option('--dry-run', 'check the files and show what would change, but save nothing')
-    .option('--keep-missing', 'remove no cutoff or seat row')
-    .addOption(
-      new Option(
-        '--replace',
-        "remove all that the files leave out of each year's round and quota that they have rows for, and out of each college's seats"
-      ).conflicts('keepMissing')
+    .option(
+      '--replace',
+      "remove all that the files leave out of each year's round and quota that they have rows for, and out of each college's seats and costs"
     )
+    .addOption(new Option('--keep-missing', 'the default').conflicts('replace').hideHelp())
     .option('--details', 'list every changed, removed and kept row')
     .addHelpText('after', columnsHelp)
     .action(async (paths: string[], options: Options) => {
       const { importPaths } = await import('../../import/importPaths');
       const carryOn = () => context.report('Too late to stop: the import is being saved.');
       try {
-        const report = await withDatabase(context, (db, config) => {
-          context.report(`Database: ${databaseName(config)}`);
-          return importPaths(db, paths, {
-            ...options,
-            dataDir: config.dataDir,
-            leftOut: options.replace ? 'replace' : options.keepMissing ? 'keep' : 'correct',
-            onProgress: context.report,
-            onCommitting: () => STOP_SIGNALS.forEach((signal) => process.on(signal, carryOn)),
-          });
-        });
+        const report = await withDatabase(
+          context,
+          (db, config) => {
+            context.report(`Database: ${databaseName(config)}`);
+            return importPaths(db, paths, {
+              ...options,
+              onProgress: context.report,
+              onCommitting: () => STOP_SIGNALS.forEach((signal) => process.on(signal, carryOn)),
+            });
+          },
+          { ifMissing: options.dryRun ? 'empty' : 'create' }
+        );
         context.print(summarise(report, options));
       } finally {
         for (const signal of STOP_SIGNALS) process.off(signal, carryOn);
@@ -69,7 +66,8 @@ export function addImportCommand(program: Command, context: Context): void {
   addFileOptions(command);
   withExamples(
     command,
-    'import data/',
+    'import institutes.csv round-1.pdf round-2.pdf',
+    'import allotments.xlsx --year 2025 --round 1',
     'import --dry-run cutoffs-2025-round-2.xlsx',
     'import class-2027.csv --passwords class-2027-passwords.csv'
   );

@@ -2,43 +2,52 @@ import type { Command } from 'commander';
 
 import { formatCount } from '@mcg/core';
 
-import type { DatabaseTransaction } from '../../database/tables';
-import { markDirectoryChanged } from '../../directory/changes';
-import { identifier } from '../../import/cells';
-import { round, year } from '../../import/kinds';
+import type { Draft } from '../../directory/edit/draft';
+import { removeCollege, removeCourse, removeCutoffs } from '../../directory/edit/remove';
+import { identifier, text } from '../../import/cells';
 import { quoted } from '../../import/problems';
-import { type Context, parseWith, withDatabase, withExamples } from '../context';
-
-interface Removal {
-  what: string;
-  /** The year of each cutoff that goes. */
-  cutoffs: { year: number }[];
-  deletion: { execute: () => Promise<unknown> };
-}
+import { quotaNamed } from '../../import/quotas';
+import { round, year } from '../../import/read/seatColumns';
+import { type Context, parseWith, withExamples } from '../context';
+import { YES, editDirectory } from '../editDirectory';
 
 const OWNERS = [
-  { noun: 'college', table: 'colleges', key: 'id', reference: 'collegeId', example: '700107' },
-  { noun: 'course', table: 'courses', key: 'code', reference: 'courseCode', example: 'MD-ANATOMY' },
-] as const;
+  {
+    noun: 'college',
+    key: 'id',
+    example: '700107',
+    find: (draft: Draft, id: string) => draft.colleges.get({ id }),
+    removeOwner: removeCollege,
+  },
+  {
+    noun: 'course',
+    key: 'code',
+    example: 'MD-ANATOMY',
+    find: (draft: Draft, code: string) => draft.courses.get({ code }),
+    removeOwner: removeCourse,
+  },
+];
 
-const YES = ['--yes', 'do it; without this, only say what would go'] as const;
+interface CutoffOptions {
+  yes?: boolean;
+  round?: number;
+  quota?: string;
+}
 
-function remove(
-  context: Context,
-  yes: boolean | undefined,
-  find: (trx: DatabaseTransaction) => Promise<Removal>
-) {
-  return withDatabase(context, async (db) => {
-    const removed = await db.transaction().execute(async (trx) => {
-      await trx.selectFrom('directory').select('id').forUpdate().execute();
-      const { what, cutoffs, deletion } = await find(trx);
-      if (!yes) throw new Error(`This removes ${what}. Add --yes to go ahead.`);
-      await deletion.execute();
-      await markDirectoryChanged(trx, { years: cutoffs.map((cutoff) => cutoff.year) });
-      return what;
-    });
-    context.print(`Removed ${removed}.`);
-  });
+function removeCutoffsOf(draft: Draft, inYear: number, options: CutoffOptions): string {
+  const declared = draft.quotas.all().map(({ name }) => name);
+  const quota = options.quota && quotaNamed(declared, options.quota);
+  const { length } = removeCutoffs(
+    draft,
+    (row) =>
+      row.year === inYear &&
+      row.round === (options.round ?? row.round) &&
+      row.quota === (quota ?? row.quota)
+  );
+  const when = options.round ? `${inYear} round ${options.round}` : String(inYear);
+  const which = quota ? `${when}, ${quota}` : when;
+  if (length === 0) throw new Error(`There are no cutoffs of ${which}.`);
+  return `${formatCount(length, 'cutoff')} of ${which}`;
 }
 
 /** An import cannot take back a mistyped ID or year, since no later file names it. */
@@ -47,28 +56,21 @@ export function addRemoveCommands(program: Command, context: Context): void {
     .command('remove')
     .description('take back a college, a course or cutoffs that were imported by mistake');
   withExamples(group, 'remove college 700107', 'remove cutoffs 2025 --round 2');
+  const remove = (yes: boolean | undefined, edit: (draft: Draft) => string) =>
+    editDirectory(context, { yes, does: 'removes', did: 'Removed', noun: 'removal' }, edit);
 
-  for (const { noun, table, key, reference, example } of OWNERS) {
+  for (const { noun, key, example, find, removeOwner } of OWNERS) {
     const command = group
       .command(noun)
-      .description(`remove a ${noun} with its seats and cutoffs`)
+      .description(`remove a ${noun} with its seats, costs and cutoffs`)
       .argument(`<${key}>`, `its ${key}`, parseWith(identifier))
       .option(...YES)
       .action((id: string, { yes }: { yes?: boolean }) =>
-        remove(context, yes, async (trx) => {
-          const found = await trx
-            .selectFrom(table)
-            .select('name')
-            .where(key, '=', id)
-            .executeTakeFirst();
+        remove(yes, (draft) => {
+          const found = find(draft, id);
           if (!found) throw new Error(`There is no ${noun} ${quoted(id)}.`);
-          const cutoffs = await trx
-            .selectFrom('cutoffs')
-            .select('year')
-            .where(reference, '=', id)
-            .execute();
-          const what = `${id} ${found.name}, with its seats and ${formatCount(cutoffs.length, 'cutoff')}`;
-          return { what, cutoffs, deletion: trx.deleteFrom(table).where(key, '=', id) };
+          const { length } = removeOwner(draft, id);
+          return `${id} ${found.name}, with its seats and ${formatCount(length, 'cutoff')}`;
         })
       );
     withExamples(command, `remove ${noun} ${example} --yes`);
@@ -76,23 +78,13 @@ export function addRemoveCommands(program: Command, context: Context): void {
 
   const command = group
     .command('cutoffs')
-    .description('remove the cutoffs of a year, or of one of its rounds')
+    .description('remove the cutoffs of a year, or of one of its rounds or quotas')
     .argument('<year>', 'the year', parseWith(year))
     .option('--round <round>', 'only this round', parseWith(round))
+    .option('--quota <quota>', 'only this quota', parseWith(text))
     .option(...YES)
-    .action((inYear: number, { yes, ...inRound }: { yes?: boolean; round?: number }) =>
-      remove(context, yes, async (trx) => {
-        const filter = { year: inYear, ...inRound };
-        const when = inRound.round ? `${inYear} round ${inRound.round}` : String(inYear);
-        const cutoffs = await trx
-          .selectFrom('cutoffs')
-          .select('year')
-          .where((eb) => eb.and(filter))
-          .execute();
-        if (cutoffs.length === 0) throw new Error(`There are no cutoffs of ${when}.`);
-        const deletion = trx.deleteFrom('cutoffs').where((eb) => eb.and(filter));
-        return { what: `${formatCount(cutoffs.length, 'cutoff')} of ${when}`, cutoffs, deletion };
-      })
+    .action((inYear: number, options: CutoffOptions) =>
+      remove(options.yes, (draft) => removeCutoffsOf(draft, inYear, options))
     );
-  withExamples(command, 'remove cutoffs 2025 --round 2 --yes');
+  withExamples(command, 'remove cutoffs 2025 --round 2 --yes', 'remove cutoffs 2025 --quota NRI');
 }

@@ -1,0 +1,103 @@
+import type { Database, Tables } from '../../database/tables';
+import { EDITED_TABLES, type EditedTable, LAYOUTS, type Layout } from './layouts';
+
+export interface RowChange<Row> {
+  before: Row | undefined;
+  after: Row | undefined;
+}
+
+/** A table in memory, which remembers what each row was before it was changed. */
+export class DraftTable<Row> {
+  private readonly rows = new Map<string, Row>();
+  private readonly originals = new Map<string, Row | undefined>();
+
+  constructor(
+    readonly layout: Layout<Row>,
+    stored: Iterable<Row> = []
+  ) {
+    for (const row of stored) this.rows.set(this.keyOf(row), row);
+  }
+
+  keyOf(row: Partial<Row>): string {
+    return this.layout.key.map((column) => row[column]).join('\n');
+  }
+
+  get(key: Partial<Row>): Row | undefined {
+    return this.rows.get(this.keyOf(key));
+  }
+
+  all(): Row[] {
+    return [...this.rows.values()];
+  }
+
+  /** In the order of their keys, which is the same on both databases. */
+  sorted(): Row[] {
+    return [...this.rows.keys()].sort().flatMap((key) => this.rows.get(key) ?? []);
+  }
+
+  put(row: Row): void {
+    const key = this.keyOf(row);
+    const present = this.rows.get(key);
+    if (this.areSame(present, row)) return;
+    if (!this.originals.has(key)) this.originals.set(key, present);
+    this.rows.set(key, row);
+  }
+
+  delete(row: Partial<Row>): void {
+    const key = this.keyOf(row);
+    if (!this.originals.has(key)) this.originals.set(key, this.rows.get(key));
+    this.rows.delete(key);
+  }
+
+  /** Gives the rows that went. */
+  deleteWhere(goes: (row: Row) => boolean): Row[] {
+    const gone = this.all().filter(goes);
+    for (const row of gone) this.delete(row);
+    return gone;
+  }
+
+  /** In the order of their keys, which a database writes fastest. */
+  changes(): RowChange<Row>[] {
+    return [...this.originals.keys()]
+      .sort()
+      .map((key) => ({ before: this.originals.get(key), after: this.rows.get(key) }))
+      .filter(({ before, after }) => !this.areSame(before, after));
+  }
+
+  areSame(one: Row | undefined, other: Row | undefined): boolean {
+    if (!one || !other) return one === other;
+    return this.layout.facts.every((fact) => one[fact] === other[fact]);
+  }
+}
+
+export type DraftTables = { [T in EditedTable]: DraftTable<Tables[T]> };
+
+/**
+ * The whole directory in memory. A command works on it for as long as it needs, while students'
+ * answers go on being saved; only writing the difference takes a transaction.
+ */
+export type Draft = DraftTables & { version: string };
+
+/** What stays when the sample is removed. */
+export const SETTING_TABLES: readonly EditedTable[] = ['quotas', 'courseLabels'];
+
+/** Tables that are not among `tables` start empty. */
+export function readDraft(db: Database, tables = EDITED_TABLES as readonly EditedTable[]) {
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(async (trx) => {
+      const draft: Record<string, unknown> = await trx
+        .selectFrom('directory')
+        .select('version')
+        .executeTakeFirstOrThrow();
+      for (const table of EDITED_TABLES) {
+        const stored = tables.includes(table)
+          ? await trx.selectFrom(table).selectAll().execute()
+          : [];
+        draft[table] = new DraftTable(LAYOUTS[table] as Layout<object>, stored);
+      }
+      return draft as Draft;
+    });
+}
