@@ -9,6 +9,7 @@ import { savedSearchListSchema } from '@mcg/core';
 import { progressOf } from '~/data/assessment/progress';
 import { readEstimate } from '~/data/directory/estimate';
 import { openServices } from '~/data/services';
+import { candidateOf } from '~/redux/settingsSlice';
 
 import { memoryStore, nodeDatabase } from '../app/test/support/nodeDevice';
 import { makeScratchDir } from '../server/test/support/machine';
@@ -40,7 +41,7 @@ it.each(releases)('a phone that stored its data as in %s opens it whole', async 
 
   const { id, sitting, snapshots } = sessions.current();
   expect(store.getState().account.user.email).toBe(expected.email);
-  expect(store.getState().settings.standings[id]).toMatchObject(expected.standing);
+  expect(candidateOf(store.getState(), id)).toMatchObject(expected.standing);
   const { items: searches } = await snapshots.read('savedSearches', savedSearchListSchema);
   expect(searches).toMatchObject([expected.search]);
   const estimate = await readEstimate(directoryDb, searches[0], {

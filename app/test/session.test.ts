@@ -2,7 +2,7 @@ import { ApiError } from '~/api/ApiError';
 import { checkServerAddress } from '~/api/serverAddress';
 import { openServices } from '~/data/services';
 import { migrate } from '~/data/storage/Database';
-import { standingChanged } from '~/redux/settingsSlice';
+import { candidateChanged, candidateOf } from '~/redux/settingsSlice';
 
 import { signedInPhone } from './support/launch';
 import { nodeDatabase } from './support/nodeDevice';
@@ -77,11 +77,10 @@ describe('a session', () => {
 
 it('remembers a rank and category across a restart', async () => {
   const { store, device } = await resumed();
-  store.dispatch(standingChanged({ userId: 'a', change: { rank: 4200, category: 'SC' } }));
-  const { standings } = (await openServices(device)).store.getState().settings;
-  expect(standings).toEqual({
-    a: expect.objectContaining({ rank: 4200, category: 'SC', pwd: false }),
-  });
+  store.dispatch(candidateChanged({ userId: 'a', change: { rank: 4200, category: 'SC' } }));
+  const state = (await openServices(device)).store.getState();
+  expect(candidateOf(state, 'a')).toMatchObject({ rank: 4200, category: 'SC', pwd: false });
+  expect(candidateOf(state, 'b').rank).toBeNull();
 });
 
 describe('the server address of a release build', () => {

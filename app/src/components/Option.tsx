@@ -1,4 +1,10 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
@@ -13,7 +19,7 @@ interface OptionProps {
   detail?: string;
   checked: boolean;
   disabled?: boolean;
-  onPress: () => void;
+  onPress: (press: GestureResponderEvent) => void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -67,6 +67,8 @@ interface SearchBoxProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  autoFocus?: boolean;
+  maxLength?: number;
 }
 
 export function SearchBox(props: SearchBoxProps) {

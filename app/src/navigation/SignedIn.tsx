@@ -7,6 +7,7 @@ import { OverlayHost } from '~/components/OverlayHost';
 import type { Student } from '~/data/account/sessions';
 import { useInstitute } from '~/data/account/useInstitute';
 import { StudentContext } from '~/data/account/useStudent';
+import { useAttemptUpkeep } from '~/data/assessment/useAttemptUpkeep';
 import { useDirectoryUpkeep } from '~/data/directory/useDirectory';
 import { useSavedSearchUpkeep } from '~/data/savedSearches';
 import { createQueryClient } from '~/data/storage/queryClient';
@@ -47,6 +48,7 @@ interface SignedInProps {
 /** Keeps current what screens read offline, so that opening one makes no request. */
 function Upkeep() {
   useDirectoryUpkeep();
+  useAttemptUpkeep();
   useInstitute();
   useSavedSearchUpkeep();
   return null;

@@ -8,6 +8,7 @@ import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
 import { FEATURE_NAMES } from '~/data/account/featureNames';
 import { useUser } from '~/data/account/useStudent';
+import { RunningTimer } from '~/screens/assessment/components/RunningTimer';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
@@ -23,8 +24,12 @@ export const TABS: readonly { name: keyof TabParams; icon: IconName; feature?: E
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors, dark } = useAppearance();
   const { entitlements } = useUser();
+  const current = state.routes[state.index]?.name;
   return (
     <View role="navigation" style={[styles.dock, { paddingBottom: insets.bottom + metrics.gap }]}>
+      {current !== 'Assessment' && entitlements.includes('assessment') && (
+        <RunningTimer onResume={(partId) => navigation.navigate('Part', { partId })} />
+      )}
       <View
         role="tablist"
         style={[
@@ -35,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {TABS.map(({ name, icon, feature }) => {
           const label = feature ? FEATURE_NAMES[feature] : name;
           const locked = feature !== undefined && !entitlements.includes(feature);
-          const active = state.routes[state.index]?.name === name;
+          const active = current === name;
           const color = active ? 'accent' : 'quiet';
           return (
             <Tappable

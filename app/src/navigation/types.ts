@@ -12,6 +12,8 @@ export type SearchParams = Partial<
     | 'category'
     | 'pwd'
     | 'stray'
+    | 'specialties'
+    | 'degrees'
     | 'courses'
     | 'states'
     | 'managements'
@@ -31,8 +33,8 @@ export type StackParams = {
   SignIn: undefined;
   ForgotPassword: undefined;
   Home: NavigatorScreenParams<TabParams> | undefined;
-  College: { id: string; course?: string; quota?: string; year?: string };
-  Estimate: (SearchParams & { show?: string }) | undefined;
+  College: SearchParams & { id: string; course?: string; quota?: string };
+  Estimate: (SearchParams & { show?: string; college?: string }) | undefined;
   Compare: (SearchParams & { seats?: string }) | undefined;
   SavedSearches: undefined;
   Part: { partId: string };

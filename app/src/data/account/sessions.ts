@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { type Credentials, type User, userSchema } from '@mcg/core';
 
 import type { Api, StudentApi } from '~/api/Api';
+import { openAttemptOf } from '~/data/assessment/progress';
 import { queueTables } from '~/data/assessment/queueTables';
 import type { ServerClock } from '~/data/assessment/serverClock';
 import { type Sitting, openSitting } from '~/data/assessment/sitting';
@@ -63,7 +64,9 @@ export async function loadSessions(dependencies: Dependencies): Promise<Sessions
         void settings.setItem(USER_KEY, JSON.stringify(session.user));
       },
       onEnded(reason) {
-        if (isSignedIn()) void end(reason);
+        if (!isSignedIn()) return;
+        const inMidPart = openAttemptOf(sitting.read()) !== undefined;
+        void end(inMidPart ? `${reason}\nYour part’s timer is still running.` : reason);
       },
     });
     const snapshots = createSnapshots(studentDb, user.id);
