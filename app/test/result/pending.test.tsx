@@ -44,11 +44,21 @@ it('shows a result as being prepared when Part 2 was submitted offline', async (
   account.attempts.submit(account.attempts.start('P1').id);
   const { sitting, stop } = await runApp(server, account, device);
   stop();
+  await sitting.refresh();
   await sitting.start('P2');
   await sitting.submit('P2');
   server.failure = () => 'offline';
   launch(device, 'result');
   expect(await screen.findByText(PREPARING)).toBeVisible();
+});
+
+it('has no result, and asks for none, while a part is open', async () => {
+  const { server, account, device } = await signedInPhone();
+  account.attempts.submit(account.attempts.start('P1').id);
+  account.attempts.start('P2');
+  launch(device, 'result');
+  expect(await screen.findByText('No result yet')).toBeVisible();
+  expect(server.calls).not.toContain('result');
 });
 
 it('says on the Result screen how many answers did not count, until that is read', async () => {

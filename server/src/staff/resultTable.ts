@@ -50,12 +50,14 @@ export async function resultTable(db: Database, now = Date.now()): Promise<unkno
       if (!attempt) return ['not started', null];
       return [closedAt(attempt, now) === null ? 'in progress' : 'submitted', attempt.answered];
     });
+    // Staff can reopen a part, and the student has no result until it closes again.
+    const finished = parts.every(([progress]) => progress === 'submitted');
     const { aim, specialtyRanks, caveats, failureReason } =
-      findings === null ? NO_FINDINGS : (JSON.parse(findings) as Findings);
+      finished && findings !== null ? (JSON.parse(findings) as Findings) : NO_FINDINGS;
     return [
       ...[email, name, enrollmentId, ...parts.flat()],
-      state ?? (parts.at(-1)?.[0] === 'submitted' ? 'pending' : null),
-      readyAt === null ? null : toTimestamp(readyAt),
+      finished ? (state ?? 'pending') : null,
+      finished && readyAt !== null ? toTimestamp(readyAt) : null,
       aim,
       ...PLACES.flatMap((place) => [
         specialtyRanks[place - 1]?.specialty,

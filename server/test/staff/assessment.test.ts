@@ -61,6 +61,17 @@ describeOnBothDatabases('staff and the assessment', (database) => {
     });
     expect(statSync(file).mode & 0o777).toBe(0o600);
     await expect(staff('results', 'export', file)).rejects.toThrow(/exists already/);
+
+    await staff('students', 'reopen-part', finished.email, '1', '--minutes', '5');
+    await staff('results', 'export', join(folder, 'reopened.csv'));
+    expect(
+      readCsv(join(folder, 'reopened.csv')).find(({ name }) => name === "'=1+1")
+    ).toMatchObject({
+      part1: 'in progress',
+      part2: 'submitted',
+      result: '',
+      aim: '',
+    });
   });
 
   it('loads edited questions for those who have not begun', async () => {

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { NO_FINDINGS, type Result, resultSchema } from '@mcg/core';
+import { NO_FINDINGS, PART_IDS, type Result, resultSchema } from '@mcg/core';
 
 import { useStudent } from '~/data/account/useStudent';
 import { persisterOf } from '~/data/storage/persister';
 
-import { isClosed, phaseOf } from './progress';
+import { hasFinished, phaseOf } from './progress';
 import { type Records, unsentAnswers } from './records';
 import { useAssessment } from './useAssessment';
 
@@ -17,14 +17,14 @@ const SLOWEST_POLL_MS = 30_000;
 const storedSchema = z.object({ basis: z.string(), result: resultSchema.nullable() });
 
 interface ResultQuery {
-  /** Null before Part 2 is submitted; undefined while neither the phone nor the server has said. */
+  /** Null until both parts are closed. Undefined while it is loading. */
   data: Result | null | undefined;
-  /** The last fetch failed. `data`, if there is any, is then what the phone last heard. */
+  /** The last fetch failed. `data`, if there is any, is then the stored copy. */
   error: Error | null;
   refetch: () => Promise<unknown>;
 }
 
-/** Names the answers that a result rests on, so that a late answer or a reset retires it. */
+/** Lists the answers behind a result, so that a stored one is not shown after they change. */
 const basisOf = ({ attempts }: Records): string =>
   (attempts ?? [])
     .flatMap(({ id, state, answers }) => [
@@ -39,11 +39,11 @@ export function useResult(): ResultQuery {
   const assessment = useAssessment();
   const { records } = assessment;
   const basis = basisOf(records);
-  const lastPhase = phaseOf(records, 'P2');
   const pending: Result = { ...NO_FINDINGS, userId, state: 'pending', readyAt: null };
-  const serverIsBehind =
-    isClosed(lastPhase) && (lastPhase !== 'submitted' || unsentAnswers(records).length > 0);
-  const enabled = records.attempts !== null && !serverIsBehind;
+  // Until the server has both parts and every answer, its result may be out of date.
+  const enabled =
+    PART_IDS.every((partId) => phaseOf(records, partId) === 'submitted') &&
+    unsentAnswers(records).length === 0;
 
   // The stored result may rest on other answers than those that the phone holds now.
   const current = (reply?: z.infer<typeof storedSchema>) =>
@@ -55,7 +55,7 @@ export function useResult(): ResultQuery {
     persister: persisterOf(snapshots, KEY, storedSchema).persisterFn,
     refetchInterval: ({ state: { data, dataUpdateCount, errorUpdateCount } }) => {
       const result = current(data);
-      const awaited = result ? result.state === 'pending' : lastPhase === 'submitted';
+      const awaited = !result || result.state === 'pending';
       const delay = FIRST_POLL_MS * 1.5 ** (dataUpdateCount + errorUpdateCount);
       return awaited && Math.min(delay, SLOWEST_POLL_MS);
     },
@@ -63,7 +63,8 @@ export function useResult(): ResultQuery {
 
   const refetch = () => Promise.all([assessment.refetch(), enabled && query.refetch()]);
   if (!enabled) {
-    return { data: serverIsBehind ? pending : undefined, error: assessment.error, refetch };
+    const data = hasFinished(records) ? pending : null;
+    return { data: records.attempts ? data : undefined, error: assessment.error, refetch };
   }
   return { data: current(query.data), error: query.error, refetch };
 }

@@ -23,7 +23,7 @@ function Outcome({ result, navigation }: { result: Result | null; navigation: Na
         <EmptyState
           icon="clipboard"
           title="No result yet"
-          hint="Your result comes after you submit both parts of the assessment."
+          hint="Finish both parts of the assessment to get your result."
           action={{
             label: 'Go to the assessment',
             onPress: () => navigation.popTo('Home', { screen: 'Assessment' }),
