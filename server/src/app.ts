@@ -9,7 +9,7 @@ import type { Config } from './config';
 import type { Database } from './database/tables';
 import { directoryRoutes } from './directory/routes';
 import { sendRefusal } from './http/errors';
-import { healthRoutes } from './http/health';
+import { addHealth } from './http/health';
 import { addOpenApi } from './http/openApi';
 import { addPlumbing } from './http/plumbing';
 import { webApp } from './http/webApp';
@@ -41,6 +41,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     trustProxy: trustProxy.length > 0 && trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Node's defaults give the headers 60 s, and look for slow requests only every 30 s.
+    http: { headersTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 1000 },
     routerOptions: { maxParamLength: MAX_KEY_LENGTH },
     frameworkErrors: sendRefusal,
     // A request that arrives during shutdown is answered, and its connection then closed.
@@ -51,7 +53,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await addPlumbing(app);
   guardRoutes(app, services);
   await addOpenApi(app);
-  await app.register(healthRoutes, services);
+  addHealth(app, services);
   await app.register(instituteRoutes, services);
   await app.register(authRoutes, services);
   await app.register(directoryRoutes, services);

@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 import { Refusal } from '../http/refusal';
 
 /** Well inside the 10 s after which the app stops waiting for a reply. */
-export const MAX_WAIT_MS = 6000;
+export const MAX_WAIT_MS = 5000;
 
 /**
  * One more than the cores, since a check also waits for the database. At most three of Node's four
@@ -15,7 +15,7 @@ export const MAX_WAIT_MS = 6000;
 const CHECKS_AT_ONCE = Math.min(availableParallelism() + 1, 3);
 
 /** Phones come back spread out, and before the queue has run empty. */
-const busy = () => new Refusal('busy', { retryAfterMs: randomInt(MAX_WAIT_MS / 3, MAX_WAIT_MS) });
+const busy = () => new Refusal('busy', { retryAfterMs: randomInt(2000, MAX_WAIT_MS) });
 
 /**
  * Hashing is slow by design, so the requests that need it take turns. One that would wait too long

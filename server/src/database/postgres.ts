@@ -1,4 +1,4 @@
-import type { Socket } from 'node:net';
+import { Socket } from 'node:net';
 
 import { type Dialect, PostgresAdapter, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
@@ -31,13 +31,14 @@ const ignore = () => undefined;
 
 /** `query_timeout` in pg would fail the query, but hand the dead connection to the next one. */
 function closeSilentConnections(pool: pg.Pool) {
-  const socketOf = (client: pg.PoolClient) => client.connection.stream as Socket;
-  pool.on('connect', (client) => {
-    const socket = socketOf(client);
-    socket.on('timeout', () => socket.destroy(new Error('PostgreSQL did not answer in time')));
+  const limitSilence = ({ connection: { stream } }: pg.PoolClient, ms: number) => {
+    if (stream instanceof Socket) stream.setTimeout(ms);
+  };
+  pool.on('connect', ({ connection: { stream } }) => {
+    stream.on('timeout', () => stream.destroy(new Error('PostgreSQL did not answer in time')));
   });
-  pool.on('acquire', (client) => socketOf(client).setTimeout(SILENCE_LIMIT_MS));
-  pool.on('release', (_error, client) => socketOf(client).setTimeout(0));
+  pool.on('acquire', (client) => limitSilence(client, SILENCE_LIMIT_MS));
+  pool.on('release', (_error, client) => limitSilence(client, 0));
 }
 
 export function postgresDialect(connectionString: string, { timeLimits = false } = {}): Dialect {
@@ -72,5 +73,8 @@ export async function limitLockWait(trx: DatabaseTransaction, ms: number): Promi
   if (isPostgres(trx)) await sql`set local lock_timeout = ${sql.lit(ms)}`.execute(trx);
 }
 
-export const isLockTimeout = (error: unknown): boolean =>
-  error instanceof pg.DatabaseError && error.code === '55P03';
+const hasCode = (code: string) => (error: unknown) =>
+  error instanceof pg.DatabaseError && error.code === code;
+
+export const isLockTimeout = hasCode('55P03');
+export const isDiskFull = hasCode('53100');

@@ -112,13 +112,27 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** With no time limit of its own, since `SharedFileDriver` does the waiting. */
+function connect(file: string) {
+  try {
+    return new Sqlite(file, { timeout: 0 });
+  } catch (cause) {
+    if (!String(cause).includes('Could not locate the bindings file')) throw cause;
+    throw new Error(
+      "SQLite's driver was not built, because npm ran no install scripts. Run: " +
+        'npm rebuild --global --allow-scripts=better-sqlite3 medical-college-guide better-sqlite3',
+      { cause }
+    );
+  }
+}
+
 function openFile(dataDir: string) {
   makeFolder(dataDir);
   const file = sqliteFile(dataDir);
   // SQLite gives its journal files this mode too. An existing file is left unopened, since closing
   // it would drop the locks that this process holds on it.
   if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
-  return new Sqlite(file, { timeout: 0 });
+  return connect(file);
 }
 
 function dialectOf(database: Sqlite.Database): Dialect {
@@ -131,4 +145,19 @@ function dialectOf(database: Sqlite.Database): Dialect {
 }
 
 export const sqliteDialect = (dataDir: string): Dialect => dialectOf(openFile(dataDir));
-export const memoryDialect = (): Dialect => dialectOf(new Sqlite(':memory:'));
+export const memoryDialect = (): Dialect => dialectOf(connect(':memory:'));
+
+/** Whether a server or another command has the embedded database open. */
+export function isInUse(dataDir: string): boolean {
+  if (!existsSync(sqliteFile(dataDir))) return false;
+  const database = connect(sqliteFile(dataDir));
+  try {
+    database.exec('pragma locking_mode = exclusive; begin exclusive');
+    return false;
+  } catch (error) {
+    if (isBusy(error)) return true;
+    throw error;
+  } finally {
+    database.close();
+  }
+}

@@ -164,6 +164,9 @@ test('a full disk gives an error, never a false "saved"', async () => {
     else refusals.add(body.code);
   }
   expect(refusals).toEqual(new Set(['server_error']));
+  const health = async () => (await student.get('/health')).body.message;
+  await expect.poll(health, { timeout: 10_000 }).toMatch(/disk may be full/);
+  expect(server.output()).not.toContain('cannot rollback');
   expect(Object.keys(acknowledged).length).toBeGreaterThan(0);
   expect(picksOf((await student.attempts())[0])).toEqual(acknowledged);
 

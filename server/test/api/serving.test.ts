@@ -5,6 +5,7 @@ import http from 'node:http';
 import https from 'node:https';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
+import { connect } from 'node:tls';
 
 import { describe, expect, onTestFinished, test } from 'vitest';
 
@@ -80,6 +81,17 @@ async function startNginx(upstreamPorts) {
   const tls = { ca: readFileSync(certificate), servername: 'guide.example.com' };
   return {
     plain,
+    /** The protocol that a client gets when it prefers HTTP/2, as Android does. */
+    async protocol() {
+      const socket = connect({
+        host: '127.0.0.1',
+        port: httpsPort,
+        ALPNProtocols: ['h2', 'http/1.1'],
+        ...tls,
+      });
+      await once(socket, 'secureConnect');
+      return socket.end().alpnProtocol;
+    },
     async secure(method, path, { body, ...options } = {}) {
       const request = https.request(`https://127.0.0.1:${httpsPort}${path}`, {
         method,
@@ -100,6 +112,7 @@ describe.runIf(needs('nginx and openssl', nginx && openssl))('behind deploy/ngin
     const proxy = await startNginx([await freePort(), new URL(server.url).port]);
 
     expect((await proxy.plain()).headers.get('location')).toBe('https://guide.example.com/app?a=1');
+    expect(await proxy.protocol()).toBe('http/1.1');
     const session = await proxy.secure('POST', '/auth/login', { body: await server.addStudent() });
     expect(session.headers['strict-transport-security']).toMatch(/^max-age=/);
     const headers = { authorization: `Bearer ${session.body.token}` };

@@ -43,7 +43,7 @@ test('500 students sign in from one address while one account there is throttled
   expect(countStatuses(await guesses)).toEqual({ 401: MAX_GUESSES, 429: 20 });
   expect(countStatuses(await sessions)).toEqual({ 200: 500 });
   for (const { status, headers } of refusals) {
-    expect(`${status} ${headers.get('retry-after')}`).toMatch(/^503 [2-6]$/);
+    expect(`${status} ${headers.get('retry-after')}`).toMatch(/^503 [2-5]$/);
   }
 });
 
@@ -80,7 +80,7 @@ test('on a slow machine no check starts late, and the queue learns to refuse at 
   async function rush() {
     const began = performance.now();
     const waited = () => performance.now() - began;
-    const check = () => new Promise((resolve) => setTimeout(resolve, 300, { start: waited() }));
+    const check = () => new Promise((resolve) => setTimeout(resolve, 250, { start: waited() }));
     const outcomes = times(1000, () =>
       inTurn(CONNECTED, check).catch(() => ({ refusal: waited() }))
     );
