@@ -9,20 +9,32 @@ import { sql } from 'kysely';
 import type { Database } from '../database/tables';
 import { alreadyExists, datedPath, writePrivateFile } from '../import/privateFiles';
 
-async function dumpPostgres(databaseUrl: string, path: string, environment: NodeJS.ProcessEnv) {
+interface BackupOptions {
+  databaseUrl: string | undefined;
+  environment: NodeJS.ProcessEnv;
+  signal: AbortSignal;
+}
+
+async function dumpPostgres(
+  databaseUrl: string,
+  path: string,
+  { environment, signal }: BackupOptions
+) {
   // Anyone on the machine can read a program's arguments, but not its environment.
   const url = new URL(databaseUrl);
   const password = url.searchParams.get('password') ?? decodeURIComponent(url.password);
   url.password = '';
   if (url.searchParams.has('password')) url.searchParams.delete('password');
   const env = password ? { ...environment, PGPASSWORD: password } : environment;
+  const args = ['--format=custom', '--no-password', `--file=${path}`, `--dbname=${url.href}`];
+  const dumping = promisify(execFile)('pg_dump', args, { env, signal });
+  const ended = new Promise((resolve) => dumping.child.once('close', resolve));
   try {
-    await promisify(execFile)(
-      'pg_dump',
-      ['--format=custom', '--no-password', `--file=${path}`, `--dbname=${url.href}`],
-      { env }
-    );
+    await dumping;
   } catch (cause) {
+    // Until it has ended, it could write its file again after that has been removed.
+    await ended;
+    signal.throwIfAborted();
     const { code, stderr } = cause as { code?: unknown; stderr?: string };
     const reason =
       code === 'ENOENT'
@@ -36,19 +48,17 @@ async function dumpPostgres(databaseUrl: string, path: string, environment: Node
  * Copies the database as it is at one instant, while writers carry on. The copy gets its name only
  * when it is whole and on the disk.
  */
-export async function backUp(
-  db: Database,
-  path: string,
-  { databaseUrl, environment }: { databaseUrl: string | undefined; environment: NodeJS.ProcessEnv }
-): Promise<void> {
+export async function backUp(db: Database, path: string, options: BackupOptions): Promise<void> {
+  const { databaseUrl, signal } = options;
   if (existsSync(path)) throw alreadyExists(path);
   const partial = resolve(datedPath(dirname(path), basename(path), 'partial'));
   await writePrivateFile(partial, '');
   try {
-    if (databaseUrl) await dumpPostgres(databaseUrl, partial, environment);
+    if (databaseUrl) await dumpPostgres(databaseUrl, partial, options);
     else await sql`vacuum into ${partial}`.execute(db);
     const file = await open(partial, 'r+');
     await file.sync().finally(() => file.close());
+    signal.throwIfAborted();
     await rename(partial, path);
   } finally {
     await rm(partial, { force: true });

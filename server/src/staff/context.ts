@@ -36,7 +36,7 @@ async function open(config: Config, ifMissing: IfMissing) {
 export async function withDatabase<T>(
   { environment }: Context,
   work: (db: Database, config: Config) => Promise<T>,
-  { ifMissing = 'create' }: { ifMissing?: IfMissing } = {}
+  { ifMissing = 'refuse' }: { ifMissing?: IfMissing } = {}
 ): Promise<T> {
   const config = readConfig(environment);
   const db = await open(config, ifMissing);

@@ -3,6 +3,7 @@ import { Command, CommanderError } from 'commander';
 import { messageOf } from '../import/problems';
 import { addBackupCommand } from './commands/backup';
 import { addCollegeCommands } from './commands/colleges';
+import { addCopyCommand } from './commands/copyToPostgres';
 import { addExportCommands } from './commands/export';
 import { addImportCommand } from './commands/import';
 import { addInstituteCommand } from './commands/institute';
@@ -32,6 +33,7 @@ const COMMANDS = [
   addQuestionCommands,
   addResultCommands,
   addBackupCommand,
+  addCopyCommand,
 ];
 
 function createProgram(context: Context): Command {

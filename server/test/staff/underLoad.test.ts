@@ -1,21 +1,24 @@
 import { execFile } from 'node:child_process';
-import { copyFileSync, readdirSync, statSync } from 'node:fs';
+import { chmodSync, copyFileSync, readFileSync, readdirSync, statSync, watch } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
+import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { openDatabase } from '../../src/database/open';
 import { sqliteFile } from '../../src/database/sqlite';
 import { seedSample } from '../../src/sample/seed';
 import { clientOf, startServer } from '../api/client';
-import { COURSES, cutoffsFile, studentsFile } from '../import/office';
+import { COURSES, cutoffsFile, openFolder, studentsFile } from '../import/office';
 import { contentsOf } from '../support/contents';
-import { describeOnBothDatabases } from '../support/databases';
+import { describeOnBothDatabases, openTestDatabase } from '../support/databases';
 import { createLocation } from '../support/location';
 import { needs } from '../support/needs';
 import { postgresBin } from '../support/postgres';
+import { addStudent } from '../support/students';
 import { openDesk, runStaff } from './desk';
-import { runApart, startSitting } from './sitting';
+import { EXECUTABLE, runApart, startSitting } from './sitting';
 
 /** The steps that the staff guide gives. */
 async function restore(database, file: string) {
@@ -84,12 +87,67 @@ describeOnBothDatabases('during a sitting', (database) => {
   });
 });
 
+it("the manual's cron line backs up the server's database", async () => {
+  const { db, dataDir } = await openTestDatabase('sqlite');
+  await addStudent(db);
+  const { folder, write } = openFolder();
+  const script = `#!/bin/sh\nexec ${EXECUTABLE.map((word) => `'${word}'`).join(' ')} "$@"`;
+  chmodSync(write('medical-college-guide', script), 0o700);
+  const manual = readFileSync(new URL('../../../docs/deployment.md', import.meta.url), 'utf8');
+  const [, line] = /```cron\n(?:\S+ ){5}guide (.*)/.exec(manual);
+  const command = line.replaceAll('/var/lib/guide', dataDir).replace('/usr/local/bin', folder);
+
+  const { stdout } = await promisify(execFile)('/bin/sh', ['-c', command], {
+    env: { HOME: folder },
+  });
+  expect(stdout).toContain('with 1 student');
+  expect(readdirSync(join(dataDir, 'backups'))).toHaveLength(1);
+});
+
+describeOnBothDatabases('Ctrl-C during a backup', (database) => {
+  it('leaves no file', async () => {
+    const { db, env } = await openTestDatabase(database);
+    const { folder } = openFolder();
+    // A backup of this takes long enough for the signal to arrive.
+    const filler =
+      database === 'sqlite' ? sql`hex(randomblob(20000000))` : sql`repeat('x', 40000000)`;
+    await db.updateTable('healthCheck').set({ filler }).execute();
+    const PATH = [postgresBin, process.env.PATH].filter(Boolean).join(':');
+    const backingUp = runApart({ ...env, PATH }, 'backup', folder);
+    const watcher = watch(folder).once('change', () => backingUp.child.kill('SIGINT'));
+    onTestFinished(() => watcher.close());
+
+    await expect(backingUp).rejects.toMatchObject({
+      code: 1,
+      stderr: 'Stopped. No backup was made.\n',
+    });
+    expect(readdirSync(folder)).toEqual([]);
+  });
+});
+
 describe('a backup that cannot be made', () => {
   it('replaces no file', async () => {
     const { staff, write } = await openDesk('sqlite');
     const earlier = write('earlier.db', 'earlier');
     await expect(staff('backup', earlier)).rejects.toThrow(/exists already/);
     expect(statSync(earlier).size).toBe(7);
+  });
+
+  it('is not made of an empty database in the default folder', async () => {
+    const { folder } = openFolder();
+    const home = { HOME: folder, XDG_DATA_HOME: '', DATA_DIR: '', DATABASE_URL: '' };
+    const backUp = () => runApart(home, 'backup', join(folder, 'backups/')).catch((error) => error);
+    const { code, stderr } = await backUp();
+    expect({ code, files: readdirSync(folder) }).toEqual({ code: 1, files: [] });
+
+    const [, dataDir] = /^There is no .* database in (.*?)\. Set DATA_DIR/.exec(stderr);
+    expect(dataDir).toContain(folder);
+    await (await openDatabase({ dataDir })).destroy();
+    expect(await backUp()).toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/no students and no colleges/),
+    });
+    expect(readdirSync(folder)).not.toContain('backups');
   });
 
   it.runIf(needs('PostgreSQL', postgresBin))(

@@ -4,8 +4,47 @@ import type { Command } from 'commander';
 
 import { formatCount } from '@mcg/core';
 
+import type { Config } from '../../config';
+import type { Database } from '../../database/tables';
 import { datedPath } from '../../import/privateFiles';
 import { type Context, PROGRAM, databaseName, withDatabase, withExamples } from '../context';
+
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+
+/** Ctrl-C aborts the signal and does not end the process, so that `work` can clean up. */
+async function stoppable(work: (signal: AbortSignal) => Promise<void>) {
+  const stopping = new AbortController();
+  const stop = () => stopping.abort(new Error('Stopped. No backup was made.'));
+  for (const name of STOP_SIGNALS) process.on(name, stop);
+  try {
+    await work(stopping.signal);
+  } finally {
+    for (const name of STOP_SIGNALS) process.off(name, stop);
+  }
+}
+
+async function backUpTo(path: string, db: Database, config: Config, context: Context) {
+  const { backUp } = await import('../backup');
+  const { countRows } = await import('../../database/schema');
+  const { databaseUrl, dataDir } = config;
+  const students = await countRows(db, 'students');
+  // Release 1.0.0 left an empty database in the default folder when cron ran it without DATA_DIR.
+  const isDefault = !databaseUrl && !context.environment.DATA_DIR;
+  if (isDefault && students + (await countRows(db, 'colleges')) === 0) {
+    throw new Error(
+      `No backup was made: the database in ${dataDir} has no students and no colleges. Set DATA_DIR or DATABASE_URL as the server has it.`
+    );
+  }
+
+  const isFolder = path.endsWith('/') || statSync(path, { throwIfNoEntry: false })?.isDirectory();
+  const file = isFolder ? datedPath(path, PROGRAM, databaseUrl ? 'dump' : 'db') : path;
+  await stoppable((signal) =>
+    backUp(db, file, { databaseUrl, environment: context.environment, signal })
+  );
+  context.print(
+    `Backed up ${databaseName(config)}, with ${formatCount(students, 'student')}, to ${file}`
+  );
+}
 
 export function addBackupCommand(program: Command, context: Context): void {
   const command = program
@@ -16,22 +55,7 @@ export function addBackupCommand(program: Command, context: Context): void {
     )
     .argument('<path>', 'a new file, or a folder that gets a dated file')
     .action((path: string) =>
-      withDatabase(context, async (db, config) => {
-        const { databaseUrl } = config;
-        const { backUp } = await import('../backup');
-        const isFolder =
-          path.endsWith('/') || statSync(path, { throwIfNoEntry: false })?.isDirectory();
-        const file = isFolder ? datedPath(path, PROGRAM, databaseUrl ? 'dump' : 'db') : path;
-        await backUp(db, file, { databaseUrl, environment: context.environment });
-        // The count shows at a glance when a wrong setting has backed up an empty database.
-        const { count } = await db
-          .selectFrom('students')
-          .select(db.fn.countAll<number>().as('count'))
-          .executeTakeFirstOrThrow();
-        context.print(
-          `Backed up ${databaseName(config)}, with ${formatCount(count, 'student')}, to ${file}`
-        );
-      })
+      withDatabase(context, (db, config) => backUpTo(path, db, config, context))
     );
   withExamples(command, 'backup backups/', 'backup before-round-2.db');
 }

@@ -54,7 +54,7 @@ export function addServeCommand(program: Command, context: Context): void {
       'Serve the API and the app to students. Any sample data and sample accounts are removed for good.'
     )
     .action(async () => {
-      const { removeSample } = await import('../../sample/remove');
+      const { removeSample } = await import('../../directory/sample');
       const removed = await withDatabase(context, (db) => db.transaction().execute(removeSample), {
         ifMissing: 'create',
       });

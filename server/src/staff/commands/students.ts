@@ -5,10 +5,11 @@ import { type Entitlement, type User, formatCount } from '@mcg/core';
 import { issueResetCode } from '../../auth/resetCodes';
 import { joinEntitlements } from '../../auth/students';
 import * as cells from '../../import/cells';
-import { newAccount } from '../../import/plan/students';
+import { newAccount } from '../../import/students/accounts';
 import { type Context, inColumns, parseWith, withDatabase, withExamples } from '../context';
 import { WHO, findStudent, listStudents, refuseTaken, updateStudents } from '../students';
 import { addAttemptCommands } from './attempts';
+import { addDeleteCommand } from './deleteStudents';
 
 const FEATURES = 'some of colleges, rankScope and assessment; or all, or none';
 
@@ -65,7 +66,15 @@ function addAdd(students: Command, context: Context) {
             password: undefined,
           });
           await refuseTaken(db, row);
-          await db.insertInto('students').values(row).execute();
+          const { numInsertedOrUpdatedRows } = await db
+            .insertInto('students')
+            .values(row)
+            .onConflict((conflict) => conflict.doNothing())
+            .executeTakeFirst();
+          if (numInsertedOrUpdatedRows === 0n)
+            throw new Error(
+              'Another command has just added that e-mail or ID. Nothing was changed.'
+            );
           context.print(`Added ${address}. Their password, which is not shown again: ${password}`);
         },
         { ifMissing: 'create' }
@@ -155,8 +164,16 @@ function addCode(students: Command, context: Context) {
 }
 
 export function addStudentCommands(program: Command, context: Context): void {
-  const students = program.command('students').description('list, add and change students');
-  for (const add of [addList, addAdd, addEdit, addAccess, addCode, addAttemptCommands])
+  const students = program.command('students').description('list, add, change and erase students');
+  for (const add of [
+    addList,
+    addAdd,
+    addEdit,
+    addAccess,
+    addCode,
+    addDeleteCommand,
+    addAttemptCommands,
+  ])
     add(students, context);
   withExamples(students, 'students list', 'students code one@example.com', 'students add --help');
 }

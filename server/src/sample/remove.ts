@@ -1,1 +1,0 @@
-export { removeSample } from '../directory/sample';
