@@ -1,5 +1,8 @@
+import type { PartId } from '@mcg/core';
+
 import { createHttpApi } from '~/api/httpApi';
 import type { Student } from '~/data/account/sessions';
+import type { Records } from '~/data/assessment/records';
 import { type Device, type Services, openServices } from '~/data/services';
 import type { Database } from '~/data/storage/Database';
 
@@ -14,15 +17,23 @@ export type Sabotage = (device: Device) => Device;
 const never = () => new Promise<never>(() => undefined);
 
 /** A phone with its own clocks, signal and storage, on which the real app is launched and killed. */
-export function createHandset(network: Network, chance: Chance, sabotage: Sabotage) {
+export function createHandset(
+  network: Network,
+  chance: Chance,
+  sabotage: Sabotage,
+  onRecords: (records: Records) => void
+) {
   const storage = nodeDevice(() => undefined as never);
   const skews = [{ since: 0, ms: chance.oneOf([0, 0, 800, -90_000, 3_600_000]) }];
   const skewAt = (time: number) => skews.findLast(({ since }) => since <= time)?.ms ?? 0;
   let slept = 0;
   let asleepSince: number | null = null;
   let noSignalUntil = 0;
+  let starting: Student | null = null;
   let kill = () => {};
   let services: Services | null = null;
+
+  const loseSignal = (ms: number) => (noSignalUntil = Date.now() + ms);
 
   /** Writes take time and sometimes fail, and a kill can fall before or after one takes effect. */
   function fragile(db: Database, isAlive: () => boolean): Database {
@@ -39,11 +50,19 @@ export function createHandset(network: Network, chance: Chance, sabotage: Sabota
     };
   }
 
+  function run({ sitting }: Student) {
+    const report = () => onRecords(sitting.read());
+    report();
+    const stops = [sitting.subscribe(report), sitting.run()];
+    sitting.findAttempts();
+    return () => stops.forEach((stop) => stop());
+  }
+
   async function launch() {
     let alive = true;
     const isAlive = () => alive;
     const isUp = () => asleepSince === null && Date.now() >= noSignalUntil;
-    const address = network.attach({ isAlive, isUp });
+    const address = network.attach({ isAlive, isUp, loseSignal });
     const launchedAt = Date.now() - slept;
     const opened = await openServices(
       sabotage({
@@ -64,7 +83,7 @@ export function createHandset(network: Network, chance: Chance, sabotage: Sabota
       const student = alive ? opened.sessions.current() : null;
       if (student === running.student) return;
       running.stop?.();
-      running = { student, stop: student?.sitting.run() };
+      running = { student, stop: student ? run(student) : undefined };
     }
     opened.store.subscribe(follow);
     follow();
@@ -81,7 +100,15 @@ export function createHandset(network: Network, chance: Chance, sabotage: Sabota
     app: () => services as Services,
     student: () => services?.sessions.current() ?? null,
     moveClock: (ms: number) => skews.push({ since: Date.now(), ms: skewAt(Date.now()) + ms }),
-    loseSignal: (ms: number) => (noSignalUntil = Date.now() + ms),
+    loseSignal,
+    /** As on the screen, the button is busy until its call ends. */
+    tapStart(partId: PartId) {
+      const student = services?.sessions.current();
+      if (!student || starting === student) return;
+      starting = student;
+      const done = () => (starting = starting === student ? null : starting);
+      student.sitting.start(partId).then(done, done);
+    },
     async doze(ms: number) {
       asleepSince = Date.now();
       await sleep(ms);

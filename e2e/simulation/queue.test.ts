@@ -20,14 +20,13 @@ it(
   { timeout: 60_000 + RUNS * 2000 },
   async ({ annotate }) => {
     const faults: string[] = [];
-    const seen = { picks: 0, refusals: 0, readyResults: 0, withTwoPhones: 0 };
+    const seen: Record<string, number> = {};
     for (const seed of seeds(RUNS, FIRST_SEED)) {
-      const { complaints, picks, refusals, ready, phones } = await simulate(world, seed);
+      const { complaints, counts } = await simulate(world, seed);
       faults.push(...complaints.map((complaint) => `seed ${seed}: ${complaint}`));
-      seen.picks += picks;
-      seen.refusals += refusals;
-      seen.readyResults += Number(ready);
-      seen.withTwoPhones += phones - 1;
+      // A long run shows its faults and its progress as it goes.
+      if (complaints.length > 0 || seed % 1000 === 0) console.log(`seed ${seed}:`, complaints);
+      for (const [name, count] of Object.entries(counts)) seen[name] = (seen[name] ?? 0) + count;
     }
     await annotate(JSON.stringify(seen));
     expect(faults).toEqual([]);

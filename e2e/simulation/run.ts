@@ -2,24 +2,20 @@ import axios from 'axios';
 
 import { PART_IDS } from '@mcg/core';
 
-import { closeOverdue } from '../../server/src/assessment/closing';
-import { scorePending } from '../../server/src/assessment/results';
+import { attemptOf } from '~/data/assessment/progress';
+import { runningAttempts } from '~/data/assessment/records';
+
 import { createChance } from './chance';
+import { type Scene, newDiary, roundOf } from './diary';
 import { type Handset, type Sabotage, createHandset } from './handset';
-import { CALM_LATENCY_MS, type Network, createNetwork } from './network';
-import { type Scene, sit } from './student';
+import { runInstitute } from './institute';
+import { CALM_LATENCY_MS, LONGEST_OUTAGE_MS, type Network, createNetwork } from './network';
+import { sit } from './student';
 import { judge } from './verdict';
 import { PART_MS, type World, sleep } from './world';
 
 /** Longer than the longest outage, a timeout and the slowest retry together. */
-const RECOVERY_MS = 90_000;
-
-function settleServer({ server: { db, clock, app }, atOnce }: World) {
-  return atOnce(async () => {
-    await closeOverdue({ db, now: clock.now });
-    await scorePending({ db, now: clock.now }, app.log);
-  });
-}
+const RECOVERY_MS = LONGEST_OUTAGE_MS + 40_000;
 
 async function signedIn({ account }: Scene, handset: Handset) {
   // A revoked token shows itself at the next call.
@@ -44,10 +40,18 @@ async function recover(scene: Scene, network: Network) {
   }
   const sitting = await signedIn(scene, handsets[0] as Handset);
   for (const partId of PART_IDS) {
+    await sitting.refresh();
     await sitting.start(partId);
-    if (sitting.read().attempts?.some(({ state }) => state !== 'submitted')) await sleep(PART_MS);
+    const attempt = attemptOf(sitting.read(), partId);
+    if (attempt?.state !== 'in_progress') continue;
+    // A part that began while the server's clock was ahead ends that much later.
+    if (Date.parse(attempt.endsAt) > Date.now() + PART_MS) {
+      diary.submitted.add(roundOf(attempt));
+      await sitting.submit(partId);
+    }
+    await sleep(PART_MS);
   }
-  await sleep(RECOVERY_MS);
+  await sleep(PART_MS / 2);
   for (const handset of handsets) {
     await (await signedIn(scene, handset)).refresh();
     const error = Math.abs(handset.app().clock.now() - Date.now());
@@ -58,26 +62,33 @@ async function recover(scene: Scene, network: Network) {
 /** One student's whole assessment, with every mishap drawn from `seed`. */
 export async function simulate(world: World, seed: number, sabotage: Sabotage = (same) => same) {
   const chance = createChance(seed);
-  const network = createNetwork(world, chance);
+  const phones = chance.oneOf([1, 1, 2]);
+  const network = createNetwork(world, chance, phones > 1);
+  const diary = newDiary();
+  const noteTimers = (records) =>
+    runningAttempts(records).forEach((one) => diary.timersSeen.add(one));
   const scene: Scene = {
     world,
     chance,
     account: await world.addStudent(),
-    diary: { picks: [], submitted: new Set(), attemptsSeen: new Set(), complaints: [] },
-    handsets: Array.from({ length: chance.oneOf([1, 1, 2]) }, () =>
-      createHandset(network, chance, sabotage)
+    diary,
+    handsets: Array.from({ length: phones }, () =>
+      createHandset(network, chance, sabotage, noteTimers)
     ),
   };
 
   async function story() {
     // The server scores as things happen, so that late answers have a result to overturn.
-    const keepSettling = () =>
-      void settleServer(world).then(() => setTimeout(keepSettling, 20_000));
-    keepSettling();
+    const keepScoring = () =>
+      void world.closeAndScore().then(() => setTimeout(keepScoring, 30_000));
+    keepScoring();
     const until = Date.now() + 2.5 * PART_MS;
-    await Promise.all(scene.handsets.map((handset) => sit(scene, handset, until)));
+    await Promise.all([
+      runInstitute(scene, until),
+      ...scene.handsets.map((handset) => sit(scene, handset, until)),
+    ]);
     await recover(scene, network);
-    await settleServer(world);
+    await world.closeAndScore();
     return world.atOnce(() => judge(scene, network));
   }
 
@@ -86,7 +97,16 @@ export async function simulate(world: World, seed: number, sabotage: Sabotage = 
   Math.random = chance.next;
   try {
     const verdict = await world.play(story());
-    return { ...verdict, picks: scene.diary.picks.length, phones: scene.handsets.length };
+    const { complaints, ...outcomes } = verdict;
+    const counts = {
+      ...outcomes,
+      picks: diary.picks.length,
+      withTwoPhones: phones - 1,
+      lostStarts: network.lostStarts,
+      reopenings: diary.reopenings.length,
+      clockSteps: diary.clockSteps,
+    };
+    return { complaints, counts };
   } finally {
     axios.defaults.adapter = real.adapter;
     Math.random = real.random;

@@ -59,6 +59,15 @@ export const BROKEN_QUEUES: Record<string, Sabotage> = {
   'believes a proxy’s refusal': onFailedSave((error) => {
     throw failedWith(error, 'bad_reply') ? new ApiError('not_found') : error;
   }),
+  'takes a lost Start for a begun part': inApi((api) => ({
+    startPart: (partId) => api.startPart(partId),
+  })),
+  'asks for a new timer for a part that it has shown': inApi((api) => ({
+    startPart: (partId) => api.startPart(partId, { key: 'same', number: Date.now() % 2 ** 30 }),
+  })),
+  'lets an old submit close a reopened part': inApi((api) => ({
+    submitAttempt: (attemptId) => api.submitAttempt(attemptId),
+  })),
   'dates an answer when it sends it': inApi((api) => ({
     saveAnswer: (answer) => api.saveAnswer({ ...answer, savedAt: new Date().toISOString() }),
   })),

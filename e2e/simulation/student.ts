@@ -1,45 +1,12 @@
-import type { Answer } from '@mcg/core';
-
 import { type PartProgress, progressOf } from '~/data/assessment/progress';
 import type { Sitting } from '~/data/assessment/sitting';
 
-import type { Chance } from './chance';
+import { type Pick, type Scene, lastPicks, roundOf } from './diary';
 import type { Handset } from './handset';
-import { type Account, type World, sleep } from './world';
-
-export interface Pick extends Answer {
-  handset: Handset;
-  /** `unsure` when the app was killed before it said either. */
-  outcome: 'saved' | 'failed' | 'unsure';
-}
-
-/** What the student did and saw, which is all that the verdict may know of the app. */
-export interface Diary {
-  picks: Pick[];
-  /** The attempts for which the student asked to submit. */
-  submitted: Set<string>;
-  /** Every attempt that a phone showed, as its part, id and end. */
-  attemptsSeen: Set<string>;
-  complaints: string[];
-}
-
-export interface Scene {
-  world: World;
-  chance: Chance;
-  account: Account;
-  diary: Diary;
-  handsets: Handset[];
-}
+import { sleep } from './world';
 
 const TYPING_MS = 2000;
 const ignore = () => undefined;
-
-/** The options that may stand for a question, given one phone's picks in the order they were made. */
-export function lastPicks(picks: Pick[]): (string | undefined)[] {
-  const lastSaved = picks.findLastIndex(({ outcome }) => outcome === 'saved');
-  const unsure = picks.slice(lastSaved + 1).filter(({ outcome }) => outcome === 'unsure');
-  return [picks[lastSaved], ...unsure].map((pick) => pick?.optionKey);
-}
 
 function pick({ chance, diary }: Scene, handset: Handset, sitting: Sitting, open: PartProgress) {
   const question = chance.oneOf(open.part.questions);
@@ -60,7 +27,6 @@ function pick({ chance, diary }: Scene, handset: Handset, sitting: Sitting, open
 function checkScreen({ diary, handsets }: Scene, parts: PartProgress[]) {
   for (const { attempt, part, picks } of parts) {
     if (!attempt) continue;
-    diary.attemptsSeen.add(`${part.id} ${attempt.id} ${attempt.endsAt}`);
     for (const { id } of handsets.length === 1 ? part.questions : []) {
       const expected = lastPicks(diary.picks.filter(({ questionId }) => questionId === id));
       if (!expected.includes(picks.get(id))) diary.complaints.push(`${id} showed another option`);
@@ -71,12 +37,12 @@ function checkScreen({ diary, handsets }: Scene, parts: PartProgress[]) {
 function takeStep(scene: Scene, handset: Handset, sitting: Sitting) {
   const { chance, diary } = scene;
   const parts = progressOf(sitting.read());
-  if (!parts || chance.happens(0.05)) return void sitting.refresh().catch(ignore);
+  if (!parts || chance.happens(0.1)) return void sitting.refresh().catch(ignore);
   checkScreen(scene, parts);
 
   const ready = parts.find(({ phase }) => phase === 'ready');
   const open = parts.find(({ phase }) => phase === 'open');
-  if (ready) sitting.start(ready.part.id).catch(ignore);
+  if (ready) handset.tapStart(ready.part.id);
   if (!open?.attempt) return;
   if (chance.happens(0.05)) {
     // Puts the phone's clock a moment before the end.
@@ -84,8 +50,8 @@ function takeStep(scene: Scene, handset: Handset, sitting: Sitting) {
     handset.moveClock(left - chance.between(1, 3));
   }
   pick(scene, handset, sitting, open);
-  if (chance.happens(0.04)) {
-    diary.submitted.add(open.attempt.id);
+  if (chance.happens(0.06)) {
+    diary.submitted.add(roundOf(open.attempt));
     sitting.submit(open.part.id).catch(ignore);
   }
 }
@@ -117,7 +83,7 @@ export async function sit(scene: Scene, handset: Handset, until: number): Promis
     if (sitting) takeStep(scene, handset, sitting);
     else
       await sleep(TYPING_MS).then(() => handset.app().sessions.signIn(scene.account).catch(ignore));
-    if (scene.chance.happens(0.15)) await sufferMishap(scene, handset);
-    await sleep(scene.chance.between(1, 4000 * scene.handsets.length));
+    if (scene.chance.happens(0.2)) await sufferMishap(scene, handset);
+    await sleep(scene.chance.between(1, 6000 * scene.handsets.length));
   }
 }

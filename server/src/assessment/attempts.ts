@@ -1,10 +1,9 @@
-import type { Attempt, AttemptStatus, PartId } from '@mcg/core';
+import type { Attempt, AttemptStatus } from '@mcg/core';
 
 import { Refusal } from '../http/refusal';
 import { type Services, toTimestamp } from '../http/services';
 import { closedAt } from './closing';
 import type { AttemptRow } from './locks';
-import { startPart } from './start';
 
 function stateOf(row: AttemptRow, now: number): Pick<Attempt, 'state' | 'submittedAt' | 'endsAt'> {
   const closed = closedAt(row, now);
@@ -62,11 +61,4 @@ export async function readStatus(
   if (!row) throw new Refusal('not_found');
   const answeredCount = row.answeredCount ?? 0;
   return { ...stateOf(row, time), answeredCount, serverTime: toTimestamp(now()) };
-}
-
-export async function startParts(
-  services: Services,
-  starts: { studentId: string; partId: PartId }[]
-): Promise<void> {
-  for (const { studentId, partId } of starts) await startPart(services, studentId, partId);
 }

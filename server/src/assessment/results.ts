@@ -8,7 +8,7 @@ import { type Services, toTimestamp } from '../http/services';
 import { closedAt } from './closing';
 import { type AttemptRow, attemptsForUpdate } from './locks';
 import { loadQuestionSet } from './questionSets';
-import { scoreAssessment } from './scoring';
+import { scoreAssessment, withGuides } from './scoring';
 
 /** Few enough that requests never wait long behind the transaction. */
 const SCORE_AT_ONCE = 20;
@@ -21,14 +21,18 @@ export async function readResult({ db, now }: Services, userId: string): Promise
   const rows = await db
     .selectFrom('attempts')
     .leftJoin('results', 'results.studentId', 'attempts.studentId')
-    .select(['endsAt', 'submittedAt', 'state', 'findings', 'readyAt'])
+    .select(['endsAt', 'submittedAt', 'state', 'questionSetId', 'findings', 'readyAt'])
     .where('attempts.studentId', '=', userId)
     .execute();
   const closed = rows.filter((attempt) => closedAt(attempt, time) !== null);
   const [row] = closed;
   if (!row || closed.length < PART_IDS.length) return null;
+  const { set } = await loadQuestionSet(db, row.questionSetId);
   return {
-    ...(row.findings === null ? NO_FINDINGS : (JSON.parse(row.findings) as Findings)),
+    ...withGuides(
+      set,
+      row.findings === null ? NO_FINDINGS : (JSON.parse(row.findings) as Findings)
+    ),
     userId,
     state: row.state ?? 'pending',
     // A clock that had jumped forward must not leave the result dated in the future.

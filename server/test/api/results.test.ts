@@ -29,6 +29,7 @@ describeOnBothDatabases('the result', (database) => {
     server.releaseScoring();
     expect(await student.scoredResult()).toEqual({
       ...(await expectedFindings(student)),
+      guides: expect.any(Array),
       userId: student.id,
       state: 'ready',
       readyAt: expect.any(String),

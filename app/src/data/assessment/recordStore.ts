@@ -8,6 +8,7 @@ import {
   attemptListSchema,
 } from '@mcg/core';
 
+import { ApiError } from '~/api/ApiError';
 import type { Snapshots } from '~/data/storage/snapshots';
 
 import type { QueueTables, QueuedAnswer, QueuedSubmit } from './queueTables';
@@ -48,6 +49,7 @@ async function readRecords({ tables, snapshots }: RecordSources): Promise<Record
     queued: rows.filter((row) => row.refusal === null && !alreadySent.includes(row)),
     refused: rows.filter(({ refusal }) => refusal !== null),
     submits: await tables.submits(),
+    // A kill can leave a Start that was confirmed.
     unconfirmedStart: attempts?.some(({ partId }) => partId === start?.partId) ? null : start,
     overdue: [],
     failure: null,
@@ -77,10 +79,12 @@ export async function openRecordStore(sources: RecordSources) {
   }
 
   /** For what must not be lost: a failure is shown to the student. */
-  const mustStore = <Stored>(write: () => Promise<Stored>) =>
-    inOrder(write).catch((cause: unknown) => {
+  async function mustStore(write: () => Promise<unknown>) {
+    if (!isSignedIn()) throw new ApiError('unauthenticated');
+    await inOrder(write).catch((cause: unknown) => {
       throw new Error(STORAGE_FAILURE, { cause });
     });
+  }
 
   /** For copies of the server's replies. After a failure the next launch just asks or sends again. */
   async function tryToStore(write: () => Promise<unknown>) {
@@ -135,7 +139,6 @@ export async function openRecordStore(sources: RecordSources) {
     },
     /** Stored before it shows, so that no later launch can take a part that was seen for unseen. */
     async startConfirmed(attempt: Attempt) {
-      if (!isSignedIn()) return;
       await mustStore(() => snapshots.write('attempts', withAttempt(attempt)));
       await keepAttempts(withAttempt(attempt));
     },

@@ -5,6 +5,7 @@ import type { Attempt, PartId } from '@mcg/core';
 import type { StudentApi } from '~/api/Api';
 import { type ApiError, failedWith } from '~/api/ApiError';
 
+import { attemptOf } from './progress';
 import type { QueuedAnswer, QueuedSubmit } from './queueTables';
 import type { RecordStore } from './recordStore';
 import { hasMatchingQuestions } from './records';
@@ -114,13 +115,14 @@ export function createServerCalls(api: StudentApi, store: RecordStore) {
   }
 
   async function start(partId: PartId) {
+    if (attemptOf(store.read(), partId)) return;
     // The timer must not run while the questions download.
     await fetchNewestQuestions();
     const request = nextStart(store.read(), partId);
     await store.startRequested(request);
     const { key, number } = request;
     const attempt = await api.startPart(partId, { key, number }).catch((error: unknown) => {
-      // The refusal may be of a part that another phone or the staff have changed.
+      // Another phone or the staff may have changed the parts.
       isStale = true;
       throw error;
     });
