@@ -33,6 +33,17 @@ describeInBrowser('the directory', ({ site, newPhone }) => {
     await phone.button('Done').click();
     await phone.see('Courses (5)');
     await phone.see(/^4 colleges$/);
+
+    await phone.button('Courses (5)').click();
+    await courses.nth(0).click();
+    await phone.page.getByRole('checkbox', { name: /Orthopaedics/ }).click();
+    await phone.button('Done').click();
+    await phone.button(/^Riverside/).click();
+    const lead = phone.page
+      .getByRole('heading', { name: 'The courses you came for' })
+      .locator('../..');
+    expect(await lead.getByRole('button').count()).toBe(5);
+    expect(await lead.innerText()).toContain('MS Orthopaedics');
   });
 
   it('acceptance check 4: name search', async () => {
@@ -104,11 +115,15 @@ describeInBrowser('the directory', ({ site, newPhone }) => {
 
     await lead.click();
     await phone.page.getByRole('radio', { name: '2024' }).click();
-    await phone.page.getByRole('link', { name: /^St. John's/ }).click();
+    const neighbour = phone.page.getByRole('link', { name: /^St. John's/ });
+    await neighbour.click({ trial: true });
+    const place = await neighbour.boundingBox();
+    await neighbour.click();
     await heading(phone, "St. John's Hill Hospital").waitFor();
     expect(await phone.page.getByRole('dialog').count()).toBe(0);
     await phone.button('Back').click();
     await phone.see('Closing rank in 2024 · All India');
+    await expect.poll(() => neighbour.boundingBox()).toEqual(place);
     await phone.button('Close').click();
 
     await phone.button(/^Rank 1,600/).click();
@@ -122,7 +137,7 @@ describeInBrowser('the directory', ({ site, newPhone }) => {
   });
 
   it.each([
-    { width: 320, colorScheme: 'dark', fontScale: 2 },
+    { width: 320, height: 568, colorScheme: 'dark', fontScale: 2 },
     { width: 412, colorScheme: 'light', fontScale: 1 },
   ] as const)('is whole and accessible at $width px and text × $fontScale', async (options) => {
     const phone = await onTheList(options);
@@ -138,18 +153,28 @@ describeInBrowser('the directory', ({ site, newPhone }) => {
     await phone.page.getByRole('switch', { name: 'Include stray rounds' }).click();
     await check();
     await phone.button('Apply').click();
-    await phone.see('2 of 9 courses');
+    const summary = phone.page.getByText('2 of 9 courses');
+    const isInView = async () => {
+      const { y, height } = (await summary.boundingBox())!;
+      return y > 50 && y + height < phone.page.viewportSize()!.height;
+    };
+    await expect.poll(isInView).toBe(true);
     await check();
+    await phone.page.reload();
+    await expect.poll(isInView).toBe(true);
     await phone.button(/^MD Paediatrics/).click();
     await phone.see('3rd of 3 by closing rank');
     await check();
-    await phone.page
+    const explain = phone.page
       .getByRole('dialog')
-      .getByRole('button', { name: 'What the words mean' })
-      .click();
+      .getByRole('button', { name: 'What the words mean' });
+    await explain.click({ trial: true });
+    const place = await explain.boundingBox();
+    await explain.click();
     await heading(phone, 'Stray round').waitFor();
     await check();
     await phone.button('Close').click();
     await phone.see('3rd of 3 by closing rank');
+    await expect.poll(() => explain.boundingBox()).toEqual(place);
   });
 });

@@ -8,6 +8,16 @@ import { parse } from 'csv-parse/sync';
 const CATEGORIES = ['Open', 'EWS', 'OBC', 'SC', 'ST'];
 const TABLE_ORDER = [...CATEGORIES, ...CATEGORIES.map((name) => `${name} PwD`)];
 
+/** The rounds that the data's own README lists as dropped. The product has to find them by rule. */
+const DROPPED_ROUNDS: [course: RegExp, years: number[], rounds: number[]][] = [
+  [/^DNB(DIP)?-(OBSTETRICS-AND-GYNAECOLOGY|ENT)$/, [2023, 2024], [1, 2]],
+  [/^MD-(PATHOLOGY|PHYSIOLOGY)$/, [2023], [3]],
+  [/^DNB-(PHYSICAL-MEDICINE-AND-REHABILITATION|FAMILY-MEDICINE)$/, [2024], [1, 2]],
+];
+
+export const droppedRounds = (code: string, year: number): number[] =>
+  DROPPED_ROUNDS.find(([course, years]) => course.test(code) && years.includes(year))?.[2] ?? [];
+
 const unique = (values) => [...new Set(values)];
 const ascending = (a, b) => a - b;
 const numberOrNull = (text) => (text === '' ? null : Number(text));
@@ -100,10 +110,11 @@ export function expectationsFor(files, student) {
   function seatYear(id, code, quota, year, rows, marked) {
     const closing = closingOf(rows);
     const rounds = unique([1, 2, 3, ...rows.map((row) => row.round)]).sort(ascending);
+    const dropped = droppedRounds(code, year);
     const enough = rows.filter((row) => isOwn(row.category) && row.closingRank >= student.rank);
     const cell = (category, round) =>
       rows.find((row) => row.category === category && row.round === round)?.closingRank ??
-      (files.hasRound(code, year, round) ? 'noAllotment' : 'noData');
+      (dropped.includes(round) ? 'noData' : 'noAllotment');
     return {
       year,
       figure: closing
@@ -132,20 +143,23 @@ export function expectationsFor(files, student) {
     };
   }
 
-  function trend(code, rows) {
+  function move(code, rows) {
     const [from, to] = files.years.slice(-2);
     const [before, after] = [from, to].map((year) =>
       closingOf(rows.filter((r) => r.year === year))
     );
     if (!before || !after) return null;
-    const alike = [before, after].every(({ category, round }) =>
-      [from, to].every(
-        (year) =>
-          files.hasRound(code, year, round) &&
-          rows.some((row) => row.year === year && row.category === category && roundCounts(row))
+    const ranks = Math.abs(after.closingRank - before.closingRank);
+    const as = (kind) => ({ from, to, kind, ranks });
+    if ([from, to].some((year) => droppedRounds(code, year).length > 0)) return as('incomplete');
+    const alike = [before, after].every(({ category }) =>
+      [from, to].every((year) =>
+        rows.some((row) => row.year === year && row.category === category && roundCounts(row))
       )
     );
-    return { from, to, change: alike ? after.closingRank - before.closingRank : null };
+    if (!alike) return as('otherCategory');
+    if (ranks / before.closingRank < 0.1) return as('same');
+    return as(after.closingRank > before.closingRank ? 'later' : 'earlier');
   }
 
   function course(id, { courseCode: code, seats }, markedYear) {
@@ -165,7 +179,7 @@ export function expectationsFor(files, student) {
         )
       );
       const { verdict } = years.find(({ year }) => year === markedYear);
-      return [quota, { verdict, trend: armed ? null : trend(code, rows), years }] as const;
+      return [quota, { verdict, move: armed ? null : move(code, rows), years }] as const;
     });
     const marks = quotas.map(([, { verdict }]) => verdict?.[0]);
     const [{ name, degree }] = files.course(code);
@@ -193,6 +207,7 @@ export function expectationsFor(files, student) {
         uncounted: offered.filter((row) => row.seats === '').length,
       },
       tally: {
+        well: 0,
         within: tally('within'),
         near: tally('near'),
         out: tally('out'),

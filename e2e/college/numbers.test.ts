@@ -3,21 +3,29 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { BUILT_IN_QUOTAS, candidateSchema, searchSchema } from '@mcg/core';
+import { BUILT_IN_QUOTAS, candidateSchema, eligibleCategories, searchSchema } from '@mcg/core';
 
 import { createHttpApi } from '~/api/httpApi';
-import { readCollege, readRankedColleges } from '~/data/directory/college';
+import { readCollege, readColleges, readRankedColleges } from '~/data/directory/college';
+import { indexColleges } from '~/data/directory/collegeIndex';
+import { searchColleges } from '~/data/directory/collegeSearch';
+import { readDirectory } from '~/data/directory/directory';
 import { createDownloader } from '~/data/directory/download';
 import { readEstimate } from '~/data/directory/estimate';
+import { markOf } from '~/data/directory/marks';
 import { placingOf } from '~/data/directory/placing';
 import { buildCollegePage, verdictOf } from '~/screens/colleges/detail/page';
 import { chartLines, earliestRound, roundTable } from '~/screens/colleges/detail/rounds';
+import { isIncomplete } from '~/screens/colleges/detail/seatHistory';
+import * as wording from '~/screens/colleges/detail/wording';
 
 import { emptyCache } from '../../app/test/support/cache';
 import { importPaths } from '../../server/src/import/importPaths';
 import { needs, realDataDir } from '../../server/test/support/needs';
 import { startTestServer } from '../../server/test/support/testServer';
-import { expectationsFor, readFiles } from './fromFiles';
+import { overclaims } from './claims';
+import { droppedRounds, expectationsFor, readFiles } from './fromFiles';
+import { WELL_KNOWN } from './wellKnown';
 
 const STUDENTS = [
   { rank: 12_000, year: 2024 },
@@ -37,6 +45,7 @@ const STUDENTS = [
 describe.runIf(needs('the real closing ranks', realDataDir))('every real college', () => {
   let db;
   let files;
+  let directory;
   beforeAll(async () => {
     const folder = join(realDataDir!, 'mcc');
     files = readFiles(folder);
@@ -46,10 +55,18 @@ describe.runIf(needs('the real closing ranks', realDataDir))('every real college
     const token = await server.issueToken((await server.addStudent()).id);
     await createDownloader(db)(createHttpApi(server.url, () => undefined).withToken(token));
     await server.close();
+    directory = await readDirectory(db);
   });
 
-  const pageOf = async (id, student) =>
-    buildCollegePage((await readCollege(db, id, student))!, student);
+  const pages = new Map();
+  /** Reading is most of this suite's time, so its checks share each page. */
+  function pageOf(id, student) {
+    const key = `${id}|${student.category}`;
+    const read = async () =>
+      buildCollegePage((await readCollege(db, id, student))!, directory, student);
+    if (!pages.has(key)) pages.set(key, read());
+    return pages.get(key);
+  }
   const brief = (verdict) => verdict && [verdict.mark, verdict.closingRank - verdict.rank];
 
   /** Every number of a page and of its sheets, in the shape that `fromFiles` gives. */
@@ -65,10 +82,10 @@ describe.runIf(needs('the real closing ranks', realDataDir))('every real college
       return {
         year,
         figure: closing ? [closing.closingRank, closing.category, closing.round] : absence,
-        verdict: brief(verdictOf(rank, closing?.closingRank)),
+        verdict: brief(verdictOf(rank, closing, markOf)),
         earliest: rank && earliestRound(entry, student, rank),
         chart: chartLines(history, student, year).find((line) => line.year === year)?.points ?? [],
-        table: roundTable(entry, student),
+        table: roundTable(entry, eligibleCategories(student.category, student.pwd)),
         placing: placing && {
           ...placing,
           around: placing.around.map((other) => [other.id, other.closingRank, other.place]),
@@ -84,7 +101,7 @@ describe.runIf(needs('the real closing ranks', realDataDir))('every real college
           const years = await Promise.all(seat.history.map((each) => sheet(id, code, seat, each)));
           courses[code].quotas[seat.quota] = {
             verdict: brief(seat.verdict),
-            trend: seat.trend,
+            move: seat.move,
             years,
           };
         }
@@ -101,6 +118,56 @@ describe.runIf(needs('the real closing ranks', realDataDir))('every real college
       // The matcher is far slower, and is needed only to explain a difference.
       if (!isDeepStrictEqual(shown, expected)) expect(shown).toStrictEqual(expected);
     }
+  });
+
+  it.each(STUDENTS)('claims no more than the rounds on record to $category', async (student) => {
+    const faults: string[] = [];
+    let incomplete = 0;
+    for (const { id } of files.colleges) {
+      const page = await pageOf(id, student);
+      let unsure = false;
+      for (const { code, mark, quotas } of page.courses) {
+        for (const seat of quotas) {
+          const gaps = seat.history.filter(({ year }) => droppedRounds(code, year).length > 0);
+          unsure ||=
+            mark !== 'within' &&
+            seat.access === 'own' &&
+            gaps.some(({ year }) => year === page.year);
+          incomplete += Number(seat.incomplete);
+          if (seat.incomplete !== gaps.some(({ absence }) => absence !== 'noData'))
+            faults.push(`${id} ${code}: its tag`);
+          if (gaps.length > 0 && seat.move && /closed/.test(wording.moveSentence(seat.move)))
+            faults.push(`${id} ${code}: its move`);
+          for (const entry of seat.history) {
+            const round = seat.rank && earliestRound(entry, student, seat.rank);
+            faults.push(
+              ...overclaims(code, entry.year, {
+                absence: entry.absence ? Object.values(wording.absenceWords(entry)) : [],
+                earliest: seat.rank ? wording.earliestRoundSentence(round, entry) : '',
+                peers: wording.peersLabel(seat.quota, entry),
+                warning: isIncomplete(entry) ? wording.missingRoundsSentence(entry) : '',
+              })
+            );
+          }
+        }
+      }
+      const [, headline] = wording.reachHeadline(page, page.year);
+      if (unsure !== headline.includes('on record')) faults.push(`${id}: ${headline}`);
+    }
+    expect(faults.slice(0, 10)).toEqual([]);
+    expect(incomplete).toBeGreaterThan(200);
+  });
+
+  it('finds at least 45 of 50 well-known colleges in the first five rows, with no aliases', async () => {
+    const colleges = indexColleges(await readColleges(db));
+    const missed = Object.entries(WELL_KNOWN).filter(
+      ([search, id]) =>
+        !searchColleges(colleges, search)
+          .slice(0, 5)
+          .some((college) => college.id === id)
+    );
+    expect(missed.length, String(missed)).toBeLessThanOrEqual(5);
+    expect(searchColleges(colleges, 'Chennai')).toHaveLength(47);
   });
 
   it.each(STUDENTS.filter(({ year }) => year))(

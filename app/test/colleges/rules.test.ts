@@ -3,6 +3,8 @@ import fc from 'fast-check';
 import { MAX_RANK, SEAT_CATEGORIES, STUDENT_CATEGORIES, candidateSchema } from '@mcg/core';
 
 import { readCollege } from '~/data/directory/college';
+import { readDirectory } from '~/data/directory/directory';
+import { missingRounds } from '~/data/directory/missingRounds';
 import { placingOf } from '~/data/directory/placing';
 import { rankScale } from '~/screens/colleges/detail/chartScale';
 import { buildCollegePage, openingSeat } from '~/screens/colleges/detail/page';
@@ -18,7 +20,12 @@ const anyRank = fc.oneof(fc.integer({ min: 1, max: 30 }), fc.integer({ min: 1, m
 
 async function pageOf(content, candidate, id = 'C1') {
   const student = { ...candidate, ...candidateSchema.parse(candidate) };
-  return buildCollegePage((await readCollege(await filledCache(content), id, student))!, student);
+  const db = await filledCache(content);
+  return buildCollegePage(
+    (await readCollege(db, id, student))!,
+    (await readDirectory(db))!,
+    student
+  );
 }
 
 describe('a page', () => {
@@ -27,20 +34,64 @@ describe('a page', () => {
       ({ code }) => code === 'MD-PAEDIATRICS'
     )!;
 
-  it('marks a course by its best quota, opens on that one, and keeps each trend to its own', async () => {
+  it('marks a course by its best quota, opens on that one, and keeps each move to its own', async () => {
     const course = await paediatrics({ rank: 6000, quotas: ['All India', 'Delhi University'] });
     expect(course.mark).toBe('within');
     expect(openingSeat(course)?.quota).toBe('Delhi University');
-    expect(course.quotas.map(({ verdict, trend }) => [verdict?.mark, trend?.change])).toEqual([
-      ['out', -300],
-      ['within', undefined],
+    expect(
+      course.quotas.map(({ verdict, move }) => [verdict?.mark, move?.kind, move?.ranks])
+    ).toEqual([
+      ['out', 'earlier', 300],
+      ['within', undefined, undefined],
     ]);
   });
 
-  it('gives no trend when a reserved seat existed in one year only', async () => {
+  it('compares no years when a reserved seat existed in one year only', async () => {
     const { quotas } = await paediatrics({ rank: null, category: 'OBC' });
     expect(quotas[0].history.map(({ closing }) => closing?.closingRank)).toEqual([1500, 2500]);
-    expect(quotas[0].trend).toEqual({ from: 2023, to: 2024, change: null });
+    expect(quotas[0].move).toMatchObject({ from: 2023, to: 2024, kind: 'otherCategory' });
+  });
+
+  it.each([
+    [1350, 'earlier'],
+    [1351, 'same'],
+    [1649, 'same'],
+    [1650, 'later'],
+  ])('calls a move from 1,500 to %i "%s"', async (closingRank, kind) => {
+    const content = structuredClone(collegeContent());
+    content.cutoffs[0].seats[0][3][1][2] = closingRank;
+    const { courses } = await pageOf(content, {});
+    expect(courses.find(({ code }) => code === 'MD-PAEDIATRICS')!.quotas[0].move?.kind).toBe(kind);
+  });
+
+  it('keeps to the whole years while a new one has only its first round', async () => {
+    const content = collegeContent();
+    const edition = { year: 2025, version: 'v1' };
+    content.directory.years = [edition, ...content.directory.years];
+    content.cutoffs.unshift({
+      ...content.cutoffs[0],
+      ...edition,
+      seats: [['C1', 'MD-DERMATOLOGY', 'All India', [[1, 'Open', 300]]]],
+    });
+    const seatIn = async (year) => {
+      const page = await pageOf(content, { rank: 900, year });
+      return page.courses.find(({ code }) => code === 'MD-DERMATOLOGY')!.quotas[0];
+    };
+    expect(await seatIn(undefined)).toMatchObject({
+      verdict: { closingRank: 950 },
+      move: { from: 2023, to: 2024 },
+      incomplete: false,
+    });
+    expect(await seatIn(2025)).toMatchObject({ verdict: { closingRank: 300 }, incomplete: true });
+  });
+
+  it('counts a course as well within by its best quota', async () => {
+    const stepOf = (rank, closingRank) => (closingRank >= 7000 ? 'well' : 'within');
+    const quotas = ['All India', 'Delhi University'];
+    const page = await pageOf(collegeContent(), { rank: 100, quotas, stepOf });
+    expect(page.tally).toMatchObject({ well: 1, within: 4 });
+    const course = page.courses.find(({ code }) => code === 'MD-PAEDIATRICS')!;
+    expect(openingSeat(course)?.quota).toBe('Delhi University');
   });
 
   it("marks the college's latest year unless the data has the year asked for", async () => {
@@ -78,6 +129,15 @@ describe('a page', () => {
       SEEDED
     );
   });
+});
+
+it('takes a round without allotments for missing, unless the course has only a seat or two', async () => {
+  const directory = (await readDirectory(await filledCache(collegeContent())))!;
+  expect(missingRounds(directory, 2023, 'MD-PATHOLOGY')).toEqual([3]);
+  expect(missingRounds(directory, 2024, 'MD-PATHOLOGY')).toEqual([]);
+  expect(missingRounds(directory, 2024, 'MD-DERMATOLOGY')).toEqual([]);
+  const firstRoundOnly = { ...directory, rounds: { 2024: [1] } };
+  expect(missingRounds(firstRoundOnly, 2024, 'MD-DERMATOLOGY')).toEqual([2, 3]);
 });
 
 it('has an axis that holds every point, with whole ticks that never reach rank 0', () => {

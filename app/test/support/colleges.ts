@@ -49,7 +49,7 @@ const CUTOFFS: Record<number, PackedCutoffs['seats']> = {
     ['C1', 'MD-PAEDIATRICS', 'Delhi University', [[1, 'Open', 7000]]],
     ['C1', 'MD-DERMATOLOGY', 'All India', [[1, 'Open', 950]]],
     ['C1', 'MD-PSYCHIATRY', 'All India', [[1, 'Open', 500]]],
-    ['C1', 'MD-PATHOLOGY', 'All India', [[1, 'Open', 3000], [3, 'Open', 6000]]],
+    ['C1', 'MD-PATHOLOGY', 'All India', [[1, 'Open', 3000], [2, 'Open', 3500], [3, 'Open', 6000]]],
     ['C1', 'MS-ORTHOPAEDICS', 'NRI', [[1, 'Open', 50000]]],
     ['C1', 'MS-ENT', 'Armed Forces', [[2, 'Open', 70000]]],
     ['C1', 'MS-OPHTHALMOLOGY', 'All India', [[1, 'ST', 30000]]],
@@ -59,11 +59,13 @@ const CUTOFFS: Record<number, PackedCutoffs['seats']> = {
     ['C4', 'MD-PAEDIATRICS', 'All India', [[2, 'Open', 1200]]],
   ],
   2023: [
-    ['C1', 'MD-PAEDIATRICS', 'All India', [[1, 'Open', 900], [2, 'Open', 1500]]],
+    ['C1', 'MD-PAEDIATRICS', 'All India', [[1, 'Open', 900], [2, 'Open', 1500], [3, 'SC', 8000]]],
     ['C1', 'MD-DERMATOLOGY', 'All India', [[1, 'Open', 600]]],
     ['C1', 'MD-PATHOLOGY', 'All India', [[1, 'Open', 3100]]],
     ['C1', 'MS-OPHTHALMOLOGY', 'All India', [[4, 'Open', 8000]]],
     ['C1', 'DNB-PAEDIATRICS', 'DNB', [[1, 'Open', 5000]]],
+    ['C3', 'MD-PATHOLOGY', 'Deemed', [[1, 'Open', 40000], [2, 'Open', 45000]]],
+    ['C4', 'MD-PATHOLOGY', 'All India', [[1, 'Open', 4100]]],
     ['C4', 'MD-PSYCHIATRY', 'All India', [[1, 'Open', 2000]]],
   ],
 };

@@ -1,4 +1,4 @@
-import type { Candidate, CollegeFacts, Course } from '@mcg/core';
+import type { Candidate, CollegeFacts, Cost, Course } from '@mcg/core';
 
 import type { Database } from '~/data/storage/Database';
 
@@ -11,6 +11,7 @@ import {
   countedCutoffs,
   seatClosing,
 } from './closingRanks';
+import { costsAt } from './costs';
 import { readJson, sql } from './sql';
 
 const COLLEGE_FIELDS = sql`'id', colleges.id, 'name', name, 'state', state, 'city', city,
@@ -20,8 +21,7 @@ const COLLEGE_FIELDS = sql`'id', colleges.id, 'name', name, 'state', state, 'cit
 export interface CollegeRecord {
   college: CollegeFacts;
   courses: (Course & { seats: number | null })[];
-  /** Oldest first, each with the rounds that it has for a course at any college. */
-  years: { year: number; rounds: Record<string, number[]> }[];
+  costs: Cost[];
   /** Of every round and category. */
   cutoffs: (Omit<Seat, 'collegeId'> & SeatCutoff)[];
   /** The cutoffs that count for `candidate`. */
@@ -29,12 +29,14 @@ export interface CollegeRecord {
   candidate: Candidate;
 }
 
-/** Null for an unknown id. */
+/** Null for an unknown id. The former id of a merged college gives the college as it is now. */
 export async function readCollege(
   db: Database,
-  id: string,
+  linkedId: string,
   candidate: Candidate
 ): Promise<CollegeRecord | null> {
+  const id = sql`coalesce(
+    (SELECT college_id FROM merged_colleges WHERE old_id = ${linkedId}), ${linkedId})`;
   const counted = countedCutoffs(candidate);
   const here = sql`${EVERY_YEAR} AND college_id = ${id}`;
   const found = await readJson<Omit<CollegeRecord, 'candidate'>>(
@@ -45,12 +47,7 @@ export async function readCollege(
             SELECT json_group_array(
               json_object('code', code, 'name', courses.name, 'degree', degree, 'seats', seats))
             FROM college_courses JOIN courses ON code = course_code WHERE college_id = ${id}),
-          'years', (
-            SELECT json_group_array(json_object('year', year, 'rounds', (
-              SELECT json_group_object(course_code, json(rounds)) FROM (
-                SELECT course_code, json_group_array(round) AS rounds FROM course_rounds
-                WHERE year = years.year GROUP BY course_code)
-            )) ORDER BY year) FROM years),
+          'costs', json(${costsAt(id)}),
           'cutoffs', (
             SELECT json_group_array(json_object('courseCode', course_code, 'quota', quota,
               'year', year, 'round', round, 'category', category, 'closingRank', closing_rank))

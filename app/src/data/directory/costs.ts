@@ -2,10 +2,10 @@ import type { Cost } from '@mcg/core';
 
 import type { Database } from '~/data/storage/Database';
 
-import { readJson, sql } from './sql';
+import { type Sql, readJson, sql } from './sql';
 
 /** A college's costs, as a JSON list. */
-export const costsAt = (collegeId: string) => sql`(
+export const costsAt = (collegeId: string | Sql) => sql`(
   SELECT json_group_array(json_object('collegeId', college_id, 'courseCode', course_code,
     'quota', quota, 'item', item, 'low', low, 'high', high, 'unit', unit, 'declaredOn', declared_on))
   FROM costs WHERE college_id = ${collegeId}

@@ -1,9 +1,6 @@
 import { LAST_REGULAR_ROUND } from '@mcg/core';
 
-interface RoundsOnRecord {
-  rounds: Record<number, number[]>;
-  courseRounds: { year: number; courseCode: string; round: number; colleges: number }[];
-}
+import type { CachedDirectory } from './directory';
 
 export const REGULAR_ROUNDS = Array.from({ length: LAST_REGULAR_ROUND }, (_, index) => index + 1);
 
@@ -15,7 +12,7 @@ const MIN_COLLEGES_TO_EXPECT_EVERY_ROUND = 3;
  * and those in which a course that several colleges offer has no allotment at any of them.
  */
 export function missingRounds(
-  { courseRounds, rounds }: RoundsOnRecord,
+  { courseRounds, rounds }: Pick<CachedDirectory, 'courseRounds' | 'rounds'>,
   year: number,
   courseCode: string
 ): number[] {

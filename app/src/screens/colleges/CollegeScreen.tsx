@@ -1,54 +1,82 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { IconButton } from '~/components/Button';
 import { DirectoryGate } from '~/components/DirectoryGate';
 import { GlossarySheet } from '~/components/GlossarySheet';
 import { Screen } from '~/components/Screen';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import type { CachedDirectory } from '~/data/directory/directory';
 import type { StackProps } from '~/navigation/types';
 
 import { CollegeDetail } from './detail/components/CollegeDetail';
 import { useCollegePage } from './detail/useCollegePage';
 
-function OneCollege({ route, navigation }: StackProps<'College'>) {
-  const { id, course, quota, year } = route.params;
-  const { page, error, retry } = useCollegePage(id, year);
-  const [explaining, setExplaining] = useState(false);
-  const explain = () => setExplaining(true);
+const OWN_CANDIDATE = {
+  rank: undefined,
+  category: undefined,
+  pwd: undefined,
+  stray: undefined,
+  quotas: undefined,
+};
 
+interface CollegeProps extends StackProps<'College'> {
+  directory: CachedDirectory;
+  onExplain: () => void;
+  onScrollTo: (y: number) => void;
+}
+
+function College({ route: { params }, navigation, ...props }: CollegeProps) {
+  const { page, error, retry } = useCollegePage(params, props.directory);
+  if (error) return <ErrorState error={error} onRetry={retry} />;
+  if (page === undefined) return <Skeleton />;
+  if (page === null) {
+    return (
+      <EmptyState
+        icon="search"
+        title="College not found"
+        hint="The link may be mistyped, or the college is no longer listed."
+        action={{
+          label: 'See all colleges',
+          onPress: () => navigation.popTo('Home', { screen: 'Colleges' }),
+        }}
+      />
+    );
+  }
+  return (
+    <CollegeDetail
+      {...props}
+      page={page}
+      lead={{ courseCodes: params.course?.toString().split(',') ?? [], quota: params.quota }}
+      onApply={(year) =>
+        navigation.setParams({
+          ...OWN_CANDIDATE,
+          year: year === page.year ? params.year : String(year),
+        })
+      }
+    />
+  );
+}
+
+function OneCollege(props: StackProps<'College'>) {
+  const [explaining, setExplaining] = useState(false);
+  const scroller = useRef<ScrollView>(null);
+  const explain = () => setExplaining(true);
   return (
     <Screen
       title="College"
+      scrollRef={scroller}
       headerRight={<IconButton label="What the words mean" icon="help-circle" onPress={explain} />}
     >
       <DirectoryGate needsCutoffs>
-        {(directory) => {
-          if (error) return <ErrorState error={error} onRetry={retry} />;
-          if (page === undefined) return <Skeleton />;
-          if (page === null) {
-            return (
-              <EmptyState
-                icon="search"
-                title="College not found"
-                hint="The link may be mistyped, or the college is no longer listed."
-                action={{
-                  label: 'See all colleges',
-                  onPress: () => navigation.popTo('Home', { screen: 'Colleges' }),
-                }}
-              />
-            );
-          }
-          return (
-            <CollegeDetail
-              page={page}
-              directory={directory}
-              lead={{ courseCode: course, quota }}
-              explaining={explaining}
-              onExplain={explain}
-              onChooseYear={(chosen) => navigation.setParams({ year: String(chosen) })}
-            />
-          );
-        }}
+        {(directory) => (
+          <College
+            {...props}
+            directory={directory}
+            onExplain={explain}
+            onScrollTo={(y) => scroller.current?.scrollTo({ y, animated: false })}
+          />
+        )}
       </DirectoryGate>
       {explaining && <GlossarySheet onClose={() => setExplaining(false)} />}
     </Screen>

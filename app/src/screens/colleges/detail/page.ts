@@ -2,25 +2,33 @@ import {
   BUILT_IN_QUOTAS,
   type Candidate,
   type CollegeFacts,
+  type Cost,
   type Course,
   SEPARATE_MERIT_QUOTA,
 } from '@mcg/core';
 
+import type { SeatCutoff } from '~/data/directory/closingRanks';
 import type { CollegeRecord } from '~/data/directory/college';
+import type { CachedDirectory } from '~/data/directory/directory';
 import { byDegreeAndName } from '~/data/directory/labels';
-import { type Mark, markOf } from '~/data/directory/marks';
+import { type Mark, type Step, markOf } from '~/data/directory/marks';
 
-import { type SeatYear, type Trend, seatHistory, trendOf } from './seatHistory';
+import { type SeatMove, type SeatYear, courseHistory, isIncomplete, moveOf } from './seatHistory';
+
+export type StepOf = (rank: number, closingRank: number, year: number) => Step;
 
 interface PageOptions {
   /** A student without Rank Scope sees every quota, and no marks. */
   estimates?: boolean;
   /** The year to mark. One that the data lacks gives way to the college's latest. */
   year?: number;
+  /** Without it, no seat is Well within. */
+  stepOf?: StepOf;
 }
 
 interface Verdict {
   mark: Mark;
+  step: Step;
   rank: number;
   closingRank: number;
 }
@@ -31,7 +39,9 @@ export interface QuotaSeat {
   /** The rank to hold against this seat. Only a seat that the student can take has one. */
   rank: number | null;
   history: SeatYear[];
-  trend: Trend | null;
+  move: SeatMove | null;
+  /** It lacks a round in the marked year, or in a year that is otherwise whole. */
+  incomplete: boolean;
   verdict: Verdict | null;
 }
 
@@ -52,20 +62,30 @@ export interface CollegePage {
   /** Null while the data has no cutoffs. */
   year: number | null;
   courses: PageCourse[];
+  costs: Cost[];
+  stepOf: StepOf;
   /** The sum of the seat counts that are known, and how many courses have none. */
   seats: { known: number; uncounted: number };
-  /** Courses by their mark. */
-  tally: Record<Mark | 'unmarked', number>;
+  /** Courses by their mark. `well` is a part of `within`. */
+  tally: Record<Step | 'unmarked', number>;
 }
 
 const MARKS_BEST_FIRST = ['within', 'near', 'out'] as const;
 
-export const verdictOf = (rank: number | null, closingRank: number | undefined): Verdict | null =>
-  rank === null || closingRank === undefined
-    ? null
-    : { mark: markOf(rank, closingRank), rank, closingRank };
-
-export const isInReach = ({ mark }: PageCourse): boolean => mark === 'within' || mark === 'near';
+export function verdictOf(
+  rank: number | null,
+  closing: SeatCutoff | null,
+  stepOf: StepOf
+): Verdict | null {
+  if (rank === null || closing === null) return null;
+  const { closingRank, year } = closing;
+  return {
+    mark: markOf(rank, closingRank),
+    step: stepOf(rank, closingRank, year),
+    rank,
+    closingRank,
+  };
+}
 
 function accessTo(quota: string, quotas: readonly string[] | null): QuotaSeat['access'] {
   if (quota === SEPARATE_MERIT_QUOTA) return 'separateMerit';
@@ -80,31 +100,46 @@ const ownFirst = (a: QuotaSeat, b: QuotaSeat) =>
   quotaPlace(a.quota) - quotaPlace(b.quota) ||
   (a.quota < b.quota ? -1 : 1);
 
-function yearToMark({ years, cutoffs }: CollegeRecord, wanted: number | undefined) {
-  if (wanted !== undefined && years.some(({ year }) => year === wanted)) return wanted;
-  if (cutoffs.length > 0) return Math.max(...cutoffs.map(({ year }) => year));
-  return years[years.length - 1]?.year ?? null;
+function yearToMark({ cutoffs }: CollegeRecord, directory: CachedDirectory, wanted?: number) {
+  const { years, partialYears, defaultYear } = directory;
+  if (wanted !== undefined && years.includes(wanted)) return wanted;
+  const own = years.filter((year) => cutoffs.some((cutoff) => cutoff.year === year));
+  return own.find((year) => !partialYears.includes(year)) ?? own[0] ?? defaultYear ?? null;
 }
 
-export function buildCollegePage(record: CollegeRecord, options: PageOptions): CollegePage {
-  const { college, candidate } = record;
-  const { estimates = true } = options;
+export function buildCollegePage(
+  record: CollegeRecord,
+  directory: CachedDirectory,
+  options: PageOptions
+): CollegePage {
+  const { college, candidate, costs } = record;
+  const { estimates = true, stepOf = markOf } = options;
   const ownRank = estimates ? candidate.rank : null;
-  const year = yearToMark(record, options.year);
+  const year = yearToMark(record, directory, options.year);
+  const isWhole = (entry: SeatYear) => !directory.partialYears.includes(entry.year);
 
-  function quotaSeat(courseCode: string, quota: string): QuotaSeat {
+  function quotaSeat(quota: string, history: SeatYear[]): QuotaSeat {
     const access = accessTo(quota, estimates ? candidate.quotas : null);
     const rank = access === 'own' ? ownRank : null;
-    const history = seatHistory(record, courseCode, quota);
-    const closing = history.find((entry) => entry.year === year)?.closing;
-    const trend = access === 'separateMerit' ? null : trendOf(history, candidate);
-    return { quota, access, rank, history, trend, verdict: verdictOf(rank, closing?.closingRank) };
+    const closing = history.find((entry) => entry.year === year)?.closing ?? null;
+    return {
+      quota,
+      access,
+      rank,
+      history,
+      move: access === 'separateMerit' ? null : moveOf(history.filter(isWhole), candidate),
+      incomplete: history.some(
+        (entry) => isIncomplete(entry) && (entry.year === year || isWhole(entry))
+      ),
+      verdict: verdictOf(rank, closing, stepOf),
+    };
   }
 
   const courses = [...record.courses].sort(byDegreeAndName).map((course) => {
     const offered = record.cutoffs.filter(({ courseCode }) => courseCode === course.code);
+    const historyOf = courseHistory(record, directory, course.code);
     const quotas = [...new Set(offered.map(({ quota }) => quota))]
-      .map((quota) => quotaSeat(course.code, quota))
+      .map((quota) => quotaSeat(quota, historyOf(quota)))
       .sort(ownFirst);
     const mark = MARKS_BEST_FIRST.find((best) =>
       quotas.some(({ verdict }) => verdict?.mark === best)
@@ -112,16 +147,21 @@ export function buildCollegePage(record: CollegeRecord, options: PageOptions): C
     return { ...course, quotas, mark: mark ?? null };
   });
 
-  const tally = { within: 0, near: 0, out: 0, unmarked: 0 };
-  for (const { mark } of courses) tally[mark ?? 'unmarked'] += 1;
+  const tally = { well: 0, within: 0, near: 0, out: 0, unmarked: 0 };
+  for (const { mark, quotas } of courses) {
+    tally[mark ?? 'unmarked'] += 1;
+    if (quotas.some(({ verdict }) => verdict?.step === 'well')) tally.well += 1;
+  }
 
   return {
     college,
     candidate,
     rank: ownRank,
-    years: record.years.map((entry) => entry.year),
+    years: [...directory.years].reverse(),
     year,
     courses,
+    costs,
+    stepOf,
     seats: {
       known: courses.reduce((sum, { seats }) => sum + (seats ?? 0), 0),
       uncounted: courses.filter(({ seats }) => seats === null).length,
@@ -132,4 +172,6 @@ export function buildCollegePage(record: CollegeRecord, options: PageOptions): C
 
 /** The quota that earned a course its mark, or else its first. */
 export const openingSeat = ({ quotas, mark }: PageCourse): QuotaSeat | undefined =>
-  quotas.find(({ verdict }) => verdict?.mark === mark) ?? quotas[0];
+  quotas.find(({ verdict }) => verdict?.step === 'well') ??
+  quotas.find(({ verdict }) => verdict?.mark === mark) ??
+  quotas[0];

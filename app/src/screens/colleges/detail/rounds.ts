@@ -1,12 +1,7 @@
-import {
-  type Candidate,
-  LAST_REGULAR_ROUND,
-  SEAT_CATEGORIES,
-  type SeatCategory,
-  eligibleCategories,
-} from '@mcg/core';
+import { type Candidate, SEAT_CATEGORIES, type SeatCategory } from '@mcg/core';
 
 import { markOf } from '~/data/directory/marks';
+import { REGULAR_ROUNDS } from '~/data/directory/missingRounds';
 
 import { type SeatYear, countsRound, inOwnCategories } from './seatHistory';
 
@@ -28,8 +23,9 @@ export interface RoundTable {
 
 /** The regular rounds, which every year has, and any stray rounds among these. */
 export function roundsOf(cutoffs: readonly { round: number }[]): number[] {
-  const regular = Array.from({ length: LAST_REGULAR_ROUND }, (_, index) => index + 1);
-  return [...new Set([...regular, ...cutoffs.map(({ round }) => round)])].sort((a, b) => a - b);
+  return [...new Set([...REGULAR_ROUNDS, ...cutoffs.map(({ round }) => round)])].sort(
+    (a, b) => a - b
+  );
 }
 
 /** Where each round closed for the student's categories, stray rounds included. */
@@ -64,12 +60,11 @@ export const earliestRound = (entry: SeatYear, candidate: Candidate, rank: numbe
     ({ closingRank }) => markOf(rank, closingRank) === 'within'
   )?.round ?? null;
 
-/** Every cutoff of a year. The student's categories have a row even when they had no seat. */
+/** Every cutoff of a year. The student's `own` categories have a row even when they had no seat. */
 export function roundTable(
-  { cutoffs, roundsOnRecord }: SeatYear,
-  candidate: Candidate
+  { cutoffs, missingRounds }: SeatYear,
+  own: readonly SeatCategory[]
 ): RoundTable {
-  const own = eligibleCategories(candidate.category, candidate.pwd);
   const rounds = roundsOf(cutoffs);
   const rows = SEAT_CATEGORIES.filter(
     (category) => own.includes(category) || cutoffs.some((cutoff) => cutoff.category === category)
@@ -79,12 +74,8 @@ export function roundTable(
     cells: rounds.map(
       (round) =>
         cutoffs.find((cutoff) => cutoff.category === category && cutoff.round === round)
-          ?.closingRank ?? (roundsOnRecord.includes(round) ? 'noAllotment' : 'noData')
+          ?.closingRank ?? (missingRounds.includes(round) ? 'noData' : 'noAllotment')
     ),
   }));
   return { rounds, rows };
 }
-
-/** The regular rounds that the data lacks for this course. Its figures may understate the year. */
-export const missingRounds = ({ roundsOnRecord }: SeatYear): number[] =>
-  roundsOf([]).filter((round) => !roundsOnRecord.includes(round));

@@ -1,18 +1,27 @@
 import { useMemo } from 'react';
 
 import { useCandidate, useEntitled } from '~/data/account/useStudent';
+import type { CachedDirectory } from '~/data/directory/directory';
 import { useCollege } from '~/data/directory/useColleges';
+import { useStepOf } from '~/data/directory/useTrackRecord';
+import type { StackParams } from '~/navigation/types';
+import { readCandidate } from '~/screens/rankScope/address';
 
 import { buildCollegePage } from './page';
 
 /** `page` is undefined while it loads, and null for an unknown id. */
-export function useCollegePage(id: string, year: string | undefined) {
-  const [candidate] = useCandidate();
+export function useCollegePage(params: StackParams['College'], directory: CachedDirectory) {
+  const [own] = useCandidate();
+  // A search for another rank shows the college for that rank, and the student's own is kept.
+  const candidate = readCandidate(params, directory) ?? own;
   const estimates = useEntitled('rankScope');
-  const { data: record, error, refetch } = useCollege(id, candidate);
+  const { data: record, error, refetch } = useCollege(params.id, candidate);
+  const stepOf = useStepOf(record?.candidate ?? candidate);
   const page = useMemo(
-    () => record && buildCollegePage(record, { estimates, year: Number(year) }),
-    [record, estimates, year]
+    () =>
+      record &&
+      buildCollegePage(record, directory, { estimates, stepOf, year: Number(params.year) }),
+    [record, directory, estimates, stepOf, params.year]
   );
   return { page, error, retry: refetch };
 }

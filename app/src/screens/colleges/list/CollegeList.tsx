@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '@mcg/core';
@@ -23,7 +23,6 @@ const NO_ANCHOR = { disabled: true };
 /** A keystroke can redraw every mounted row, so few are kept beyond the screen. */
 const DRAW_DISTANCE = 150;
 
-const renderItem = ({ item }: { item: IndexedCollege }) => <CollegeRow college={item} />;
 const keyOf = ({ id }: IndexedCollege) => id;
 
 export function CollegeList({ directory }: { directory: CachedDirectory }) {
@@ -32,6 +31,12 @@ export function CollegeList({ directory }: { directory: CachedDirectory }) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const list = useRef<FlashListRef<IndexedCollege>>(null);
   const shown = useMemo(() => filterColleges(colleges ?? [], filters), [colleges, filters]);
+  const renderItem = useCallback(
+    ({ item }: { item: IndexedCollege }) => (
+      <CollegeRow college={item} courseCodes={filters.courseCodes} />
+    ),
+    [filters.courseCodes]
+  );
 
   function change(changed: Partial<CollegeFilters>) {
     setFilters((current) => ({ ...current, ...changed }));

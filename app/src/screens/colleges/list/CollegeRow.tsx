@@ -12,10 +12,21 @@ import type { IndexedCollege } from '~/data/directory/collegeIndex';
 import { managementLabel, placeLabel } from '~/data/directory/labels';
 import { metrics } from '~/styles/theme';
 
-export const CollegeRow = memo(function CollegeRow({ college }: { college: IndexedCollege }) {
+interface CollegeRowProps {
+  college: IndexedCollege;
+  /** The courses of the list's filter, which lead the college's page. */
+  courseCodes: readonly string[];
+}
+
+export const CollegeRow = memo(function CollegeRow({ college, courseCodes }: CollegeRowProps) {
   const navigation = useNavigation();
+  const course =
+    courseCodes.filter((code) => college.courseCodes.includes(code)).join() || undefined;
   return (
-    <Tappable onPress={() => navigation.navigate('College', { id: college.id })} style={styles.row}>
+    <Tappable
+      onPress={() => navigation.navigate('College', { id: college.id, course })}
+      style={styles.row}
+    >
       <Card style={styles.card}>
         <Text weight="medium" maxScale={1.6}>
           {college.name}

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatNumber } from '@mcg/core';
 
@@ -18,24 +18,35 @@ import { coverageLabel } from '../wording';
 import { CandidateForm } from './CandidateForm';
 import { ReachSummary } from './ReachSummary';
 
+const HEADER_ROOM = 120;
+
 interface CandidateCardProps {
   page: CollegePage;
   year: number;
   directory: CachedDirectory;
-  onChooseYear: (year: number) => void;
+  onApply: (year: number) => void;
+  onScrollTo: (y: number) => void;
 }
 
 /** Whose closing ranks the page shows, what they add up to, and the way to change them. */
-export function CandidateCard({ page, year, directory, onChooseYear }: CandidateCardProps) {
+export function CandidateCard({ page, year, directory, onApply, onScrollTo }: CandidateCardProps) {
   const { rank, candidate, courses } = page;
   const [editing, setEditing] = useState(false);
   const lacksRank = useEntitled('rankScope') && rank === null;
   const action = lacksRank ? 'Add your rank' : 'Change';
   const category = categoryLabel(candidate);
+  const firstScreen = useWindowDimensions().height - HEADER_ROOM;
+  const applied = useRef(false);
+
+  /** Apply lies at the foot of a long form, so its outcome would otherwise be out of sight. */
+  function showOutcome({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (applied.current) onScrollTo(layout.y + layout.height <= firstScreen ? 0 : layout.y);
+    applied.current = false;
+  }
 
   return (
     <>
-      <Card>
+      <Card onLayout={showOutcome}>
         {rank !== null && courses.length > 0 && <ReachSummary page={page} year={year} />}
         <Tappable
           aria-expanded={editing}
@@ -54,16 +65,18 @@ export function CandidateCard({ page, year, directory, onChooseYear }: Candidate
             </Row>
           </Row>
           <Text size="tiny" color="quiet">
-            {coverageLabel(candidate)}
+            {coverageLabel(candidate, directory.rounds[year] ?? [])}
           </Text>
         </Tappable>
         {editing && (
           <CandidateForm
+            candidate={candidate}
             year={year}
             directory={directory}
             onDone={(chosenYear) => {
               setEditing(false);
-              if (chosenYear !== year) onChooseYear(chosenYear);
+              applied.current = true;
+              onApply(chosenYear);
             }}
           />
         )}

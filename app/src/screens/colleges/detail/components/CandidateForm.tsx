@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { candidateSchema, typedRankSchema, yearSchema } from '@mcg/core';
+import { type Candidate, candidateSchema, typedRankSchema, yearSchema } from '@mcg/core';
 
 import { Button } from '~/components/Button';
 import { ChoiceField } from '~/components/ChoiceField';
@@ -15,6 +15,7 @@ import { CATEGORY_OPTIONS, quotaOptions } from '~/components/pickerOptions';
 import { useCandidate, useEntitled } from '~/data/account/useStudent';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { useForm } from '~/hooks/useForm';
+import { yearLabel } from '~/screens/rankScope/wording';
 
 /** Before the results are out, a student has a category and no rank. */
 const formSchema = candidateSchema.extend({
@@ -26,13 +27,14 @@ const formSchema = candidateSchema.extend({
 });
 
 interface CandidateFormProps {
+  candidate: Candidate;
   year: number;
   directory: CachedDirectory;
   onDone: (year: number) => void;
 }
 
-export function CandidateForm({ year, directory, onDone }: CandidateFormProps) {
-  const [candidate, changeCandidate] = useCandidate();
+export function CandidateForm({ candidate, year, directory, onDone }: CandidateFormProps) {
+  const [, changeCandidate] = useCandidate();
   const estimates = useEntitled('rankScope');
   const [picking, setPicking] = useState(false);
   const form = useForm({
@@ -83,7 +85,7 @@ export function CandidateForm({ year, directory, onDone }: CandidateFormProps) {
       {estimates && directory.years.length > 1 && (
         <ChoiceField
           label="Data year"
-          options={directory.years.map((value) => ({ value, label: String(value) }))}
+          options={directory.years.map((value) => ({ value, label: yearLabel(value, directory) }))}
           value={values.year}
           onChange={(chosen) => form.set('year', chosen)}
         />

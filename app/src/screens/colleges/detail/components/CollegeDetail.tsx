@@ -6,58 +6,60 @@ import { NoticesLink } from '~/components/NoticesLink';
 import { Text } from '~/components/Text';
 import { formatDate } from '~/components/formatDate';
 import type { CachedDirectory } from '~/data/directory/directory';
+import { useAppearance } from '~/styles/appearance';
 
 import type { CollegePage } from '../page';
 import { listOf } from '../wording';
 import { CandidateCard } from './CandidateCard';
-import { CollegeFacts } from './CollegeFacts';
+import { CollegeFacts, CollegeTitle } from './CollegeFacts';
+import { CostCard } from './CostCard';
 import { CourseGroup } from './CourseGroup';
 import { CourseList } from './CourseList';
 import { CourseSheet, type SheetChoice } from './CourseSheet';
 
+/** From this text size on, the facts under the name would push the answer off the first screen. */
+const LARGE_TEXT = 1.3;
+
 interface CollegeDetailProps {
   page: CollegePage;
   directory: CachedDirectory;
-  /** The seat that the student came for, if any. */
-  lead: { courseCode?: string; quota?: string };
-  explaining: boolean;
+  /** What the student came for: the courses of the list's filter, or one seat. */
+  lead: { courseCodes: string[]; quota?: string };
   onExplain: () => void;
-  onChooseYear: (year: number) => void;
+  onApply: (year: number) => void;
+  onScrollTo: (y: number) => void;
 }
 
-export function CollegeDetail(props: CollegeDetailProps) {
-  const { page, directory, lead, explaining, onExplain, onChooseYear } = props;
+export function CollegeDetail({ page, directory, lead, onExplain, ...events }: CollegeDetailProps) {
+  const factsFirst = useAppearance().fontScale < LARGE_TEXT;
   const [choice, setChoice] = useState<SheetChoice | null>(null);
   const open = useCallback(
-    (courseCode: string) =>
-      setChoice({ courseCode, quota: courseCode === lead.courseCode ? lead.quota : undefined }),
-    [lead.courseCode, lead.quota]
+    (courseCode: string, quota?: string) => setChoice({ courseCode, quota }),
+    []
   );
-  const leadCourse = page.courses.find(({ code }) => code === lead.courseCode);
+  const leadCourses = page.courses.filter(({ code }) => lead.courseCodes.includes(code));
   const openCourse = page.courses.find(({ code }) => code === choice?.courseCode);
 
   return (
     <>
       <DirectoryBanners />
-      <CollegeFacts page={page} />
-      {leadCourse && (
+      <CollegeTitle college={page.college} />
+      {factsFirst && <CollegeFacts page={page} />}
+      {leadCourses.length > 0 && (
         <CourseGroup
-          title="The course you came for"
-          courses={[leadCourse]}
-          lead
+          title={`The ${leadCourses.length > 1 ? 'courses' : 'course'} you came for`}
+          courses={leadCourses}
+          lead={lead}
           onOpen={open}
           page={page}
         />
       )}
       {page.year !== null && (
-        <CandidateCard
-          page={page}
-          year={page.year}
-          directory={directory}
-          onChooseYear={onChooseYear}
-        />
+        <CandidateCard page={page} year={page.year} directory={directory} {...events} />
       )}
-      <CourseList page={page} leadCourse={leadCourse} onOpen={open} />
+      {!factsFirst && <CollegeFacts page={page} />}
+      <CostCard costs={page.costs} scope={{ courseCode: null, quota: null }} />
+      <CourseList page={page} leadCourses={leadCourses} onOpen={open} />
       <Card>
         <Text size="small" color="quiet">
           {page.years.length > 0
@@ -68,7 +70,7 @@ export function CollegeDetail(props: CollegeDetailProps) {
         </Text>
         <NoticesLink />
       </Card>
-      {choice && openCourse && !explaining && (
+      {choice && openCourse && (
         <CourseSheet
           page={page}
           course={openCourse}

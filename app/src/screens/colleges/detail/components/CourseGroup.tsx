@@ -13,11 +13,12 @@ interface CourseGroupProps {
   title: string;
   page: CollegePage;
   courses: readonly PageCourse[];
-  lead?: boolean;
-  onOpen: (courseCode: string) => void;
+  /** Set for the courses that the student came for. */
+  lead?: { quota?: string };
+  onOpen: (courseCode: string, quota?: string) => void;
 }
 
-export function CourseGroup({ title, page, courses, lead = false, onOpen }: CourseGroupProps) {
+export function CourseGroup({ title, page, courses, lead, onOpen }: CourseGroupProps) {
   const { colors } = useAppearance();
   return (
     <View style={styles.group}>
@@ -37,6 +38,7 @@ export function CourseGroup({ title, page, courses, lead = false, onOpen }: Cour
             key={course.code}
             page={page}
             course={course}
+            leadQuota={lead?.quota}
             first={index === 0}
             onOpen={onOpen}
           />

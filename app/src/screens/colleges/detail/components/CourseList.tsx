@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { ChipChoice } from '~/components/Chip';
 import { SearchBox } from '~/components/TextField';
 import { EmptyState } from '~/components/states';
-import { courseLabel } from '~/data/directory/labels';
+import { courseWords } from '~/data/directory/courses';
 import { matchesWords } from '~/data/directory/matchesWords';
 
-import { type CollegePage, type PageCourse, isInReach } from '../page';
+import type { CollegePage, PageCourse } from '../page';
 import { CourseGroup } from './CourseGroup';
 
 const SEARCHABLE_FROM = 8;
@@ -16,15 +16,15 @@ const FIRST_SCREEN_COURSES = 3;
 
 interface CourseListProps {
   page: CollegePage;
-  /** It stands at the top of the page, and so is listed here only as the result of a filter. */
-  leadCourse: PageCourse | undefined;
+  /** They stand at the top of the page, and so are listed here only as the result of a filter. */
+  leadCourses: readonly PageCourse[];
   onOpen: (courseCode: string) => void;
 }
 
-export function CourseList({ page, leadCourse, onOpen }: CourseListProps) {
+export function CourseList({ page, leadCourses, onOpen }: CourseListProps) {
   const { courses, tally } = page;
   const [search, setSearch] = useState('');
-  const [narrowed, setNarrowed] = useState(false);
+  const [chosenMark, setMark] = useState<string | null>(null);
   const [limit, setLimit] = useState(FIRST_SCREEN_COURSES);
 
   useEffect(() => {
@@ -32,21 +32,22 @@ export function CourseList({ page, leadCourse, onOpen }: CourseListProps) {
     return () => cancelAnimationFrame(frame);
   }, []);
 
-  const inReach = tally.within + tally.near;
-  const canNarrow = inReach > 0 && inReach < courses.length;
-  const onlyInReach = narrowed && canNarrow;
-  const filtered = onlyInReach || search.trim() !== '';
+  const marks = (['within', 'near'] as const).filter(
+    (each) => tally[each] > 0 && tally[each] < courses.length
+  );
+  const mark = marks.find((each) => each === chosenMark) ?? null;
+  const filtered = mark !== null || search.trim() !== '';
   const matches = matchesWords(search);
   const shown = courses.filter((course) =>
     filtered
-      ? matches(courseLabel(course)) && (!onlyInReach || isInReach(course))
-      : course !== leadCourse
+      ? matches(courseWords(course)) && (mark === null || course.mark === mark)
+      : !leadCourses.includes(course)
   );
   const painted = shown.slice(0, limit);
 
   function clear() {
     setSearch('');
-    setNarrowed(false);
+    setMark(null);
   }
 
   return (
@@ -54,15 +55,15 @@ export function CourseList({ page, leadCourse, onOpen }: CourseListProps) {
       {courses.length >= SEARCHABLE_FROM && (
         <SearchBox label="Search courses" value={search} onChangeText={setSearch} />
       )}
-      {canNarrow && (
+      {marks.length > 0 && (
         <ChipChoice
           label="Courses to show"
           options={[
-            { value: false, label: `All ${courses.length}` },
-            { value: true, label: `${inReach} in reach` },
+            { value: null, label: `All ${courses.length}` },
+            ...marks.map((each) => ({ value: each, label: `${tally[each]} ${each}` })),
           ]}
-          value={narrowed}
-          onChange={setNarrowed}
+          value={mark}
+          onChange={setMark}
         />
       )}
       {[...new Set(painted.map(({ degree }) => degree))].map((degree) => (

@@ -14,18 +14,22 @@ import { SeatFigures } from './SeatFigures';
 interface CourseRowProps {
   page: CollegePage;
   course: PageCourse;
+  /** Shown first, whether or not it is one of the student's quotas. */
+  leadQuota?: string;
   first: boolean;
-  onOpen: (courseCode: string) => void;
+  onOpen: (courseCode: string, quota?: string) => void;
 }
 
-export const CourseRow = memo(function CourseRow({ page, course, first, onOpen }: CourseRowProps) {
+export const CourseRow = memo(function CourseRow(props: CourseRowProps) {
+  const { page, course, leadQuota, first, onOpen } = props;
   const { colors } = useAppearance();
   const own = course.quotas.filter(({ access }) => access === 'own');
-  const shown = own.length > 0 ? own : course.quotas;
+  const lead = course.quotas.filter(({ quota }) => quota === leadQuota);
+  const shown = [...new Set([...lead, ...(own.length > 0 ? own : course.quotas)])];
   const others = course.quotas.filter((seat) => !shown.includes(seat));
   return (
     <Tappable
-      onPress={() => onOpen(course.code)}
+      onPress={() => onOpen(course.code, leadQuota)}
       style={[styles.row, !first && { borderTopWidth: 1, borderColor: colors.border }]}
     >
       <View style={styles.title}>

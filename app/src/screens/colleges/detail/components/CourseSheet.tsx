@@ -1,17 +1,22 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { eligibleCategories, isMccCode } from '@mcg/core';
 
 import { Button } from '~/components/Button';
 import { ChipChoice } from '~/components/Chip';
 import { Disclaimer } from '~/components/Disclaimer';
 import { Sheet } from '~/components/Sheet';
 import { Text } from '~/components/Text';
+import { TRACK_RECORD_TITLE, TrackRecordSheet } from '~/components/TrackRecordSheet';
 import { EmptyState } from '~/components/states';
 import { courseLabel, quotaLabel } from '~/data/directory/labels';
 
 import { type CollegePage, type PageCourse, type QuotaSeat, openingSeat } from '../page';
 import { chartLines, roundTable } from '../rounds';
 import type { SeatYear } from '../seatHistory';
-import { coverageLabel, seatsLabel } from '../wording';
+import { categoriesLabel, peersLabel, seatsLabel } from '../wording';
+import { CostCard } from './CostCard';
 import { Neighbours } from './Neighbours';
 import { RoundChart } from './RoundChart';
 import { RoundTables } from './RoundTables';
@@ -32,28 +37,41 @@ interface SeatDetailProps {
   entry: SeatYear;
 }
 
-function SeatDetail({ page: { candidate, college }, courseCode, seat, entry }: SeatDetailProps) {
-  const { quota, rank } = seat;
+function SeatDetail({ page, courseCode, seat, entry }: SeatDetailProps) {
+  const { candidate, college, costs } = page;
+  const { quota, rank, access } = seat;
   const { year } = entry;
   const lines = chartLines(seat.history, candidate, year);
+  const separate = access === 'separateMerit';
+  const own = separate ? [] : eligibleCategories(candidate.category, candidate.pwd);
   return (
     <>
-      <SeatVerdict seat={seat} entry={entry} candidate={candidate} />
+      <SeatVerdict seat={seat} entry={entry} page={page} />
       {rank !== null && <Disclaimer />}
       {lines.length > 0 && (
-        <Section title="Closing rank by round" caption={coverageLabel(candidate)}>
+        <Section title="Closing rank by round" caption={categoriesLabel(candidate)}>
           <RoundChart lines={lines} rank={rank} />
         </Section>
       )}
+      <Section title="Fee, stipend and bond">
+        <CostCard costs={costs} scope={{ courseCode, quota }} />
+      </Section>
       {entry.cutoffs.length > 0 && (
-        <Section title={`Every category in ${year}`} caption="Your categories are ticked">
-          <RoundTables table={roundTable(entry, candidate)} counted={entry.closing} />
+        <Section
+          title={`Every category in ${year}`}
+          caption={separate ? undefined : 'Your categories are ticked'}
+        >
+          <RoundTables
+            table={roundTable(entry, own)}
+            counted={access === 'own' ? entry.closing : null}
+          />
         </Section>
       )}
-      {entry.closing && seat.access !== 'separateMerit' && (
+      {entry.closing && !separate && (
         <Neighbours
           seat={{ collegeId: college.id, courseCode, quota, year }}
-          candidate={candidate}
+          peers={peersLabel(quota, entry)}
+          page={page}
           rank={rank}
         />
       )}
@@ -80,52 +98,74 @@ export function CourseSheet({
 }: CourseSheetProps) {
   const seat = course.quotas.find(({ quota }) => quota === choice.quota) ?? openingSeat(course);
   const entry = seat?.history.find(({ year }) => year === (choice.year ?? page.year));
+  const [showsRecord, setShowsRecord] = useState(false);
   return (
-    <Sheet title={courseLabel(course)} onClose={onClose} tall={seat !== undefined}>
-      <View style={styles.content}>
-        <Text size="small" color="quiet">
-          {seatsLabel(course.seats)} · {page.college.name}
-        </Text>
-        {seat && entry ? (
-          <>
-            {course.quotas.length > 1 && (
-              <ChipChoice
-                label="Quota"
-                options={course.quotas.map(({ quota }) => ({
-                  value: quota,
-                  label: quotaLabel(quota),
-                }))}
-                value={seat.quota}
-                onChange={(quota) => onChoose({ ...choice, quota })}
+    <>
+      <Sheet title={courseLabel(course)} onClose={onClose} tall={seat !== undefined}>
+        <View style={styles.content}>
+          <Text size="small" color="quiet">
+            {seatsLabel(course.seats)} · {page.college.name}
+            {isMccCode(page.college.id) && ` · MCC code ${page.college.id}`}
+          </Text>
+          {seat && entry ? (
+            <>
+              {course.quotas.length > 1 && (
+                <ChipChoice
+                  label="Quota"
+                  options={course.quotas.map(({ quota }) => ({
+                    value: quota,
+                    label: quotaLabel(quota),
+                  }))}
+                  value={seat.quota}
+                  onChange={(quota) => onChoose({ ...choice, quota })}
+                />
+              )}
+              {page.years.length > 1 && (
+                <ChipChoice
+                  label="Year"
+                  options={[...page.years]
+                    .reverse()
+                    .map((year) => ({ value: year, label: String(year) }))}
+                  value={entry.year}
+                  onChange={(year) => onChoose({ ...choice, year })}
+                />
+              )}
+              <SeatDetail page={page} courseCode={course.code} seat={seat} entry={entry} />
+              {seat.rank !== null && (
+                <Button
+                  label={TRACK_RECORD_TITLE}
+                  variant="plain"
+                  icon="bar-chart-2"
+                  onPress={() => setShowsRecord(true)}
+                />
+              )}
+              <Button
+                label="What the words mean"
+                variant="plain"
+                icon="help-circle"
+                onPress={onExplain}
               />
-            )}
-            {page.years.length > 1 && (
-              <ChipChoice
-                label="Year"
-                options={[...page.years]
-                  .reverse()
-                  .map((year) => ({ value: year, label: String(year) }))}
-                value={entry.year}
-                onChange={(year) => onChoose({ ...choice, year })}
+            </>
+          ) : (
+            <>
+              <EmptyState
+                icon="bar-chart-2"
+                title="No closing ranks on record"
+                hint="The course may be new, or filled through counselling that this data does not cover."
               />
-            )}
-            <SeatDetail page={page} courseCode={course.code} seat={seat} entry={entry} />
-            <Button
-              label="What the words mean"
-              variant="plain"
-              icon="help-circle"
-              onPress={onExplain}
-            />
-          </>
-        ) : (
-          <EmptyState
-            icon="bar-chart-2"
-            title="No closing ranks on record"
-            hint="The course may be new, or filled through counselling that this data does not cover."
-          />
-        )}
-      </View>
-    </Sheet>
+              <CostCard costs={page.costs} scope={{ courseCode: course.code, quota: null }} />
+            </>
+          )}
+        </View>
+      </Sheet>
+      {showsRecord && entry && (
+        <TrackRecordSheet
+          candidate={page.candidate}
+          year={entry.year}
+          onClose={() => setShowsRecord(false)}
+        />
+      )}
+    </>
   );
 }
 

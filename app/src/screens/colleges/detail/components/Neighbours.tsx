@@ -1,7 +1,6 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { type Candidate, formatNumber } from '@mcg/core';
+import { formatNumber } from '@mcg/core';
 
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
@@ -10,19 +9,21 @@ import { Notice } from '~/components/Notice';
 import { Row } from '~/components/Row';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
+import { TwinNote } from '~/components/TwinNote';
 import type { Seat } from '~/data/directory/closingRanks';
 import { placeLabel } from '~/data/directory/labels';
-import { markOf } from '~/data/directory/marks';
+import type { Step } from '~/data/directory/marks';
 import type { Placing } from '~/data/directory/placing';
 import { usePlacing } from '~/data/directory/useColleges';
-import type { StackParams } from '~/navigation/types';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
+import type { CollegePage } from '../page';
+import { useOpenCollege } from '../useOpenCollege';
 import { ordinal, placingHeadline } from '../wording';
 import { Section } from './Section';
 
-function Entry({ college, rank }: { college: Placing['around'][number]; rank: number | null }) {
+function Entry({ college, step }: { college: Placing['around'][number]; step: Step | null }) {
   return (
     <View style={styles.words}>
       <Text size="small" weight="medium">
@@ -31,11 +32,12 @@ function Entry({ college, rank }: { college: Placing['around'][number]; rank: nu
       <Text size="tiny" color="quiet">
         {placeLabel(college)}
       </Text>
+      <TwinNote collegeId={college.id} />
       <Row wrap style={styles.figures}>
         <Text size="small" style={styles.figure}>
           {ordinal(college.place)} · closed at {formatNumber(college.closingRank)}
         </Text>
-        {rank !== null && <MarkTag mark={markOf(rank, college.closingRank)} brief />}
+        {step && <MarkTag mark={step} brief />}
       </Row>
     </View>
   );
@@ -43,15 +45,17 @@ function Entry({ college, rank }: { college: Placing['around'][number]; rank: nu
 
 interface NeighboursProps {
   seat: Seat & { year: number };
-  candidate: Candidate;
+  /** What the colleges have in common, in words. */
+  peers: string;
+  page: CollegePage;
   rank: number | null;
 }
 
 /** The college's place among all with this course and quota, between those that closed nearest. */
-export function Neighbours({ seat, candidate, rank }: NeighboursProps) {
+export function Neighbours({ seat, peers, page, rank }: NeighboursProps) {
   const { colors } = useAppearance();
-  const navigation = useNavigation();
-  const { data: placing, error, refetch } = usePlacing(seat, candidate);
+  const open = useOpenCollege();
+  const { data: placing, error, refetch } = usePlacing(seat, page.candidate);
   const { collegeId, courseCode, quota, year } = seat;
 
   if (error) {
@@ -60,19 +64,16 @@ export function Neighbours({ seat, candidate, rank }: NeighboursProps) {
   }
   if (!placing) return null;
   if (placing.total === 1) {
-    const alone = `No other college had this course on the ${quota} quota in your categories in ${year}.`;
-    return <Notice tone="quiet" text={alone} />;
+    return <Notice tone="quiet" text={`No other college had ${peers}.`} />;
   }
 
-  function open(id: string) {
-    const params: StackParams['College'] = { id, course: courseCode, quota, year: String(year) };
-    navigation.dispatch(StackActions.push('College', params));
-  }
+  const stepAt = (closingRank: number) =>
+    rank === null ? null : page.stepOf(rank, closingRank, year);
 
   return (
     <Section
       title={placingHeadline(placing)}
-      caption={`Among the colleges with this course on the ${quota} quota in your categories in ${year}, hardest first`}
+      caption={`Among the colleges with ${peers}, hardest first`}
     >
       <Card style={styles.card}>
         {placing.around.map((college) =>
@@ -81,16 +82,18 @@ export function Neighbours({ seat, candidate, rank }: NeighboursProps) {
               key={college.id}
               style={[styles.row, styles.own, { backgroundColor: colors.accentTint }]}
             >
-              <Entry college={college} rank={rank} />
+              <Entry college={college} step={stepAt(college.closingRank)} />
             </View>
           ) : (
             <Tappable
               key={college.id}
               role="link"
-              onPress={() => open(college.id)}
+              onPress={() =>
+                open({ id: college.id, course: courseCode, quota, year: String(year) })
+              }
               style={styles.row}
             >
-              <Entry college={college} rank={rank} />
+              <Entry college={college} step={stepAt(college.closingRank)} />
               <Icon name="chevron-right" size={18} color="quiet" />
             </Tappable>
           )

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '~/components/LiveText';
 import { Text } from '~/components/Text';
 import { useAppearance } from '~/styles/appearance';
 
@@ -20,12 +21,15 @@ export function ReachSummary({ page, year }: { page: CollegePage; year: number }
   );
   const [lead, rest] = reachHeadline(page, year);
   const { courses, tally } = page;
-  const headlineSaysAll = [1, tally.within, tally.unmarked].includes(courses.length);
+  const headlineSaysAll =
+    courses.length === 1 ||
+    (tally.well === 0 && [tally.within, tally.unmarked].includes(courses.length));
+  useAnnouncement(`${lead} ${rest}`);
   return (
     <View aria-live="polite" style={[styles.summary, { borderColor: colors.border }]}>
       <Text size="title" weight="bold" maxScale={1.5}>
         {lead}
-        <Text>{`\n${rest}`}</Text>
+        <Text maxScale={1.5}>{`\n${rest}`}</Text>
       </Text>
       {!headlineSaysAll && (
         <View style={styles.bar}>
@@ -44,6 +48,7 @@ export function ReachSummary({ page, year }: { page: CollegePage; year: number }
               <View style={[styles.dot, { backgroundColor: colors[color] }]} />
               <Text size="small" color="quiet" style={styles.label}>
                 {count} {label}
+                {key === 'within' && tally.well > 0 && ` (${tally.well} well within)`}
               </Text>
             </View>
           ))}

@@ -25,7 +25,7 @@ const EMPTY_CELLS = {
 
 interface RoundTablesProps {
   table: RoundTable;
-  /** The cutoff that the page shows as the closing rank. */
+  /** The cutoff that counts for the student. None does in a quota that they cannot take. */
   counted: SeatCutoff | null;
 }
 

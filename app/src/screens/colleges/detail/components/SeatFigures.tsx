@@ -9,22 +9,16 @@ import { gapLabel, quotaLabel } from '~/data/directory/labels';
 import { useAppearance } from '~/styles/appearance';
 
 import type { CollegePage, QuotaSeat } from '../page';
-import type { Trend } from '../seatHistory';
-import { ABSENCE_LABELS, ACCESS_LABELS } from '../wording';
+import { isIncomplete } from '../seatHistory';
+import { ACCESS_LABELS, MOVE_LABELS, absenceWords, roundsLabel } from '../wording';
 
 const FIGURE_WIDTH = 72;
-
-/** A word and no arrow: a seat gets harder as its number falls, so either direction misleads. */
-function trendLabel({ change }: Trend): string {
-  if (change === null) return 'Not comparable';
-  if (change === 0) return 'Same';
-  return change < 0 ? 'Harder' : 'Easier';
-}
 
 /** One quota of a course: its mark, then its closing rank in each year. */
 export function SeatFigures({ page, seat }: { page: CollegePage; seat: QuotaSeat }) {
   const { fontScale } = useAppearance();
-  const { verdict, history, trend } = seat;
+  const { verdict, history, move } = seat;
+  const moveLabel = move && MOVE_LABELS[move.kind];
   const accessLabel = ACCESS_LABELS[seat.access];
   return (
     <View style={styles.seat}>
@@ -33,36 +27,50 @@ export function SeatFigures({ page, seat }: { page: CollegePage; seat: QuotaSeat
           {quotaLabel(seat.quota)}
         </Text>
         {accessLabel && <Tag label={accessLabel} />}
+        {seat.incomplete && <Tag label="Incomplete" tone="caution" />}
         {verdict && (
           <View style={[styles.line, styles.verdict]}>
             <Text size="tiny" color="quiet">
               {gapLabel(verdict.rank, verdict.closingRank)}
             </Text>
-            <MarkTag mark={verdict.mark} brief />
+            <MarkTag mark={verdict.step} brief />
           </View>
         )}
       </View>
       <View style={styles.figures}>
-        {history.map(({ year, closing, absence }) => (
-          <View key={year} style={[styles.figure, { minWidth: FIGURE_WIDTH * fontScale }]}>
-            <Text size="tiny" color="quiet">
-              {closing && closing.category !== 'Open' ? `${year} · ${closing.category}` : year}
-            </Text>
-            {closing ? (
-              <Text weight={year === page.year ? 'bold' : 'regular'}>
-                {formatNumber(closing.closingRank)}
+        {history.map((entry) => {
+          const { year, closing } = entry;
+          return (
+            <View key={year} style={[styles.figure, { minWidth: FIGURE_WIDTH * fontScale }]}>
+              <Text size="tiny" color="quiet">
+                {closing && closing.category !== 'Open' ? `${year} · ${closing.category}` : year}
               </Text>
-            ) : (
-              <Text size="tiny" color="quiet" style={styles.absence}>
-                {ABSENCE_LABELS[absence]}
-              </Text>
+              {closing ? (
+                <Text weight={year === page.year ? 'bold' : 'regular'}>
+                  {formatNumber(closing.closingRank)}
+                </Text>
+              ) : (
+                <Text size="tiny" color="quiet" style={styles.absence}>
+                  {absenceWords(entry).label}
+                </Text>
+              )}
+              {isIncomplete(entry) && (
+                <Text size="tiny" color="quiet">
+                  {`Lacks ${roundsLabel(entry.missingRounds)}`}
+                </Text>
+              )}
+            </View>
+          );
+        })}
+        {move && moveLabel && (
+          <View style={styles.move}>
+            {history.length > 2 && (
+              <Text size="tiny" color="quiet">{`${move.from} to ${move.to}`}</Text>
             )}
+            <Text size="tiny" color="quiet">
+              {moveLabel}
+            </Text>
           </View>
-        ))}
-        {trend && (
-          <Text size={trend.change === null ? 'tiny' : 'small'} color="quiet" style={styles.trend}>
-            {trendLabel(trend)}
-          </Text>
         )}
       </View>
     </View>
@@ -84,5 +92,5 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   figure: { width: '30%' },
   absence: { paddingTop: 4 },
-  trend: { alignSelf: 'flex-end', marginLeft: 'auto', paddingBottom: 1 },
+  move: { alignSelf: 'flex-end', alignItems: 'flex-end', marginLeft: 'auto', paddingBottom: 2 },
 });

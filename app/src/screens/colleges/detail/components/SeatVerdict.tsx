@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type Candidate, formatNumber } from '@mcg/core';
+import { formatNumber } from '@mcg/core';
 
 import { Card } from '~/components/Card';
 import { Fact } from '~/components/Fact';
@@ -10,15 +10,14 @@ import { Row } from '~/components/Row';
 import { Text } from '~/components/Text';
 import { gapLabel, quotaLabel, roundLabel } from '~/data/directory/labels';
 
-import { type QuotaSeat, verdictOf } from '../page';
-import { earliestRound, missingRounds } from '../rounds';
-import type { SeatYear } from '../seatHistory';
+import { type CollegePage, type QuotaSeat, verdictOf } from '../page';
+import { earliestRound } from '../rounds';
+import { type SeatYear, isIncomplete } from '../seatHistory';
 import {
-  ABSENCE_LABELS,
-  ABSENCE_REASONS,
+  absenceWords,
   earliestRoundSentence,
   missingRoundsSentence,
-  trendSentence,
+  moveSentence,
 } from '../wording';
 
 const UNMARKED_BECAUSE = {
@@ -30,14 +29,13 @@ const UNMARKED_BECAUSE = {
 interface SeatVerdictProps {
   seat: QuotaSeat;
   entry: SeatYear;
-  candidate: Candidate;
+  page: CollegePage;
 }
 
-export function SeatVerdict({ seat, entry, candidate }: SeatVerdictProps) {
-  const { quota, access, rank, trend } = seat;
+export function SeatVerdict({ seat, entry, page: { candidate, stepOf } }: SeatVerdictProps) {
+  const { quota, access, rank, move } = seat;
   const { year, closing, absence } = entry;
-  const verdict = verdictOf(rank, closing?.closingRank);
-  const missing = absence === 'noData' ? [] : missingRounds(entry);
+  const verdict = verdictOf(rank, closing, stepOf);
   return (
     <>
       <Card>
@@ -47,18 +45,18 @@ export function SeatVerdict({ seat, entry, candidate }: SeatVerdictProps) {
           </Text>
           <Row wrap style={styles.figure}>
             <Text size={closing ? 'display' : 'large'} weight="bold">
-              {closing ? formatNumber(closing.closingRank) : ABSENCE_LABELS[absence]}
+              {closing ? formatNumber(closing.closingRank) : absenceWords(entry).label}
             </Text>
             <Text size="small" color="quiet" style={styles.shrink}>
               {closing
                 ? `${closing.category} seat · ${roundLabel(closing.round)}`
-                : ABSENCE_REASONS[absence]}
+                : absenceWords(entry).reason}
             </Text>
           </Row>
         </View>
         {verdict && (
           <Row wrap>
-            <MarkTag mark={verdict.mark} />
+            <MarkTag mark={verdict.step} />
             <Text size="small" style={styles.shrink}>
               {gapLabel(verdict.rank, verdict.closingRank)}
             </Text>
@@ -68,12 +66,12 @@ export function SeatVerdict({ seat, entry, candidate }: SeatVerdictProps) {
           <Fact
             size="small"
             icon="flag"
-            text={earliestRoundSentence(earliestRound(entry, candidate, rank))}
+            text={earliestRoundSentence(earliestRound(entry, candidate, rank), entry)}
           />
         )}
-        {trend && <Fact size="small" icon="activity" text={trendSentence(trend)} />}
+        {move && <Fact size="small" icon="activity" text={moveSentence(move)} />}
       </Card>
-      {missing.length > 0 && <Notice tone="caution" text={missingRoundsSentence(missing, year)} />}
+      {isIncomplete(entry) && <Notice tone="caution" text={missingRoundsSentence(entry)} />}
       {access !== 'own' && <Notice tone="quiet" text={UNMARKED_BECAUSE[access]} />}
     </>
   );

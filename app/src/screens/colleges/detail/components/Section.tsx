@@ -6,7 +6,7 @@ import { metrics } from '~/styles/theme';
 
 interface SectionProps {
   title: string;
-  caption: string;
+  caption?: string;
   children: ReactNode;
 }
 
@@ -17,9 +17,11 @@ export function Section({ title, caption, children }: SectionProps) {
         <Heading aria-level={3} size="body">
           {title}
         </Heading>
-        <Text size="tiny" color="quiet">
-          {caption}
-        </Text>
+        {caption && (
+          <Text size="tiny" color="quiet">
+            {caption}
+          </Text>
+        )}
       </View>
       {children}
     </View>
