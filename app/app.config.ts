@@ -39,7 +39,13 @@ const config: ExpoConfig = {
   // Set for the web build alone, since it would also move a phone build's assets.
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // Its backup rules also keep the databases out of Android's transfer to a new phone, which
+    // ignores `allowBackup`.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
+    // iOS 27 starts only apps that have the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withHttp1',
+    './plugins/withoutICloudBackup',
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: PRIMARY },
