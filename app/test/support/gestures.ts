@@ -6,6 +6,12 @@ export const tap = async (name, role = 'button') =>
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
+export async function signIn(email, password) {
+  await type('E-mail', email);
+  await type('Password', password);
+  await tap('Sign in');
+}
+
 /** Android's Back button. */
 export const pressBack = () => act(() => void DeviceEventEmitter.emit('hardwareBackPress'));
 

@@ -3,6 +3,9 @@ import { act, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// React records a stack for every element that it makes, and Jest asks for 100 frames of each.
+Error.stackTraceLimit = 8;
+
 // Queries report on a timer, which can fall between two steps of a test.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
