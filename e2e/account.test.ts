@@ -47,6 +47,7 @@ describeInBrowser('signing in', ({ site, newPhone }) => {
   it('names each failure of the network or the server, and works when tried again', async () => {
     const phone = await newPhone();
     const student = await site().server.addStudent();
+    await phone.page.clock.install();
     await phone.open('sign-in');
     const failures = {
       'No connection': (route) => route.abort(),
@@ -54,32 +55,67 @@ describeInBrowser('signing in', ({ site, newPhone }) => {
       'The server is not available': (route) => route.fulfill({ status: 502, body: '<html>' }),
       'reply could not be read': (route) => route.fulfill({ body: '<html>Wi-Fi login</html>' }),
       'email: Invalid input': (route) => route.continue({ postData: '{"email":7,"password":"x"}' }),
-      'took too long': () => undefined,
+      'took too long': () => phone.page.clock.fastForward(10_000),
     };
     for (const [message, fail] of Object.entries(failures)) {
       await phone.page.route('/auth/login', fail, { times: 1 });
       await phone.submitSignIn(student);
       await phone.see(message);
     }
+
+    const busy = {
+      status: 503,
+      headers: { 'retry-after': '1' },
+      json: { code: 'busy', message: '' },
+    };
+    await phone.page.route('/auth/login', (route) => route.fulfill(busy), { times: 2 });
     await phone.submitSignIn(student);
+    await phone.see('the app will keep trying');
+    expect(await accessViolations(phone.page)).toEqual([]);
     await expect.poll(() => phone.tab('Profile').isVisible()).toBe(true);
   });
 
-  it('sets a new password with a code from staff', async () => {
+  it('shows Sign-in without the other screens, and says so if they never come', async () => {
+    const phone = await newPhone();
+    const student = await site().server.addStudent({ name: 'Śrī ₹' });
+    await phone.page.route(/SignedIn-\w+\.js$/, (route) => route.abort());
+    const script = phone.page.waitForResponse(/index-\w+\.js$/);
+    await phone.open('profile');
+    expect((await script).headers()['content-encoding']).toBe('br');
+    await phone.submitSignIn(student);
+    await phone.see('The app could not finish loading');
+    await phone.page.unrouteAll();
+    await phone.submitSignIn(student);
+    await phone.see('Śrī ₹');
+    const rupeeFont =
+      '[...document.fonts].find((face) => face.family.includes("700") && face.unicodeRange.includes("20AD-20C0")).status';
+    await expect.poll(() => phone.page.evaluate(rupeeFont)).toBe('loaded');
+  });
+
+  it('lets a locked-out student set a new password with a code, though its reply is lost', async () => {
     const phone = await newPhone();
     const { db, clock, addStudent } = site().server;
     const student = await addStudent({ name: 'Forgetful Student' });
     const { code } = await issueResetCode(db, student, clock.now());
+    const guess = { email: student.email, password: 'not the password' };
+    for (let tries = 0; tries < 10; tries++)
+      await phone.page.request.post('/auth/login', { data: guess });
     await phone.open('sign-in');
+    await phone.submitSignIn(guess);
+    await phone.see(/15 minutes.*code/);
     await phone.button('Forgot password').click();
     await phone.see('for a one-time code');
-    await phone.field('E-mail').fill(student.email);
+    expect(phone.page.url()).toMatch(/\/app\/forgot-password$/);
     await phone.field('One-time code').fill('WRONG');
     await phone.page.getByLabel('New password', { exact: true }).fill('a longer phrase');
     await phone.button('Set new password').click();
     await phone.see('Wrong or expired code');
     expect(await accessViolations(phone.page)).toEqual([]);
     await phone.field('One-time code').fill(code.toLowerCase());
+    const loseReply = (route) => route.fetch().then(() => route.abort());
+    await phone.page.route('/auth/reset-password', loseReply, { times: 1 });
+    await phone.button('Set new password').click();
+    await phone.see('No connection');
     await phone.button('Set new password').click();
     await phone.see('Password changed');
     await phone.button('Back to sign-in').click();

@@ -4,8 +4,8 @@ import { openServices } from '~/data/services';
 import { migrate } from '~/data/storage/Database';
 import { candidateChanged, candidateOf } from '~/redux/settingsSlice';
 
-import { signedInPhone } from './support/launch';
-import { nodeDatabase } from './support/nodeDevice';
+import { nodeDatabase, nodeDevice } from './support/nodeDevice';
+import { signedInPhone } from './support/signedInPhone';
 
 async function resumed(options?) {
   const phone = await signedInPhone(options);
@@ -63,6 +63,27 @@ describe('a session', () => {
       notice: 'Your sign-in has ended. Sign in again.',
     });
     expect((await openServices(device)).sessions.current()).toBeNull();
+  });
+
+  it('says that the timer still runs when it ends in mid-part', async () => {
+    const { account, api, sessions, store } = await resumed();
+    await sessions.current().sitting.refresh();
+    await sessions.current().sitting.start('P1');
+    account.user.active = false;
+    await expect(api.refresh()).rejects.toThrow('Account disabled');
+    expect(store.getState().account.notice).toMatch(/^Account disabled\s.*timer is still running/);
+  });
+
+  it('opens no database for Sign-in, and tries again one that failed to open', async () => {
+    const { server, account } = await signedInPhone();
+    const device = nodeDevice(server.connect);
+    const open = jest.spyOn(device, 'openDatabase').mockRejectedValueOnce(new Error('Disk full'));
+    const { sessions } = await openServices(device);
+    expect(open).not.toHaveBeenCalled();
+    const credentials = { email: account.user.email, password: account.password };
+    await expect(sessions.signIn(credentials)).rejects.toThrow('Disk full');
+    await sessions.signIn(credentials);
+    expect(sessions.current().id).toBe(account.user.id);
   });
 
   it('is revoked by sign-out, and its late refusal leaves the next student signed in', async () => {

@@ -8,8 +8,12 @@ import { ApiError, isRefusalCode } from './ApiError';
 /** Counted from the last byte received, so that a slow download may take as long as it needs. */
 const SILENCE_LIMIT_MS = 10_000;
 
-function refusalOf({ status, data }: AxiosResponse<unknown>): ApiError {
+function refusalOf({ status, data, headers }: AxiosResponse<unknown>): ApiError {
   const body = errorSchema.safeParse(data).data;
+  if (body?.code === 'busy') {
+    const seconds = Number(headers['retry-after']);
+    return new ApiError('busy', body.message, seconds > 0 ? seconds * 1000 : undefined);
+  }
   if (status >= 500) return new ApiError(status === 500 ? 'server_error' : 'unavailable');
   if (body && isRefusalCode(body.code)) return new ApiError(body.code, body.message);
   return new ApiError('bad_reply', body?.message);

@@ -8,6 +8,7 @@ import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { IconButton } from './Button';
+import { Notice } from './Notice';
 import { Text } from './Text';
 
 interface ScreenProps {
@@ -16,7 +17,7 @@ interface ScreenProps {
   /** False for a screen that scrolls a list of its own. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  /** Gives the screen pull-to-refresh and, for those who cannot pull, a Refresh button. */
+  /** Gives the screen pull-to-refresh and, for those who cannot pull, a Refresh button. A rejection is shown. */
   onRefresh?: () => Promise<unknown>;
   headerRight?: ReactNode;
   /** Stands large in the middle of the header, under a small title. */
@@ -52,13 +53,16 @@ export function Screen(props: ScreenProps) {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const [refreshing, setRefreshing] = useState(false);
+  const [failure, setFailure] = useState<Error | null>(null);
   const isTab = navigation.getState()?.type === 'tab';
   const canRefresh = onRefresh !== undefined;
 
   function refresh() {
     setRefreshing(true);
-    const done = () => setRefreshing(false);
-    onRefresh?.().then(done, done);
+    setFailure(null);
+    onRefresh?.()
+      .catch(setFailure)
+      .finally(() => setRefreshing(false));
   }
 
   const refreshLatest = useEffectEvent(refresh);
@@ -82,6 +86,15 @@ export function Screen(props: ScreenProps) {
       style={styles.fill}
     >
       <View role="main" style={[styles.page, { paddingBottom: isTab ? 0 : insets.bottom }]}>
+        {failure && (
+          <View style={styles.pinned}>
+            <Notice
+              tone="accent"
+              text={`Could not refresh: ${failure.message}`}
+              action={{ label: 'Retry', onPress: refresh }}
+            />
+          </View>
+        )}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -104,7 +117,7 @@ export function Screen(props: ScreenProps) {
         ) : (
           <View style={styles.list}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={styles.pinned}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -116,5 +129,5 @@ const styles = StyleSheet.create({
   title: { alignItems: 'center' },
   content: { flexGrow: 1, paddingHorizontal: metrics.margin, paddingBottom: 16, gap: 12 },
   list: { flex: 1, paddingHorizontal: metrics.margin, gap: metrics.gap },
-  footer: { paddingHorizontal: metrics.margin, paddingVertical: metrics.gap, gap: metrics.gap },
+  pinned: { paddingHorizontal: metrics.margin, paddingVertical: metrics.gap, gap: metrics.gap },
 });

@@ -5,6 +5,7 @@ import { useAppSelector } from '~/data/account/useStudent';
 import { useServices } from '~/data/useServices';
 import { retireHistory } from '~/platform/retireHistory';
 import { ForgotPasswordScreen } from '~/screens/auth/ForgotPasswordScreen';
+import { SharedEmail } from '~/screens/auth/SharedEmail';
 import { SignInScreen } from '~/screens/auth/SignInScreen';
 import { useAppearance } from '~/styles/appearance';
 
@@ -45,7 +46,7 @@ export function RootNavigator() {
               {children}
             </signedIn.SignedIn>
           ) : (
-            <>{children}</>
+            <SharedEmail>{children}</SharedEmail>
           )
         }
       >

@@ -36,6 +36,7 @@ export function createFakeServer(content: FakeContent) {
     user,
     password: `password of ${user.id}`,
     resetCode: null as string | null,
+    usedCode: null as string | null,
     attempts: createFakeAttempts(user.id, content.assessment, now),
     searches: createFakeSearches(user.id, now),
   });
@@ -160,8 +161,10 @@ export function createFakeServer(content: FakeContent) {
       ),
       resetPassword: call('resetPassword', ({ email, code, password }) => {
         const account = byEmail(email);
+        // The reply to a reset can be lost, and the student then sends it again.
+        if (account?.usedCode === code && account.password === password) return;
         if (account?.resetCode !== code) throw new ApiError('invalid_code');
-        Object.assign(account, { password, resetCode: null });
+        Object.assign(account, { password, resetCode: null, usedCode: code });
         for (const [token, grant] of tokens) if (grant.account === account) tokens.delete(token);
       }),
     };

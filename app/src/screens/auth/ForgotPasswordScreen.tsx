@@ -14,16 +14,26 @@ import { useServices } from '~/data/useServices';
 import { useForm } from '~/hooks/useForm';
 import type { StackProps } from '~/navigation/types';
 
+import { useSharedEmail } from './SharedEmail';
+import { BusyNotice } from './components/BusyNotice';
 import { EmailField, PasswordField } from './components/fields';
+import { useRetryWhenBusy } from './useRetryWhenBusy';
 
 export function ForgotPasswordScreen({ navigation }: StackProps<'ForgotPassword'>) {
   const { api } = useServices();
   const institute = useInstitute();
   const [changed, setChanged] = useState(false);
+  const [email, shareEmail] = useSharedEmail();
+  const { retrying, waiting } = useRetryWhenBusy();
   const form = useForm({
     schema: passwordResetSchema,
-    initialValues: { email: '', code: '', password: '' },
-    onSubmit: (reset) => api.resetPassword(reset).then(() => setChanged(true)),
+    initialValues: { email, code: '', password: '' },
+    onSubmit: (reset) =>
+      retrying(async () => {
+        shareEmail(reset.email);
+        await api.resetPassword(reset);
+        setChanged(true);
+      }),
   });
   const toSignIn = { label: 'Back to sign-in', onPress: () => navigation.popTo('SignIn') };
 
@@ -63,6 +73,7 @@ export function ForgotPasswordScreen({ navigation }: StackProps<'ForgotPassword'
         onSubmitEditing={form.submit}
       />
       {form.failure && <Notice tone="accent" text={form.failure} />}
+      {waiting && <BusyNotice />}
       <Button label="Set new password" busy={form.busy} onPress={form.submit} />
       <Button {...toSignIn} variant="plain" />
     </Screen>

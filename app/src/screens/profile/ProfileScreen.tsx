@@ -5,6 +5,7 @@ import { ENTITLEMENTS } from '@mcg/core';
 import { Card } from '~/components/Card';
 import { Fact } from '~/components/Fact';
 import { NoticesLink } from '~/components/NoticesLink';
+import { PrivacyLink } from '~/components/PrivacyLink';
 import { Row } from '~/components/Row';
 import { Screen } from '~/components/Screen';
 import { Tag } from '~/components/Tag';
@@ -47,6 +48,7 @@ export function ProfileScreen() {
           Only the counselling authority’s notices are final on seats, dates and allotments.
         </Text>
         <NoticesLink />
+        <PrivacyLink />
       </Card>
       <SignOut />
     </Screen>
