@@ -30,8 +30,12 @@ export class Problems {
     this.inFile(`${describePlace(place)}, column ${column}`, cause);
   }
 
+  get isEmpty(): boolean {
+    return this.count === 0;
+  }
+
   throwIfAny(): void {
-    if (this.count > 0) throw this.toError();
+    if (!this.isEmpty) throw this.toError();
   }
 
   toError(): Error {

@@ -2,7 +2,7 @@ import { type Entitlement, formatCount } from '@mcg/core';
 
 import { USER_COLUMNS } from '../../auth/students';
 import type { Database } from '../../database/tables';
-import { looseId } from '../cells';
+import { identifier, looseId } from '../cells';
 import { distinctRows } from '../plan/difference';
 import { describeChange } from '../plan/outcome';
 import { type Place, type Problems, quoted } from '../problems';
@@ -14,61 +14,95 @@ export interface ChangeOptions {
   entitlements?: Entitlement[];
   /** Known students take the enrollment IDs of the list. */
   newIds?: boolean;
-  /** Disabled students who are on the list are enabled. */
+  /** Disabled students who are on the list are enabled, unless their rows say otherwise. */
   enable?: boolean;
 }
 
+export type Listed = ListedStudent & Place;
 export type Changes = Awaited<ReturnType<typeof findChanges>>;
-type Given = ListedStudent & Place;
+type Identity = Pick<ListedStudent, 'email' | 'enrollmentId'>;
 
-/** Works out who is new and who changes, and writes nothing. Sample accounts count as not there. */
-export async function findChanges(db: Database, files: Given[][], problems: Problems) {
-  const facts = ['name', 'enrollmentId', 'entitlements', 'active', 'password'] as const;
-  const given = distinctRows(files, ({ email }) => email, facts, problems);
-  const real = db.selectFrom('students').select(USER_COLUMNS).where('sample', '=', 0);
-  const stored = given.size > 0 ? await real.execute() : [];
+const FACTS = ['name', 'enrollmentId', 'entitlements', 'active'] as const;
+const STUDENTS_NAMED = 5;
+
+/** A student may come twice, but may not have two names, say. */
+export const distinctStudents = (lists: Listed[][], problems: Problems): Listed[] => [
+  ...distinctRows(lists, ({ email }) => email, [...FACTS, 'password'], problems).values(),
+];
+
+/** Refuses an ID that replaces a student's own unasked, or that two students would have. */
+function checkIds(rows: Listed[], stored: Identity[], { newIds }: ChangeOptions, problems: Problems) {
+  const refuse = (row: Listed, holder: Identity, advice: string) =>
+    problems.inCell(
+      row,
+      'enrollmentId',
+      `${quoted(row.enrollmentId)} for ${row.email} conflicts with ${quoted(holder.enrollmentId)} for ${holder.email}. ${advice}`
+    );
+  const mend = 'Mend the file, or change the student with "medical-college-guide students edit"';
   const byEmail = new Map(stored.map((student) => [student.email, student]));
-  const holders = new Map<string, { email: string; enrollmentId: string }>(
-    stored.map((student) => [looseId(student.enrollmentId), student])
+  const listed = new Set(rows.map(({ email }) => email));
+  const holders = new Map(
+    stored.filter(({ email }) => !listed.has(email)).map((it) => [looseId(it.enrollmentId), it])
   );
 
-  const added: Given[] = [];
-  const updates: { id: string; set: ReturnType<typeof factsOf> }[] = [];
-  const outcome = { added: 0, unchanged: 0, changed: [] as (() => string)[] };
-  let passwordsIgnored = 0;
-  for (const row of given.values()) {
+  for (const row of rows) {
     const before = byEmail.get(row.email);
-    const holder = before ?? holders.get(looseId(row.enrollmentId));
-    if (holder && (holder.email !== row.email || holder.enrollmentId !== row.enrollmentId)) {
-      const cause =
-        `${quoted(row.enrollmentId)} for ${row.email} conflicts with ${quoted(holder.enrollmentId)} for ${holder.email}. ` +
-        'Mend the file, or change the student with "medical-college-guide students edit"';
-      problems.inCell(row, 'enrollmentId', cause);
-    } else if (before) {
-      const set = factsOf(row);
-      const change = describeChange({ before, after: { ...before, ...set } }, [
-        'name',
-        'entitlements',
-        'active',
-      ]);
-      if (row.password) passwordsIgnored += 1;
-      if (change) {
-        updates.push({ id: before.id, set });
-        outcome.changed.push(() => `${row.email}: ${change}`);
-      } else outcome.unchanged += 1;
-    } else {
-      holders.set(looseId(row.enrollmentId), row);
-      added.push(row);
-    }
+    const holder = holders.get(looseId(row.enrollmentId));
+    // A stored ID may still hold marks that the file's has been cleaned of.
+    const isAnother = before && identifier.safeParse(before.enrollmentId).data !== row.enrollmentId;
+    // An ID that only lost its zeros is a spreadsheet's doing, whatever the options say.
+    if (isAnother && looseId(before.enrollmentId) === looseId(row.enrollmentId)) refuse(row, before, mend);
+    else if (isAnother && !newIds) refuse(row, before, 'If the file has their new ID, add --new-ids');
+    else if (holder) refuse(row, holder, mend);
+    else holders.set(looseId(row.enrollmentId), row);
   }
-  outcome.added = added.length;
+}
 
+function notesOn(added: Listed[], known: Listed[], stillDisabled: string[]): string[] {
   const locked = added.filter(({ entitlements }) => !entitlements?.length).length;
-  const notes = [
+  const passwordsIgnored = known.filter(({ password }) => password).length;
+  const some = stillDisabled.slice(0, STUDENTS_NAMED).join(', ');
+  return [
     locked > 0 &&
       `Every feature is locked for ${formatCount(locked, 'new student')} with no entitlements. Import them again with that column filled.`,
     passwordsIgnored > 0 &&
       `The password in the file was not used for ${formatCount(passwordsIgnored, 'student')} who had one already.`,
+    stillDisabled.length > 0 &&
+      `Still disabled: ${formatCount(stillDisabled.length, 'student')} on the list (${some}${stillDisabled.length > STUDENTS_NAMED ? ', …' : ''}). To let them in, import it again with --enable.`,
   ].filter((note) => note !== false);
-  return { added, updates, outcome, notes };
+}
+
+/** Works out who is new and who changes, and writes nothing. Sample accounts count as not there. */
+export async function findChanges(db: Database, rows: Listed[], options: ChangeOptions, problems: Problems) {
+  const real = db.selectFrom('students').select(USER_COLUMNS).where('sample', '=', 0);
+  const stored = rows.length > 0 ? await real.execute() : [];
+  checkIds(rows, stored, options, problems);
+  const byEmail = new Map(stored.map((student) => [student.email, student]));
+
+  const newcomers = rows.filter(({ email }) => !byEmail.has(email));
+  const unasked = options.entitlements ? [] : newcomers.filter((row) => !('entitlements' in row));
+  for (const source of new Set(unasked.map((row) => row.source))) {
+    problems.inFile(
+      source,
+      'it has no column of features. Which do its new students get? Add "--features all", ' +
+        '"--features none", or some of them, as in "--features colleges,rankScope"'
+    );
+  }
+  const added = newcomers.map((row) => ({ ...row, entitlements: row.entitlements ?? options.entitlements }));
+
+  const stillDisabled: string[] = [];
+  const updates = rows.flatMap((row) => {
+    const before = byEmail.get(row.email);
+    if (!before) return [];
+    // A list's "yes" may be older than the decision to disable the student.
+    const active = row.active === false ? false : options.enable || undefined;
+    if (!before.active && active === undefined) stillDisabled.push(row.email);
+    const set = { ...factsOf({ ...row, active }), enrollmentId: row.enrollmentId };
+    const change = describeChange({ before, after: { ...before, ...set } }, [...FACTS]);
+    const hasNewId = before.enrollmentId !== row.enrollmentId;
+    return change ? [{ id: before.id, set, hasNewId, description: `${row.email}: ${change}` }] : [];
+  });
+
+  const known = rows.filter(({ email }) => byEmail.has(email));
+  return { added, updates, notes: notesOn(added, known, stillDisabled) };
 }

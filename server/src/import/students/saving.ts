@@ -3,16 +3,25 @@ import { dirname } from 'node:path';
 
 import type { Database, DatabaseTransaction } from '../../database/tables';
 import { datedPath, toCsv, writePrivateFile } from '../privateFiles';
+import { messageOf } from '../problems';
 import { newAccounts } from './accounts';
 import type { Changes } from './changes';
 
 const STUDENTS_IN_A_STATEMENT = 500;
 
+interface SavingOptions {
+  passwordsPath: string | undefined;
+  isStillRight: (trx: Database) => Promise<boolean>;
+  onProgress: (message: string) => void;
+}
+
+const changedMeanwhile = () =>
+  new Error('Nothing was imported: another command changed these students meanwhile. Run it again.');
+
 export async function prepareSaving(
   db: Database,
   { added, updates }: Changes,
-  passwordsPath: string | undefined,
-  onProgress: (message: string) => void
+  { passwordsPath, isStillRight, onProgress }: SavingOptions
 ) {
   const accounts = await newAccounts(added, onProgress);
   const generated = accounts.filter((account) => account.generated);
@@ -29,12 +38,19 @@ export async function prepareSaving(
 
     /** The last step before the commit, so that no account exists whose password is not on disk. */
     async save(trx: DatabaseTransaction) {
+      if (!(await isStillRight(trx))) throw changedMeanwhile();
+      // One student's old ID may be another's new one, and no two rows may hold it at once.
+      for (const { id } of updates.filter(({ hasNewId }) => hasNewId)) {
+        await trx.updateTable('students').set({ enrollmentId: id }).where('id', '=', id).execute();
+      }
       for (const { id, set } of updates) {
         await trx.updateTable('students').set(set).where('id', '=', id).execute();
       }
       for (let start = 0; start < accounts.length; start += STUDENTS_IN_A_STATEMENT) {
         const rows = accounts.slice(start, start + STUDENTS_IN_A_STATEMENT).map(({ row }) => row);
-        await trx.insertInto('students').values(rows).execute();
+        const insert = trx.insertInto('students').values(rows).onConflict((it) => it.doNothing());
+        const inserted = await insert.returning('id').execute();
+        if (inserted.length < rows.length) throw changedMeanwhile();
       }
       if (generated.length === 0) return;
       const rows = generated.map(({ row, password }) => [
@@ -43,7 +59,9 @@ export async function prepareSaving(
         row.enrollmentId,
         password,
       ]);
-      await writePrivateFile(path, toCsv([['email', 'name', 'enrollmentId', 'password'], ...rows]));
+      await writePrivateFile(path, toCsv([['email', 'name', 'enrollmentId', 'password'], ...rows])).catch((cause: unknown) => {
+ throw new Error(`Nothing was imported: ${messageOf(cause)} --passwords says where the passwords go.`, { cause });
+});
       written = true;
     },
 
