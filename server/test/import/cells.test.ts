@@ -5,7 +5,7 @@ import { BUILT_IN_QUOTAS, MAX_RANK, SEAT_CATEGORIES, formatNumber } from '@mcg/c
 
 import { kindsWith } from '../../src/import/kinds';
 
-const { colleges, courses, cutoffs, seats, students } = kindsWith(['Karnataka State']);
+const { colleges, courses, cutoffs, seats, students } = kindsWith(['Institutional Preference']);
 const REFUSED = Symbol('refused');
 
 function read({ cell }, text: string) {
@@ -49,7 +49,7 @@ readsAs('a quota', cutoffs.quota, [
   ['Deemed/Paid Seats Quota', 'Deemed'],
   ['Self-Financed Merit Seat', 'Deemed'],
   ['Non-Resident Indian', 'NRI'],
-  ['KARNATAKA STATE', 'Karnataka State'],
+  ['INSTITUTIONAL PREFERENCE', 'Institutional Preference'],
   ['Kerala State', REFUSED],
   ['Management', REFUSED],
 ]);
@@ -95,9 +95,10 @@ readsAs('a year', cutoffs.year, [
   ['2099', REFUSED],
 ]);
 readsAs('a seat count', seats.seats, [
-  ['', null],
-  ['N/A', null],
-  ['–', null],
+  ['', undefined],
+  ['N/A', undefined],
+  ['–', undefined],
+  ['none', null],
   ['0', 0],
   ['#N/A', REFUSED],
   ['2.5', REFUSED],
@@ -109,7 +110,7 @@ readsAs('a state', colleges.state, [
 ]);
 readsAs('a management', colleges.management, [
   ['Govt.', 'government'],
-  ['', null],
+  ['', undefined],
   ['Trust', REFUSED],
 ]);
 readsAs('a degree', courses.degree, [

@@ -34,7 +34,8 @@ describeOnBothDatabases('importing students', (kind) => {
   it('makes exactly one student of a roster with semicolons, a byte-order mark and a blank last line', async () => {
     const office = await open();
     const { notes } = await office.load(
-      '\ufeffemail;name;enrollmentId\r\nOne@Example.com;Student One;E-1\r\n\r\n', { entitlements: [] }
+      '\ufeffemail;name;enrollmentId\r\nOne@Example.com;Student One;E-1\r\n\r\n',
+      { entitlements: [] }
     );
     expect(await office.students()).toMatchObject([
       {
@@ -129,14 +130,19 @@ describeOnBothDatabases('importing students', (kind) => {
     const office = await open();
     const first = await office.load(studentsFile('one@example.com,One,1,all'));
     office.write('file.csv', studentsFile('one@example.com,Uno,1,all'));
-    expect(summarise(await office.loadPaths([office.folder]))).toContain(`${passwordsOf(first)} still holds passwords`);
+    expect(summarise(await office.loadPaths([office.folder]))).toContain(
+      `${passwordsOf(first)} still holds passwords`
+    );
     expect(await office.students()).toMatchObject([{ name: 'Uno' }]);
   });
 
   it("takes an institute's own headings, and asks which features to give", async () => {
     const office = await open();
-    await office.load('email,name,enrollmentId,Roll No,features\none@example.com,One,E1,77,assessment\n');
-    const file = 'Our batch\nS.No,Roll No,Student Name,Email ID\n1,E1,One,one@example.com\n2,E2,Two,two@example.com\n';
+    await office.load(
+      'email,name,enrollmentId,Roll No,features\none@example.com,One,E1,77,assessment\n'
+    );
+    const file =
+      'Our batch\nS.No,Roll No,Student Name,Email ID\n1,E1,One,one@example.com\n2,E2,Two,two@example.com\n';
     await expect(office.load(file)).rejects.toThrow(/no column of features.*--features all/);
     expect(await office.students()).toHaveLength(1);
 
@@ -165,7 +171,9 @@ describeOnBothDatabases('importing students', (kind) => {
     await office.load(file);
     await office.db.updateTable('students').set({ active: 0 }).execute();
 
-    expect(summarise(await office.load(file))).toMatch(/Still disabled: 1 student .*\(one@example\.com\).*--enable/);
+    expect(summarise(await office.load(file))).toMatch(
+      /Still disabled: 1 student .*\(one@example\.com\).*--enable/
+    );
     expect(await office.students()).toMatchObject([{ active: 0 }, { active: 0 }]);
     await office.load(file, { enable: true });
     expect(await office.students()).toMatchObject([{ active: 1 }, { active: 0 }]);
@@ -173,16 +181,22 @@ describeOnBothDatabases('importing students', (kind) => {
 
   it('gives repeaters their new IDs in one step, also IDs that others give up', async () => {
     const office = await open();
-    await office.load(studentsFile('a@example.com,A,01', 'b@example.com,B,02', 'c@example.com,C,03'));
+    await office.load(
+      studentsFile('a@example.com,A,01', 'b@example.com,B,02', 'c@example.com,C,03')
+    );
     const before = await office.students();
     const next = studentsFile('a@example.com,A,02', 'd@example.com,D,01', 'b@example.com,B,04');
     await expect(office.load(next)).rejects.toThrow(/Mend 2 problems[^]*add --new-ids/);
     for (const wrong of ['a@example.com,A,03', 'a@example.com,A,1']) {
-      await expect(office.load(studentsFile(wrong), { newIds: true })).rejects.toThrow(/conflicts with/);
+      await expect(office.load(studentsFile(wrong), { newIds: true })).rejects.toThrow(
+        /conflicts with/
+      );
     }
     expect(await office.students()).toEqual(before);
 
-    expect(summarise(await office.load(next, { newIds: true }))).toContain('a@example.com: enrollmentId 01 → 02');
+    expect(summarise(await office.load(next, { newIds: true }))).toContain(
+      'a@example.com: enrollmentId 01 → 02'
+    );
     expect(await office.students()).toMatchObject([
       { ...before[0], enrollmentId: '02' },
       { ...before[1], enrollmentId: '04' },
@@ -196,13 +210,17 @@ describeOnBothDatabases('importing students', (kind) => {
     ['a list with a like ID', 'two@example.com,Two,007,all'],
   ])('says so plainly when %s is imported at the same time', async (_, row) => {
     const office = await open();
-    const paths = ['one@example.com,One,7,all', row].map((line, at) => office.write(`${at}.csv`, studentsFile(line)));
+    const paths = ['one@example.com,One,7,all', row].map((line, at) =>
+      office.write(`${at}.csv`, studentsFile(line))
+    );
     const runs = await Promise.allSettled(paths.map((path) => office.loadPaths([path])));
     expect(runs.flatMap(({ reason }) => reason?.message ?? [])).toEqual([
       expect.stringMatching(/^Nothing was imported: another command changed .* meanwhile/),
     ]);
     expect(await office.students()).toHaveLength(1);
-    expect(readdirSync(office.folder).filter((name) => name.startsWith('passwords'))).toHaveLength(1);
+    expect(readdirSync(office.folder).filter((name) => name.startsWith('passwords'))).toHaveLength(
+      1
+    );
   });
 
   it('refuses a short password without repeating it', async () => {

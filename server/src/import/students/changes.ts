@@ -31,7 +31,12 @@ export const distinctStudents = (lists: Listed[][], problems: Problems): Listed[
 ];
 
 /** Refuses an ID that replaces a student's own unasked, or that two students would have. */
-function checkIds(rows: Listed[], stored: Identity[], { newIds }: ChangeOptions, problems: Problems) {
+function checkIds(
+  rows: Listed[],
+  stored: Identity[],
+  { newIds }: ChangeOptions,
+  problems: Problems
+) {
   const refuse = (row: Listed, holder: Identity, advice: string) =>
     problems.inCell(
       row,
@@ -51,8 +56,10 @@ function checkIds(rows: Listed[], stored: Identity[], { newIds }: ChangeOptions,
     // A stored ID may still hold marks that the file's has been cleaned of.
     const isAnother = before && identifier.safeParse(before.enrollmentId).data !== row.enrollmentId;
     // An ID that only lost its zeros is a spreadsheet's doing, whatever the options say.
-    if (isAnother && looseId(before.enrollmentId) === looseId(row.enrollmentId)) refuse(row, before, mend);
-    else if (isAnother && !newIds) refuse(row, before, 'If the file has their new ID, add --new-ids');
+    if (isAnother && looseId(before.enrollmentId) === looseId(row.enrollmentId))
+      refuse(row, before, mend);
+    else if (isAnother && !newIds)
+      refuse(row, before, 'If the file has their new ID, add --new-ids');
     else if (holder) refuse(row, holder, mend);
     else holders.set(looseId(row.enrollmentId), row);
   }
@@ -73,14 +80,19 @@ function notesOn(added: Listed[], known: Listed[], stillDisabled: string[]): str
 }
 
 /** Works out who is new and who changes, and writes nothing. Sample accounts count as not there. */
-export async function findChanges(db: Database, rows: Listed[], options: ChangeOptions, problems: Problems) {
+export async function findChanges(
+  db: Database,
+  rows: Listed[],
+  options: ChangeOptions,
+  problems: Problems
+) {
   const real = db.selectFrom('students').select(USER_COLUMNS).where('sample', '=', 0);
   const stored = rows.length > 0 ? await real.execute() : [];
   checkIds(rows, stored, options, problems);
   const byEmail = new Map(stored.map((student) => [student.email, student]));
 
   const newcomers = rows.filter(({ email }) => !byEmail.has(email));
-  const unasked = options.entitlements ? [] : newcomers.filter((row) => !('entitlements' in row));
+  const unasked = options.entitlements ? [] : newcomers.filter((row) => !Object.hasOwn(row, 'entitlements'));
   for (const source of new Set(unasked.map((row) => row.source))) {
     problems.inFile(
       source,
@@ -88,7 +100,10 @@ export async function findChanges(db: Database, rows: Listed[], options: ChangeO
         '"--features none", or some of them, as in "--features colleges,rankScope"'
     );
   }
-  const added = newcomers.map((row) => ({ ...row, entitlements: row.entitlements ?? options.entitlements }));
+  const added = newcomers.map((row) => ({
+    ...row,
+    entitlements: row.entitlements ?? options.entitlements,
+  }));
 
   const stillDisabled: string[] = [];
   const updates = rows.flatMap((row) => {

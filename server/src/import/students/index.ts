@@ -31,7 +31,11 @@ export async function planClassLists(
   return {
     outcome: {
       added: added.length,
-      changed: updates.map(({ description }) => () => description),
+      changed: updates.map(
+        ({ description }) =>
+          () =>
+            description
+      ),
       unchanged: rows.length - added.length - updates.length,
     },
     notes,

@@ -16,7 +16,9 @@ interface SavingOptions {
 }
 
 const changedMeanwhile = () =>
-  new Error('Nothing was imported: another command changed these students meanwhile. Run it again.');
+  new Error(
+    'Nothing was imported: another command changed these students meanwhile. Run it again.'
+  );
 
 export async function prepareSaving(
   db: Database,
@@ -48,7 +50,10 @@ export async function prepareSaving(
       }
       for (let start = 0; start < accounts.length; start += STUDENTS_IN_A_STATEMENT) {
         const rows = accounts.slice(start, start + STUDENTS_IN_A_STATEMENT).map(({ row }) => row);
-        const insert = trx.insertInto('students').values(rows).onConflict((it) => it.doNothing());
+        const insert = trx
+          .insertInto('students')
+          .values(rows)
+          .onConflict((it) => it.doNothing());
         const inserted = await insert.returning('id').execute();
         if (inserted.length < rows.length) throw changedMeanwhile();
       }
@@ -59,9 +64,15 @@ export async function prepareSaving(
         row.enrollmentId,
         password,
       ]);
-      await writePrivateFile(path, toCsv([['email', 'name', 'enrollmentId', 'password'], ...rows])).catch((cause: unknown) => {
- throw new Error(`Nothing was imported: ${messageOf(cause)} --passwords says where the passwords go.`, { cause });
-});
+      await writePrivateFile(
+        path,
+        toCsv([['email', 'name', 'enrollmentId', 'password'], ...rows])
+      ).catch((cause: unknown) => {
+        throw new Error(
+          `Nothing was imported: ${messageOf(cause)} --passwords says where the passwords go.`,
+          { cause }
+        );
+      });
       written = true;
     },
 
