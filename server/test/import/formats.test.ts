@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { truncateSync } from 'node:fs';
 
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
@@ -140,7 +141,10 @@ describe('a text file', () => {
   });
 
   it.each([
-    ['students', 'id,name,state,city,email,enrollmentId,features\n1,One,Goa,Panaji,one@example.com,E1,all\n'],
+    [
+      'students',
+      'id,name,state,city,email,enrollmentId,features\n1,One,Goa,Panaji,one@example.com,E1,all\n',
+    ],
     ['seats', 'collegeId,College name,State,courseCode,seats\nC1,Amber,Bihar,MED,4\n'],
     ['seats', 'collegeId,courseCode,Course name,Degree,seats\nC1,MED,Medicine,MD,4\n'],
   ])('is read as %s though it has the columns of another kind too (%#)', async (kind, content) => {
@@ -220,15 +224,33 @@ describe('a workbook', () => {
   it("reads an ID's format as a part of it, and no other format", async () => {
     const shown = (value, format) => ({ value, type: Number, format });
     const office = await emptyOffice();
-    await loadWorkbook(office, workbook([ROWS[0], [shown(7, '"C-"000'), 'A', 'Goa', null, shown(1946, '#,##0.000')]]));
+    await loadWorkbook(
+      office,
+      workbook([ROWS[0], [shown(7, '"C-"000'), 'A', 'Goa', null, shown(1946, '#,##0.000')]])
+    );
     expect(await office.colleges()).toMatchObject([{ id: 'C-007', established: 1946 }]);
   });
 
   it.each([
-    ['a date as an ID', 0, { value: new Date('2027-01-03'), format: 'yyyy-mm-dd' }, /column id: .* made a date/],
-    ['a date as a year', 4, { value: 1946, type: Number, format: 'd-mmm' }, /column established: .* made a date/],
+    [
+      'a date as an ID',
+      0,
+      { value: new Date('2027-01-03'), format: 'yyyy-mm-dd' },
+      /column id: .* made a date/,
+    ],
+    [
+      'a date as a year',
+      4,
+      { value: 1946, type: Number, format: 'd-mmm' },
+      /column established: .* made a date/,
+    ],
     ['a number too long to keep', 0, 2027000000000001, /column id: .* made a number/],
-    ['a formula with no result', 3, { value: '=A1', type: 'Formula' }, /column city: .* shows an error/],
+    [
+      'a formula with no result',
+      3,
+      { value: '=A1', type: 'Formula' },
+      /column city: .* shows an error/,
+    ],
   ])('refuses %s', async (_, column, cell, cause) => {
     const rows = [ROWS[0], ROWS[1].with(column, cell)];
     await expect(loadWorkbook(await emptyOffice(), workbook(rows))).rejects.toThrow(cause);
@@ -244,7 +266,9 @@ describe('a workbook', () => {
     parts[name] = strToU8(strFromU8(parts[name]).replace('name="Tab 2"', '$& state="hidden"'));
     const office = await emptyOffice();
     const path = office.write('filtered.xlsx', zipSync(parts));
-    await expect(office.loadPaths([path])).rejects.toThrow(/Tab 1: it hides line 3.*--hidden-rows skip.*\n.*Tab 2: it hides line 2/);
+    await expect(office.loadPaths([path])).rejects.toThrow(
+      /Tab 1: it hides line 3.*--hidden-rows skip.*\n.*Tab 2: it hides line 2/
+    );
     expect(await office.colleges()).toEqual([]);
 
     const { notes } = await office.loadPaths([path], { hiddenRows: 'skip' });
@@ -256,7 +280,9 @@ describe('a workbook', () => {
 
   it("passes over a stray cell in the sheet's far corner, and names its line", async () => {
     const stray = '<row r="1048576"><c r="XFD1048576" t="inlineStr"><is><t>x</t></is></c></row>';
-    const bytes = withSheetXml(await workbook(ROWS), (xml) => xml.replace('</sheetData>', `${stray}$&`));
+    const bytes = withSheetXml(await workbook(ROWS), (xml) =>
+      xml.replace('</sheetData>', `${stray}$&`)
+    );
     const office = await emptyOffice();
     const { notes } = await loadWorkbook(office, bytes);
     expect(await office.colleges()).toEqual(STORED);
@@ -264,7 +290,7 @@ describe('a workbook', () => {
   });
 
   it('is refused for what it would unpack to', async () => {
-    const bytes = Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(1) }));
+    const bytes = Buffer.from(zipSync({ 'xl/workbook.xml': randomBytes(200_000) }));
     // The unpacked size in the archive's list of parts.
     bytes.writeUInt32LE(151 * 2 ** 20, bytes.indexOf('PK\x01\x02') + 24);
     await expect(loadWorkbook(await emptyOffice(), bytes)).rejects.toThrow(
@@ -282,14 +308,19 @@ describe('a workbook', () => {
 
 describe('a list of allotments', () => {
   const list = (...rows: string[]) =>
-    ['Rank,Allotted Quota,Allotted Institute,Course,Alloted Category,Candidate Category,Round', ...rows].join('\n');
+    [
+      'Rank,Allotted Quota,Allotted Institute,Course,Alloted Category,Candidate Category,Round',
+      ...rows,
+    ].join('\n');
   const seat = 'AI,"Amber College, Patna, Bihar",MD IN GENERAL MEDICINE';
 
   it('takes from the options what it does not say, and is refused if it says otherwise', async () => {
     const office = await emptyOffice();
     const file = list(`90,${seat},GN,SC,Mop-Up`);
     await expect(office.load(file)).rejects.toThrow(/does not say its year. Add --year/);
-    await expect(office.load(file, { year: 2021, round: 2 })).rejects.toThrow(/line 2: it is of round 3, but --round says 2/);
+    await expect(office.load(file, { year: 2021, round: 2 })).rejects.toThrow(
+      /line 2: it is of round 3, but --round says 2/
+    );
     await office.load(file, { year: 2021, round: 3 });
     expect(await office.cutoffs()).toEqual([expect.stringContaining(',2021,3,All India,Open,90')]);
   });
@@ -297,7 +328,7 @@ describe('a list of allotments', () => {
   it.each([
     [`90,${seat},2AG,2A,1`, /State counselling with categories of its own is not in this release/],
     ['90,AI,"Amber College, Bihar",BDS,GN,GN,1', /only NEET-PG can be loaded/],
-  ])('names what is not of MCC\'s NEET-PG counselling (%#)', async (row, cause) => {
+  ])("names what is not of MCC's NEET-PG counselling (%#)", async (row, cause) => {
     await expect((await emptyOffice()).load(list(row), { year: 2024 })).rejects.toThrow(cause);
   });
 });
@@ -305,7 +336,9 @@ describe('a list of allotments', () => {
 it('reads a list of students by e-mail, by ID or by both', async () => {
   const read = (content: string) => readListedStudents(openFolder().write('list.csv', content));
   expect(await read('Roll No\n007\n')).toMatchObject([{ enrollmentId: '007', line: 2 }]);
-  expect(await read('Name;Email ID;Roll No\nOne;One@example.com;\n')).toMatchObject([{ email: 'one@example.com', enrollmentId: undefined }]);
+  expect(await read('Name;Email ID;Roll No\nOne;One@example.com;\n')).toMatchObject([
+    { email: 'one@example.com', enrollmentId: undefined },
+  ]);
   await expect(read('name,email\nOne,\n')).rejects.toThrow(/line 2: it has neither/);
 });
 

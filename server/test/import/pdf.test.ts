@@ -23,7 +23,8 @@ const AMBER = {
 };
 const BANYAN = {
   quota: 'PS',
-  institute: 'Banyan Institute of Medical Sciences, Hill Top Campus, Old Harbour Road, Kochi, Kerala, 682001',
+  institute:
+    'Banyan Institute of Medical Sciences, Hill Top Campus, Old Harbour Road, Kochi, Kerala, 682001',
   course: 'M.S. (OPHTHALMOLOGY)',
   category: 'BC PwD',
 };
@@ -67,22 +68,35 @@ function withCell(round: number, row: number, column: number, text: string) {
 }
 
 describe('a result PDF', () => {
-  it.each([1, 2, 3, 4])('of round %i gives the same seats wherever its pages end', async (round) => {
-    const keepers = round === 2 || round === 3 ? [{ rank: 250_000, seat: undefined }] : [];
-    const candidates = [...CANDIDATES, ...keepers];
-    for (const pageLines of [4, 5, 6, 7, 8, 40]) {
-      const { rows, notes } = await read(resultPdf(result(round, { pageLines, legend: LEGEND }, candidates)));
-      expect(rows).toMatchObject(
-        CANDIDATES.map(({ rank, seat }) => ({ rank, ...READ_AS.get(seat), year: 2024, round, course: expect.any(String) }))
-      );
-      expect(rows.map(({ course }) => course.replaceAll(' ', ''))).toEqual(
-        CANDIDATES.map(({ seat }) => seat.course.replaceAll(' ', ''))
-      );
-      expect(notes).toEqual([
-        expect.stringContaining(`round ${round} of 2024: ${candidates.length} rows read, 4 with a new seat`),
-      ]);
+  it.each([1, 2, 3, 4])(
+    'of round %i gives the same seats wherever its pages end',
+    async (round) => {
+      const keepers = round === 2 || round === 3 ? [{ rank: 250_000, seat: undefined }] : [];
+      const candidates = [...CANDIDATES, ...keepers];
+      for (const pageLines of [4, 5, 6, 7, 8, 40]) {
+        const { rows, notes } = await read(
+          resultPdf(result(round, { pageLines, legend: LEGEND }, candidates))
+        );
+        expect(rows).toMatchObject(
+          CANDIDATES.map(({ rank, seat }) => ({
+            rank,
+            ...READ_AS.get(seat),
+            year: 2024,
+            round,
+            course: expect.any(String),
+          }))
+        );
+        expect(rows.map(({ course }) => course.replaceAll(' ', ''))).toEqual(
+          CANDIDATES.map(({ seat }) => seat.course.replaceAll(' ', ''))
+        );
+        expect(notes).toEqual([
+          expect.stringContaining(
+            `round ${round} of 2024: ${candidates.length} rows read, 4 with a new seat`
+          ),
+        ]);
+      }
     }
-  });
+  );
 
   it('joins a word that its cell cuts', async () => {
     const { rows } = await read(resultPdf(result(1)));
@@ -90,7 +104,9 @@ describe('a result PDF', () => {
   });
 
   it('gives any ranks whole, also without serial numbers', async () => {
-    const ranks = fc.uniqueArray(fc.noBias(fc.integer({ min: 1, max: MAX_RANK })), { minLength: 1 });
+    const ranks = fc.uniqueArray(fc.noBias(fc.integer({ min: 1, max: MAX_RANK })), {
+      minLength: 1,
+    });
     await fc.assert(
       fc.asyncProperty(ranks, fc.integer({ min: 4, max: 12 }), async (unsorted, pageLines) => {
         const sorted = unsorted.toSorted((a, b) => a - b);
@@ -105,48 +121,104 @@ describe('a result PDF', () => {
   it("reads a new quota's code by the legend, once the quota is declared", async () => {
     const candidates = [{ rank: 1, seat: { ...AMBER, quota: 'ZZ' } }];
     const bytes = await resultPdf(result(3, { legend: [['ZZ', 'Amber Staff Quota']] }, candidates));
-    await expect(read(bytes)).rejects.toThrow(/page 2, column quota: "Amber Staff Quota" is not a known quota/);
+    await expect(read(bytes)).rejects.toThrow(
+      /page 2, column quota: "Amber Staff Quota" is not a known quota/
+    );
     expect((await read(bytes, {}, ['Amber Staff'])).rows).toMatchObject([{ quota: 'Amber Staff' }]);
   });
 
   it('takes from the options only what it does not say', async () => {
     const untitled = (round: number) => resultPdf(result(round, { title: 'Seats Allotment' }));
-    await expect(read(untitled(1))).rejects.toThrow(/does not say its year or round. Add --year and --round/);
-    expect((await read(untitled(1), { year: 2023, round: 5 })).rows[0]).toMatchObject({ year: 2023, round: 5 });
-    expect((await read(untitled(2), { year: 2023 })).rows[0]).toMatchObject({ year: 2023, round: 2 });
-    await expect(read(untitled(2), { year: 2023, round: 1 })).rejects.toThrow(/of round 2, but --round says 1/);
-    await expect(read(resultPdf(result(4)), { year: 2025 })).rejects.toThrow(/of year 2024, but --year says 2025/);
+    await expect(read(untitled(1))).rejects.toThrow(
+      /does not say its year or round. Add --year and --round/
+    );
+    expect((await read(untitled(1), { year: 2023, round: 5 })).rows[0]).toMatchObject({
+      year: 2023,
+      round: 5,
+    });
+    expect((await read(untitled(2), { year: 2023 })).rows[0]).toMatchObject({
+      year: 2023,
+      round: 2,
+    });
+    await expect(read(untitled(2), { year: 2023, round: 1 })).rejects.toThrow(
+      /of round 2, but --round says 1/
+    );
+    await expect(read(resultPdf(result(4)), { year: 2025 })).rejects.toThrow(
+      /of year 2024, but --year says 2025/
+    );
   });
 
   it.each([
     ['a scan', () => pdfOf(addScan), /it is a scan/],
-    ['a scanned page', () => resultPdf(result(3, { pageLines: 8, betweenPages: addScan })), /page 2 is a scan/],
-    ['a blank page', () => resultPdf(result(3, { pageLines: 8, betweenPages: (it) => it.addPage() })), /page 2 is blank or damaged/],
+    [
+      'a scanned page',
+      () => resultPdf(result(3, { pageLines: 8, betweenPages: addScan })),
+      /page 2 is a scan/,
+    ],
+    [
+      'a blank page',
+      () => resultPdf(result(3, { pageLines: 8, betweenPages: (it) => it.addPage() })),
+      /page 2 is blank or damaged/,
+    ],
     [
       'a page without rules',
-      () => resultPdf(result(3, { pageLines: 8, betweenPages: (it) => it.addPage().text('9 AI Amber', 0, 0) })),
+      () =>
+        resultPdf(
+          result(3, { pageLines: 8, betweenPages: (it) => it.addPage().text('9 AI Amber', 0, 0) })
+        ),
       /page 2 has no rows that can be read/,
     ],
     ['a cut-off download', async () => (await resultPdf(result(1))).subarray(0, -300), /cut off/],
     ['a web page', () => '<html>Not found</html>', /not a PDF/],
     ['a damaged file', () => '%PDF-1.4\nnothing\n%%EOF', /this PDF is damaged/],
-    ['a locked file', () => resultPdf(result(1), { userPassword: 'invented' }), /locked with a password/],
+    [
+      'a locked file',
+      () => resultPdf(result(1), { userPassword: 'invented' }),
+      /locked with a password/,
+    ],
     [
       'an unknown layout',
       () => resultPdf(result(1, { editHeadings: (headings) => headings.with(5, 'Marks') })),
       /layout is not one of MCC's/,
     ],
-    ['a dental title', () => resultPdf(result(1, { title: 'NEET-MDS Seats Allotment -2024 Round 1' })), /another exam.*MDS/],
+    [
+      'a dental title',
+      () => resultPdf(result(1, { title: 'NEET-MDS Seats Allotment -2024 Round 1' })),
+      /another exam.*MDS/,
+    ],
     ['an MBBS seat', () => withCell(4, 0, 4, 'MBBS'), /another exam \("MBBS"\)/],
-    ['a missing row', () => resultPdf({ ...result(2), rows: result(2).rows.toSpliced(1, 1) }), /row "3" where row 2 is due/],
-    ['a missing start', () => resultPdf({ ...result(1), rows: result(1).rows.slice(1) }), /row "2" where row 1 is due/],
+    [
+      'a missing row',
+      () => resultPdf({ ...result(2), rows: result(2).rows.toSpliced(1, 1) }),
+      /row "3" where row 2 is due/,
+    ],
+    [
+      'a missing start',
+      () => resultPdf({ ...result(1), rows: result(1).rows.slice(1) }),
+      /row "2" where row 1 is due/,
+    ],
     ['a row without a rank', () => withCell(3, 1, 0, ''), /lacks its rank/],
-    ['a seat that its remark denies', () => withCell(2, 0, 12, 'Not Allotted'), /rank 7 has a new seat, but the remark "Not Allotted"/],
-    ['a title of another round', () => resultPdf(result(3, { title: titleOf(2) })), /title says round 2, but its columns are of round 3/],
-    ['two rounds in one', () => pdfOf((it) => [1, 4].forEach((round) => drawResult(it, result(round)))), /more than one round/],
+    [
+      'a seat that its remark denies',
+      () => withCell(2, 0, 12, 'Not Allotted'),
+      /rank 7 has a new seat, but the remark "Not Allotted"/,
+    ],
+    [
+      'a title of another round',
+      () => resultPdf(result(3, { title: titleOf(2) })),
+      /title says round 2, but its columns are of round 3/,
+    ],
+    [
+      'two rounds in one',
+      () => pdfOf((it) => [1, 4].forEach((round) => drawResult(it, result(round)))),
+      /more than one round/,
+    ],
     [
       'too many pages',
-      () => pdfOf((it) => Array.from({ length: MAX_PDF_PAGES + 1 }, () => it.addPage()), { compress: false }),
+      () =>
+        pdfOf((it) => Array.from({ length: MAX_PDF_PAGES + 1 }, () => it.addPage()), {
+          compress: false,
+        }),
       /12,001 pages, and a PDF may have 12,000/,
     ],
   ])('is refused for %s', async (_, make, cause) => {
@@ -191,7 +263,12 @@ describeOnBothDatabases('importing result PDFs', (kind) => {
     expect(await office.colleges()).toEqual([]);
 
     await office.loadPaths(paths.slice(1));
-    const cutoffs = await office.db.selectFrom('cutoffs').selectAll().orderBy('round').orderBy('closingRank').execute();
+    const cutoffs = await office.db
+      .selectFrom('cutoffs')
+      .selectAll()
+      .orderBy('round')
+      .orderBy('closingRank')
+      .execute();
     expect(cutoffs).toMatchObject(
       [2, 3, 4].flatMap((round) => [
         { round, quota: 'All India', category: 'Open', closingRank: 123_456 },

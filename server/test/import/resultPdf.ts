@@ -40,7 +40,12 @@ export function rowsOf(round: number, candidates) {
 }
 
 export function pdfOf(draw: (document) => void, options = {}): Promise<Buffer> {
-  const document = new PDFDocument({ size: [HEIGHT, WIDTH], margin: 0, autoFirstPage: false, ...options });
+  const document = new PDFDocument({
+    size: [HEIGHT, WIDTH],
+    margin: 0,
+    autoFirstPage: false,
+    ...options,
+  });
   document.on('pageAdded', () => {
     document.page.dictionary.data.Rotate = 90;
     document.transform(0, -1, 1, 0, 0, WIDTH);
@@ -52,7 +57,8 @@ export function pdfOf(draw: (document) => void, options = {}): Promise<Buffer> {
 
 /** Breaks at spaces, and cuts a word that is wider than its cell. */
 function wrap(document, text: string, width: number): string[] {
-  const fits = (line: string) => document.widthOfString(line, { features: [] }) <= width - 2 * PADDING;
+  const fits = (line: string) =>
+    document.widthOfString(line, { features: [] }) <= width - 2 * PADDING;
   const lines = [''];
   for (const word of text.split(' ')) {
     const longer = `${lines.at(-1)} ${word}`.trim();
@@ -86,7 +92,8 @@ export function drawResult(document, result: Result) {
   const widths = columnsOf(round).map(([, width]) => width);
   const whole = widths.reduce((sum, width) => sum + width);
   let used = 0;
-  const write = (text: string, x: number, y: number) => document.text(text, x, y, { lineBreak: false });
+  const write = (text: string, x: number, y: number) =>
+    document.text(text, x, y, { lineBreak: false });
 
   function advertise() {
     document.fontSize(14);
@@ -112,7 +119,9 @@ export function drawResult(document, result: Result) {
       let left = 0;
       for (const [at, lines] of rest.entries()) {
         document.rect(left, used * 10, cellWidths[at], height * 10).stroke();
-        lines.slice(0, height).forEach((line, row) => write(line, left + PADDING, (used + row) * 10 + 1));
+        lines
+          .slice(0, height)
+          .forEach((line, row) => write(line, left + PADDING, (used + row) * 10 + 1));
         left += cellWidths[at];
       }
       used += height;
@@ -128,11 +137,15 @@ export function drawResult(document, result: Result) {
   drawRow([title], [whole]);
   if (round === 2 || round === 3) {
     const rounds = Array.from({ length: round }, (_, at) => `Round ${at + 1}`);
-    drawRow(rounds, rounds.map(() => whole / round));
+    drawRow(
+      rounds,
+      rounds.map(() => whole / round)
+    );
   }
   drawRow(editHeadings(columnsOf(round).map(([heading]) => heading)), widths);
   for (const cells of rows) drawRow(cells, widths);
   advertise();
 }
 
-export const resultPdf = (result: Result, options?) => pdfOf((document) => drawResult(document, result), options);
+export const resultPdf = (result: Result, options?) =>
+  pdfOf((document) => drawResult(document, result), options);

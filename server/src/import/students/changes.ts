@@ -92,7 +92,9 @@ export async function findChanges(
   const byEmail = new Map(stored.map((student) => [student.email, student]));
 
   const newcomers = rows.filter(({ email }) => !byEmail.has(email));
-  const unasked = options.entitlements ? [] : newcomers.filter((row) => !Object.hasOwn(row, 'entitlements'));
+  const unasked = options.entitlements
+    ? []
+    : newcomers.filter((row) => !Object.hasOwn(row, 'entitlements'));
   for (const source of new Set(unasked.map((row) => row.source))) {
     problems.inFile(
       source,
