@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
+import type { EventEmitter } from 'node:events';
 import { availableParallelism } from 'node:os';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import pLimit from 'p-limit';
 
@@ -17,12 +19,35 @@ const CHECKS_AT_ONCE = Math.min(availableParallelism() + 1, 3);
 /** Phones come back spread out, and before the queue has run empty. */
 const busy = () => new Refusal('busy', { retryAfterMs: randomInt(2000, MAX_WAIT_MS) });
 
+/** So that a flood of connections slows signing in, and does not stop it. */
+const MAX_TURNS_FOR_CONNECTIONS = 100;
+
+/**
+ * Node accepts one new connection in each turn of its event loop. Were those turns spent on signing
+ * in, a class would wait unseen in the system's backlog until its phones gave up. Gives a function
+ * that resolves once no more connections arrive.
+ */
+function watchConnections(server: EventEmitter) {
+  let accepted = 0;
+  server.on('connection', () => accepted++);
+  return async () => {
+    for (let turns = 0; turns < MAX_TURNS_FOR_CONNECTIONS; turns++) {
+      const before = accepted;
+      // The first may only end the present turn.
+      await nextTurn();
+      await nextTurn();
+      if (accepted === before) return;
+    }
+  };
+}
+
 /**
  * Hashing is slow by design, so the requests that need it take turns. One that would wait too long
  * is told at once to come back, and one whose phone has hung up is dropped. Neither has touched the
  * database, so neither counts as a guess.
  */
-export function createPasswordQueue() {
+export function createPasswordQueue(server: EventEmitter) {
+  const letConnectionsIn = watchConnections(server);
   const inTurn = pLimit(CHECKS_AT_ONCE);
   let averageCheckMs = 50;
 
@@ -30,8 +55,9 @@ export function createPasswordQueue() {
     if ((inTurn.pendingCount * averageCheckMs) / CHECKS_AT_ONCE > MAX_WAIT_MS) throw busy();
     const arrivedAt = performance.now();
     return inTurn(async () => {
+      if (connection.destroyed || performance.now() - arrivedAt > MAX_WAIT_MS) throw busy();
+      await letConnectionsIn();
       const startedAt = performance.now();
-      if (connection.destroyed || startedAt - arrivedAt > MAX_WAIT_MS) throw busy();
       try {
         return await check();
       } finally {

@@ -9,7 +9,7 @@ import { deleteExpired, renewSession, signIn, signOut } from './sessions';
 
 export const authRoutes: Routes = (app, services, done) => {
   const { db, now } = services;
-  const inTurn = createPasswordQueue();
+  const inTurn = createPasswordQueue(app.server);
   repeat(app, { name: 'deleting expired tokens', everyMs: 3_600_000 }, () =>
     deleteExpired(services).then(() => false)
   );

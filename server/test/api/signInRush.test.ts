@@ -1,6 +1,6 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { request } from 'node:http';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
 import { hash } from '@node-rs/argon2';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -74,9 +74,9 @@ test('a sign-in whose phone has hung up is not checked, and is no guess', async 
 });
 
 test('on a slow machine no check starts late, and the queue learns to refuse at once', async () => {
-  vi.useFakeTimers();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'performance'] });
   onTestFinished(() => void vi.useRealTimers());
-  const inTurn = createPasswordQueue();
+  const inTurn = createPasswordQueue(new EventEmitter());
   async function rush() {
     const began = performance.now();
     const waited = () => performance.now() - began;
@@ -84,7 +84,12 @@ test('on a slow machine no check starts late, and the queue learns to refuse at 
     const outcomes = times(1000, () =>
       inTurn(CONNECTED, check).catch(() => ({ refusal: waited() }))
     );
-    await vi.runAllTimersAsync();
+    let isOver = false;
+    void outcomes.then(() => (isOver = true));
+    while (!isOver) {
+      for (let turn = 0; turn < 4; turn++) await nextTurn();
+      vi.advanceTimersToNextTimer();
+    }
     return outcomes;
   }
 
@@ -92,4 +97,20 @@ test('on a slow machine no check starts late, and the queue learns to refuse at 
   expect(Math.max(...starts)).toBe(MAX_WAIT_MS);
   const refusals = (await rush()).flatMap(({ refusal }) => refusal ?? []);
   expect(refusals.filter((ms) => ms === 0).length).toBeGreaterThan(900);
+});
+
+test('checks wait while connections arrive, but not for ever', async () => {
+  const server = new EventEmitter();
+  const inTurn = createPasswordQueue(server);
+  async function acceptedBeforeCheck(connections) {
+    let accepted = 0;
+    const checked = inTurn(CONNECTED, async () => accepted);
+    for (; accepted < connections; accepted++) {
+      await nextTurn();
+      server.emit('connection');
+    }
+    return checked;
+  }
+  expect(await acceptedBeforeCheck(50)).toBe(50);
+  expect(await acceptedBeforeCheck(1000)).toBeLessThan(1000);
 });
