@@ -49,6 +49,7 @@ describeInBrowser('the result', ({ site, newPhone }) => {
 
     server.releaseScoring();
     await phone.see(AIM);
+    await phone.see('DM or DrNB in Neonatology');
     const rankings = phone.page.getByRole('list', { name: 'Specialty rankings' });
     expect(await rankings.getByRole('listitem').count()).toBe(30);
     expect(await rankings.getByRole('listitem').first().innerText()).toMatch(/^1\s+Paediatrics/);

@@ -36,6 +36,7 @@ export function RankForm({ onDone }: { onDone: () => void }) {
         autoComplete="off"
       />
       <ChoiceField
+        fill
         label="Category"
         options={CATEGORY_OPTIONS}
         value={form.values.category}

@@ -14,7 +14,7 @@ export const STYLE = `
 .columns table { flex: 1; width: 50%; table-layout: fixed; }
 .leading th, .leading .score { font-weight: bold; }
 .rank { width: 17pt; color: ${quiet}; }
-.bar { width: 110pt; }
+.rankings th { width: 175pt; }
 .bar div { border-top: 5pt solid ${outline}; }
 .leading .bar div { border-color: ${primary}; }
 .score { width: 22pt; text-align: right; }
@@ -26,6 +26,6 @@ export const STYLE = `
 .ends { display: flex; justify-content: space-between; }
 .career { margin-bottom: 7pt; padding-top: 5pt; border-top: 1pt solid ${border}; break-inside: avoid; }
 .career h3 span { font-size: 9pt; font-weight: normal; }
-.career th { width: 105pt; font-weight: bold; }
+.career th { width: 120pt; padding-right: 6pt; font-weight: bold; }
 .career th, .career td { vertical-align: top; }
 `;
