@@ -15,7 +15,7 @@ const SEED = 7;
 const FAVOURITE = 'Paediatrics';
 const SITTING_BEGAN_MS_AGO = 2 * 3_600_000;
 
-/** Picks the point that a student would pick who leans, with some doubts, towards one specialty. */
+/** Answers like a student who prefers one specialty, with some random variation. */
 function leaningStudent({ specialties, dimensions }: QuestionSet, dice: Dice) {
   const ratingsOf = (name: string) => specialties.find((each) => each.name === name)?.ratings ?? [];
   const likes = ratingsOf(FAVOURITE);

@@ -24,7 +24,7 @@ export interface Fit {
 
 /** What the screen and the PDF both show. Seats change neither a score nor the order. */
 export function arrange(result: Result, seats?: ReadonlyMap<string, SeatsInReach>) {
-  const { specialtyRanks, explanation, guides } = result;
+  const { specialtyRanks, suggestions, caveats, explanation, guides } = result;
   const fits = specialtyRanks.map((ranked, index): Fit => ({
     ...ranked,
     reasons: explanation?.reasons[index] ?? [],
@@ -59,9 +59,9 @@ export function arrange(result: Result, seats?: ReadonlyMap<string, SeatsInReach
     preferences: [...(explanation?.preferences ?? [])].sort(
       (a, b) => (b.mean ?? 0) - (a.mean ?? 0)
     ),
-    // A result of release 1.0.0 has its caveats, reasons and advice only as one list of sentences.
-    caveats: explanation ? result.caveats : [],
-    advice: explanation?.advice ?? result.suggestions,
+    caveats,
+    // A result of release 1.0.0 has its reasons and advice only in `suggestions`, after the caveats.
+    advice: explanation?.advice ?? suggestions.slice(caveats.length),
   };
 }
 export type Arranged = ReturnType<typeof arrange>;

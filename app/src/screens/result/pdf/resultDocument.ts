@@ -33,7 +33,7 @@ function seatCount({ seats }: Fit): Markup | null {
   if (!seats) return null;
   const paid = paidLabel(seats);
   return html`<span class="${seats.within > 0 ? 'within' : 'quiet'}">${withinLabel(seats)}</span
-    >${paid && html` <span class="paid">· ${paid}</span>`}`;
+    >${paid && html` <span class="paid">${paid}</span>`}`;
 }
 
 function boxes(fits: Fit[], contentOf: (fit: Fit) => Markup): Markup {
