@@ -43,7 +43,7 @@ it('marks each course once it has a rank, and says why one has no mark', async (
     'MD Psychiatry':
       '3 seats | All India | 500 ranks short | Out of reach | 2023 | No allotment | 2024 | 500',
     'MD Pathology':
-      '4 seats | All India | Incomplete | 5,000 ranks to spare | Within | 2023 | 3,100 | Lacks round 3 | 2024 | 6,000',
+      '4 seats | All India | 5,000 ranks to spare | Within | 2023 | 3,100 | Lacks round 3 | 2024 | 6,000 | Incomplete',
     'MD Anatomy': '1 seat | No closing ranks on record',
     'MS Orthopaedics': '5 seats | NRI | Not in your quotas | 2023 | No data | 2024 | 50,000',
     'MS ENT': '2 seats | Armed Forces | Separate merit list | 2023 | No data | 2024 | 70,000',

@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 
 import { readColleges } from '~/data/directory/college';
-import { FILLER_WORDS, indexColleges } from '~/data/directory/collegeIndex';
-import { NO_FILTERS, filterColleges, searchColleges } from '~/data/directory/collegeSearch';
+import { indexColleges } from '~/data/directory/collegeIndex';
+import {
+  FILLER_WORDS,
+  NO_FILTERS,
+  filterColleges,
+  searchColleges,
+} from '~/data/directory/collegeSearch';
 import { matchesWords } from '~/data/directory/matchesWords';
 
 import { filledCache } from '../support/cache';

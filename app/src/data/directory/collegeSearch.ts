@@ -1,6 +1,6 @@
 import type { ManagementFilter } from '@mcg/core';
 
-import { FILLER_WORDS, type IndexedCollege, withoutFillers } from './collegeIndex';
+import type { IndexedCollege } from './collegeIndex';
 import { initialsPatterns } from './initials';
 import { foldText, wordPattern } from './matchesWords';
 import { usualSpelling } from './otherSpellings';
@@ -9,6 +9,7 @@ const MIN_SEARCH_LENGTH = 2;
 /** Two letters alone are part of too many names' initials to mean any of them. */
 const MIN_PARTIAL_INITIALS = 3;
 
+export const FILLER_WORDS = ['of', 'and', 'the', 'for', 'dr'];
 /** Candidates add these freely: "Govt Stanley Hospital" means "Stanley Medical College". */
 const GENERAL_WORDS =
   'government medical college hospital institute sciences research centre university'.split(' ');
@@ -33,22 +34,32 @@ function holdingAll(colleges: readonly IndexedCollege[], words: readonly string[
   const terms = words.map((word) => {
     const { whole, part } = (FILLER_WORDS.includes(word) ? null : initialsPatterns(word)) ?? {};
     const partCounts = words.length > 1 || word.length >= MIN_PARTIAL_INITIALS;
-    return { start: ` ${word}`, inName: wordPattern(word), whole, part: partCounts ? part : whole };
+    return {
+      word,
+      start: ` ${word}`,
+      inName: wordPattern(word),
+      whole,
+      part: partCounts ? part : whole,
+    };
   });
   const typed = new Set(words.map(usualSpelling));
-  const isTyped = (name: string[]) => name.length > 0 && name.every((word) => typed.has(word));
+  const isTyped = (name: string[]) =>
+    name.every((word) => typed.has(usualSpelling(word)) || FILLER_WORDS.includes(word));
 
   const exact: IndexedCollege[] = [];
   const partial: IndexedCollege[] = [];
   const others: IndexedCollege[] = [];
   for (const college of colleges) {
-    const { foldedName, otherWords, initials, fullNames } = college;
+    const { foldedName, letters, otherWords, initials, names } = college;
     const holdsAll = terms.every(
-      ({ start, inName, part }) =>
-        otherWords.includes(start) || inName.test(foldedName) || part?.test(initials)
+      ({ word, start, inName, part }) =>
+        // Most names lack the letters, which is far quicker to see than that the pattern fails.
+        (letters.includes(word) && inName.test(foldedName)) ||
+        otherWords.includes(start) ||
+        part?.test(initials)
     );
     if (!holdsAll) continue;
-    if (fullNames.some(isTyped) || terms.some(({ whole }) => whole?.test(initials))) {
+    if (names.some(isTyped) || terms.some(({ whole }) => whole?.test(initials))) {
       exact.push(college);
     } else if (terms.some(({ part }) => part?.test(initials))) partial.push(college);
     else others.push(college);
@@ -68,8 +79,8 @@ export function searchColleges(
     .split(' ');
   const found = holdingAll(colleges, typed);
   if (found.length > 0) return found;
-  const telling = withoutFillers(typed).filter(
-    (word) => !GENERAL_WORDS.includes(usualSpelling(word))
+  const telling = typed.filter(
+    (word) => !FILLER_WORDS.includes(word) && !GENERAL_WORDS.includes(usualSpelling(word))
   );
   return telling.length > 0 && telling.length < typed.length ? holdingAll(colleges, telling) : [];
 }

@@ -1,26 +1,31 @@
 /** People leave these out of initials as often as not: BJMC is "B.J. Government Medical College". */
 const OPTIONAL_WORDS =
-  /^(of|and|the|for|to|dr|sh?r(i|ee)|smt|pt|pandit|late|lal|sir|government|govt|memorial)$/i;
-const ACRONYM = /^[A-Z]{2,6}$/;
+  'of and the for to i dr sri shri sree shree smt pt pandit late lal sir government govt memorial';
 
-/** `mixedCase` is false for a name typed all in one case, where case tells nothing. */
-function initialsOfWord(word: string, mixedCase: boolean): string {
-  const first = word.charAt(0);
-  if (OPTIONAL_WORDS.test(word) || (mixedCase && /^[a-z]$/.test(word))) return first.toLowerCase();
-  if (mixedCase && ACRONYM.test(word)) return first + word.slice(1).toLowerCase();
-  if (/^postgraduate$/i.test(word)) return 'Pg';
+const KNOWN_WORDS = new Map([
+  ...OPTIONAL_WORDS.split(' ').map((word) => [word, word.charAt(0)] as const),
+  ['postgraduate', 'Pg'],
   // A medical college has a hospital, and its initials often say so: PMCH.
-  return /^college$/i.test(word) ? 'Ch' : first.toUpperCase();
+  ['college', 'Ch'],
+  [',', ','],
+  ['(', ','],
+]);
+
+const LONGEST_ACRONYM = 6;
+
+function initialsOfWord(word: string, mayBeAcronym: boolean): string {
+  const isAcronym = mayBeAcronym && word.length <= LONGEST_ACRONYM && !/[a-z]/.test(word);
+  return KNOWN_WORDS.get(word.toLowerCase()) ?? (isAcronym ? word : word.charAt(0).toUpperCase());
 }
 
 /**
  * A name's initials, in lower case where they may be left out, and with the name's commas:
- * "Institute of Medical Sciences, BHU" gives `IoMS,Bhu`.
+ * "Institute of Medical Sciences, BHU" gives `IoMS,BHU`.
  */
 export function initialsOf(name: string): string {
-  const mixedCase = /[a-z]/.test(name) && /[A-Z]/.test(name);
-  const words = name.replace(/['’`]/g, '').match(/[a-z]+|[,(]/gi) ?? [];
-  return words.map((word) => (/^[,(]/.test(word) ? ',' : initialsOfWord(word, mixedCase))).join('');
+  const hasSmallLetters = /[a-z]/.test(name);
+  const words = name.match(/[a-z][a-z'’`]*|[,(]/gi) ?? [];
+  return words.map((word) => initialsOfWord(word, hasSmallLetters)).join('');
 }
 
 /** Tests of `initialsOf` a name: `whole` from one comma or end to another, and `part` anywhere. */

@@ -25,7 +25,10 @@ const SPELLINGS = new Map(
   })
 );
 
-/** Every spelling of a folded word, the usual one first. */
-export const spellingsOf = (word: string): readonly string[] => SPELLINGS.get(word) ?? [word];
+/** Every spelling of a folded word that has several, each after a space. */
+export function otherSpellings(word: string): string {
+  const spellings = SPELLINGS.get(word);
+  return spellings ? ` ${spellings.join(' ')}` : '';
+}
 
 export const usualSpelling = (word: string): string => SPELLINGS.get(word)?.[0] ?? word;

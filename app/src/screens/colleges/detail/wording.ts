@@ -137,7 +137,7 @@ export function earliestRoundSentence(round: number | null, { missingRounds }: S
 }
 
 export const missingRoundsSentence = ({ year, missingRounds }: SeatYear): string =>
-  `Incomplete: our data for this course in ${year} lacks ${roundsLabel(missingRounds)} at every college. More ranks may have got this seat than it shows.`;
+  `Incomplete: our data for this course in ${year} lacks ${roundsLabel(missingRounds)} at every college. The seat may have closed at a later rank.`;
 
 /** Which colleges a seat is ranked among. */
 export const peersLabel = (quota: string, entry: SeatYear): string =>

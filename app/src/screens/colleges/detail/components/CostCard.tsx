@@ -32,7 +32,7 @@ export function CostCard({ costs, scope }: { costs: readonly Cost[]; scope: Cost
       ))}
       <Text size="tiny" color="quiet">
         {known.length > 0
-          ? `As declared by the college${sharedDate}. Confirm with it before you choose.`
+          ? `As declared by the college${sharedDate}. Ask it to confirm.`
           : 'Ask the college before you choose.'}
       </Text>
     </Card>

@@ -23,10 +23,10 @@ export function CourseGroup({ title, page, courses, lead, onOpen }: CourseGroupP
   return (
     <View style={styles.group}>
       <Row wrap style={styles.head}>
-        <Heading size="body" style={styles.title}>
+        <Heading size="body" maxScale={1.3} style={styles.title}>
           {title}
         </Heading>
-        <Text size="tiny" color="quiet">
+        <Text size="tiny" color="quiet" maxScale={1.3}>
           Closing rank by year
         </Text>
       </Row>

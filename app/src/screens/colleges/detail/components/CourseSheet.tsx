@@ -103,7 +103,7 @@ export function CourseSheet({
     <>
       <Sheet title={courseLabel(course)} onClose={onClose} tall={seat !== undefined}>
         <View style={styles.content}>
-          <Text size="small" color="quiet">
+          <Text size="small" color="quiet" maxScale={1.5}>
             {seatsLabel(course.seats)} · {page.college.name}
             {isMccCode(page.college.id) && ` · MCC code ${page.college.id}`}
           </Text>

@@ -27,9 +27,11 @@ export function ReachSummary({ page, year }: { page: CollegePage; year: number }
   useAnnouncement(`${lead} ${rest}`);
   return (
     <View aria-live="polite" style={[styles.summary, { borderColor: colors.border }]}>
-      <Text size="title" weight="bold" maxScale={1.5}>
-        {lead}
-        <Text maxScale={1.5}>{`\n${rest}`}</Text>
+      <Text maxScale={1.5}>
+        <Text size="title" weight="bold" maxScale={1.5}>
+          {lead}
+        </Text>
+        {`\n${rest}`}
       </Text>
       {!headlineSaysAll && (
         <View style={styles.bar}>
@@ -48,7 +50,9 @@ export function ReachSummary({ page, year }: { page: CollegePage; year: number }
               <View style={[styles.dot, { backgroundColor: colors[color] }]} />
               <Text size="small" color="quiet" style={styles.label}>
                 {count} {label}
-                {key === 'within' && tally.well > 0 && ` (${tally.well} well within)`}
+                {key === 'within' &&
+                  tally.well > 0 &&
+                  ` (${tally.well === count && count > 1 ? 'all' : tally.well} well within)`}
               </Text>
             </View>
           ))}

@@ -27,7 +27,6 @@ export function SeatFigures({ page, seat }: { page: CollegePage; seat: QuotaSeat
           {quotaLabel(seat.quota)}
         </Text>
         {accessLabel && <Tag label={accessLabel} />}
-        {seat.incomplete && <Tag label="Incomplete" tone="caution" />}
         {verdict && (
           <View style={[styles.line, styles.verdict]}>
             <Text size="tiny" color="quiet">
@@ -62,6 +61,11 @@ export function SeatFigures({ page, seat }: { page: CollegePage; seat: QuotaSeat
             </View>
           );
         })}
+        {seat.incomplete && (
+          <View style={styles.move}>
+            <Tag label="Incomplete" tone="caution" />
+          </View>
+        )}
         {move && moveLabel && (
           <View style={styles.move}>
             {history.length > 2 && (
