@@ -6,7 +6,7 @@ import { type PhoneOptions, createPhone, launchChromium } from './phone';
 /** The real server with the web build and these files imported, and a Chromium to open it in. */
 export async function startSite(paths: string[] = []) {
   const [server, browser] = await Promise.all([startTestServer({ webRoot }), launchChromium()]);
-  const load = (...files: string[]) => importPaths(server.db, files, { dataDir: server.dataDir });
+  const load = (...files: string[]) => importPaths(server.db, files);
   if (paths.length > 0) await load(...paths);
   return {
     server,

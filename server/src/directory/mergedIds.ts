@@ -4,6 +4,7 @@ import type { Tables } from '../database/tables';
 export function presentIdIn(merges: readonly Tables['mergedColleges'][]): (id: string) => string {
   const next = new Map(merges.map(({ formerId, collegeId }) => [formerId, collegeId]));
   return (id) => {
+    if (!next.has(id)) return id;
     const seen = new Set([id]);
     // Visits what is added on the way, and ends even if a restored file has made a circle.
     for (const former of seen) seen.add(next.get(former) ?? former);

@@ -8,65 +8,60 @@ export interface RowChange<Row> {
 
 /** A table in memory, which remembers what each row was before it was changed. */
 export class DraftTable<Row> {
-  private readonly rows = new Map<string, Row>();
-  private readonly originals = new Map<string, Row | undefined>();
+  private readonly rows = new Map<string, RowChange<Row>>();
 
   constructor(
     readonly layout: Layout<Row>,
     stored: Iterable<Row> = []
   ) {
-    for (const row of stored) this.rows.set(this.keyOf(row), row);
+    for (const row of stored) this.rows.set(this.keyOf(row), { before: row, after: row });
   }
 
   keyOf(row: Partial<Row>): string {
     return this.layout.key.map((column) => row[column]).join('\n');
   }
 
-  get(key: Partial<Row>): Row | undefined {
-    return this.rows.get(this.keyOf(key));
+  /** Making a key is most of a large import's work, so a caller that has it may pass it. */
+  get(row: Partial<Row>, key = this.keyOf(row)): Row | undefined {
+    return this.rows.get(key)?.after;
   }
 
-  all(): Row[] {
-    return [...this.rows.values()];
+  put(row: Row, key = this.keyOf(row)): void {
+    const entry = this.rows.get(key);
+    if (entry) entry.after = row;
+    else this.rows.set(key, { before: undefined, after: row });
+  }
+
+  delete(row: Partial<Row>): void {
+    const entry = this.rows.get(this.keyOf(row));
+    if (entry) entry.after = undefined;
+  }
+
+  all(fits: (row: Row, key: string) => boolean = () => true): Row[] {
+    const found: Row[] = [];
+    this.rows.forEach(({ after }, key) => after && fits(after, key) && found.push(after));
+    return found;
   }
 
   /** In the order of their keys, which is the same on both databases. */
   sorted(): Row[] {
-    return [...this.rows.keys()].sort().flatMap((key) => this.rows.get(key) ?? []);
-  }
-
-  put(row: Row): void {
-    const key = this.keyOf(row);
-    const present = this.rows.get(key);
-    if (this.areSame(present, row)) return;
-    if (!this.originals.has(key)) this.originals.set(key, present);
-    this.rows.set(key, row);
-  }
-
-  delete(row: Partial<Row>): void {
-    const key = this.keyOf(row);
-    if (!this.originals.has(key)) this.originals.set(key, this.rows.get(key));
-    this.rows.delete(key);
+    return [...this.rows.keys()].sort().flatMap((key) => this.rows.get(key)?.after ?? []);
   }
 
   /** Gives the rows that went. */
   deleteWhere(goes: (row: Row) => boolean): Row[] {
-    const gone = this.all().filter(goes);
+    const gone = this.all(goes);
     for (const row of gone) this.delete(row);
     return gone;
   }
 
-  /** In the order of their keys, which a database writes fastest. */
   changes(): RowChange<Row>[] {
-    return [...this.originals.keys()]
-      .sort()
-      .map((key) => ({ before: this.originals.get(key), after: this.rows.get(key) }))
-      .filter(({ before, after }) => !this.areSame(before, after));
+    return [...this.rows.values()].filter(({ before, after }) => !this.areSame(before, after));
   }
 
   areSame(one: Row | undefined, other: Row | undefined): boolean {
-    if (!one || !other) return one === other;
-    return this.layout.facts.every((fact) => one[fact] === other[fact]);
+    if (one === other) return true;
+    return !!one && !!other && this.layout.facts.every((fact) => one[fact] === other[fact]);
   }
 }
 

@@ -16,14 +16,18 @@ const MANAGEMENT_SIGNS: [Management, quotas: string[], name?: RegExp][] = [
   [
     'central',
     ['Delhi University', 'IP University', 'AMU', 'BHU', SEPARATE_MERIT_QUOTA],
-    /\b(esic?|employees'? state insurance|railways?|military|army|air force|naval|armed forces|command hospital)\b/i,
+    /\b(esic?|employees?'? state insurance|railways?|military|army|air force|naval|armed forces|command hospital)\b/i,
   ],
   [
     'government',
     ['All India'],
-    /\b(government|govt|gmers|municipal|autonomous state|(district|civil|sadar|area|taluka?|state general|sub[ -]?divisional|sub[ -]?division|head ?quarters?)( \w+)? hospital)\b/i,
+    /\b(government|govt|gmers|municipal|sdh|^general hospital|autonomous state|(district|civil|sadar|area|taluka?|state general|sub[ -]?divisional|sub[ -]?division|head ?quarters?)( \w+)? hospital)\b/i,
   ],
-  ['private', [], /\b(pvt|private)\b/i],
+  [
+    'private',
+    [],
+    /\b(pvt|private|apollo|fortis|max|medanta|aster|yashoda|medicover|wockhardt|hcg|rainbow|kauvery|sahyadri|(manipal|narayana|care) hospitals?|narayana (multi|super|hrud)\w+)\b/i,
+  ],
 ];
 
 function managementOf(name: string, quotas = new Set<string>()): Management | null {
@@ -65,7 +69,7 @@ function inferFacts(draft: Draft): Tables['inferredColleges'][] {
   const texts = textsOfColleges(draft);
   const mend = wordMenderFor([...texts.values()].flat().map(({ text }) => text));
   const quotas = setsBy(
-    draft.cutoffs.all(),
+    draft.cutoffs.all(({ collegeId }) => texts.has(collegeId)),
     ({ collegeId }) => collegeId,
     ({ quota }) => quota
   );

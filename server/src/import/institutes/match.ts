@@ -20,15 +20,15 @@ export function candidatesAmong<Known extends Institute>(
     runsOf(withoutCommonWords(name), address);
   const search = searchIn(known, runsOfInstitute);
   const byPin = groupBy(known, ({ pin }) => pin);
-  const byName = groupBy(known, ({ name, state }) => `${state} ${name}`);
+  const byName = groupBy(known, ({ name }) => name);
   return (institute) => {
     const { state, pin } = institute;
-    const found = search(runsOfInstitute(institute)).filter(
-      ({ item }) => item !== institute && (!state || !item.state || item.state === state)
-    );
+    const mayBeIt = (other: Known) =>
+      other !== institute && (!state || !other.state || other.state === state);
+    const found = search(runsOfInstitute(institute)).filter(({ item }) => mayBeIt(item));
     const scores = new Map(found.map(({ item, score }) => [item, score]));
     const atPin = pin ? (byPin.get(pin)?.slice(0, MAX_AT_ONE_PIN) ?? []) : [];
-    const namesakes = byName.get(`${state} ${institute.name}`)?.slice(0, CANDIDATES) ?? [];
+    const namesakes = byName.get(institute.name)?.filter(mayBeIt).slice(0, CANDIDATES) ?? [];
     const items = new Set([
       ...found.slice(0, CANDIDATES).map(({ item }) => item),
       ...atPin,
@@ -50,9 +50,12 @@ function haveOneName({ name: one }: Institute, { name: other }: Institute): bool
   return shorter.length >= 15 && isInsideWord && longer.slice(at + 1) === shorter.slice(at);
 }
 
-/** A name may gain its town, or move into "formerly known as". */
-const holdsName = (whole: Institute, { name }: Institute) =>
-  name.length >= 10 && whole.spelled.includes(name);
+/** A name may gain its town or "and Hospital", or stay on as "formerly known as". */
+function growsInto({ name }: Institute, other: Institute): boolean {
+  const town = spelledForComparing(other.town ?? '');
+  const isLonger = [town, 'hospital', `hospital${town}`].some((end) => other.name === name + end);
+  return isLonger || other.spelled.replace('knownas', '').includes(`formerly${name}`);
+}
 
 /** One address may give the town and another its district, so each must lack the other's. */
 function areInTwoTowns(one: Institute, other: Institute): boolean {
@@ -76,8 +79,7 @@ const differOnStreet = (one: Institute, other: Institute) =>
 export function isClearlySame(one: Institute, { item: other, score }: Scored<Institute>): boolean {
   if (differOnStreet(one, other)) return false;
   if (one.pin && one.pin === other.pin) {
-    const holds = holdsName(one, other) || holdsName(other, one);
-    return haveOneName(one, other) || (holds && agreeOnStreet(one, other) && score >= 0.5);
+    return haveOneName(one, other) || growsInto(one, other) || growsInto(other, one);
   }
   if (!haveOneName(one, other)) return false;
   const isSameText = one.spelled === other.spelled;
@@ -88,7 +90,7 @@ export function isClearlySame(one: Institute, { item: other, score }: Scored<Ins
     const inOneDistrict = one.pin.slice(0, 3) === other.pin.slice(0, 3);
     return inOneDistrict && (hasNoBranches || (score >= 0.8 && agreeOnStreet(one, other)));
   }
-  if (isSameText) return !isGeneric || one.town !== undefined;
+  if (isSameText) return !isGeneric || Boolean(one.town) || one.street.length >= MIN_TELLING_STREET;
   return score >= 0.6 && !areInTwoTowns(one, other);
 }
 

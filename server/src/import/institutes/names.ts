@@ -63,18 +63,20 @@ const tidied = (part = '') =>
     .replace(/\bgovt\b\.?/gi, ' Government ')
     .replace(/\bpvt\b\W*ltd\b|\bprivate limited\b/gi, '')
     .replace(/ & |(?<=\p{L}{4})&(?=\p{L}{3})/gu, ' and ')
-    .replace(/\( /g, '(')
+    .replace(/([(-]) (?=\p{L})/gu, '$1')
     .replace(/(?<=\p{L}\.)(?=\p{L}{3})/gu, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[\s.-]+|[\s.-]+$/g, '');
 
-const KIND_OF_PLACE = /hospital|college|institut|cent(re|er)|universit|clinic|school|home|care/i;
+const KIND_OF_PLACE =
+  /hospital|ims|college|institut|cent(re|er)|universit|clinic|school|home|care/i;
 
 /** What stands before the first comma, and the next part too where that alone names no place. */
 export function readableName(text: string): string {
   const [first = '', second = ''] = text.split(',').map(tidied);
   const isRepeated = spelledForComparing(second).includes(spelledForComparing(first));
-  const needsSecond = !KIND_OF_PLACE.test(first) && KIND_OF_PLACE.test(second) && !isRepeated;
+  const namesPlace = KIND_OF_PLACE.test(second) && !isRepeated && !/\d/.test(second);
+  const needsSecond = !KIND_OF_PLACE.test(first) && namesPlace;
   return inTitleCase(needsSecond ? `${first}, ${second}` : first || second || text.slice(0, 60));
 }
 
@@ -89,5 +91,5 @@ export function placeOf({ text, town, state }: Institute): string | undefined {
     !/\b(near|opp|road|office|officer|superintendent|principal)\b/i.test(part) &&
     !spelledForComparing(state ?? '').startsWith(spelledForComparing(part));
   const part = text.split(',').slice(1).map(tidied).find(isPlace);
-  return town ?? (part && inTitleCase(part));
+  return town ?? (part && inTitleCase(part.replace(new RegExp(` ${state}$`, 'i'), '')));
 }

@@ -54,7 +54,8 @@ export const presentTownName = (name: string, state: string): string =>
   townNamed(name, state)?.names[0] ?? name;
 
 /** A town before one of these words is where a road leads, or part of some other name. */
-const NOT_THE_PLACE = /^(road|rd|marg|highway|hwy|bypass|expressway|main|gate|university)$/i;
+const NOT_THE_PLACE =
+  /^(roads?|rd|marg|highway|hwy|bypass|expressway|main|gate|x|kalan|khurd|university)$/i;
 const MAX_WORDS_IN_A_TOWN = 3;
 
 function townsIn(text: string, state: string | undefined): Town[] {
@@ -64,7 +65,12 @@ function townsIn(text: string, state: string | undefined): Town[] {
     for (let count = MAX_WORDS_IN_A_TOWN; count > 0; count--) {
       const town = townNamed(words.slice(at, at + count).join(''), state);
       if (!town) continue;
-      if (!NOT_THE_PLACE.test(words[at + count] ?? '')) found.push(town);
+      // A road may be named for both its ends.
+      const [next = '', afterNext = ''] = words.slice(at + count);
+      const leadsOn =
+        /^(highway|hwy)$/i.test(afterNext) ||
+        (townNamed(next, state) && NOT_THE_PLACE.test(afterNext));
+      if (!NOT_THE_PLACE.test(next) && !leadsOn) found.push(town);
       at += count - 1;
       break;
     }
@@ -86,6 +92,8 @@ export function townOf(text: string, state: string | undefined, pin = ''): Town 
   const [name = '', ...parts] = text.replace(/jammu\W*(and)?\W*kashmir/gi, '').split(',');
   const address = parts.join(',').replaceAll(name.trim(), '');
   const isPublic = /\b(college|district|civil|government|govt|sciences)\b/i.test(name);
-  const places = [address.replace(DISTRICT, ''), isPublic ? name : '', address];
+  // A district's name is near enough, but not for one of its many hospitals of one name.
+  const isOneOfMany = /^\W*(area|general|taluk|sub)/i.test(name);
+  const places = [address.replace(DISTRICT, ''), isPublic ? name : '', isOneOfMany ? '' : address];
   return byPin ?? places.flatMap((place) => townsIn(place, state))[0];
 }

@@ -16,9 +16,12 @@ type Entry = Institute & { collegeId: string };
 
 /** With no list of institutes every college has a made-up id, so two of those must be more alike. */
 function likelihoodOf(entry: Entry, { item: other, score }: Scored<Entry>): number {
-  const sharesPin = entry.pin !== undefined && entry.pin === other.pin;
-  const likelihood = score + (sharesPin ? 0.25 : 0) + 0.25 * likeness(entry.name, other.name);
-  return likelihood >= (isMadeUpId(other.collegeId) ? 0.7 : 0.35) ? likelihood : 0;
+  const shares = (fact: 'pin' | 'town') =>
+    Number(entry[fact] !== undefined && entry[fact] === other[fact]);
+  const holdsName = Number(other.name.includes(entry.name) || entry.name.includes(other.name));
+  const names = (likeness(entry.name, other.name) + holdsName) / 2;
+  const likelihood = score + 0.2 * shares('pin') + 0.1 * shares('town') + 0.25 * names;
+  return likelihood >= (isMadeUpId(other.collegeId) ? 0.8 : 0.35) ? likelihood : 0;
 }
 
 /** The pairs of colleges that may be one, and that staff have not answered. */

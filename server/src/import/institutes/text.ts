@@ -93,7 +93,10 @@ export function parseInstitute({ id, key, text }: InstituteText): Institute {
   const lastPart = parts.at(-1)?.replaceAll(' ', '') ?? '';
   const pin = (lastPart.match(PIN) ?? text.match(PIN))?.at(-1)?.replace(' ', '');
   const states = parts.flatMap((part) => stateOf(part.replace(/\d/g, '')) ?? []);
-  const named = states.at(-1) ?? (pin && stateOfPin(pin));
+  const ofPin = pin && stateOfPin(pin);
+  // An address may still end in the state that its own was carved from.
+  const confirmsPin = ofPin && fold(text).includes(fold(ofPin));
+  const named = confirmsPin ? ofPin : (states.at(-1) ?? ofPin);
   const town = townOf(text, named, pin);
   const state = named ?? town?.state;
   const ending = new RegExp(`(${spelledForComparing(state ?? '')})?(nct)?(${pin ?? ''})?$`);

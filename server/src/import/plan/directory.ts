@@ -54,9 +54,14 @@ function checkReferences(
 
 /** Takes out the rows that name a merged college by its former id, and gives them the present one. */
 function takeFormer<Row extends OfSeat>(rows: Map<string, Row>, presentId: PresentId): Row[] {
-  const former = [...rows].filter(([, { collegeId }]) => presentId(collegeId) !== collegeId);
-  for (const [key] of former) rows.delete(key);
-  return former.map(([, row]) => ({ ...row, collegeId: presentId(row.collegeId) }));
+  const former: Row[] = [];
+  rows.forEach((row, key) => {
+    const collegeId = presentId(row.collegeId);
+    if (collegeId === row.collegeId) return;
+    rows.delete(key);
+    former.push({ ...row, collegeId });
+  });
+  return former;
 }
 
 function givenSeats(draft: Draft, inputs: Inputs, presentId: PresentId, problems: Problems) {

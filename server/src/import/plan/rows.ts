@@ -31,12 +31,16 @@ export function distinctIn<T extends ImportedTable, Row extends Place & Partial<
 }
 
 /** Adds or corrects a row. A fact that it does not give keeps its stored value, or is not known. */
-export function putGiven<Row extends object>(table: DraftTable<Row>, given: Partial<Row>) {
-  const before = table.get(given);
+export function putGiven<Row extends object>(
+  table: DraftTable<Row>,
+  given: Partial<Row>,
+  key?: string
+) {
+  const before = table.get(given, key);
   const unsaid = table.layout.facts.filter((fact) => given[fact] === undefined);
   const kept = unsaid.map((fact) => [fact, before?.[fact] ?? null]);
   const after = (unsaid.length > 0 ? { ...given, ...Object.fromEntries(kept) } : given) as Row;
-  table.put(after);
+  table.put(after, key);
   return { before, after };
 }
 
@@ -74,15 +78,17 @@ export function applyRows<T extends ImportedTable>(
   { listOf, replace, remove }: Lists<Tables[T]>
 ): Outcome {
   const table = tableOf(draft, name);
-  const rows = Array.from(given.values(), (row) => putGiven(table, row));
+  const rows = Array.from(given, ([key, row]) => putGiven(table, row, key));
   const lists = new Set(rows.map(({ after }) => listOf(after)));
-  const isLeftOut = (row: Tables[T]) => lists.has(listOf(row)) && !given.has(table.keyOf(row));
+  const isLeftOut = (row: Tables[T], key = table.keyOf(row)) =>
+    !given.has(key) && lists.has(listOf(row));
 
   const label: (row: Tables[T]) => string = LABELS[name];
   const describe = (row: Tables[T]) => () =>
     `${label(row)}: ${table.layout.facts.map((fact) => `${fact} ${String(row[fact] ?? '(blank)')}`).join(', ')}`;
-  const removed = replace ? (remove?.(isLeftOut) ?? table.deleteWhere(isLeftOut)) : [];
-  const kept = replace || lists.size === 0 ? [] : table.all().filter(isLeftOut);
+  const goes = (row: Tables[T]) => isLeftOut(row);
+  const removed = replace ? (remove?.(goes) ?? table.deleteWhere(goes)) : [];
+  const kept = table.all(isLeftOut);
   return {
     ...outcomeOf(draft, name, rows),
     removed: removed.map(describe),
