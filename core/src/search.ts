@@ -47,8 +47,19 @@ export const searchSchema = candidateSchema.extend({
 });
 export type Search = z.infer<typeof searchSchema>;
 
-export const ROW_FILTERS = ['all', 'well', 'within', 'near'] as const;
-export type RowFilter = (typeof ROW_FILTERS)[number];
+export const MAX_COLLEGE_SEARCH_LENGTH = 100;
+
+const SHOW = ['all', 'well', 'within', 'near', 'courses'] as const;
+export type RowFilter = Exclude<(typeof SHOW)[number], 'courses'>;
+
+/** Which of a search's matches are on the screen: `courses` shows their counts by course. */
+export const resultsViewSchema = z.object({
+  show: z.enum(SHOW, `Show must be one of ${SHOW.join(', ')}`).default('all'),
+  college: z.string().max(MAX_COLLEGE_SEARCH_LENGTH, 'The college search is too long').default(''),
+});
+export type ResultsView = z.infer<typeof resultsViewSchema>;
+
+export const shownSearchSchema = searchSchema.extend(resultsViewSchema.shape);
 
 const NAME_LENGTH = `Use 1 to ${MAX_SEARCH_NAME_LENGTH} characters`;
 
@@ -60,10 +71,14 @@ export const searchNameSchema = z.object({
     .pipe(plainTextSchema),
 });
 
-export const newSavedSearchSchema = searchSchema.extend(searchNameSchema.shape);
+export const newSavedSearchSchema = shownSearchSchema.extend({
+  ...searchNameSchema.shape,
+  /** Answers with the student's equal search if there is one, so that a repeat saves nothing. */
+  once: z.boolean().optional(),
+});
 export type NewSavedSearch = z.infer<typeof newSavedSearchSchema>;
 
-export const savedSearchSchema = searchSchema.extend({
+export const savedSearchSchema = shownSearchSchema.extend({
   id: z.string(),
   userId: z.string(),
   name: z.string(),

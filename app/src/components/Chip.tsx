@@ -72,6 +72,43 @@ export function ChipChoice<Value>(props: ChipChoiceProps<Value>) {
   );
 }
 
+/** A name for one or more values, such as a region's states. */
+export interface ValueSet<Value> {
+  label: string;
+  values: readonly Value[];
+}
+
+interface ChipChecksProps<Value> {
+  label: string;
+  options: readonly ValueSet<Value>[];
+  selected: readonly Value[];
+  onChange: (selected: Value[]) => void;
+  fill?: boolean;
+}
+
+/** Each chip selects all of its values, or takes them all off. */
+export function ChipChecks<Value>(props: ChipChecksProps<Value>) {
+  const { label, options, selected, onChange, fill } = props;
+  return (
+    <Row wrap role="group" aria-label={label} style={styles.tight}>
+      {options.map(({ label: name, values }) => {
+        const active = values.every((value) => selected.includes(value));
+        const others = selected.filter((value) => !values.includes(value));
+        return (
+          <Chip
+            key={name}
+            role="checkbox"
+            fill={fill}
+            label={name}
+            active={active}
+            onPress={() => onChange(active ? others : [...others, ...values])}
+          />
+        );
+      })}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import type { CachedDirectory } from '~/data/directory/directory';
 import { useDirectory, useDirectorySync, useDownloadProgress } from '~/data/directory/useDirectory';
 
 import { Card } from './Card';
+import { LiveText } from './LiveText';
 import { ProgressBar } from './ProgressBar';
 import { Heading, Text } from './Text';
 import { ErrorState, Skeleton } from './states';
@@ -20,9 +21,9 @@ function FirstDownload() {
         <Card>
           <Heading>Downloading college data</Heading>
           <ProgressBar label="Download" value={progress?.done ?? 0} total={progress?.total ?? 1} />
-          <Text aria-live="polite">
+          <LiveText>
             {progress ? `Closing ranks of ${progress.year}` : 'Colleges and courses'}
-          </Text>
+          </LiveText>
           <Text size="small" color="quiet">
             This happens once. Afterwards, colleges and estimates work without a connection.
           </Text>

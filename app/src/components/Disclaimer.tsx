@@ -4,7 +4,6 @@ import { useInstitute } from '~/data/account/useInstitute';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
-import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -26,27 +25,23 @@ export function Disclaimer() {
       onPress={() => void Linking.openURL(noticesUrl)}
       style={[styles.banner, { backgroundColor: colors.infoTint }]}
     >
-      <Text size="tiny" color="info" style={styles.text}>
+      <Text size="tiny" color="info">
         {WORDS[0]}
         <Text size="tiny" weight="bold" color="info" style={styles.link}>
           {WORDS[1]}
         </Text>
         {WORDS[2]}
       </Text>
-      <Icon name="external-link" size={16} color="info" />
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: metrics.gap,
-    paddingHorizontal: 12,
-    paddingVertical: metrics.gap,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: 6,
     borderRadius: metrics.cardRadius,
   },
-  text: { flex: 1 },
   link: { textDecorationLine: 'underline' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { matchesWords } from '~/data/directory/matchesWords';
 
 import { Button } from './Button';
+import { ChipChecks, type ValueSet } from './Chip';
 import { Notice } from './Notice';
 import { Option } from './Option';
 import { Row } from './Row';
@@ -26,6 +27,8 @@ export interface PickerOption<Value extends string> {
 interface PickerSheetProps<Value extends string> {
   title: string;
   options: readonly PickerOption<Value>[];
+  /** Offered above the options, to pick many at once. */
+  sets?: readonly ValueSet<Value>[];
   selected: readonly Value[];
   onChange: (selected: Value[]) => void;
   onClose: () => void;
@@ -35,7 +38,7 @@ interface PickerSheetProps<Value extends string> {
 
 /** Picks any number of options. Each tap takes effect at once. */
 export function PickerSheet<Value extends string>(props: PickerSheetProps<Value>) {
-  const { title, options, selected, onChange, onClose, limit } = props;
+  const { title, options, sets = [], selected, onChange, onClose, limit } = props;
   const [search, setSearch] = useState('');
   const [refused, setRefused] = useState(false);
   const searchable = options.length >= SEARCHABLE_FROM;
@@ -71,6 +74,14 @@ export function PickerSheet<Value extends string>(props: PickerSheetProps<Value>
         </>
       }
     >
+      {sets.length > 0 && search === '' && (
+        <ChipChecks
+          label="Pick many at once"
+          options={sets}
+          selected={selected}
+          onChange={change}
+        />
+      )}
       {shown.map(({ value, label, detail, group }, index) => {
         const checked = selected.includes(value);
         return (

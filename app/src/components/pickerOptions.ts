@@ -1,7 +1,14 @@
 import { BUILT_IN_QUOTAS, DEFAULT_QUOTAS, STUDENT_CATEGORIES } from '@mcg/core';
 
 import { estimableQuotas } from '~/data/directory/closingRanks';
-import { courseWords } from '~/data/directory/courses';
+import {
+  ALL_COURSES,
+  type CourseFilters,
+  chosenCourses,
+  courseWords,
+  groupLabel,
+  specialtiesOf,
+} from '~/data/directory/courses';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { byDegreeAndName, courseLabel, managementLabel, quotaLabel } from '~/data/directory/labels';
 
@@ -18,6 +25,36 @@ export const courseOptions = ({ courses }: CachedDirectory) =>
     keywords: courseWords(course),
     group: course.degree,
   }));
+
+export const specialtyOptions = ({ courses }: CachedDirectory) =>
+  specialtiesOf(courses).map(({ name, group, otherNames }) => ({
+    value: name,
+    label: name,
+    keywords: otherNames.join(' '),
+    group: groupLabel(group),
+  }));
+
+const DEGREE_DETAILS: Record<string, string> = {
+  MD: '3 years, at a medical college',
+  MS: '3 years, at a medical college',
+  'MD/MS': '3 years; awarded as MD or as MS',
+  DNB: 'National Board degree, mostly at a hospital',
+  Diploma: '2 years, at a medical college',
+  'DNB-Diploma': '2 years, under the National Board',
+};
+
+/** The degrees of the chosen specialties, and any that is chosen, so that it can be taken off. */
+export function degreeOptions(
+  { courses }: CachedDirectory,
+  { specialties, degrees }: CourseFilters
+) {
+  const offered = chosenCourses({ ...ALL_COURSES, specialties }, courses).sort(byDegreeAndName);
+  return [...new Set([...offered.map(({ degree }) => degree), ...degrees])].map((degree) => ({
+    value: degree,
+    label: degree,
+    detail: DEGREE_DETAILS[degree],
+  }));
+}
 
 export const CATEGORY_OPTIONS = STUDENT_CATEGORIES.map((value) => ({ value, label: value }));
 

@@ -63,7 +63,10 @@ export function useSavedSearchChanges() {
 
   return {
     save: (search: NewSavedSearch) =>
-      change(api.saveSearch(search), (items, saved) => [saved, ...without(items, saved.id)]),
+      change(api.saveSearch({ ...search, once: true }), (items, saved) => [
+        saved,
+        ...without(items, saved.id),
+      ]),
     rename: (id: string, name: string) =>
       change(api.renameSearch(id, name), (items, renamed) =>
         items.map((item) => (item.id === id ? renamed : item))

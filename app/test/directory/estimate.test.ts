@@ -28,6 +28,11 @@ function naiveEstimate(cutoffs, colleges, search) {
       cutoff.quota !== 'Armed Forces' &&
       (search.stray || cutoff.round <= 3) &&
       allows(search.courseCodes, cutoff.courseCode) &&
+      allows(search.degrees, cutoff.courseCode.slice(0, 2)) &&
+      allows(
+        search.specialties,
+        cutoff.courseCode === 'MS-SURGERY' ? 'General Surgery' : 'Paediatrics'
+      ) &&
       allows(search.states, state) &&
       allows(search.managements, management ?? 'unknown')
     );
@@ -87,8 +92,8 @@ const anySearch = fc.record({
   quotas: fc.subarray(QUOTAS, { minLength: 1 }),
   states: mostlyAll(['Kerala', 'Goa']),
   managements: mostlyAll(['government', 'private', 'unknown']),
-  specialties: fc.constant([]),
-  degrees: fc.constant([]),
+  specialties: mostlyAll(['Paediatrics', 'General Surgery']),
+  degrees: mostlyAll(['MD', 'MS']),
   courseCodes: mostlyAll(COURSES),
 });
 
@@ -114,7 +119,7 @@ it('lists, counts, marks and pages as a naive statement of the rule does', async
         seen.near += near.length;
       }
     }),
-    { seed: 4, numRuns: 60 }
+    { seed: 4, numRuns: 80 }
   );
   expect(Math.min(seen.within, seen.near)).toBeGreaterThan(30);
 });

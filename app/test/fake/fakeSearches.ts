@@ -30,7 +30,11 @@ export function createFakeSearches(userId: string, now: () => number) {
   return {
     all: () => searches,
     add(request: NewSavedSearch): SavedSearch {
-      const search = accept(newSavedSearchSchema, request);
+      const { once, ...search } = accept(newSavedSearchSchema, request);
+      const isEqual = (other: SavedSearch) =>
+        JSON.stringify(newSavedSearchSchema.parse(other)) === JSON.stringify(search);
+      const equal = once && searches.find(isEqual);
+      if (equal) return equal;
       if (searches.length >= MAX_SAVED_SEARCHES) throw new ApiError('limit_reached');
       const saved = {
         ...search,

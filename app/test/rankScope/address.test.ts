@@ -41,16 +41,29 @@ it('reads back every search that it writes', () => {
     quotas: fc.subarray(['DNB', ...directory.quotas], { minLength: 1 }),
     states: fc.subarray(directory.states),
     managements: fc.subarray(['private', 'unknown']),
-    specialties: fc.constant([]),
-    degrees: fc.constant([]),
+    specialties: fc.subarray(['A']),
+    degrees: fc.subarray(['MD']),
     courseCodes: fc.subarray(['MD-A']),
   });
   fc.assert(
     fc.property(anySearch, (search) => {
-      expect(readSearch(toParams(search), directory)).toEqual({ search });
+      expect(readSearch(toParams(search), directory)).toEqual({ search, leftOut: [] });
     }),
     { seed: 4 }
   );
+});
+
+it.each([
+  ['courses', 'MD-A,MD-B', { courseCodes: ['MD-A'] }],
+  ['specialties', 'Gone,A', { specialties: ['A'] }],
+  ['degrees', 'MD,MS', { degrees: ['MD'] }],
+  ['states', 'Goa,Atlantis', { states: ['Goa'] }],
+  ['quotas', 'Gone,DNB', { quotas: ['DNB'] }],
+])('keeps the other %s when staff have removed one, and says so', (key, list, search) => {
+  expect(readSearch({ rank: '5', [key]: list }, directory)).toMatchObject({
+    search,
+    leftOut: [expect.stringContaining('There is no')],
+  });
 });
 
 it('reads back any 2 to 4 seats, and no other number', () => {
@@ -75,7 +88,9 @@ it.each([
   [{ constructor: 'x' }, 'no setting “constructor”'],
   [{ pwd: 'yes' }, 'PwD must be true or false'],
   [{ stray: null }, 'Stray must be true or false'],
-  [{ courses: 'MD-A,MD-B' }, 'no course “MD-B”'],
+  [{ courses: 'MD-B' }, 'no course “MD-B”'],
+  [{ specialties: 'B' }, 'no specialty “B”'],
+  [{ degrees: 'MS' }, 'no degree “MS”'],
   [{ states: 'Atlantis' }, 'no college in “Atlantis”'],
   [{ states: ['Goa', 'Goa'] }, 'given once'],
   [{ managements: 'trust' }, 'no management “trust”'],

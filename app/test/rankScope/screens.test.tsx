@@ -74,7 +74,7 @@ it('refuses whatever is not a rank, with the range, and reads a grouped one whol
 it('closes the keyboard on Back, then the course filter, and stays on the form', async () => {
   await openAt('rank-scope');
   await tap('All courses', 'switch');
-  await tap('MD Paediatrics', 'checkbox');
+  await tap('Paediatrics', 'checkbox');
   const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
   jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
   pressBack();
@@ -89,7 +89,7 @@ it('lifts the course filter’s options and buttons above the keyboard', async (
   await openAt('rank-scope');
   await tap('All courses', 'switch');
   const lifted = overlayInFront().findByType(KeyboardAvoidingView);
-  expect(within(lifted).getByText('MD Paediatrics')).toBeVisible();
+  expect(within(lifted).getByText('Paediatrics')).toBeVisible();
   expect(within(lifted).getByText('Done')).toBeVisible();
 });
 

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { MAX_SAVED_SEARCHES, type NewSavedSearch, type SavedSearch, searchSchema } from '@mcg/core';
+import {
+  MAX_SAVED_SEARCHES,
+  type NewSavedSearch,
+  type SavedSearch,
+  shownSearchSchema,
+} from '@mcg/core';
 
 import type { Database, Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
@@ -12,7 +17,7 @@ interface OwnSearch {
 }
 
 const toSavedSearch = (row: Tables['savedSearches']): SavedSearch => ({
-  ...searchSchema.parse(JSON.parse(row.search)),
+  ...shownSearchSchema.parse(JSON.parse(row.search)),
   id: row.id,
   userId: row.studentId,
   name: row.name,
@@ -32,7 +37,7 @@ export async function listSearches(db: Database, studentId: string): Promise<Sav
 export function saveSearch(
   { db, now }: Services,
   studentId: string,
-  { name, ...search }: NewSavedSearch
+  { name, once, ...search }: NewSavedSearch
 ): Promise<SavedSearch> {
   return db.transaction().execute(async (trx) => {
     // Simultaneous saves take turns here, so each counts the others' rows.
@@ -44,14 +49,17 @@ export function saveSearch(
       .execute();
     const held = await trx
       .selectFrom('savedSearches')
-      .select('createdAt')
+      .selectAll()
       .where('studentId', '=', studentId)
       .execute();
+    const text = JSON.stringify(search);
+    const equal = once && held.find((row) => row.name === name && row.search === text);
+    if (equal) return toSavedSearch(equal);
     if (held.length >= MAX_SAVED_SEARCHES) throw new Refusal('limit_reached');
 
     // Two saves in one millisecond still list newest first.
     const createdAt = Math.max(now(), ...held.map((earlier) => earlier.createdAt + 1));
-    const row = { id: randomUUID(), studentId, name, search: JSON.stringify(search), createdAt };
+    const row = { id: randomUUID(), studentId, name, search: text, createdAt };
     await trx.insertInto('savedSearches').values(row).execute();
     return toSavedSearch(row);
   });

@@ -21,6 +21,10 @@ describeOnBothDatabases('saved searches', (database) => {
       states: ['Goa'],
       managements: ['unknown'],
       courseCodes: ['MD-A', 'MS-B'],
+      specialties: ['ENT'],
+      degrees: ['MS'],
+      show: 'well',
+      college: 'AIIMS',
     };
     const first = await student.post('/saved-searches', plain);
     const second = await student.post('/saved-searches', full);
@@ -50,6 +54,21 @@ describeOnBothDatabases('saved searches', (database) => {
     expect((await other.post('/saved-searches', plain)).status).toBe(201);
     await student.call('DELETE', `/saved-searches/${items[0].id}`);
     expect((await student.post('/saved-searches', plain)).status).toBe(201);
+  });
+
+  test('are stored once when a request with `once` is repeated, for each student apart', async () => {
+    const server = await startServer({ database });
+    const [student, other] = await times(2, () => signedIn(server));
+    const once = { ...plain, once: true };
+    const replies = await times(4, () => student.post('/saved-searches', once));
+    const { items } = (await student.get('/saved-searches')).body;
+
+    expect(replies.map(({ body }) => body)).toEqual(Array(4).fill(items[0]));
+    expect(items).toHaveLength(1);
+    await student.post('/saved-searches', { ...once, rank: 1 });
+    await student.post('/saved-searches', { ...once, name: 'Second try' });
+    expect((await student.get('/saved-searches')).body.items).toHaveLength(3);
+    expect((await other.post('/saved-searches', once)).body.userId).toBe(other.id);
   });
 
   test('refuse a bad rank with the range, and a bad name with its rule', async () => {

@@ -21,7 +21,10 @@ export interface ComparedSeat extends Seat {
   closings: SeatClosing[];
 }
 
-/** In the order asked for, without the seats of a college or course that the cache lacks. */
+/**
+ * In the order asked for, without the seats of a college or course that the cache lacks. A seat of
+ * a merged college follows it, and so two seats can become one.
+ */
 export async function readComparison(
   db: Database,
   candidate: Candidate,
@@ -43,8 +46,12 @@ export async function readComparison(
                        FROM ${closingRanks(counted, thisSeat)} AS seat)
         ) ORDER BY wanted.key) AS json
         FROM json_each(${JSON.stringify(seats)}) AS wanted
-        JOIN colleges ON colleges.id = wanted.value ->> 'collegeId'
+        JOIN colleges ON colleges.id = coalesce(
+          (SELECT college_id FROM merged_colleges WHERE old_id = wanted.value ->> 'collegeId'),
+          wanted.value ->> 'collegeId')
         JOIN courses ON code = wanted.value ->> 'courseCode'`
   );
-  return found ?? [];
+  const keyOf = ({ collegeId, courseCode, quota }: Seat) =>
+    [collegeId, courseCode, quota].join('\n');
+  return [...new Map(found?.map((seat) => [keyOf(seat), seat])).values()];
 }

@@ -75,3 +75,7 @@ export async function readDirectory(db: Database): Promise<CachedDirectory | nul
     }
   );
 }
+
+/** The year whose closing rank a row shows beside `year`'s: the latest other that is not partial. */
+export const yearBeside = (year: number, { years, partialYears }: CachedDirectory) =>
+  years.find((other) => other !== year && !partialYears.includes(other));

@@ -23,6 +23,17 @@ export const managementLabel = (management: ManagementFilter | null): string =>
 export const placeLabel = ({ city, state }: Pick<CollegeFacts, 'city' | 'state'>): string =>
   city === null || city === state ? state : `${city}, ${state}`;
 
+/** The place without what the college's name already ends in. Empty when that is all of it. */
+export function placeAfterName({
+  name,
+  city,
+  state,
+}: Pick<CollegeFacts, 'name' | 'city' | 'state'>) {
+  const isNew = (place: string | null) =>
+    place !== null && !name.toLowerCase().endsWith(` ${place.toLowerCase()}`);
+  return [...new Set([city, state])].filter(isNew).join(', ');
+}
+
 /** `MD Paediatrics`. A name alone is shared across degrees. */
 export const courseLabel = ({ degree, name }: Pick<Course, 'degree' | 'name'>): string =>
   `${degree} ${name}`;

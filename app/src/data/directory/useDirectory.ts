@@ -1,5 +1,5 @@
-import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect } from 'react';
 
 import { useStudent, useUser } from '~/data/account/useStudent';
 import { useServices } from '~/data/useServices';
@@ -9,6 +9,7 @@ import { readDirectory } from './directory';
 import type { DownloadProgress } from './download';
 
 const CACHE_KEY = 'directory';
+const OUTCOME_KEY = ['download', 'outcome'];
 const PROGRESS_KEY = ['download', 'progress'];
 
 /** The options of a query that reads the cache: it runs again only when the cache is replaced. */
@@ -27,7 +28,7 @@ function useDownloadOptions() {
   const { downloadDirectory } = useServices();
   const { api } = useStudent();
   return queryOptions({
-    queryKey: ['download', 'outcome'],
+    queryKey: OUTCOME_KEY,
     async queryFn({ client }) {
       async function readAgain() {
         // A first read that is still under way would otherwise be taken for the fresh one.
@@ -59,6 +60,15 @@ export function useDirectoryUpkeep(): void {
   useEffect(() => {
     if (enabled) return onNetworkLoss(() => void refetch({ cancelRefetch: false }));
   }, [enabled, refetch]);
+}
+
+/** Gives a function that checks for new data. Unlike `useDirectorySync`, it redraws nothing. */
+export function useDirectoryRefresh() {
+  const client = useQueryClient();
+  return useCallback(
+    () => client.refetchQueries({ queryKey: OUTCOME_KEY }, { cancelRefetch: false }),
+    [client]
+  );
 }
 
 /** How the last check for new data went. Using this makes no request; `refresh` makes one. */

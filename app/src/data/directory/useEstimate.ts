@@ -8,27 +8,36 @@ import {
 
 import type { Candidate, RowFilter, Search } from '@mcg/core';
 
-import type { Database } from '~/data/storage/Database';
 import { useServices } from '~/data/useServices';
 
 import type { Seat } from './closingRanks';
 import { readComparison } from './comparison';
 import { readCourseCounts } from './courseCounts';
+import { type CachedDirectory, yearBeside } from './directory';
 import { type Match, readEstimate } from './estimate';
 import type { WellFrom } from './marks';
 import type { Scope } from './matches';
 import { cacheQuery } from './useDirectory';
-import { findWiderSearches } from './widerSearches';
+import { findHiddenManagements, findWiderSearches } from './widerSearches';
 
-const FIRST_PAGE_ROWS = 20;
+/** More than the tallest phone shows at once. */
+const FIRST_PAGE_ROWS = 12;
 const LATER_PAGE_ROWS = 250;
 const rowsAfter = (row: Match | null) => (row ? LATER_PAGE_ROWS : FIRST_PAGE_ROWS);
 
-const estimateOptions = (db: Database, search: Search | undefined, show: RowFilter) =>
-  infiniteQueryOptions({
-    ...cacheQuery('estimate', search, show),
-    queryFn: search
-      ? ({ pageParam: after }) => readEstimate(db, search, { show, after, limit: rowsAfter(after) })
+interface Shown {
+  show: RowFilter;
+  wellFrom?: WellFrom;
+}
+
+function useEstimateOptions(scope: Scope | null, directory: CachedDirectory, shown: Shown) {
+  const { directoryDb } = useServices();
+  const request = { ...shown, otherYear: scope ? yearBeside(scope.year, directory) : undefined };
+  return infiniteQueryOptions({
+    ...cacheQuery('estimate', scope, request),
+    queryFn: scope
+      ? ({ pageParam: after }) =>
+          readEstimate(directoryDb, scope, { ...request, after, limit: rowsAfter(after) })
       : skipToken,
     initialPageParam: null as Match | null,
     getNextPageParam: ({ rows }, _, after) => rows[rowsAfter(after) - 1],
@@ -36,20 +45,19 @@ const estimateOptions = (db: Database, search: Search | undefined, show: RowFilt
     // A search is quick to run again, and its rows can be many.
     gcTime: 0,
   });
-
-/** A change of `show` keeps the rows until the next ones come, so mount this anew for each search. */
-export function useEstimate(search: Search, show: RowFilter) {
-  const { directoryDb } = useServices();
-  return useInfiniteQuery({
-    ...estimateOptions(directoryDb, search, show),
-    placeholderData: keepPreviousData,
-  });
 }
 
+/** The last rows stay until the next ones come, so mount this anew for each search. */
+export const useEstimate = (scope: Scope | null, directory: CachedDirectory, shown: Shown) =>
+  useInfiniteQuery({
+    ...useEstimateOptions(scope, directory, shown),
+    placeholderData: keepPreviousData,
+  });
+
 /** Reads a search's first rows while the student is still on the form, so the results open whole. */
-export function useEstimateAhead(search: Search | undefined): void {
-  const { directoryDb } = useServices();
-  useInfiniteQuery({ ...estimateOptions(directoryDb, search, 'all'), notifyOnChangeProps: [] });
+export function useEstimateAhead(search: Search | null, directory: CachedDirectory): void {
+  const options = useEstimateOptions(search, directory, { show: 'all' });
+  useInfiniteQuery({ ...options, notifyOnChangeProps: [] });
 }
 
 export function useCourseCounts(scope: Scope | null, wellFrom: WellFrom = null) {
@@ -65,6 +73,15 @@ export function useWiderSearches(search: Search, years: readonly number[]) {
   return useQuery({
     ...cacheQuery('wider', search, years),
     queryFn: () => findWiderSearches(directoryDb, search, years),
+  });
+}
+
+export function useHiddenManagements(scope: Scope) {
+  const { directoryDb } = useServices();
+  return useQuery({
+    ...cacheQuery('hidden', scope),
+    queryFn: () => findHiddenManagements(directoryDb, scope),
+    enabled: scope.managements.length > 0,
   });
 }
 

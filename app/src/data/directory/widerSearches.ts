@@ -3,7 +3,7 @@ import type { Search } from '@mcg/core';
 import type { Database } from '~/data/storage/Database';
 
 import { ALL_COURSES } from './courses';
-import { countMatches } from './matches';
+import { type Scope, countMatches } from './matches';
 
 interface WiderSearch {
   label: string;
@@ -35,4 +35,22 @@ export async function findWiderSearches(
   ]);
   if (oneChange.length > 0) return oneChange;
   return withMatches([['Clear filters', { states: [], managements: [], ...ALL_COURSES }]]);
+}
+
+/**
+ * The matches that a management filter hides although the student may well mean them: Central
+ * colleges are government ones too, and a management that is not known could be any.
+ */
+export async function findHiddenManagements(db: Database, scope: Scope) {
+  const { managements } = scope;
+  const likely = managements.includes('government')
+    ? (['central', 'unknown'] as const)
+    : (['unknown'] as const);
+  const counted = likely
+    .filter((management) => !managements.includes(management))
+    .map(async (management) => ({
+      management,
+      matches: await countMatches(db, { ...scope, managements: [management] }),
+    }));
+  return (await Promise.all(counted)).filter(({ matches }) => matches > 0);
 }

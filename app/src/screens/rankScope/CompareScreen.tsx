@@ -1,57 +1,91 @@
-import { type Search, formatNumber } from '@mcg/core';
+import { useState } from 'react';
 
+import { MIN_COMPARE_ROWS, type Search, formatCount, formatNumber } from '@mcg/core';
+
+import { IconButton } from '~/components/Button';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { Disclaimer } from '~/components/Disclaimer';
+import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import { Text } from '~/components/Text';
+import { TRACK_RECORD_TITLE, TrackRecordSheet } from '~/components/TrackRecordSheet';
 import { ErrorState, Skeleton } from '~/components/states';
-import type { Seat } from '~/data/directory/closingRanks';
+import { type Seat, estimableQuotas } from '~/data/directory/closingRanks';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { useComparison } from '~/data/directory/useEstimate';
 import type { StackProps } from '~/navigation/types';
 
-import { readSearch, readSeats, toParams } from './address';
+import { addressOf, readSearch, readSeats } from './address';
+import { CompareTable } from './compare/CompareTable';
 import { BadAddress } from './components/BadAddress';
-import { CompareTable } from './components/CompareTable';
 import { CutoffsGate } from './components/CutoffsGate';
 import { TICK_TO_COMPARE, describeCoverage } from './wording';
 
 const TITLE = 'Compare';
 
-function Comparison({
-  search,
-  seats,
-  directory,
-}: {
+interface ComparisonProps {
   search: Search;
   seats: Seat[];
   directory: CachedDirectory;
-}) {
+}
+
+function Comparison({ search, seats, directory }: ComparisonProps) {
+  const [explaining, setExplaining] = useState(false);
   const { data, error, refetch } = useComparison(search, seats);
+  // A seat that was ticked before an edit may be on a quota that the search no longer has.
+  const quotas = estimableQuotas([...new Set(data?.map(({ quota }) => quota))]);
   const usable = data?.filter(
-    ({ quota, closings }) => search.quotas.includes(quota) && closings.length > 0
+    ({ quota, closings }) => quotas.includes(quota) && closings.length > 0
   );
-  if (usable && usable.length < seats.length) {
-    const problem = 'One of these seats is not in the data for this category and these quotas';
-    return <BadAddress title={TITLE} params={toParams(search)} problem={problem} />;
+
+  if (!usable) {
+    return (
+      <Screen title={TITLE}>
+        <Disclaimer />
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+      </Screen>
+    );
   }
+  if (usable.length < MIN_COMPARE_ROWS) {
+    const problem = 'One of these seats is not in the data for this category';
+    return <BadAddress title={TITLE} params={addressOf(search, directory)} problem={problem} />;
+  }
+  const lost = seats.length - usable.length;
   return (
-    <Screen title={TITLE}>
-      <Disclaimer />
-      <DirectoryBanners />
-      <Text size="tiny" color="quiet">
-        <Text size="tiny" weight="bold">
-          Rank {formatNumber(search.rank)}
-        </Text>{' '}
-        · {describeCoverage(search, directory)}
-      </Text>
-      {error && <ErrorState error={error} onRetry={refetch} />}
-      {!error &&
-        (usable ? (
-          <CompareTable seats={usable} search={search} years={directory.years} />
-        ) : (
-          <Skeleton />
-        ))}
+    <Screen
+      title={TITLE}
+      scroll={false}
+      headerRight={
+        <IconButton
+          label={TRACK_RECORD_TITLE}
+          icon="help-circle"
+          onPress={() => setExplaining(true)}
+        />
+      }
+    >
+      <CompareTable seats={usable} search={search} directory={directory}>
+        <Disclaimer />
+        <DirectoryBanners />
+        {lost > 0 && (
+          <Notice
+            tone="caution"
+            text={`Left out: ${formatCount(lost, 'ticked seat')} that the data does not have for this category.`}
+          />
+        )}
+        <Text size="tiny" color="quiet">
+          <Text size="tiny" weight="bold">
+            Rank {formatNumber(search.rank)}
+          </Text>{' '}
+          · {describeCoverage({ ...search, quotas }, directory)}
+        </Text>
+      </CompareTable>
+      {explaining && (
+        <TrackRecordSheet
+          candidate={search}
+          year={search.year}
+          onClose={() => setExplaining(false)}
+        />
+      )}
     </Screen>
   );
 }

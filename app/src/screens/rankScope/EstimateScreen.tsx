@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { ROW_FILTERS } from '@mcg/core';
+import { resultsViewSchema } from '@mcg/core';
 
 import type { CachedDirectory } from '~/data/directory/directory';
 import type { StackProps } from '~/navigation/types';
@@ -8,7 +8,7 @@ import type { StackProps } from '~/navigation/types';
 import { readSearch } from './address';
 import { BadAddress } from './components/BadAddress';
 import { CutoffsGate } from './components/CutoffsGate';
-import { Results } from './components/Results';
+import { Results } from './results/Results';
 
 const TITLE = 'Results';
 
@@ -16,23 +16,26 @@ function AddressedResults({
   route,
   directory,
 }: StackProps<'Estimate'> & { directory: CachedDirectory }) {
-  const { params, show, search, problem } = useMemo(() => {
-    const { show: wanted = 'all', ...params } = route.params ?? {};
-    const show = ROW_FILTERS.find((filter) => filter === wanted);
-    return { params, show, ...readSearch(params, directory) };
+  const { params, view, search, leftOut, problem } = useMemo(() => {
+    const { show, college, ...params } = route.params ?? {};
+    const view = resultsViewSchema.safeParse({ show, college });
+    return { params, view, ...readSearch(params, directory) };
   }, [route.params, directory]);
 
-  if (!search || !show) {
-    return (
-      <BadAddress
-        title={TITLE}
-        params={params}
-        problem={problem ?? 'Show must be all, within or near'}
-      />
-    );
+  if (!search || !view.success) {
+    const reason = problem ?? view.error?.issues[0]?.message;
+    return <BadAddress title={TITLE} params={params} problem={reason} />;
   }
-  // A new search starts at the top, with nothing ticked.
-  return <Results key={JSON.stringify(search)} search={search} show={show} directory={directory} />;
+  return (
+    <Results
+      // A new search starts at the top, and never shows the last one's rows.
+      key={JSON.stringify(search)}
+      search={search}
+      view={view.data}
+      leftOut={leftOut}
+      directory={directory}
+    />
+  );
 }
 
 export function EstimateScreen(props: StackProps<'Estimate'>) {

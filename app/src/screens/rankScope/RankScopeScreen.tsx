@@ -1,55 +1,76 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
+import { useDispatch } from 'react-redux';
 
-import { typedRankSchema } from '@mcg/core';
+import { type Candidate, type Search, typedRankSchema } from '@mcg/core';
 
 import { Button } from '~/components/Button';
+import { ChoiceField } from '~/components/ChoiceField';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
+import { GlossarySheet } from '~/components/GlossarySheet';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
-import { Text } from '~/components/Text';
+import { Heading, Text } from '~/components/Text';
 import type { CachedDirectory } from '~/data/directory/directory';
-import { useDirectorySync } from '~/data/directory/useDirectory';
+import { useColleges } from '~/data/directory/useColleges';
+import { useDirectoryRefresh } from '~/data/directory/useDirectory';
 import { useEstimateAhead } from '~/data/directory/useEstimate';
+import { useRankHistory } from '~/data/directory/useTrackRecord';
 import type { TabProps } from '~/navigation/types';
+import { ticksCleared } from '~/redux/ticksSlice';
 
-import { toParams } from './address';
-import { CandidateFields } from './components/CandidateFields';
+import { addressOf } from './address';
 import { CutoffsGate } from './components/CutoffsGate';
-import { FilterFields } from './components/FilterFields';
-import { MoreOptions } from './components/MoreOptions';
-import { useAdoptSearch } from './useAdoptSearch';
-import { useSearchForm } from './useSearchForm';
-import { describeFilters } from './wording';
+import { CandidateFields } from './form/CandidateFields';
+import { FilterFields } from './form/FilterFields';
+import { MoreOptions } from './form/MoreOptions';
+import { QuotaFields } from './form/QuotaFields';
+import { useSearchForm } from './form/useSearchForm';
+import { describeFilters, yearLabel } from './wording';
 
 const TITLE = 'Rank Scope';
+
+interface ReadAheadProps {
+  search: Search | null;
+  candidate: Pick<Candidate, 'category' | 'pwd'>;
+  directory: CachedDirectory;
+}
+
+/** Reads what the results need while the student fills in the form. */
+function ReadAhead({ search, candidate, directory }: ReadAheadProps) {
+  useEstimateAhead(search, directory);
+  useRankHistory(candidate);
+  useColleges();
+  return null;
+}
 
 function Form({
   route,
   navigation,
   directory,
 }: TabProps<'RankScope'> & { directory: CachedDirectory }) {
-  const { refresh } = useDirectorySync();
-  const adopt = useAdoptSearch();
+  const refresh = useDirectoryRefresh();
+  const dispatch = useDispatch();
   const form = useSearchForm(directory, route.params);
+  const [explaining, setExplaining] = useState(false);
   const rankInput = useRef<TextInput>(null);
   const refusal = form.errorOf('quotas');
-  // Other screens preset the filters, whose fields lie below the fold of a small phone.
-  const filters = describeFilters(form.values, directory.courses);
-  useEstimateAhead(form.search);
+  // The filters are remembered, and their fields lie below the fold of a small phone.
+  const filters = describeFilters(form.values, directory);
 
   function estimate() {
     if (!form.search) {
       // The button stays in view while the field, and so its error, may have scrolled away.
       if (!typedRankSchema.safeParse(form.values.rank).success) rankInput.current?.focus();
-      form.submit();
+      form.showErrors();
       return;
     }
     Keyboard.dismiss();
-    adopt(form.search);
-    // A reload must not bring the preset back over what the student has since chosen.
-    if (Object.keys(route.params ?? {}).length > 0) navigation.replaceParams({});
-    navigation.navigate('Estimate', toParams(form.search));
+    form.remember(form.search);
+    // An edited search keeps its ticks, and a reload must not bring back what it was before.
+    if (form.hasPreset) navigation.replaceParams({});
+    else dispatch(ticksCleared());
+    navigation.navigate('Estimate', addressOf(form.search, directory));
   }
 
   return (
@@ -60,21 +81,18 @@ function Form({
         <>
           {refusal && <Notice tone="accent" text={refusal} />}
           {filters !== '' && (
-            <Text
-              size="tiny"
-              color="quiet"
-              centered
-              numberOfLines={2}
-              maxScale={1.3}
-            >{`Only ${filters}`}</Text>
+            <Text size="tiny" color="quiet" centered numberOfLines={2} maxScale={1.3}>
+              {`Only ${filters}`}
+            </Text>
           )}
           <Button label="Estimate" onPress={estimate} />
         </>
       }
     >
+      <ReadAhead search={form.search} candidate={form.values} directory={directory} />
       <DirectoryBanners />
-      {form.problems.map((problem) => (
-        <Notice key={problem} tone="accent" text={`Left out of the form: ${problem}`} />
+      {form.notes.map((note) => (
+        <Notice key={note} tone="accent" text={`Left out of the form: ${note}`} />
       ))}
       <CandidateFields
         form={form}
@@ -82,8 +100,23 @@ function Form({
         onSubmit={estimate}
         onOpenSaved={() => navigation.navigate('SavedSearches')}
       />
+      <Heading>Where to look</Heading>
+      <QuotaFields form={form} />
       <FilterFields form={form} directory={directory} />
+      <ChoiceField
+        label="Data year"
+        options={directory.years.map((value) => ({ value, label: yearLabel(value, directory) }))}
+        value={form.values.year}
+        onChange={(year) => form.change({ year })}
+      />
       <MoreOptions form={form} directory={directory} />
+      <Button
+        label="What the words mean"
+        variant="plain"
+        icon="help-circle"
+        onPress={() => setExplaining(true)}
+      />
+      {explaining && <GlossarySheet onClose={() => setExplaining(false)} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 
 import type { SavedSearch } from '@mcg/core';
 
@@ -9,8 +10,9 @@ import { Screen } from '~/components/Screen';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
 import { useSavedSearchChanges, useSavedSearches } from '~/data/savedSearches';
 import type { StackProps } from '~/navigation/types';
+import { ticksCleared } from '~/redux/ticksSlice';
 
-import { toParams } from './address';
+import { toParams, viewParams } from './address';
 import { NameDialog } from './components/NameDialog';
 import { SavedSearchCard } from './components/SavedSearchCard';
 
@@ -38,6 +40,12 @@ export function SavedSearchesScreen({ navigation }: StackProps<'SavedSearches'>)
   const { rename } = useSavedSearchChanges();
   const [renaming, setRenaming] = useState<SavedSearch | null>(null);
   const [deleting, setDeleting] = useState<SavedSearch | null>(null);
+  const dispatch = useDispatch();
+
+  function open(search: SavedSearch) {
+    dispatch(ticksCleared());
+    navigation.navigate('Estimate', { ...toParams(search), ...viewParams(search) });
+  }
 
   return (
     <Screen title="Saved searches" onRefresh={refetch}>
@@ -54,7 +62,7 @@ export function SavedSearchesScreen({ navigation }: StackProps<'SavedSearches'>)
         <SavedSearchCard
           key={search.id}
           search={search}
-          onOpen={() => navigation.navigate('Estimate', toParams(search))}
+          onOpen={() => open(search)}
           onRename={() => setRenaming(search)}
           onDelete={() => setDeleting(search)}
         />

@@ -6,15 +6,18 @@ import {
   MANAGEMENT_FILTERS,
   MAX_COMPARE_ROWS,
   MIN_COMPARE_ROWS,
+  type ResultsView,
   SEPARATE_MERIT_QUOTA,
   STUDENT_CATEGORIES,
   type Search,
+  type SearchFilters,
   candidateSchema,
   searchSchema,
   typedRankSchema,
 } from '@mcg/core';
 
 import type { Seat } from '~/data/directory/closingRanks';
+import { specialtiesOf } from '~/data/directory/courses';
 import type { CachedDirectory } from '~/data/directory/directory';
 import type { SearchParams } from '~/navigation/types';
 
@@ -27,77 +30,113 @@ const unescape = (name: string) => name.replace(/%(25|2C|7E)/g, decodeURICompone
 const splitList = (text: string) => (text === '' ? [] : [...new Set(text.split(','))]);
 const quoted = (value: unknown) => `“${String(value).slice(0, LONGEST_ECHO)}”`;
 
-/** Spells out the eligibility even where it is the default, since the form's default is the student's own. */
-export function toParams(search: Search): SearchParams {
-  const { courseCodes: courses, states, managements, quotas } = search;
-  const lists = Object.entries({ courses, states, managements, quotas })
-    .filter(([, names]) => names.length > 0)
-    .map(([key, names]) => [key, names.map(escape).join()] as const);
-  return {
-    rank: String(search.rank),
-    year: String(search.year),
-    category: search.category,
-    pwd: String(search.pwd),
-    stray: String(search.stray),
-    ...Object.fromEntries(lists),
-  };
+/** Spells out the candidate even where it is the default, since the form's default is the student. */
+export function toParams(
+  search: Candidate & Partial<SearchFilters> & { year?: number | null }
+): SearchParams {
+  const { rank, year, category, pwd, stray, quotas } = search;
+  const { specialties, degrees, courseCodes: courses, states, managements } = search;
+  const values = Object.entries({ rank, year, category, pwd, stray })
+    .filter(([, value]) => value !== null && value !== undefined)
+    .map(([key, value]) => [key, String(value)] as const);
+  const lists = Object.entries({ specialties, degrees, courses, states, managements, quotas })
+    .map(([key, names = []]) => [key, names.map(escape).join()] as const)
+    .filter(([, text]) => text !== '');
+  return Object.fromEntries([...values, ...lists]);
 }
+
+/** The default year counts as no choice, so that a search moves on when staff load a new one. */
+export const chosenYear = (year: number, { defaultYear }: CachedDirectory): number | null =>
+  year === defaultYear ? null : year;
+
+export const addressOf = (search: Search, directory: CachedDirectory): SearchParams =>
+  toParams({ ...search, year: chosenYear(search.year, directory) });
+
+export const candidateParams = ({ rank, category, pwd, stray, quotas }: Candidate): SearchParams =>
+  toParams({ rank, category, pwd, stray, quotas });
 
 const oneOf = <Name extends string>(what: string, names: readonly Name[]) =>
   z.enum(names, { error: ({ input }) => `There is no ${what} ${quoted(input)}` });
 
-const listOf = <Name extends string>(item: z.ZodType<Name, string>) =>
-  z
-    .string('A list must be given once, with commas between its values')
-    .transform((text) => splitList(text).map(unescape))
-    .pipe(z.array(item));
-
 const flag = (what: string) =>
   z.stringbool({ truthy: ['true'], falsy: ['false'], error: `${what} must be true or false` });
 
-function readersFor({ years, courses, states, quotas }: CachedDirectory) {
-  const quota = oneOf('quota', [...BUILT_IN_QUOTAS, ...quotas]).refine(
-    (name) => name !== SEPARATE_MERIT_QUOTA,
-    `${SEPARATE_MERIT_QUOTA} seats follow a separate merit list, so they cannot be estimated`
+const PWD = flag('PwD');
+const STRAY = flag('Stray');
+const CATEGORY = oneOf('category', STUDENT_CATEGORIES);
+const LIST = z
+  .string('A list must be given once, with commas between its values')
+  .transform((text) => splitList(text).map(unescape));
+const MANAGEMENTS = LIST.pipe(z.array(oneOf('management', MANAGEMENT_FILTERS)));
+const QUOTAS = LIST.refine((names) => names.length > 0, 'Choose at least one quota').refine(
+  (names) => !names.includes(SEPARATE_MERIT_QUOTA),
+  `${SEPARATE_MERIT_QUOTA} seats follow a separate merit list, so they cannot be estimated`
+);
+
+/** `leftOut` hears of each value that staff have removed from a list that still has others. */
+function readersFor(directory: CachedDirectory, leftOut: (sentence: string) => void) {
+  const { years, courses, states, quotas } = directory;
+  // With none left, the list would mean "all", which is another search.
+  const inData = (what: string, known: readonly string[], list: typeof LIST = LIST) =>
+    list.transform((names, context) => {
+      const kept = names.filter((name) => known.includes(name));
+      for (const name of names.filter((other) => !kept.includes(other))) {
+        const sentence = `There is no ${what} ${quoted(name)}`;
+        if (kept.length > 0) leftOut(sentence);
+        else context.addIssue(sentence);
+      }
+      return kept;
+    });
+  return new Map<string, () => z.ZodType>(
+    Object.entries({
+      rank: () => typedRankSchema,
+      year: () => oneOf('data for the year', years.map(String)).transform(Number),
+      category: () => CATEGORY,
+      pwd: () => PWD,
+      stray: () => STRAY,
+      specialties: () =>
+        inData(
+          'specialty',
+          specialtiesOf(courses).map(({ name }) => name)
+        ),
+      degrees: () =>
+        inData(
+          'degree',
+          courses.map(({ degree }) => degree)
+        ),
+      courses: () =>
+        inData(
+          'course',
+          courses.map(({ code }) => code)
+        ),
+      states: () => inData('college in', states),
+      managements: () => MANAGEMENTS,
+      quotas: () => inData('quota', [...BUILT_IN_QUOTAS, ...quotas], QUOTAS),
+    })
   );
-  return {
-    rank: typedRankSchema,
-    year: oneOf('data for the year', years.map(String)).transform(Number),
-    category: oneOf('category', STUDENT_CATEGORIES),
-    pwd: flag('PwD'),
-    stray: flag('Stray'),
-    courses: listOf(
-      oneOf(
-        'course',
-        courses.map(({ code }) => code)
-      )
-    ),
-    states: listOf(oneOf('college in', states)),
-    managements: listOf(oneOf('management', MANAGEMENT_FILTERS)),
-    quotas: listOf(quota).refine((names) => names.length > 0, 'Choose at least one quota'),
-  };
 }
 
-/** The fields that an address gives rightly, and a sentence for each that it gives wrongly. */
+/** The fields that an address gives rightly, with a sentence for each wrong field and lost value. */
 export function readParams(params: SearchParams, directory: CachedDirectory) {
-  const readers = new Map<string, z.ZodType>(Object.entries(readersFor(directory)));
   const fields: Record<string, unknown> = {};
   const problems: string[] = [];
+  const leftOut: string[] = [];
+  const readers = readersFor(directory, (sentence) => leftOut.push(sentence));
   for (const [key, text] of Object.entries<unknown>(params)) {
     if (text === undefined) continue;
-    const read = readers.get(key)?.safeParse(text);
+    const read = readers.get(key)?.().safeParse(text);
     if (read?.success) fields[key === 'courses' ? 'courseCodes' : key] = read.data;
     else problems.push(read?.error.issues[0]?.message ?? `A search has no setting ${quoted(key)}`);
   }
-  return { fields: fields as Partial<Search>, problems };
+  return { fields: fields as Partial<Search>, problems, leftOut };
 }
 
 /** The whole search of an address, or else what is wrong with it. */
 export function readSearch(params: SearchParams, directory: CachedDirectory) {
-  const { fields, problems } = readParams(params, directory);
+  const { fields, problems, leftOut } = readParams(params, directory);
   const read = searchSchema.safeParse({ year: directory.defaultYear, ...fields });
   const problem = problems[0] ?? read.error?.issues[0]?.message;
-  return read.success && problem === undefined ? { search: read.data } : { problem };
+  return read.success && problem === undefined ? { search: read.data, leftOut } : { problem };
 }
 
 /** The candidate of the search that led to a screen. Null when its address names none. */
@@ -126,3 +165,9 @@ export const readSeats = (text: unknown): Seat[] | null =>
   seatsSchema
     .safeParse(text)
     .data?.map(([collegeId, courseCode, quota]) => ({ collegeId, courseCode, quota })) ?? null;
+
+/** Leaves the defaults out of the address. */
+export const viewParams = ({ show, college }: ResultsView) => ({
+  show: show === 'all' ? undefined : show,
+  college: college === '' ? undefined : college,
+});

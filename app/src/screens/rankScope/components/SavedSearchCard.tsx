@@ -10,7 +10,7 @@ import { formatDate } from '~/components/formatDate';
 import { categoryLabel } from '~/data/directory/labels';
 import { useDirectory } from '~/data/directory/useDirectory';
 
-import { describeFilters } from '../wording';
+import { VIEW_LABELS, describeFilters } from '../wording';
 
 interface SavedSearchCardProps {
   search: SavedSearch;
@@ -20,7 +20,11 @@ interface SavedSearchCardProps {
 }
 
 export function SavedSearchCard({ search, onOpen, onRename, onDelete }: SavedSearchCardProps) {
-  const courses = useDirectory().data?.courses ?? [];
+  const directory = useDirectory().data ?? { courses: [], states: [] };
+  const shown = [
+    search.show !== 'all' && VIEW_LABELS[search.show],
+    search.college && `“${search.college}”`,
+  ];
   return (
     <Card style={styles.card}>
       <Tappable onPress={onOpen} style={styles.words}>
@@ -29,7 +33,9 @@ export function SavedSearchCard({ search, onOpen, onRename, onDelete }: SavedSea
           Rank {formatNumber(search.rank)} · {categoryLabel(search)} · {search.year} data
         </Text>
         <Text size="small" color="quiet">
-          {describeFilters(search, courses) || 'All courses and states'}
+          {[describeFilters(search, directory) || 'All courses and states', ...shown]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
         <Text size="tiny" color="quiet">
           Saved {formatDate(search.createdAt)}

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DEFAULT_QUOTAS } from '@mcg/core';
+
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
 import { PickerRow } from '~/components/PickerRow';
@@ -11,8 +13,8 @@ import { Text } from '~/components/Text';
 import { quotaOptions } from '~/components/pickerOptions';
 import type { CachedDirectory } from '~/data/directory/directory';
 
-import type { SearchForm } from '../useSearchForm';
 import { shortList } from '../wording';
+import type { SearchForm } from './useSearchForm';
 
 export function MoreOptions({ form, directory }: { form: SearchForm; directory: CachedDirectory }) {
   const [open, setOpen] = useState(false);
@@ -29,7 +31,9 @@ export function MoreOptions({ form, directory }: { form: SearchForm; directory: 
         </Tappable>
         {!open && (
           <Text size="small" color="quiet" style={styles.summary}>
-            {shortList(quotas) || 'No quota'} · {stray ? 'With' : 'No'} stray rounds
+            {shortList(quotas.filter((quota) => !DEFAULT_QUOTAS.includes(quota))) ||
+              'No other quota'}{' '}
+            · {stray ? 'With' : 'No'} stray rounds
           </Text>
         )}
       </View>
@@ -45,7 +49,7 @@ export function MoreOptions({ form, directory }: { form: SearchForm; directory: 
             label="Include stray rounds"
             detail="They fill leftover seats, so they flatter the estimate"
             value={stray}
-            onChange={(value) => form.set('stray', value)}
+            onChange={(value) => form.change({ stray: value })}
           />
         </Card>
       )}
@@ -54,7 +58,7 @@ export function MoreOptions({ form, directory }: { form: SearchForm; directory: 
           title="Quotas"
           options={quotaOptions(directory.quotas, quotas)}
           selected={quotas}
-          onChange={(names) => form.set('quotas', names)}
+          onChange={(names) => form.change({ quotas: names })}
           onClose={() => setPicking(false)}
         />
       )}

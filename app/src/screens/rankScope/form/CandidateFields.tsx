@@ -5,11 +5,11 @@ import { Button } from '~/components/Button';
 import { ChoiceField } from '~/components/ChoiceField';
 import { Row } from '~/components/Row';
 import { SwitchRow } from '~/components/SwitchRow';
-import { Heading } from '~/components/Text';
+import { Heading, Text } from '~/components/Text';
 import { TextField } from '~/components/TextField';
 import { CATEGORY_OPTIONS } from '~/components/pickerOptions';
 
-import type { SearchForm } from '../useSearchForm';
+import type { SearchForm } from './useSearchForm';
 
 interface CandidateFieldsProps {
   form: SearchForm;
@@ -32,7 +32,9 @@ export function CandidateFields({ form, rankInput, onSubmit, onOpenSaved }: Cand
         />
       </Row>
       <TextField
-        {...form.field('rank')}
+        value={form.values.rank}
+        onChangeText={(rank) => form.change({ rank })}
+        error={form.errorOf('rank')}
         ref={rankInput}
         label="Rank"
         placeholder="All India Rank"
@@ -46,13 +48,18 @@ export function CandidateFields({ form, rankInput, onSubmit, onOpenSaved }: Cand
         label="Category"
         options={CATEGORY_OPTIONS}
         value={form.values.category}
-        onChange={(category) => form.set('category', category)}
+        onChange={(category) => form.change({ category })}
       />
+      {form.values.category === 'OBC' && (
+        <Text size="tiny" color="quiet">
+          OBC means the Central list, non-creamy layer. A state’s list does not count here.
+        </Text>
+      )}
       <SwitchRow
         label="PwD"
         detail="Adds seats for persons with disability"
         value={form.values.pwd}
-        onChange={(pwd) => form.set('pwd', pwd)}
+        onChange={(pwd) => form.change({ pwd })}
       />
     </>
   );

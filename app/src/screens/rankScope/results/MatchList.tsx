@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+
+import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import { useEntitled } from '~/data/account/useStudent';
+import { yearBeside } from '~/data/directory/directory';
+import type { Match } from '~/data/directory/estimate';
+import { stepOf } from '~/data/directory/marks';
+
+import { candidateParams, seatKey } from '../address';
+import { VIEW_LABELS } from '../wording';
+import { MatchRow } from './MatchRow';
+import { NoMatches } from './NoMatches';
+import type { Estimate } from './useResults';
+import { useResultsNavigation } from './useResultsNavigation';
+
+/** Switching between All and Within must not chase a row that both lists hold. */
+const NO_ANCHOR = { disabled: true };
+
+function NoRows({ estimate }: { estimate: Estimate }) {
+  const { counts, view, error } = estimate;
+  const { changeView } = useResultsNavigation(estimate);
+  if (error) return null;
+  if (!counts) return <Skeleton />;
+  if (counts.matches > 0) {
+    return (
+      <EmptyState
+        icon="filter"
+        title={`None of the matches is ${VIEW_LABELS[view.show].toLowerCase()}`}
+        action={{ label: 'Show all', onPress: () => changeView({ show: 'all' }) }}
+      />
+    );
+  }
+  if (view.college.trim() === '') return <NoMatches estimate={estimate} />;
+  return (
+    <EmptyState
+      icon="search"
+      title={`No match at “${view.college.trim()}”`}
+      hint="Its seats may have closed before your rank, or lie outside your filters."
+      action={{ label: 'Show all colleges', onPress: () => changeView({ college: '' }) }}
+    />
+  );
+}
+
+export function MatchList({ estimate, header }: { estimate: Estimate; header: ReactElement }) {
+  const { search, view, directory, rows, wellFrom, error, retry, readMore } = estimate;
+  const navigation = useNavigation();
+  const canOpen = useEntitled('colleges');
+  const list = useRef<FlashListRef<Match>>(null);
+
+  // The filters can be changed from far down the list. The cleanup skips the first drawing.
+  useEffect(() => {
+    const shown = list.current;
+    return () => shown?.scrollToOffset({ offset: 0, animated: false });
+  }, [view.show, view.college]);
+
+  // The college shows this search's figures, which may be for another rank than the student's own.
+  const open = useCallback(
+    ({ collegeId: id, courseCode: course, quota, year }: Match) =>
+      navigation.navigate('College', {
+        id,
+        course,
+        quota,
+        year: String(year),
+        ...candidateParams(search),
+      }),
+    [navigation, search]
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      keyExtractor={seatKey}
+      renderItem={({ item }) => (
+        <MatchRow
+          match={item}
+          rank={search.rank}
+          step={stepOf(search.rank, item.closingRank, wellFrom)}
+          otherYear={yearBeside(search.year, directory)}
+          onOpen={canOpen ? open : undefined}
+        />
+      )}
+      onEndReached={readMore}
+      drawDistance={250}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
+      ListEmptyComponent={<NoRows estimate={estimate} />}
+      ListFooterComponent={error && <ErrorState error={error} onRetry={retry} />}
+    />
+  );
+}

@@ -1,0 +1,143 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { formatNumber } from '@mcg/core';
+
+import { MarkTag } from '~/components/MarkTag';
+import { Tick } from '~/components/Option';
+import { Tappable } from '~/components/Tappable';
+import { Text } from '~/components/Text';
+import { TwinNote } from '~/components/TwinNote';
+import { useAppSelector } from '~/data/account/useStudent';
+import type { Match } from '~/data/directory/estimate';
+import {
+  courseLabel,
+  gapLabel,
+  placeAfterName,
+  quotaLabel,
+  roundLabel,
+} from '~/data/directory/labels';
+import type { Step } from '~/data/directory/marks';
+import { seatTicked } from '~/redux/ticksSlice';
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
+
+import { seatKey } from '../address';
+
+const CONTROLS_WIDTH = 60;
+
+interface MatchRowProps {
+  match: Match;
+  rank: number;
+  step: Step;
+  otherYear: number | undefined;
+  /** Left out for a student who may not open a college. */
+  onOpen?: (match: Match) => void;
+}
+
+/** `All India · Open · Round 2`. After "DNB Paediatrics", the DNB quota goes without saying. */
+function seatLine({ course, quota, category, round }: Match): string {
+  const parts = [category, roundLabel(round)];
+  return (course.degree.startsWith(quota) ? parts : [quotaLabel(quota), ...parts]).join(' · ');
+}
+
+function Facts({ match, rank, step, otherYear }: MatchRowProps) {
+  const { college, course, year, closingRank, otherClosingRank } = match;
+  const place = placeAfterName(college);
+  const other = otherClosingRank === null ? 'none' : formatNumber(otherClosingRank);
+  return (
+    <>
+      <View style={styles.line}>
+        <Text size="small" weight="bold" style={styles.words}>
+          {college.name}
+        </Text>
+        {place !== '' && (
+          <Text size="tiny" color="quiet" style={styles.words}>
+            {place}
+          </Text>
+        )}
+      </View>
+      <TwinNote collegeId={match.collegeId} />
+      <View style={styles.line}>
+        <Text size="small" style={styles.words}>
+          {courseLabel(course)}
+        </Text>
+        <Text size="tiny" color="quiet" style={styles.words}>
+          {seatLine(match)}
+        </Text>
+      </View>
+      <Text size="tiny" color="quiet">
+        <Text weight="bold">{formatNumber(closingRank)}</Text>
+        {` closing rank, ${year}${otherYear ? ` · ${other} in ${otherYear}` : ''}`}
+      </Text>
+      <View style={styles.line}>
+        <MarkTag mark={step} />
+        <Text size="tiny" style={styles.words}>
+          {gapLabel(rank, closingRank)}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+export const MatchRow = memo(function MatchRow(props: MatchRowProps) {
+  const { match, onOpen } = props;
+  const { colors } = useAppearance();
+  const dispatch = useDispatch();
+  // A tick belongs to its seat, since the list reuses its rows.
+  const key = seatKey(match);
+  const ticked = useAppSelector(({ ticks }) => ticks.keys.includes(key));
+  return (
+    <View
+      testID="match"
+      style={[
+        styles.card,
+        { backgroundColor: colors.card, borderColor: ticked ? colors.primary : colors.card },
+      ]}
+    >
+      {onOpen ? (
+        <Tappable onPress={() => onOpen(match)} style={styles.facts}>
+          <Facts {...props} />
+        </Tappable>
+      ) : (
+        <View style={styles.facts}>
+          <Facts {...props} />
+        </View>
+      )}
+      <View style={styles.controls}>
+        <Tappable
+          role="checkbox"
+          aria-label={`Compare ${match.college.name}, ${courseLabel(match.course)}, ${match.quota}`}
+          aria-checked={ticked}
+          onPress={() => dispatch(seatTicked(key))}
+          style={styles.control}
+        >
+          <Tick role="checkbox" checked={ticked} />
+          <Text size="tiny" color="quiet" maxScale={1}>
+            Compare
+          </Text>
+        </Tappable>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    marginBottom: metrics.gap,
+    borderWidth: metrics.border,
+    borderRadius: metrics.cardRadius,
+  },
+  facts: { flex: 1, gap: 2, paddingLeft: 10, paddingVertical: metrics.gap },
+  words: { maxWidth: '100%' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  controls: { width: CONTROLS_WIDTH, justifyContent: 'space-between' },
+  control: { alignItems: 'center', gap: 2, paddingTop: metrics.gap },
+});
