@@ -21,17 +21,14 @@ interface RunningTimerProps {
 function Bar({ attempt: { partId, endsAt }, onResume }: RunningTimerProps & { attempt: Attempt }) {
   const { colors } = useAppearance();
   const time = formatSeconds(useSecondsLeft(endsAt));
-  const running = `${PART_NAMES[partId]} is running`;
   return (
     <Tappable
-      // Without the time, which a screen reader would read out at every tick.
-      aria-label={`${running}. Go back to it`}
       onPress={() => onResume(partId)}
       style={[styles.bar, { backgroundColor: colors.infoTint }]}
     >
       <Icon name="clock" size={16} color="info" />
       <Text size="small" weight="medium" color="info" maxScale={1.3} style={styles.text}>
-        {`${running} · ${time} left`}
+        {`${PART_NAMES[partId]} is running · ${time} left`}
       </Text>
       <Icon name="chevron-right" size={18} color="info" />
     </Tappable>

@@ -10,7 +10,7 @@ import { metrics } from '~/styles/theme';
 
 /** Leaves the end of the tab before in view, as a sign that the strip scrolls. */
 const PEEK = 32;
-const MIN_TAB_WIDTH = 72;
+const MIN_TAB_WIDTH = 64;
 const MAX_SCALE = 1.2;
 
 interface SectionTabsProps {
@@ -48,7 +48,6 @@ export function SectionTabs({ part, currentId, onChoose }: SectionTabsProps) {
         <View role="tablist" aria-label="Sections" style={styles.tabs}>
           {part.sections.map(({ id, title }) => {
             const active = id === currentId;
-            const range = rangeOf(part, id);
             const text = {
               size: 'tiny',
               color: active ? 'accent' : 'quiet',
@@ -59,7 +58,6 @@ export function SectionTabs({ part, currentId, onChoose }: SectionTabsProps) {
                 key={id}
                 role="tab"
                 aria-selected={active}
-                aria-label={`${title}, questions ${range}`}
                 onPress={() => onChoose(id)}
                 onLayout={({ nativeEvent: { layout } }) =>
                   setOffsets((known) => ({ ...known, [id]: layout.x }))
@@ -69,7 +67,7 @@ export function SectionTabs({ part, currentId, onChoose }: SectionTabsProps) {
                 <Text {...text} weight="medium" centered numberOfLines={2}>
                   {title}
                 </Text>
-                <Text {...text}>{range}</Text>
+                <Text {...text}>{rangeOf(part, id)}</Text>
               </Tappable>
             );
           })}
