@@ -16,8 +16,9 @@ import { entitlementOf, fold } from './spellings';
 /** Turns the text of a cell, or of a command's argument, into a value. */
 export type Cell<Value> = z.ZodType<Value, string>;
 
-/** After a vowel sign or virama, a joiner is part of how an Indic word is spelt. */
-const INVISIBLE = /(?!(?<=\p{M})\p{Join_Control})\p{Default_Ignorable_Code_Point}/gu;
+/** After a virama or an emoji, a joiner changes what is shown, and so it stays. */
+const INVISIBLE =
+  /(?!(?<=[\p{M}\p{ExtPict}\p{EMod}])[\p{Join_Control}\p{VS}])\p{Default_Ignorable_Code_Point}/gu;
 /** The mark with which an export keeps a cell from being taken as a formula. */
 const TEXT_MARK = /^'(?=[=+\-@])/;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?]|#+)$/;
@@ -66,7 +67,7 @@ export const orNotKnown = <Value>(cell: Cell<Value>): Cell<Value | null> =>
 const withoutPointZero = (cell: string) => cell.replace(/^([\d,]+)\.00?$/, '$1');
 
 /** `1.23E+05` is how Excel rounds 123456, so an exponent counts only when every digit is there. */
-function readNumber(cell: string): number | null {
+export function readNumber(cell: string): number | null {
   const [, decimals, exponent] = /^\d\.?(\d*)e\+?(\d+)$/i.exec(cell) ?? [];
   if (decimals === undefined) return parseWholeNumber(withoutPointZero(cell));
   return decimals.length >= Number(exponent) && Number.isInteger(Number(cell))

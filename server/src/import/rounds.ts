@@ -21,7 +21,6 @@ export function roundOf(text: string): number | undefined {
   const name = text
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/(?<=\d)\.00?$/, '')
     .replace(/(?<=\p{L})[\s_.\p{Pd}]+/gu, ' ')
     .replace(/^(aiq|mcc) |round|vacancy/g, '')
     .trim()

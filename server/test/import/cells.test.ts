@@ -73,6 +73,8 @@ readsAs('a closing rank', cutoffs.closingRank, [
 readsAs('a round', cutoffs.round, [
   ['Round 2', 2],
   ['R3', 3],
+  ['2.0', 2],
+  ['2E+00', 2],
   ['Round-1', 1],
   ['AIQ_R2', 2],
   ['2nd Round', 2],

@@ -128,7 +128,8 @@ describe('a result PDF', () => {
   });
 
   it('takes from the options only what it does not say', async () => {
-    const untitled = (round: number) => resultPdf(result(round, { title: 'Seats Allotment' }));
+    const untitled = (round: number) =>
+      resultPdf(result(round, { title: 'Seats Allotment', legend: LEGEND }));
     await expect(read(untitled(1))).rejects.toThrow(
       /does not say its year or round. Add --year and --round/
     );
@@ -167,6 +168,15 @@ describe('a result PDF', () => {
           result(3, { pageLines: 8, betweenPages: (it) => it.addPage().text('9 AI Amber', 0, 0) })
         ),
       /page 2 has no rows that can be read/,
+    ],
+    [
+      'a last page whose rows have no rules',
+      () =>
+        pdfOf((it) => {
+          drawResult(it, result(1));
+          it.addPage().text('Allotted', 400, 0, { lineBreak: false });
+        }),
+      /page 2 has rows outside the ruled table/,
     ],
     ['a cut-off download', async () => (await resultPdf(result(1))).subarray(0, -300), /cut off/],
     ['a web page', () => '<html>Not found</html>', /not a PDF/],

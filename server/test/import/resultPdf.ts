@@ -132,6 +132,7 @@ export function drawResult(document, result: Result) {
   if (legend) {
     newPage();
     for (const cells of [['Abbrevation', 'Description'], ...legend]) drawRow(cells, [200, 400]);
+    advertise();
   }
   newPage();
   drawRow([title], [whole]);

@@ -26,33 +26,40 @@ export function ratingOf(header: Header | undefined): number {
   return header ? header.columns.length * 2 + (isComplete(header) ? 1 : 0) : 0;
 }
 
-function headerOf(kind: string, columns: Kinds[string], headings: string[]): Header {
-  const indexesOf = (wanted: string[]) => {
-    const folded = wanted.map(fold);
-    return headings.flatMap((heading, index) => (folded.includes(heading) ? [index] : []));
-  };
-  const header: Header = { kind, columns: [], missing: [] };
-  for (const [name, column] of Object.entries(columns)) {
-    const named = indexesOf([name, ...column.headings]);
-    const indexes = named.length > 0 ? named : indexesOf(column.fallbackHeadings ?? []);
-    header.columns.push(...indexes.map((index) => ({ name, column, index })));
-    if (column.required && indexes.length === 0) header.missing.push(name);
-  }
-  return header;
-}
+/** Gives a function that reads a row as this kind's header, if it can be one. */
+function readerOf(kind: string, columns: Kinds[string]) {
+  const expected = Object.entries(columns).map(([name, column]) => ({
+    name,
+    column,
+    usual: [name, ...column.headings].map(fold),
+    fallbacks: (column.fallbackHeadings ?? []).map(fold),
+  }));
+  const isIdentified = expected.some(({ column }) => column.identifies);
 
-/** Reads a row as the header of the kind that it fits best. */
-export function readHeader(cells: string[], kinds: Kinds): Header | undefined {
-  const headings = cells.map(fold);
-  const fits = Object.entries(kinds).flatMap(([kind, columns]) => {
-    const header = headerOf(kind, columns, headings);
-    const isOfKind = Object.values(columns).some(({ identifies }) => identifies)
+  return (headings: string[]): Header[] => {
+    const header: Header = { kind, columns: [], missing: [] };
+    for (const { name, column, usual, fallbacks } of expected) {
+      const wanted = headings.some((heading) => usual.includes(heading)) ? usual : fallbacks;
+      const indexes = headings.flatMap((heading, index) => (wanted.includes(heading) ? index : []));
+      header.columns.push(...indexes.map((index) => ({ name, column, index })));
+      if (column.required && indexes.length === 0) header.missing.push(name);
+    }
+    const isOfKind = isIdentified
       ? header.columns.some(({ column }) => column.identifies)
       : header.columns.length >= MIN_KNOWN_HEADINGS;
     return isOfKind ? [header] : [];
-  });
-  const isSpecific = fits.some((fit) => !isGeneral(fit) && isComplete(fit));
-  return fits
-    .filter((fit) => !(isSpecific && isGeneral(fit)))
-    .sort((a, b) => ratingOf(b) - ratingOf(a))[0];
+  };
+}
+
+/** Gives a function that reads a row as the header of the kind that it fits best. */
+export function headerReader(kinds: Kinds): (cells: string[]) => Header | undefined {
+  const readers = Object.entries(kinds).map(([kind, columns]) => readerOf(kind, columns));
+  return (cells) => {
+    const headings = cells.map(fold);
+    const fits = readers.flatMap((read) => read(headings));
+    const isSpecific = fits.some((fit) => !isGeneral(fit) && isComplete(fit));
+    return fits
+      .filter((fit) => !(isSpecific && isGeneral(fit)))
+      .sort((a, b) => ratingOf(b) - ratingOf(a))[0];
+  };
 }

@@ -8,7 +8,7 @@ import { type Place, Problems, messageOf } from '../problems';
 import type { Kinds, ValuesOf } from './columns';
 import { readDelimited } from './delimited';
 import { isPdf, listFiles } from './files';
-import { ratingOf, readHeader } from './header';
+import { headerReader, ratingOf } from './header';
 import { NotAResult } from './pdf/resultRows';
 import type { Sheet } from './sheet';
 import { type TableOptions, readTable } from './table';
@@ -29,7 +29,8 @@ async function readSheets(path: string, kinds: Kinds, options: ReadOptions): Pro
   const bytes = await readFile(path);
   if (isPdf(path)) return [await (await import('./pdf')).readResultPdf(path, bytes, options)];
   if (WORKBOOK.test(extname(path))) return (await import('./workbook')).readWorkbook(path, bytes);
-  return [readDelimited(path, bytes, (cells) => ratingOf(readHeader(cells, kinds)))];
+  const readHeader = headerReader(kinds);
+  return [readDelimited(path, bytes, (cells) => ratingOf(readHeader(cells)))];
 }
 
 const noHeader = (kinds: Kinds) =>

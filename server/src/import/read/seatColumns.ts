@@ -1,6 +1,6 @@
 import { MAX_RANK, MAX_ROUND, STUDENT_CATEGORIES, yearSchema } from '@mcg/core';
 
-import { longText, readAs, text, wholeNumber } from '../cells';
+import { longText, readAs, readNumber, text, wholeNumber } from '../cells';
 import { roundOf } from '../rounds';
 import { categoryOf, quotasWith } from '../spellings';
 import { column } from './columns';
@@ -9,7 +9,7 @@ export const year = wholeNumber(yearSchema.minValue ?? 0, new Date().getFullYear
 export const round = readAs(
   `a round: 1 to ${MAX_ROUND}, Mop-Up, Stray or Special Stray`,
   (cell) => {
-    const number = roundOf(cell);
+    const number = readNumber(cell) ?? roundOf(cell);
     return number && number <= MAX_ROUND ? number : undefined;
   }
 );

@@ -3,7 +3,7 @@ import { formatCount } from '@mcg/core';
 import { type Problems, describePlace, quoted } from '../problems';
 import { fold } from '../spellings';
 import type { Kinds } from './columns';
-import { type Header, OPTION_COLUMNS, lackedBy, ratingOf, readHeader } from './header';
+import { type Header, OPTION_COLUMNS, headerReader, lackedBy, ratingOf } from './header';
 import { type UntypedRow, isBlank, readRows } from './rows';
 import { HEADER_SEARCH_ROWS, type Sheet, type SheetRow } from './sheet';
 
@@ -26,7 +26,8 @@ function linesOf(rows: SheetRow[]): string {
 }
 
 function findHeader({ rows }: Sheet, kinds: Kinds) {
-  const headers = rows.slice(0, HEADER_SEARCH_ROWS).map(({ cells }) => readHeader(cells, kinds));
+  const readHeader = headerReader(kinds);
+  const headers = rows.slice(0, HEADER_SEARCH_ROWS).map(({ cells }) => readHeader(cells));
   const ratings = headers.map(ratingOf);
   const index = ratings.indexOf(Math.max(...ratings));
   const [header, row] = [headers[index], rows[index]];

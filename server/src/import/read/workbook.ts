@@ -2,6 +2,7 @@ import { type CellObject, type Range, SSF, type WorkSheet, read, utils } from '@
 import { unzipSync } from 'fflate';
 
 import { MEGABYTE } from './files';
+import { collectGarbageSooner } from './heap';
 import type { Sheet, SheetRow } from './sheet';
 
 const MAX_UNPACKED_BYTES = 150 * MEGABYTE;
@@ -107,6 +108,7 @@ export function readWorkbook(path: string, bytes: Buffer): Sheet[] {
   }
   // The library reads other formats too, but does not tell all of their hidden rows.
   if (!sizes.has('xl/workbook.xml')) throw new Error(UNREADABLE);
+  collectGarbageSooner();
   const { SheetNames, Sheets, Workbook } = orUnreadable(() =>
     // `cellStyles` gives formats and hidden rows.
     read(bytes, { dense: true, cellStyles: true, cellText: false, cellHTML: false })

@@ -1,5 +1,5 @@
 import { rm } from 'node:fs/promises';
-import { dirname } from 'node:path';
+import { dirname, resolve } from 'node:path';
 
 import type { Database, DatabaseTransaction } from '../../database/tables';
 import { datedPath, toCsv, writePrivateFile } from '../privateFiles';
@@ -27,7 +27,8 @@ export async function prepareSaving(
 ) {
   const accounts = await newAccounts(added, onProgress);
   const generated = accounts.filter((account) => account.generated);
-  const path = passwordsPath ?? datedPath(dirname(added[0]?.source ?? '.'), 'passwords', 'csv');
+  const path =
+    passwordsPath ?? datedPath(dirname(resolve(added[0]?.source ?? '.')), 'passwords', 'csv');
   let written = false;
 
   return {

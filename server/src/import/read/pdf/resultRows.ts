@@ -54,7 +54,7 @@ export class ResultRows {
       else if (this.table && cells.length > MAX_CELLS_OF_A_CAPTION)
         throw new Error(`a row on page ${number} does not have the columns of the headings.`);
       else {
-        if (cells.length === 1 && cells === rows[0] && isTitle(first)) title = first;
+        if (cells.length === 1 && isTitle(first)) title = first;
         if (cells.length === 2 && second) this.legend.set(fold(first), second);
         this.lastCaption = cells.at(-1)?.text ?? '';
       }
@@ -81,11 +81,8 @@ export class ResultRows {
   }
 
   private startTable(layout: Layout, titleOnPage = '') {
-    // A cover page may say more than the title that stands over the headings.
-    const said = readTitle(titleOnPage);
-    const title = said.year && said.round ? titleOnPage : this.title || titleOnPage;
-    this.title ||= title;
-    const { year, round } = yearAndRound(title, this.lastCaption, this.options);
+    this.title = titleOnPage || this.title;
+    const { year, round } = yearAndRound(this.title, this.lastCaption, this.options);
     if (this.table && (this.table.year !== year || this.table.round !== round))
       throw new Error('it holds the results of more than one round. Use a file for each.');
     this.table = { layout, year, round };
@@ -113,7 +110,7 @@ export class ResultRows {
 
   private refuseLayout(): never {
     readTitle(this.title);
-    if (this.hasPicture && !this.title) throw scanned('it');
+    if (this.hasPicture) throw scanned('it');
     const cause =
       "its layout is not one of MCC's results, which have ruled columns for Rank, Allotted Quota, " +
       'Allotted Institute, Course and Allotted Category. Load a list of its allotments as CSV or XLSX instead.';

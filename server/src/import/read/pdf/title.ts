@@ -3,7 +3,9 @@ import { roundOf } from '../../rounds';
 import { OPTION_COLUMNS } from '../header';
 import type { TableOptions } from '../table';
 
-export const isTitle = (text: string): boolean => /allotment|result/i.test(text);
+/** An advertisement or a note may speak of results and rounds too. */
+export const isTitle = (text: string): boolean =>
+  /seats?\s+allotment|(allotment|final|provisional)\s+result/i.test(text);
 
 const OTHER_EXAM = /\b(UG|SS|MDS|MBBS|BDS|dental|nursing|AYUSH|super.?speciality)\b/i;
 /** The day of publication, which can lie in the year after the counselling's. */

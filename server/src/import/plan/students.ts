@@ -1,1 +1,0 @@
-export { newAccount } from '../students/accounts';
