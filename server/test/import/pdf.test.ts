@@ -13,7 +13,7 @@ import { readTitle } from '../../src/import/read/pdf/title';
 import { describeOnBothDatabases } from '../support/databases';
 import { needs, realDataDir } from '../support/needs';
 import { COLLEGES, openFolder, openOffice } from './office';
-import { LEGEND, drawResult, pdfOf, resultPdf, rowsOf } from './resultPdf';
+import { ADVERTISEMENT, LEGEND, drawResult, pdfOf, resultPdf, rowsOf } from './resultPdf';
 
 const AMBER = {
   quota: 'All India',
@@ -177,6 +177,15 @@ describe('a result PDF', () => {
           it.addPage().text('Allotted', 400, 0, { lineBreak: false });
         }),
       /page 2 has rows outside the ruled table/,
+    ],
+    [
+      'a last page with nothing left but the advertisement',
+      () =>
+        pdfOf((it) => {
+          drawResult(it, result(1));
+          it.addPage().text(ADVERTISEMENT, 15, 2, { lineBreak: false });
+        }),
+      /page 2 is blank or damaged/,
     ],
     ['a cut-off download', async () => (await resultPdf(result(1))).subarray(0, -300), /cut off/],
     ['a web page', () => '<html>Not found</html>', /not a PDF/],

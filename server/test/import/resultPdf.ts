@@ -20,6 +20,7 @@ const columnsOf = (round: number): [string, number][] =>
     ['Remarks', 70],
   ] as [string, number][];
 
+export const ADVERTISEMENT = 'Message us for paid Round 1 guidance and all 2019 results';
 export const LEGEND = [
   ['AI', 'All India'],
   ['PS', 'Management/Paid Seats Quota'],
@@ -97,7 +98,7 @@ export function drawResult(document, result: Result) {
 
   function advertise() {
     document.fontSize(14);
-    write('Message us for paid Round 1 guidance and all 2019 results', 15, 2);
+    write(ADVERTISEMENT, 15, 2);
     write('Call', whole - 250, 14);
     document.save().rotate(30);
     write('7 7 7 7', 60, 20);

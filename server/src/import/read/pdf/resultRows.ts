@@ -32,6 +32,8 @@ export class ResultRows {
   private lastCaption = '';
   private hasPicture = false;
   private pageWithoutRows?: Page;
+  /** An advertisement is on every page, also on one that has lost its own content. */
+  private looseBefore: string[] = [];
   /** Held back, since it may go on on the next page. */
   private pending?: { row: ResultRow; page: number; followsHeadings: boolean };
   private followsHeadings = false;
@@ -68,9 +70,11 @@ export class ResultRows {
       throw new Error(`page ${number} has rows outside the ruled table.`);
     } else if (rowsFound === 0) {
       if (page.isPicture) throw scanned(`page ${number}`);
-      if (rows.length + loose.length === 0) throw new Error(`page ${number} is blank or damaged.`);
+      if (rows.length === 0 && loose.every((text) => this.looseBefore.includes(text)))
+        throw new Error(`page ${number} is blank or damaged.`);
       if (!this.followsHeadings) this.pageWithoutRows ??= page;
     }
+    this.looseBefore = loose;
   }
 
   /** Gives the year and the round. */
