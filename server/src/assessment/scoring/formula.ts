@@ -37,10 +37,20 @@ function meansByDimension({ dimensions }: QuestionSet, { statements }: Tally): n
   return means.map((value) => value ?? filler);
 }
 
+const standardisedKeys = new WeakMap<QuestionSet, number[][]>();
+
+/** The same for every student, so it is computed once for each set. */
+function standardisedKey(set: QuestionSet): number[][] {
+  const rows =
+    standardisedKeys.get(set) ?? standardiseColumns(set.specialties.map(({ ratings }) => ratings));
+  standardisedKeys.set(set, rows);
+  return rows;
+}
+
 /** Score = 50 + 50 × (0.6 r + 0.4 c), with none of the guards. */
 export function computeScores(set: QuestionSet, tally: Tally): Scores {
   const dimensionMeans = meansByDimension(set, tally);
-  const zRows = standardiseColumns(set.specialties.map(({ ratings }) => ratings));
+  const zRows = standardisedKey(set);
   const situationMean = mean([...tally.situations.values()].flat());
 
   const fits = set.specialties.map((specialty, index): Fit => {

@@ -14,8 +14,8 @@ export const products = (a: readonly number[], b: readonly number[]): number[] =
   a.map((value, index) => value * (b[index] ?? NaN));
 
 function sumOfSquares(values: readonly number[]): number {
-  const spread = deviations(values);
-  return sum(products(spread, spread));
+  const centre = mean(values);
+  return values.reduce((total, value) => total + (value - centre) ** 2, 0);
 }
 
 export const isFlat = (values: readonly number[]): boolean => sumOfSquares(values) < EPSILON;
