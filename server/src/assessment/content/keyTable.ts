@@ -1,3 +1,4 @@
+import { readNumber } from '../../import/cells';
 import { builtInCareer } from './builtInText';
 import { careerColumns, readCareerCells, writeCareerCells } from './careerCells';
 import { type Frame, type QuestionSet, SCALE_POINTS, type Specialty } from './questionSet';
@@ -24,7 +25,7 @@ export const writeKeyTable = (set: QuestionSet): Table => ({
 
 function readRating(row: Row, column: string): number {
   const text = row.optional(column);
-  const rating = /^\d$/.test(text) ? Number(text) : NaN;
+  const rating = readNumber(text.normalize('NFKC')) ?? NaN;
   if (rating >= 1 && rating <= SCALE_POINTS) return rating;
   row.refuse(column, `"${text}" is not a whole number from 1 to ${SCALE_POINTS}`);
   return NaN;

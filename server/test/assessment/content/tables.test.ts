@@ -30,8 +30,9 @@ test('a set comes back unchanged from its tables', () => {
   expect(edited(() => {})).toEqual({ ok: true, set });
 });
 
-test('column order, letter case, stray spaces, notes and blank rows make no difference', () => {
+test('column order, letter case, stray spaces, decimals, notes and blank rows make no difference', () => {
   const reading = edited((tables) => {
+    for (const row of tables.key.rows) row[1] += '.0';
     for (const row of tables.questions.rows) row[3] = row[3].toUpperCase();
     for (const table of Object.values(tables)) {
       table.header = ['Notes', ...table.header.map((name) => name.toUpperCase()).reverse()];
