@@ -9,6 +9,7 @@ export function CostFigures({ line, dated = true }: { line: CostLine; dated?: bo
   const [main, ...others] = line.figures;
   const notes = [
     ...others,
+    ...(line.general ? ['For the college as a whole'] : []),
     ...(main && line.varies ? ['Differs for some courses or quotas'] : []),
     ...(dated && line.dates.length > 0 ? [`Declared ${line.dates.join(' and ')}`] : []),
   ];

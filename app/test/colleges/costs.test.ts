@@ -35,6 +35,12 @@ it.each([
   expect([figures, dates, varies]).toEqual(expected);
 });
 
+it("says when a seat's fee is only the college's general one", () => {
+  const general = (courseCode, quota) => costLine(COSTS, { courseCode, quota }, 'Fee').general;
+  expect(general('ANATOMY', 'Deemed')).toBe(true);
+  expect([general('RADIO', 'Deemed'), general(null, null)]).toEqual([false, false]);
+});
+
 it('names the unit of every figure, and makes up none that is missing', () => {
   const figures = (costs, courseCode) =>
     COST_TOPICS.map((topic) => costLine(costs, { courseCode, quota: 'Deemed' }, topic).figures);

@@ -47,6 +47,8 @@ export interface CostLine {
   dates: string[];
   /** Some courses or quotas within the scope have a figure of their own. */
   varies: boolean;
+  /** A seat's fee is only the college's general one, which an NRI seat, say, may well exceed. */
+  general: boolean;
 }
 
 /** What is known of one topic for a seat, or with a scope of nulls, for the whole college. */
@@ -66,6 +68,8 @@ export function costLine(costs: readonly Cost[], scope: CostScope, topic: CostTo
     topic,
     figures: shown.map(({ text }) => text),
     dates: [...new Set(shown.flatMap(({ declaredOn }) => declaredOn ?? []))].map(dateLabel),
+    general:
+      topic === 'Fee' && scope.courseCode !== null && shown.some((cost) => scopeLabel(cost) === ''),
     varies: costs.some((cost) => cost.item in WORDING[topic] && isNarrower(cost)),
   };
 }
