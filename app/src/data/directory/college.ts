@@ -68,7 +68,9 @@ export async function readRankedColleges(
   { courseCode, quota, year }: Omit<Seat, 'collegeId'> & { year: number },
   candidate: Candidate
 ): Promise<RankedCollege[]> {
-  const thisCourse = sql`year = ${year} AND course_code = ${courseCode} AND quota = ${quota}`;
+  // Naming the colleges lets SQLite use the key of `cutoffs`, and not read the whole year.
+  const thisCourse = sql`year = ${year} AND course_code = ${courseCode} AND quota = ${quota}
+    AND college_id IN (SELECT college_id FROM college_courses WHERE course_code = ${courseCode})`;
   const ranked = await readJson<RankedCollege[]>(
     db,
     sql`SELECT json_group_array(
