@@ -124,6 +124,22 @@ describeInBrowser('signing in', ({ site, newPhone }) => {
     await phone.see('Forgetful Student');
   });
 
+  it('keeps the keyboard’s focus in a sheet until Escape, and then gives it back', async () => {
+    const phone = await newPhone();
+    const { page } = phone;
+    await phone.signIn(await site().server.addStudent(), 'assessment');
+    await phone.button(/^Start/).click();
+    await phone.button('Question palette').press('Enter');
+    const focused = page.locator(':focus');
+    await expect.poll(() => focused.getAttribute('role')).toBe('dialog');
+    await page.keyboard.press('Tab');
+    expect(await page.getByRole('dialog').locator(':focus').count()).toBe(1);
+    await page.keyboard.press('Shift+Tab');
+    expect(await page.locator('[role="main"] :focus').count()).toBe(0);
+    await page.keyboard.press('Escape');
+    await expect.poll(() => focused.getAttribute('aria-label')).toBe('Question palette');
+  });
+
   it('revokes the token at sign-out', async () => {
     const phone = await newPhone();
     const { db, addStudent } = site().server;

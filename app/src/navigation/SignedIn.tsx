@@ -54,7 +54,7 @@ function Upkeep() {
   return null;
 }
 
-/** What runs for as long as one student is signed in. Their queries go when they do. */
+/** What runs for as long as one student is signed in. Their queries are dropped at sign-out. */
 export function SignedIn({ student, user, children }: SignedInProps) {
   const [queryClient] = useState(createQueryClient);
   const signedIn = useMemo(() => ({ student, user }), [student, user]);

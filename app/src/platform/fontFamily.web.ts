@@ -1,2 +1,2 @@
-/** A browser would otherwise draw the characters that the font lacks in Times. */
+/** Without a second family, a browser falls back to Times for a character that Ubuntu lacks. */
 export const fontFamily = (name: string): string => `${name}, sans-serif`;

@@ -12,7 +12,7 @@ function leaveRetiredEntry(): void {
   }
 }
 
-// Both come before the navigator reads the address.
+// This check and this listener must run before the navigator reads the address.
 leaveRetiredEntry();
 window.addEventListener('popstate', leaveRetiredEntry);
 

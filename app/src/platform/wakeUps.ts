@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
-// NetInfo would otherwise probe a Google address. The app uses only its word that a link is up.
+// NetInfo would otherwise probe a Google address. The app needs only to know that a link is up.
 // Configuring drops every listener, so it comes before the first.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 

@@ -3,7 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
-      // SQLite needs no network, and the phone's word that it is offline is only a hint.
+      // SQLite needs no network, and a phone that reports being offline can be wrong.
       queries: { networkMode: 'always', retry: false },
       mutations: { networkMode: 'always' },
     },
