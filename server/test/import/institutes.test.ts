@@ -85,6 +85,10 @@ describe("reading an institute's text", () => {
   it.each([
     ['GOVT.MEDICAL COLLEGE & HOSPITAL,Kota', 'Government Medical College and Hospital'],
     ['DR B R OPAL`S ESIC HOSPITAL PVT LTD, ,Kota', "Dr B R Opal's ESIC Hospital"],
+    [
+      'OPAL MEDICAL COLLEGE, AMBER VALLEY UNIVERSITY STATE, Kota',
+      'Opal Medical College, Amber Valley University',
+    ],
     ['Opal Hospital (Formerly known as Amber Clinic), Kota', 'Opal Hospital'],
     ['Opal Hospital Ph: 0744-2500000 dean@example.org, Kota', 'Opal Hospital'],
   ])('names %s', (text, name) => {

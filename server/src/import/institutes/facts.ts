@@ -26,7 +26,7 @@ const MANAGEMENT_SIGNS: [Management, quotas: string[], name?: RegExp][] = [
   [
     'private',
     [],
-    /\b(pvt|private|apollo|fortis|max|medanta|aster|yashoda|medicover|wockhardt|hcg|rainbow|kauvery|sahyadri|(manipal|narayana|care) hospitals?|narayana (multi|super|hrud)\w+)\b/i,
+    /\b(pvt|private)\b|^(apollo|fortis|max|medanta|aster|yashoda|medicover|wockhardt|hcg|rainbow|kauvery|sahyadri|narayana|(manipal|care) hospitals?)\b/i,
   ],
 ];
 

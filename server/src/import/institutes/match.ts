@@ -1,6 +1,7 @@
 import type { CollegeFacts } from '@mcg/core';
 
 import { groupBy } from '../../database/rows';
+import { readableName } from './names';
 import { presentTownName } from './places';
 import { type Scored, likeness, overlap, runsOf, searchIn } from './similarity';
 import { type Institute, spelledForComparing, withoutCommonWords } from './text';
@@ -137,8 +138,13 @@ export function namesakeAmong(
   const byName = groupBy(colleges, ({ state, name, city }) =>
     nameIn(state, spelledForComparing(name.replace(/,.*/, '')), city ?? '')
   );
-  return ({ state, name, town, spelled }) => {
-    const named = new Set([nameIn(state, name), nameIn(state, name, town)]);
+  return ({ state, name, text, town, spelled }) => {
+    const named = new Set(
+      [name, spelledForComparing(readableName(text))].flatMap((each) => [
+        nameIn(state, each),
+        nameIn(state, each, town),
+      ])
+    );
     const isDistinctive = withoutCommonWords(name).length >= MIN_DISTINCTIVE_NAME;
     const [only, another] = [...named]
       .flatMap((key) => byName.get(key) ?? [])

@@ -71,11 +71,15 @@ const tidied = (part = '') =>
 const KIND_OF_PLACE =
   /hospital|ims|college|institut|cent(re|er)|universit|clinic|school|home|care/i;
 
-/** What stands before the first comma, and the next part too where that alone names no place. */
+/** What stands before the first comma, with the next part if that is its university or its only noun. */
 export function readableName(text: string): string {
   const [first = '', second = ''] = text.split(',').map(tidied);
   const isRepeated = spelledForComparing(second).includes(spelledForComparing(first));
   const namesPlace = KIND_OF_PLACE.test(second) && !isRepeated && !/\d/.test(second);
+  const [university] = /^[\p{L} ]{5,30} university\b/iu.exec(second) ?? [];
+  if (university && namesPlace && !/\b(deemed|state university|constituent)/i.test(university)) {
+    return inTitleCase(`${first}, ${university}`);
+  }
   const needsSecond = !KIND_OF_PLACE.test(first) && namesPlace;
   return inTitleCase(needsSecond ? `${first}, ${second}` : first || second || text.slice(0, 60));
 }

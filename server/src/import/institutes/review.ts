@@ -20,8 +20,8 @@ function likelihoodOf(entry: Entry, { item: other, score }: Scored<Entry>): numb
     Number(entry[fact] !== undefined && entry[fact] === other[fact]);
   const holdsName = Number(other.name.includes(entry.name) || entry.name.includes(other.name));
   const names = (likeness(entry.name, other.name) + holdsName) / 2;
-  const likelihood = score + 0.2 * shares('pin') + 0.1 * shares('town') + 0.25 * names;
-  return likelihood >= (isMadeUpId(other.collegeId) ? 0.8 : 0.35) ? likelihood : 0;
+  const likelihood = score + 0.2 * shares('pin') + 0.1 * shares('town') + 0.35 * names;
+  return likelihood >= (isMadeUpId(other.collegeId) ? 0.9 : 0.35) ? likelihood : 0;
 }
 
 /** The pairs of colleges that may be one, and that staff have not answered. */

@@ -103,11 +103,11 @@ function reviewNote(draft: Draft): string[] {
   const pairs = likelyPairs(draft).length;
   const cause =
     draft.listedInstitutes.all().length > 0
-      ? "match no code of MCC's list clearly"
-      : "have no code, until you import MCC's institute list";
+      ? "No code of MCC's list clearly fits"
+      : "Until you import MCC's institute list, there is no code for";
   return [
     ...(uncoded > 0
-      ? [`${formatCount(uncoded, 'college')} ${cause}. Their ranks are all loaded.`]
+      ? [`${cause} ${formatCount(uncoded, 'college')}. No rank is left out for that.`]
       : []),
     ...(pairs > 0
       ? [
@@ -162,7 +162,7 @@ export function planDirectory(
   ];
   if (has('review')) notes.push(`Read ${formatCount(answers, 'answer')} of the review.`);
   if (merged > 0)
-    notes.push(`${formatCount(merged, 'college')} went into others, with all their closing ranks.`);
+    notes.push(`${formatCount(merged, 'college')} went into others, with all closing ranks.`);
   if (has('allotments', 'institutes', 'review')) notes.push(...reviewNote(draft));
   return {
     outcomes: {
