@@ -26,7 +26,7 @@ export async function directoryJson(db: Database, versions: Versions): Promise<s
     mergedColleges: await readMergedColleges(db),
     courses: await readCourses(db),
     seats: await inPages(db, readSeats),
-    costs: await inPages(db, readCosts),
+    costs: await readCosts(db),
     quotas: [...new Set(quotas)].sort(),
     years: versions.years.map(({ year, version }) => ({ year, version })),
     sample: versions.sample === 1,

@@ -6,8 +6,11 @@ import { groupBy } from '../database/rows';
 import type { Database, Tables } from '../database/tables';
 import { presentIdIn } from './mergedIds';
 
-/** A few thousand cutoffs, which are read in about 10 ms. */
-const COLLEGES_PER_PAGE = 100;
+/**
+ * About a twentieth of a second's reading, for which answers wait. Each page in turn waits for the
+ * answers, so with small pages a busy server takes longer over a download than a phone allows.
+ */
+const COLLEGES_PER_PAGE = 500;
 
 export type Versions = Tables['directory'] & {
   /** Latest year first. */
@@ -44,23 +47,15 @@ export const toCost = (row: Tables['costs']): Cost => ({
   quota: row.quota || null,
 });
 
-export async function readCosts(db: Database, collegeIds: string[]): Promise<Cost[]> {
-  const rows = await db
-    .selectFrom('costs')
-    .selectAll()
-    .where('collegeId', 'in', collegeIds)
-    .orderBy('collegeId')
-    .orderBy('courseCode')
-    .orderBy('quota')
-    .orderBy('item')
-    .execute();
-  return rows.map(toCost);
+export async function readCosts(db: Database): Promise<Cost[]> {
+  const costs = db.selectFrom('costs').selectAll().orderBy('collegeId').orderBy('courseCode');
+  return (await costs.orderBy('quota').orderBy('item').execute()).map(toCost);
 }
 
 export const readCourses = (db: Database): Promise<Course[]> =>
   db.selectFrom('courses').selectAll().orderBy('name').orderBy('code').execute();
 
-/** Reads the rows of a few colleges at a time, and lets other requests run in between. */
+/** Reads the rows of some colleges at a time, and lets other requests run in between. */
 export async function inPages<Row>(
   db: Database,
   read: (db: Database, collegeIds: string[]) => Promise<Row[]>
