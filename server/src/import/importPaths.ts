@@ -13,7 +13,6 @@ import { type ReadOptions, readInputs } from './read/inputs';
 import { type ClassListOptions, planClassLists } from './students';
 
 export interface ImportOptions extends ReadOptions, ClassListOptions {
-  dataDir?: string;
   dryRun?: boolean;
   /** The files are the whole of the lists that they have rows for, and the rest of those goes. */
   replace?: boolean;
