@@ -20,6 +20,7 @@ import type { TabProps } from '~/navigation/types';
 import { ticksCleared } from '~/redux/ticksSlice';
 
 import { addressOf } from './address';
+import { afterPaint } from './afterPaint';
 import { CutoffsGate } from './components/CutoffsGate';
 import { CandidateFields } from './form/CandidateFields';
 import { FilterFields } from './form/FilterFields';
@@ -59,18 +60,23 @@ function Form({
   const filters = describeFilters(form.values, directory);
 
   function estimate() {
-    if (!form.search) {
+    const { search } = form;
+    if (!search) {
       // The button stays in view while the field, and so its error, may have scrolled away.
       if (!typedRankSchema.safeParse(form.values.rank).success) rankInput.current?.focus();
       form.showErrors();
       return;
     }
     Keyboard.dismiss();
-    form.remember(form.search);
-    // An edited search keeps its ticks, and a reload must not bring back what it was before.
-    if (form.hasPreset) navigation.replaceParams({});
-    else dispatch(ticksCleared());
-    navigation.navigate('Estimate', addressOf(form.search, directory));
+    // An edited search keeps its ticks.
+    if (!form.hasPreset) dispatch(ticksCleared());
+    navigation.navigate('Estimate', addressOf(search, directory));
+    // This redraws the form, which the results should not wait for.
+    afterPaint(() => {
+      form.remember(search);
+      // A reload must not bring the preset back over what the student has since chosen.
+      if (form.hasPreset) navigation.replaceParams({});
+    });
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
 import { useEntitled } from '~/data/account/useStudent';
@@ -9,6 +9,7 @@ import type { Match } from '~/data/directory/estimate';
 import { stepOf } from '~/data/directory/marks';
 
 import { candidateParams, seatKey } from '../address';
+import { afterPaint } from '../afterPaint';
 import { VIEW_LABELS } from '../wording';
 import { MatchRow } from './MatchRow';
 import { NoMatches } from './NoMatches';
@@ -48,6 +49,8 @@ export function MatchList({ estimate, header }: { estimate: Estimate; header: Re
   const navigation = useNavigation();
   const canOpen = useEntitled('colleges');
   const list = useRef<FlashListRef<Match>>(null);
+  // The first rows show sooner when those below the screen are drawn after them.
+  const [drawAhead, setDrawAhead] = useState(false);
 
   // The filters can be changed from far down the list. The cleanup skips the first drawing.
   useEffect(() => {
@@ -83,7 +86,8 @@ export function MatchList({ estimate, header }: { estimate: Estimate; header: Re
         />
       )}
       onEndReached={readMore}
-      drawDistance={250}
+      drawDistance={drawAhead ? 250 : 0}
+      onLoad={() => afterPaint(() => setDrawAhead(true))}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
