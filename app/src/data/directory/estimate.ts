@@ -29,6 +29,8 @@ export interface PageRequest {
   /** The last row of the page before. */
   after: SeatClosing | null;
   limit: number;
+  /** The form asks anew at each keystroke, and only its last search should take up SQLite. */
+  signal?: AbortSignal;
 }
 
 function shownRows(rank: number, { show, wellFrom }: PageRequest): Sql {
@@ -68,7 +70,8 @@ export async function readEstimate(db: Database, scope: Scope, request: PageRequ
         ) AS json
         FROM page AS seat
         JOIN colleges ON colleges.id = college_id
-        JOIN courses ON courses.code = course_code`
+        JOIN courses ON courses.code = course_code`,
+    request.signal
   )) as EstimatePage;
   const { matches, within, near } = countSteps(scope.rank, page.closingRanks, null);
   return { ...page, counts: { matches, within, near } };

@@ -35,8 +35,15 @@ function inTurn<T>(db: Database, work: () => Promise<T>): Promise<T> {
  * Runs a query whose one row has one column, `json`. Null when there is no row.
  * One JSON value crosses from SQLite to JavaScript far faster than many rows do.
  */
-export async function readJson<T>(db: Database, { text, params }: Sql): Promise<T | null> {
-  const row = await inTurn(db, () => db.getFirstAsync<{ json: string }>(text, params));
+export async function readJson<T>(
+  db: Database,
+  query: Sql,
+  signal?: AbortSignal
+): Promise<T | null> {
+  const row = await inTurn(db, () => {
+    if (signal?.aborted) throw new Error('The read was no longer needed when its turn came');
+    return db.getFirstAsync<{ json: string }>(query.text, query.params);
+  });
   return row ? (JSON.parse(row.json) as T) : null;
 }
 

@@ -36,8 +36,8 @@ function useEstimateOptions(scope: Scope | null, directory: CachedDirectory, sho
   return infiniteQueryOptions({
     ...cacheQuery('estimate', scope, request),
     queryFn: scope
-      ? ({ pageParam: after }) =>
-          readEstimate(directoryDb, scope, { ...request, after, limit: rowsAfter(after) })
+      ? ({ pageParam: after, signal }) =>
+          readEstimate(directoryDb, scope, { ...request, after, limit: rowsAfter(after), signal })
       : skipToken,
     initialPageParam: null as Match | null,
     getNextPageParam: ({ rows }, _, after) => rows[rowsAfter(after) - 1],

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { type Candidate, type Search, typedRankSchema } from '@mcg/core';
+import { type Search, typedRankSchema } from '@mcg/core';
 
 import { Button } from '~/components/Button';
 import { ChoiceField } from '~/components/ChoiceField';
@@ -15,7 +15,6 @@ import type { CachedDirectory } from '~/data/directory/directory';
 import { useColleges } from '~/data/directory/useColleges';
 import { useDirectoryRefresh } from '~/data/directory/useDirectory';
 import { useEstimateAhead } from '~/data/directory/useEstimate';
-import { useRankHistory } from '~/data/directory/useTrackRecord';
 import type { TabProps } from '~/navigation/types';
 import { ticksCleared } from '~/redux/ticksSlice';
 
@@ -31,16 +30,9 @@ import { describeFilters, yearLabel } from './wording';
 
 const TITLE = 'Rank Scope';
 
-interface ReadAheadProps {
-  search: Search | null;
-  candidate: Pick<Candidate, 'category' | 'pwd'>;
-  directory: CachedDirectory;
-}
-
 /** Reads what the results need while the student fills in the form. */
-function ReadAhead({ search, candidate, directory }: ReadAheadProps) {
+function ReadAhead({ search, directory }: { search: Search | null; directory: CachedDirectory }) {
   useEstimateAhead(search, directory);
-  useRankHistory(candidate);
   useColleges();
   return null;
 }
@@ -95,7 +87,7 @@ function Form({
         </>
       }
     >
-      <ReadAhead search={form.search} candidate={form.values} directory={directory} />
+      <ReadAhead search={form.search} directory={directory} />
       <DirectoryBanners />
       {form.notes.map((note) => (
         <Notice key={note} tone="accent" text={`Left out of the form: ${note}`} />

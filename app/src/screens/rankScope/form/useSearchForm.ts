@@ -24,9 +24,9 @@ const BLANK = { ...candidateSchema.parse({}), ...searchFiltersSchema.parse({}) }
 
 type Values = Omit<Search, 'rank' | 'year'> & { rank: string; year: number | undefined };
 
-/** What the student has changed since the last Estimate, and on which preset. */
+/** The student's changes lapse when what they were made on is replaced, as Estimate does. */
 interface Edits {
-  params: SearchParams | undefined;
+  madeOn: object;
   changes: Partial<Values>;
 }
 
@@ -51,10 +51,11 @@ export function useSearchForm(directory: CachedDirectory, params: SearchParams |
     };
   }, [candidate, lastFilters, hasPreset, params, directory]);
 
-  const changesIn = (edits: Edits) => (edits.params === params ? edits.changes : {});
+  const madeOn = useMemo(() => ({ candidate, params }), [candidate, params]);
+  const changesIn = (edits: Edits) => (edits.madeOn === madeOn ? edits.changes : {});
   const form = useForm<Edits, unknown>({
     schema: z.preprocess((edits: Edits) => ({ ...start, ...changesIn(edits) }), formSchema),
-    initialValues: { params, changes: {} },
+    initialValues: { madeOn, changes: {} },
     // The screen submits only a form that gives no search, to show its errors.
     onSubmit: () => undefined,
   });
@@ -68,12 +69,11 @@ export function useSearchForm(directory: CachedDirectory, params: SearchParams |
     /** Null while a field is wrong. */
     search: formSchema.safeParse(values).data ?? null,
     change: (fields: Partial<Values>) =>
-      form.update((edits) => ({ params, changes: { ...changesIn(edits), ...fields } })),
+      form.update((edits) => ({ madeOn, changes: { ...changesIn(edits), ...fields } })),
     errorOf: form.errorOf as (name: string) => string | undefined,
     showErrors: form.submit,
     remember(search: Search) {
       dispatch(searchMade({ userId, search, year: chosenYear(search.year, directory) }));
-      form.update(() => ({ params, changes: {} }));
     },
   };
 }

@@ -17,7 +17,7 @@ import type { Estimate } from './useResults';
 import { useResultsNavigation } from './useResultsNavigation';
 
 /** The bar never scrolls away, so at the largest text sizes it has to leave room for the rows. */
-const MAX_SCALE = 1.3;
+const MAX_SCALE = 1.25;
 
 function ViewTabs({ estimate }: { estimate: Estimate }) {
   const { colors } = useAppearance();
@@ -36,7 +36,11 @@ function ViewTabs({ estimate }: { estimate: Estimate }) {
             role="radio"
             aria-checked={active}
             onPress={() => changeView({ show })}
-            style={[styles.tab, { borderColor: active ? colors.primary : colors.border }]}
+            style={[
+              styles.tab,
+              VIEW_LABELS[show].includes(' ') && styles.mayWrap,
+              { borderColor: active ? colors.primary : colors.border },
+            ]}
           >
             <Text
               size="small"
@@ -129,10 +133,10 @@ export function ResultsBar({ estimate }: { estimate: Estimate }) {
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center' },
   counts: { flex: 1 },
+  mayWrap: { flexShrink: 1 },
   tabs: { flexDirection: 'row' },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: 2,
     borderBottomWidth: metrics.border,
