@@ -34,7 +34,11 @@ async function recover(scene: Scene, network: Network) {
   await sleep(RECOVERY_MS);
   for (const handset of handsets) {
     const records = handset.student()?.sitting.read();
-    const waiting = records ? [...records.queued, ...records.submits, ...records.overdue] : [];
+    // A part that has only just ended has its call still under way.
+    const isLongOver = ({ endsAt }) => Date.parse(endsAt) < Date.now() - 2000;
+    const waiting = records
+      ? [...records.queued, ...records.submits, ...runningAttempts(records).filter(isLongOver)]
+      : [];
     if (waiting.length > 0) diary.complaints.push('a sender gave up');
     await signedIn(scene, handset);
   }
