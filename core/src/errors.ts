@@ -15,6 +15,7 @@ export const REFUSALS = {
     status: 409,
     message: 'You have 50 saved searches. Delete one to save another.',
   },
+  too_many_choices: { status: 409, message: 'Your list of choices is too long to be stored' },
   too_large: { status: 413, message: 'The request is too large' },
   throttled: { status: 429, message: 'Too many requests. Wait a minute, then try again.' },
   server_error: { status: 500, message: 'The server had a problem. Try again.' },

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './assessment';
+export * from './choices';
 export * from './costs';
 export * from './directory';
 export * from './errors';

@@ -5,6 +5,7 @@ import { MAX_KEY_LENGTH } from '@mcg/core';
 import { assessmentRoutes } from './assessment/routes';
 import { guardRoutes } from './auth/access';
 import { authRoutes } from './auth/routes';
+import { choiceRoutes } from './choices/routes';
 import type { Config } from './config';
 import type { Database } from './database/tables';
 import { directoryRoutes } from './directory/routes';
@@ -58,6 +59,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   await app.register(authRoutes, services);
   await app.register(directoryRoutes, services);
   await app.register(savedSearchRoutes, services);
+  await app.register(choiceRoutes, services);
   await app.register(assessmentRoutes, { ...services, isScoringHeld });
   if (webRoot) await app.register(webApp, { webRoot });
   return app;

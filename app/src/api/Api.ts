@@ -3,8 +3,10 @@ import type {
   Assessment,
   Attempt,
   AttemptStatus,
+  ChoiceEdits,
   Credentials,
   Directory,
+  EditedChoices,
   Institute,
   NewSavedSearch,
   PackedCutoffs,
@@ -29,6 +31,9 @@ export interface StudentApi {
   saveSearch: (search: NewSavedSearch) => Promise<SavedSearch>;
   renameSearch: (id: string, name: string) => Promise<SavedSearch>;
   deleteSearch: (id: string) => Promise<void>;
+
+  /** With no edits it asks whether the list has changed. */
+  editChoices: (request: ChoiceEdits) => Promise<EditedChoices>;
 
   assessment: () => Promise<Assessment>;
   attempts: () => Promise<Attempt[]>;

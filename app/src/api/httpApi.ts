@@ -7,6 +7,7 @@ import {
   attemptReplySchema,
   attemptStatusSchema,
   directorySchema,
+  editedChoicesSchema,
   instituteSchema,
   packedCutoffsSchema,
   resultSchema,
@@ -71,6 +72,8 @@ function createStudentApi({ raw, read, command }: ReturnType<typeof createCaller
         data: { name },
       }),
     deleteSearch: (id) => command({ method: 'DELETE', url: `/saved-searches/${segment(id)}` }),
+
+    editChoices: (request) => read(editedChoicesSchema, post('/choices/edits', request)),
 
     assessment: () => read(assessmentSchema, { url: '/assessment/parts' }),
     attempts: async () => (await read(attemptListSchema, { url: '/attempts' })).items,

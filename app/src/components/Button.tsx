@@ -47,12 +47,13 @@ interface IconButtonProps {
   label: string;
   icon: IconName;
   onPress: () => void;
+  disabled?: boolean;
 }
 
-export function IconButton({ label, icon, onPress }: IconButtonProps) {
+export function IconButton({ label, icon, onPress, disabled }: IconButtonProps) {
   return (
-    <Tappable aria-label={label} onPress={onPress} style={styles.iconButton}>
-      <Icon name={icon} size={22} />
+    <Tappable aria-label={label} onPress={onPress} disabled={disabled} style={styles.iconButton}>
+      <Icon name={icon} size={22} color={disabled ? 'border' : 'text'} />
     </Tappable>
   );
 }

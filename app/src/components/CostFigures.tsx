@@ -1,4 +1,5 @@
-import type { Seat } from '~/data/directory/closingRanks';
+import type { Seat } from '@mcg/core';
+
 import { type CostLine, type CostTopic, costLine } from '~/data/directory/costLines';
 import { useCosts } from '~/data/directory/useColleges';
 

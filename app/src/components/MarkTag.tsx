@@ -13,13 +13,16 @@ const TAGS = {
   out: { label: 'Out of reach', brief: 'Out of reach', tone: 'quiet', icon: 'minus' },
 } as const;
 
+export const briefMark = (step: Step): string =>
+  step === 'well' ? 'Well within' : TAGS[step].brief;
+
 /** The only solid tag, so that it stands out from Within in a long list. */
 function WellTag() {
   const { colors } = useAppearance();
   return (
     <View style={[styles.well, { backgroundColor: colors.good }]}>
       <Text size="tiny" weight="bold" style={{ color: colors.background }}>
-        Well within
+        {briefMark('well')}
       </Text>
     </View>
   );

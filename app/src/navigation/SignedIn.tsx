@@ -8,11 +8,13 @@ import type { Student } from '~/data/account/sessions';
 import { useInstitute } from '~/data/account/useInstitute';
 import { StudentContext } from '~/data/account/useStudent';
 import { useAttemptUpkeep } from '~/data/assessment/useAttemptUpkeep';
+import { useChoiceUpkeep } from '~/data/choices/useChoices';
 import { useDirectoryUpkeep } from '~/data/directory/useDirectory';
 import { useSavedSearchUpkeep } from '~/data/savedSearches';
 import { createQueryClient } from '~/data/storage/queryClient';
 import { onWakeUp } from '~/platform/wakeUps';
 import { PartScreen } from '~/screens/assessment/PartScreen';
+import { ChoicesScreen } from '~/screens/choices/ChoicesScreen';
 import { CollegeScreen } from '~/screens/colleges/CollegeScreen';
 import { CompareScreen } from '~/screens/rankScope/CompareScreen';
 import { EstimateScreen } from '~/screens/rankScope/EstimateScreen';
@@ -31,6 +33,7 @@ export const SCREENS = (
       <Stack.Screen name="Estimate" component={EstimateScreen} />
       <Stack.Screen name="Compare" component={CompareScreen} />
       <Stack.Screen name="SavedSearches" component={SavedSearchesScreen} />
+      <Stack.Screen name="Choices" component={ChoicesScreen} />
     </Stack.Group>
     <Stack.Group screenLayout={gates.assessment}>
       <Stack.Screen name="Part" component={PartScreen} />
@@ -51,6 +54,7 @@ function Upkeep() {
   useAttemptUpkeep();
   useInstitute();
   useSavedSearchUpkeep();
+  useChoiceUpkeep();
   return null;
 }
 

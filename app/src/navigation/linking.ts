@@ -25,6 +25,7 @@ export const linking: LinkingOptions<StackParams> = {
       Estimate: 'rank-scope/results',
       Compare: 'rank-scope/compare',
       SavedSearches: 'rank-scope/saved',
+      Choices: 'choices',
       Part: 'assessment/:partId',
       Result: 'result',
     },

@@ -37,6 +37,7 @@ export type StackParams = {
   Estimate: (SearchParams & { show?: string; college?: string }) | undefined;
   Compare: (SearchParams & { seats?: string }) | undefined;
   SavedSearches: undefined;
+  Choices: undefined;
   Part: { partId: string };
   Result: undefined;
 };

@@ -15,6 +15,7 @@ import type { Api, ServerTimeListener, StudentApi } from '~/api/Api';
 import { ApiError, type FailureCode } from '~/api/ApiError';
 
 import { createFakeAttempts } from './fakeAttempts';
+import { createFakeChoices } from './fakeChoices';
 import { createFakeSearches } from './fakeSearches';
 
 const TOKEN_LIFE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -39,6 +40,7 @@ export function createFakeServer(content: FakeContent) {
     usedCode: null as string | null,
     attempts: createFakeAttempts(user.id, content.assessment, now),
     searches: createFakeSearches(user.id, now),
+    choices: createFakeChoices(),
   });
   type Account = ReturnType<typeof createAccount>;
   const accounts: Account[] = [];
@@ -133,6 +135,9 @@ export function createFakeServer(content: FakeContent) {
         saveSearch: call('saveSearch', (search) => searches().add(search)),
         renameSearch: call('renameSearch', (id, name) => searches().rename(id, name)),
         deleteSearch: call('deleteSearch', (id) => searches().remove(id)),
+        editChoices: call('editChoices', (request) =>
+          authorize(token, 'rankScope').choices.edit(request)
+        ),
         assessment: call('assessment', () => {
           authorize(token, 'assessment');
           return content.assessment;

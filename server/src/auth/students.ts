@@ -2,7 +2,7 @@ import type { Selectable } from 'kysely';
 
 import { ENTITLEMENTS, type Entitlement, type User } from '@mcg/core';
 
-import type { Tables } from '../database/tables';
+import type { DatabaseTransaction, Tables } from '../database/tables';
 
 export const USER_COLUMNS = [
   'students.id',
@@ -28,3 +28,7 @@ export function toUser(row: Pick<Selectable<Tables['students']>, keyof User>): U
     active: row.active === 1,
   };
 }
+
+/** Makes one student's simultaneous transactions take turns, so that each sees the others' rows. */
+export const lockStudent = (trx: DatabaseTransaction, studentId: string) =>
+  trx.selectFrom('students').select('id').where('id', '=', studentId).forNoKeyUpdate().execute();

@@ -4,6 +4,7 @@ import * as firstRelease from './migrations/001-first-release';
 import * as directoryImports from './migrations/002-directory-imports';
 import * as accounts from './migrations/003-accounts';
 import * as attempts from './migrations/004-attempts';
+import * as choices from './migrations/005-choices';
 import type { Database } from './tables';
 
 /** A released migration never changes: add the next one here. */
@@ -12,6 +13,7 @@ const MIGRATIONS = {
   '002-directory-imports': directoryImports,
   '003-accounts': accounts,
   '004-attempts': attempts,
+  '005-choices': choices,
 };
 
 async function refuseNewerRelease(db: Database) {

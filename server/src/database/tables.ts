@@ -12,6 +12,8 @@ export interface Tables extends AccountTables, DirectoryTables, AssessmentTables
   healthCheck: { filler: string };
   /** `search` holds a `Search`. */
   savedSearches: { id: string; studentId: string; name: string; search: Json; createdAt: Instant };
+  /** `items` holds the `Choice`s in order, and `editIds` the ids of the latest edits. */
+  choiceLists: { studentId: string; version: string; items: Json; editIds: Json };
 }
 
 export type Database = Kysely<Tables>;

@@ -7,6 +7,7 @@ import {
   shownSearchSchema,
 } from '@mcg/core';
 
+import { lockStudent } from '../auth/students';
 import type { Database, Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
 import { type Services, toTimestamp } from '../http/services';
@@ -40,13 +41,7 @@ export function saveSearch(
   { name, once, ...search }: NewSavedSearch
 ): Promise<SavedSearch> {
   return db.transaction().execute(async (trx) => {
-    // Simultaneous saves take turns here, so each counts the others' rows.
-    await trx
-      .selectFrom('students')
-      .select('id')
-      .where('id', '=', studentId)
-      .forNoKeyUpdate()
-      .execute();
+    await lockStudent(trx, studentId);
     const held = await trx
       .selectFrom('savedSearches')
       .selectAll()

@@ -30,6 +30,8 @@ const ACCESS = {
   'POST /saved-searches': ['rankScope'],
   'PATCH /saved-searches/{id}': ['rankScope'],
   'DELETE /saved-searches/{id}': ['rankScope'],
+  'GET /choices': ['rankScope'],
+  'POST /choices/edits': ['rankScope'],
   'GET /assessment/parts': ['assessment'],
   'POST /assessment/{partId}/start': ['assessment'],
   'GET /attempts': ['assessment'],
@@ -49,13 +51,16 @@ async function documentedRoutes(server) {
   );
 }
 
-/** An owner with a saved search and an open attempt, and a valid call of each route on them. */
+/** An owner with a saved search, a choice and an open attempt, and a valid call of each route on them. */
 async function prepare(database) {
   const server = await startServer({ database });
   await loadSmallDirectory(server.db);
   const owner = await signedIn(server);
   const search = { name: 'Private plan', rank: 4321, year: 2024 };
   const saved = (await owner.post('/saved-searches', search)).body;
+  const seat = { collegeId: 'c.1', courseCode: 'MD', quota: 'All India', courseName: 'MD' };
+  const choosing = (id, collegeName) => [{ type: 'add', id, seats: [{ ...seat, collegeName }] }];
+  await owner.post('/choices/edits', { edits: choosing('first', 'Private choice') });
   const attempt = await owner.start('P1');
   const [{ id: questionId, options }] = partOne.questions;
   await owner.answer(attempt, questionId, options[0].key);
@@ -67,7 +72,12 @@ async function prepare(database) {
       .replace('{id}', ids[pattern.split('/')[1]])
       .replace('{partId}', 'P1')
       .replace('{questionId}', questionId);
-    const body = { ...search, name: 'Changed', optionKey: options[1].key };
+    const body = {
+      ...search,
+      name: 'Changed',
+      optionKey: options[1].key,
+      edits: choosing('second', 'Changed'),
+    };
     return client.call(method, path, method === 'GET' ? undefined : body);
   }
   const routes = (await documentedRoutes(server)).filter(({ access }) => access !== 'public');
@@ -141,7 +151,7 @@ describeOnBothDatabases('every guarded route', (database) => {
     for (const route of byId) expect((await callAs(stranger, route)).status).toBe(404);
     for (const route of routes.filter((name) => name.startsWith('GET'))) {
       const text = JSON.stringify((await callAs(stranger, route)).body);
-      for (const secret of [owner.id, finished.id, 'Private plan'])
+      for (const secret of [owner.id, finished.id, 'Private plan', 'Private choice'])
         expect(text).not.toContain(secret);
     }
     expect((await stranger.get('/result')).status).toBe(404);

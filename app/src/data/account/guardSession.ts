@@ -56,6 +56,7 @@ export function guardSession(api: StudentApi, { onRenewed, onEnded }: SessionEve
     saveSearch: guard(api.saveSearch),
     renameSearch: guard(api.renameSearch),
     deleteSearch: guard(api.deleteSearch),
+    editChoices: guard(api.editChoices),
     assessment: guard(api.assessment),
     attempts: guard(api.attempts),
     attemptStatus: guard(api.attemptStatus),

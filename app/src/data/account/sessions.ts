@@ -7,6 +7,8 @@ import { openAttemptOf } from '~/data/assessment/progress';
 import { queueTables } from '~/data/assessment/queueTables';
 import type { ServerClock } from '~/data/assessment/serverClock';
 import { type Sitting, openSitting } from '~/data/assessment/sitting';
+import { type ChoiceStore, openChoices } from '~/data/choices/choiceStore';
+import { editQueue } from '~/data/choices/editQueue';
 import type { Database } from '~/data/storage/Database';
 import { type KeyValueStore, parseStored } from '~/data/storage/KeyValueStore';
 import { type Snapshots, createSnapshots } from '~/data/storage/snapshots';
@@ -25,6 +27,7 @@ export interface Student {
   api: StudentApi;
   snapshots: Snapshots;
   sitting: Sitting;
+  choices: ChoiceStore;
 }
 
 interface Sessions {
@@ -72,7 +75,9 @@ export async function loadSessions(dependencies: Dependencies): Promise<Sessions
     const snapshots = createSnapshots(studentDb, user.id);
     const tables = queueTables(studentDb, user.id);
     const sitting = await openSitting(studentApi, { tables, snapshots, clock, isSignedIn });
-    current = { id: user.id, api: studentApi, snapshots, sitting };
+    const queue = editQueue(studentDb, user.id);
+    const choices = await openChoices(studentApi, { queue, snapshots, isSignedIn });
+    current = { id: user.id, api: studentApi, snapshots, sitting, choices };
     store.dispatch(userConfirmed(user));
   }
 

@@ -1,13 +1,13 @@
 import type { PartId } from '@mcg/core';
 
 import type { StudentApi } from '~/api/Api';
+import { createSender } from '~/data/storage/sender';
 
 import { loadPlace } from './place';
 import { attemptOf, phaseOf } from './progress';
 import type { QueuedAnswer } from './queueTables';
 import { type RecordSources, openRecordStore } from './recordStore';
 import { runningAttempts, savedAtFor, unsentAnswers, withAnswers } from './records';
-import { createSender } from './sender';
 import { createServerCalls } from './serverCalls';
 import { recheckAfterCorrections, watchForTimeUp } from './timeUp';
 
@@ -16,7 +16,10 @@ export async function openSitting(api: StudentApi, sources: RecordSources) {
   const { clock, snapshots } = sources;
   const store = await openRecordStore(sources);
   const calls = createServerCalls(api, store);
-  const sender = createSender(calls);
+  const sender = createSender({
+    sendNext: () => calls.sendNext(),
+    followUp: { isNeeded: () => calls.needsRefresh(), run: () => calls.checkOverdue() },
+  });
 
   function openAttempt(partId: PartId) {
     store.checkTime();

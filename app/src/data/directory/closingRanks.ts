@@ -3,18 +3,12 @@ import {
   LAST_REGULAR_ROUND,
   MAX_ROUND,
   SEPARATE_MERIT_QUOTA,
+  type Seat,
   type SeatCategory,
   eligibleCategories,
 } from '@mcg/core';
 
 import { type Sql, sql } from './sql';
-
-/** A course at a college, on one quota. */
-export interface Seat {
-  collegeId: string;
-  courseCode: string;
-  quota: string;
-}
 
 export interface SeatCutoff {
   year: number;

@@ -1,10 +1,9 @@
-import type { Candidate, CollegeFacts, Cost, Course } from '@mcg/core';
+import type { Candidate, CollegeFacts, Cost, Course, Seat } from '@mcg/core';
 
 import type { Database } from '~/data/storage/Database';
 
 import {
   EVERY_YEAR,
-  type Seat,
   type SeatClosing,
   type SeatCutoff,
   closingRanks,

@@ -13,6 +13,8 @@ interface StoredDirectory {
   years: number[];
   /** At how many colleges a course has a cutoff in a round. None has no entry. */
   courseRounds: { year: number; courseCode: string; round: number; colleges: number }[];
+  /** For each college that staff merged into another, the id of that other. */
+  mergedColleges: Record<string, string>;
   updatedAt: string;
   sample: boolean;
   /** False while a first download has stored the colleges, and not yet their cutoffs. */
@@ -61,6 +63,7 @@ export async function readDirectory(db: Database): Promise<CachedDirectory | nul
             SELECT json_group_array(json_object(
               'year', year, 'courseCode', course_code, 'round', round, 'colleges', colleges))
             FROM course_rounds),
+          'mergedColleges', (SELECT json_group_object(old_id, college_id) FROM merged_colleges),
           'updatedAt', updated_at,
           'sample', json(iif(sample, 'true', 'false')),
           'complete', json(iif(complete, 'true', 'false'))

@@ -5,6 +5,7 @@ import {
   type ManagementFilter,
   PAID_QUOTA,
   formatCount,
+  formatNumber,
   isStrayRound,
 } from '@mcg/core';
 
@@ -41,8 +42,26 @@ export const courseLabel = ({ degree, name }: Pick<Course, 'degree' | 'name'>): 
 export const categoryLabel = ({ category, pwd }: Pick<Candidate, 'category' | 'pwd'>): string =>
   pwd ? `${category} PwD` : category;
 
+/** `Rank 95,000 · SC`, or `SC category` while there is no rank. */
+export const candidateLabel = (candidate: Candidate): string =>
+  candidate.rank === null
+    ? `${categoryLabel(candidate)} category`
+    : `Rank ${formatNumber(candidate.rank)} · ${categoryLabel(candidate)}`;
+
 export const roundLabel = (round: number): string =>
   isStrayRound(round) ? `Round ${round} (stray)` : `Round ${round}`;
+
+/** `Open, OBC and Open PwD`. */
+export const listOf = (items: readonly (string | number)[]): string =>
+  [items.slice(0, -1).join(', '), ...items.slice(-1)].filter((part) => part !== '').join(' and ');
+
+/** `round 3`, `rounds 1 and 2` or `rounds 1 to 3`. */
+export function roundsLabel(rounds: readonly number[]): string {
+  const [first = 0, last = 0] = [rounds[0], rounds.at(-1)];
+  if (rounds.length === 1) return `round ${first}`;
+  const isRun = rounds.length > 2 && last - first === rounds.length - 1;
+  return `rounds ${isRun ? `${first} to ${last}` : listOf(rounds)}`;
+}
 
 export const quotaLabel = (quota: string): string =>
   quota === PAID_QUOTA ? `${quota} (paid seat)` : quota;

@@ -1,10 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import type { Candidate } from '@mcg/core';
+import type { Candidate, Seat } from '@mcg/core';
 
 import { useServices } from '~/data/useServices';
 
-import type { Seat } from './closingRanks';
 import { readCollege, readColleges, readRankedColleges } from './college';
 import { indexColleges } from './collegeIndex';
 import { readCosts } from './costs';

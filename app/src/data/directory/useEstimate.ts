@@ -6,11 +6,10 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 
-import type { Candidate, RowFilter, Search } from '@mcg/core';
+import type { Candidate, RowFilter, Search, Seat } from '@mcg/core';
 
 import { useServices } from '~/data/useServices';
 
-import type { Seat } from './closingRanks';
 import { readComparison } from './comparison';
 import { readCourseCounts } from './courseCounts';
 import { type CachedDirectory, yearBeside } from './directory';
@@ -58,6 +57,13 @@ export const useEstimate = (scope: Scope | null, directory: CachedDirectory, sho
 export function useEstimateAhead(search: Search | null, directory: CachedDirectory): void {
   const options = useEstimateOptions(search, directory, { show: 'all' });
   useInfiniteQuery({ ...options, notifyOnChangeProps: [] });
+}
+
+/** Reads a search's first rows on demand, without showing them. */
+export function useRowReader() {
+  const { directoryDb } = useServices();
+  return async (scope: Scope, request: Shown & { limit: number }): Promise<Match[]> =>
+    (await readEstimate(directoryDb, scope, { ...request, after: null })).rows;
 }
 
 export function useCourseCounts(scope: Scope | null, wellFrom: WellFrom = null) {

@@ -24,4 +24,10 @@ export const STUDENT_MIGRATIONS = [
    ) WITHOUT ROWID`,
 
   `ALTER TABLE queued_submits ADD COLUMN times_reopened INTEGER NOT NULL DEFAULT 0`,
+
+  `CREATE TABLE queued_choice_edits (
+     number INTEGER PRIMARY KEY AUTOINCREMENT,
+     user_id TEXT NOT NULL,
+     json TEXT NOT NULL
+   )`,
 ];

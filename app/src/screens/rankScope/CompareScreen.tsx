@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { MIN_COMPARE_ROWS, type Search, formatCount, formatNumber } from '@mcg/core';
+import { MIN_COMPARE_ROWS, type Search, type Seat, formatCount, formatNumber } from '@mcg/core';
 
 import { IconButton } from '~/components/Button';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
@@ -10,7 +10,7 @@ import { Screen } from '~/components/Screen';
 import { Text } from '~/components/Text';
 import { TRACK_RECORD_TITLE, TrackRecordSheet } from '~/components/TrackRecordSheet';
 import { ErrorState, Skeleton } from '~/components/states';
-import { type Seat, estimableQuotas } from '~/data/directory/closingRanks';
+import { estimableQuotas } from '~/data/directory/closingRanks';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { useComparison } from '~/data/directory/useEstimate';
 import type { StackProps } from '~/navigation/types';

@@ -23,6 +23,7 @@ import { afterPaint } from './afterPaint';
 import { CutoffsGate } from './components/CutoffsGate';
 import { CandidateFields } from './form/CandidateFields';
 import { FilterFields } from './form/FilterFields';
+import { KeptLinks } from './form/KeptLinks';
 import { MoreOptions } from './form/MoreOptions';
 import { QuotaFields } from './form/QuotaFields';
 import { useSearchForm } from './form/useSearchForm';
@@ -92,12 +93,8 @@ function Form({
       {form.notes.map((note) => (
         <Notice key={note} tone="accent" text={`Left out of the form: ${note}`} />
       ))}
-      <CandidateFields
-        form={form}
-        rankInput={rankInput}
-        onSubmit={estimate}
-        onOpenSaved={() => navigation.navigate('SavedSearches')}
-      />
+      <KeptLinks />
+      <CandidateFields form={form} rankInput={rankInput} onSubmit={estimate} />
       <Heading>Where to look</Heading>
       <QuotaFields form={form} />
       <FilterFields form={form} directory={directory} />

@@ -11,12 +11,12 @@ import {
   STUDENT_CATEGORIES,
   type Search,
   type SearchFilters,
+  type Seat,
   candidateSchema,
   searchSchema,
   typedRankSchema,
 } from '@mcg/core';
 
-import type { Seat } from '~/data/directory/closingRanks';
 import { specialtiesOf } from '~/data/directory/courses';
 import type { CachedDirectory } from '~/data/directory/directory';
 import type { SearchParams } from '~/navigation/types';

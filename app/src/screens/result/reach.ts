@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
-import { type Course, type Result, type Search, formatNumber, specialtyOf } from '@mcg/core';
+import { type Course, type Result, type Search, specialtyOf } from '@mcg/core';
 
 import { useEntitled } from '~/data/account/useStudent';
 import type { CourseCounts } from '~/data/directory/courseCounts';
-import { categoryLabel } from '~/data/directory/labels';
+import { candidateLabel } from '~/data/directory/labels';
 import { useDirectory } from '~/data/directory/useDirectory';
 import { useCourseCounts } from '~/data/directory/useEstimate';
 import { useOwnSearch } from '~/data/directory/useOwnSearch';
@@ -67,7 +67,7 @@ export function useReach(result: Result) {
   const reach = useMemo((): Reach | undefined => {
     if (!search || !directory || !counts) return undefined;
     return {
-      candidate: `Rank ${formatNumber(search.rank)} · ${categoryLabel(search)}`,
+      candidate: candidateLabel(search),
       coverage: describeCoverage(search, directory),
       sample: directory.sample,
       seats: countSeats(result, search, directory.courses, counts),

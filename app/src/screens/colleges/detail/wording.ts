@@ -6,6 +6,7 @@ import {
   isStrayRound,
 } from '@mcg/core';
 
+import { listOf, roundsLabel } from '~/data/directory/labels';
 import { REGULAR_ROUNDS } from '~/data/directory/missingRounds';
 import type { Placing } from '~/data/directory/placing';
 
@@ -48,18 +49,6 @@ export const ACCESS_LABELS: Record<QuotaSeat['access'], string | null> = {
   other: 'Not in your quotas',
   separateMerit: 'Separate merit list',
 };
-
-/** `Open, OBC and Open PwD`. */
-export const listOf = (items: readonly (string | number)[]): string =>
-  [items.slice(0, -1).join(', '), ...items.slice(-1)].filter((part) => part !== '').join(' and ');
-
-/** `round 3`, `rounds 1 and 2` or `rounds 1 to 3`. */
-export function roundsLabel(rounds: readonly number[]): string {
-  const [first = 0, last = 0] = [rounds[0], rounds.at(-1)];
-  if (rounds.length === 1) return `round ${first}`;
-  const isRun = rounds.length > 2 && last - first === rounds.length - 1;
-  return `rounds ${isRun ? `${first} to ${last}` : listOf(rounds)}`;
-}
 
 /** `Open and OBC seats`. */
 export const categoriesLabel = ({ category, pwd }: Candidate): string =>

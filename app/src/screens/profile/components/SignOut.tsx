@@ -7,11 +7,12 @@ import { Dialog } from '~/components/Dialog';
 import { openAttemptOf } from '~/data/assessment/progress';
 import { type Records, countQuestions, unsentAnswers } from '~/data/assessment/records';
 import { useRecords } from '~/data/assessment/useAssessment';
+import { useChoices } from '~/data/choices/useChoices';
 import { useServices } from '~/data/useServices';
 import { PART_NAMES } from '~/screens/assessment/wording';
 
 /** What a student must know before signing out, if anything: a title and a message for each. */
-function warningsOf(records: Records): [string, string][] {
+function warningsOf(records: Records, hasUnsentChoices: boolean): [string, string][] {
   const warnings: [string, string][] = [];
   const answers = countQuestions(unsentAnswers(records));
   if (answers > 0 || records.submits.length > 0) {
@@ -20,6 +21,12 @@ function warningsOf(records: Records): [string, string][] {
     warnings.push([
       `${unsent} not sent yet`,
       'What is not sent stays on this phone, and counts only after you sign in here again with a connection.',
+    ]);
+  }
+  if (hasUnsentChoices) {
+    warnings.push([
+      'Changes to your choices are not sent yet',
+      'They stay on this phone, and reach your other phones after you sign in here again with a connection.',
     ]);
   }
   const running = openAttemptOf(records);
@@ -36,7 +43,10 @@ function warningsOf(records: Records): [string, string][] {
 /** Signs out at once, unless a part is running or something is not sent. */
 export function SignOut() {
   const { sessions } = useServices();
-  const warnings = warningsOf(useRecords());
+  const warnings = warningsOf(
+    useRecords(),
+    useChoices(({ hasUnsent }) => hasUnsent)
+  );
   const [asking, setAsking] = useState(false);
   const signOut = () => void sessions.signOut();
 

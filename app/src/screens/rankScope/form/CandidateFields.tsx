@@ -1,11 +1,9 @@
 import type { Ref } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
-import { Button } from '~/components/Button';
 import { ChoiceField } from '~/components/ChoiceField';
-import { Row } from '~/components/Row';
 import { SwitchRow } from '~/components/SwitchRow';
-import { Heading, Text } from '~/components/Text';
+import { Text } from '~/components/Text';
 import { TextField } from '~/components/TextField';
 import { CATEGORY_OPTIONS } from '~/components/pickerOptions';
 
@@ -15,22 +13,11 @@ interface CandidateFieldsProps {
   form: SearchForm;
   rankInput: Ref<TextInput>;
   onSubmit: () => void;
-  onOpenSaved: () => void;
 }
 
-export function CandidateFields({ form, rankInput, onSubmit, onOpenSaved }: CandidateFieldsProps) {
+export function CandidateFields({ form, rankInput, onSubmit }: CandidateFieldsProps) {
   return (
     <>
-      <Row wrap style={styles.top}>
-        <Heading>About you</Heading>
-        <Button
-          label="Saved searches"
-          variant="plain"
-          icon="bookmark"
-          onPress={onOpenSaved}
-          style={styles.saved}
-        />
-      </Row>
       <TextField
         value={form.values.rank}
         onChangeText={(rank) => form.change({ rank })}
@@ -64,8 +51,3 @@ export function CandidateFields({ form, rankInput, onSubmit, onOpenSaved }: Cand
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  top: { justifyContent: 'space-between', rowGap: 0, marginBottom: -12 },
-  saved: { paddingHorizontal: 0, maxWidth: '100%' },
-});

@@ -9,7 +9,9 @@ import { Tick } from '~/components/Option';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
 import { TwinNote } from '~/components/TwinNote';
+import { RowChoiceControl } from '~/components/choices/ChoiceButton';
 import { useAppSelector } from '~/data/account/useStudent';
+import { namedSeat } from '~/data/choices/edits';
 import type { Match } from '~/data/directory/estimate';
 import {
   courseLabel,
@@ -118,6 +120,7 @@ export const MatchRow = memo(function MatchRow(props: MatchRowProps) {
             Compare
           </Text>
         </Tappable>
+        <RowChoiceControl seat={namedSeat(match)} />
       </View>
     </View>
   );

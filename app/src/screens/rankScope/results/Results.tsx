@@ -6,6 +6,7 @@ import { type ResultsView, type Search, formatNumber } from '@mcg/core';
 import { IconButton } from '~/components/Button';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
+import { LastEditNotice, useHasLastEdit } from '~/components/choices/LastEditNotice';
 import { useAppSelector } from '~/data/account/useStudent';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { useSavedSearchChanges } from '~/data/savedSearches';
@@ -48,6 +49,7 @@ export function Results({ search, view, leftOut, directory }: ResultsProps) {
   const estimate = useResults(search, view, directory);
   const { edit } = useResultsNavigation(estimate);
   const hasTicks = useAppSelector(({ ticks }) => ticks.keys.length > 0);
+  const hasLastEdit = useHasLastEdit();
   const [naming, setNaming] = useState(false);
   const [savedAs, setSavedAs] = useState<string | null>(null);
   const List = view.show === 'courses' && estimate.counts?.matches !== 0 ? CourseList : MatchList;
@@ -62,7 +64,14 @@ export function Results({ search, view, leftOut, directory }: ResultsProps) {
           <IconButton label="Save search" icon="bookmark" onPress={() => setNaming(true)} />
         </View>
       }
-      footer={hasTicks && <CompareBar search={search} />}
+      footer={
+        (hasLastEdit || hasTicks) && (
+          <>
+            <LastEditNotice />
+            {hasTicks && <CompareBar search={search} />}
+          </>
+        )
+      }
     >
       {savedAs !== null && (
         <Notice

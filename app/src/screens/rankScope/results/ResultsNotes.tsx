@@ -18,6 +18,7 @@ import {
   describeLateRank,
   describeMissingRounds,
 } from '../wording';
+import { AddAll } from './AddAll';
 import type { Estimate } from './useResults';
 import { useResultsNavigation } from './useResultsNavigation';
 
@@ -83,11 +84,15 @@ export function ResultsNotes({
   return (
     <View style={styles.notes}>
       <Disclaimer />
-      <Text size="tiny" color="quiet">
-        {filters !== '' && <Text size="tiny" weight="medium">{`${filters} · `}</Text>}
-        {describeCoverage(search, directory)}
-        {hasCourses && view.show !== 'courses' && describeMissingRounds(search, directory)}
-      </Text>
+      <View style={styles.coverage}>
+        {' '}
+        <Text size="tiny" color="quiet" style={styles.words}>
+          {filters !== '' && <Text size="tiny" weight="medium">{`${filters} · `}</Text>}
+          {describeCoverage(search, directory)}
+          {hasCourses && view.show !== 'courses' && describeMissingRounds(search, directory)}
+        </Text>
+        <AddAll estimate={estimate} />
+      </View>
       <DirectoryBanners />
       {leftOut.map((sentence) => (
         <Notice key={sentence} tone="caution" text={`Left out of this search: ${sentence}`} />
@@ -101,5 +106,7 @@ export function ResultsNotes({
 
 const styles = StyleSheet.create({
   unmatched: { justifyContent: 'center', marginVertical: -6 },
+  coverage: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
   notes: { gap: 6, paddingBottom: metrics.gap },
 });

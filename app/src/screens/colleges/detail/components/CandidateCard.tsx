@@ -1,8 +1,6 @@
 import { useRef, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { formatNumber } from '@mcg/core';
-
 import { Card } from '~/components/Card';
 import { Disclaimer } from '~/components/Disclaimer';
 import { Icon } from '~/components/Icon';
@@ -11,7 +9,7 @@ import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
 import { useEntitled } from '~/data/account/useStudent';
 import type { CachedDirectory } from '~/data/directory/directory';
-import { categoryLabel } from '~/data/directory/labels';
+import { candidateLabel } from '~/data/directory/labels';
 
 import type { CollegePage } from '../page';
 import { coverageLabel } from '../wording';
@@ -34,7 +32,6 @@ export function CandidateCard({ page, year, directory, onApply, onScrollTo }: Ca
   const [editing, setEditing] = useState(false);
   const lacksRank = useEntitled('rankScope') && rank === null;
   const action = lacksRank ? 'Add your rank' : 'Change';
-  const category = categoryLabel(candidate);
   const firstScreen = useWindowDimensions().height - HEADER_ROOM;
   const applied = useRef(false);
 
@@ -55,7 +52,7 @@ export function CandidateCard({ page, year, directory, onApply, onScrollTo }: Ca
         >
           <Row wrap style={styles.line}>
             <Text weight="medium" style={styles.words}>
-              {rank === null ? `${category} category` : `Rank ${formatNumber(rank)} · ${category}`}
+              {candidateLabel({ ...candidate, rank })}
             </Text>
             <Row style={styles.action}>
               <Text size="small" weight="medium" color="accent">

@@ -6,10 +6,10 @@ import { NoticesLink } from '~/components/NoticesLink';
 import { Text } from '~/components/Text';
 import { formatDate } from '~/components/formatDate';
 import type { CachedDirectory } from '~/data/directory/directory';
+import { listOf } from '~/data/directory/labels';
 import { useAppearance } from '~/styles/appearance';
 
 import type { CollegePage } from '../page';
-import { listOf } from '../wording';
 import { CandidateCard } from './CandidateCard';
 import { CollegeFacts, CollegeTitle } from './CollegeFacts';
 import { CostCard } from './CostCard';

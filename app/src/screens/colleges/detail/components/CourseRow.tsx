@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '~/components/Icon';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
-import { courseLabel } from '~/data/directory/labels';
+import { courseLabel, listOf } from '~/data/directory/labels';
 import { useAppearance } from '~/styles/appearance';
 
 import type { CollegePage, PageCourse } from '../page';
-import { listOf, seatsLabel } from '../wording';
+import { seatsLabel } from '../wording';
 import { SeatFigures } from './SeatFigures';
 
 interface CourseRowProps {

@@ -9,7 +9,10 @@ import { Disclaimer } from '~/components/Disclaimer';
 import { Sheet } from '~/components/Sheet';
 import { Text } from '~/components/Text';
 import { TRACK_RECORD_TITLE, TrackRecordSheet } from '~/components/TrackRecordSheet';
+import { ChoiceButton } from '~/components/choices/ChoiceButton';
 import { EmptyState } from '~/components/states';
+import { useEntitled } from '~/data/account/useStudent';
+import { namedSeat } from '~/data/choices/edits';
 import { courseLabel, quotaLabel } from '~/data/directory/labels';
 
 import { type CollegePage, type PageCourse, type QuotaSeat, openingSeat } from '../page';
@@ -32,12 +35,14 @@ export interface SheetChoice {
 
 interface SeatDetailProps {
   page: CollegePage;
-  courseCode: string;
+  course: PageCourse;
   seat: QuotaSeat;
   entry: SeatYear;
 }
 
-function SeatDetail({ page, courseCode, seat, entry }: SeatDetailProps) {
+function SeatDetail({ page, course, seat, entry }: SeatDetailProps) {
+  const canChoose = useEntitled('rankScope');
+  const courseCode = course.code;
   const { candidate, college, costs } = page;
   const { quota, rank, access } = seat;
   const { year } = entry;
@@ -47,6 +52,11 @@ function SeatDetail({ page, courseCode, seat, entry }: SeatDetailProps) {
   return (
     <>
       <SeatVerdict seat={seat} entry={entry} page={page} />
+      {canChoose && (
+        <ChoiceButton
+          seat={namedSeat({ collegeId: college.id, courseCode, quota, college, course })}
+        />
+      )}
       {rank !== null && <Disclaimer />}
       {lines.length > 0 && (
         <Section title="Closing rank by round" caption={categoriesLabel(candidate)}>
@@ -130,7 +140,7 @@ export function CourseSheet({
                   onChange={(year) => onChoose({ ...choice, year })}
                 />
               )}
-              <SeatDetail page={page} courseCode={course.code} seat={seat} entry={entry} />
+              <SeatDetail page={page} course={course} seat={seat} entry={entry} />
               {seat.rank !== null && (
                 <Button
                   label={TRACK_RECORD_TITLE}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatNumber } from '@mcg/core';
+import { type Seat, formatNumber } from '@mcg/core';
 
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
@@ -10,7 +10,6 @@ import { Row } from '~/components/Row';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
 import { TwinNote } from '~/components/TwinNote';
-import type { Seat } from '~/data/directory/closingRanks';
 import { placeLabel } from '~/data/directory/labels';
 import type { Step } from '~/data/directory/marks';
 import type { Placing } from '~/data/directory/placing';

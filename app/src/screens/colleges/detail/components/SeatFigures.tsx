@@ -5,12 +5,12 @@ import { formatNumber } from '@mcg/core';
 import { MarkTag } from '~/components/MarkTag';
 import { Tag } from '~/components/Tag';
 import { Text } from '~/components/Text';
-import { gapLabel, quotaLabel } from '~/data/directory/labels';
+import { gapLabel, quotaLabel, roundsLabel } from '~/data/directory/labels';
 import { useAppearance } from '~/styles/appearance';
 
 import type { CollegePage, QuotaSeat } from '../page';
 import { isIncomplete } from '../seatHistory';
-import { ACCESS_LABELS, MOVE_LABELS, absenceWords, roundsLabel } from '../wording';
+import { ACCESS_LABELS, MOVE_LABELS, absenceWords } from '../wording';
 
 const FIGURE_WIDTH = 72;
 

@@ -1,5 +1,3 @@
-import type { ServerCalls } from './serverCalls';
-
 const FIRST_RETRY_MS = 1000;
 const SLOWEST_RETRY_MS = 15_000;
 
@@ -7,8 +5,15 @@ const SLOWEST_RETRY_MS = 15_000;
 const retryDelay = (failures: number) =>
   Math.min(FIRST_RETRY_MS * 2 ** failures, SLOWEST_RETRY_MS) * (0.5 + Math.random() / 2);
 
-/** Drains the queue, then asks for the attempts if need be, and retries until both are done. */
-export function createSender(calls: ServerCalls) {
+interface Calls {
+  /** Sends the oldest of what is queued. Gives false when nothing is. */
+  sendNext: () => Promise<boolean>;
+  /** A fetch that follows the sending, and is repeated for as long as it is needed. */
+  followUp?: { isNeeded: () => boolean; run: () => Promise<unknown> };
+}
+
+/** Drains a queue in order, one call at a time, and retries until all is done. */
+export function createSender({ sendNext, followUp }: Calls) {
   let running = false;
   let busy = false;
   let wakeUps = 0;
@@ -17,8 +22,8 @@ export function createSender(calls: ServerCalls) {
 
   async function sendAndFetch() {
     try {
-      while (running && (await calls.sendNext())) failures = 0;
-      if (running && calls.needsRefresh()) await calls.checkOverdue();
+      while (running && (await sendNext())) failures = 0;
+      if (running && followUp?.isNeeded()) await followUp.run();
       failures = 0;
     } catch {
       // The failed call has recorded its cause for the screens.
@@ -35,7 +40,7 @@ export function createSender(calls: ServerCalls) {
       await sendAndFetch();
     } while (handled !== wakeUps);
     busy = false;
-    if (running && (failures > 0 || calls.needsRefresh())) {
+    if (running && (failures > 0 || followUp?.isNeeded())) {
       retry = setTimeout(wake, retryDelay(failures));
     }
   }

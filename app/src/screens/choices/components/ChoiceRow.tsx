@@ -1,0 +1,100 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatNumber } from '@mcg/core';
+
+import { IconButton } from '~/components/Button';
+import { MarkTag } from '~/components/MarkTag';
+import { Tappable } from '~/components/Tappable';
+import { Text } from '~/components/Text';
+import { useAppearance } from '~/styles/appearance';
+import { metrics } from '~/styles/theme';
+
+import type { ChoiceLine } from '../lines';
+
+interface ChoiceRowProps {
+  line: ChoiceLine;
+  index: number;
+  isLast: boolean;
+  year: number;
+  onMove: (index: number) => void;
+  onAskPosition: () => void;
+  onRemove: () => void;
+}
+
+export function ChoiceRow(props: ChoiceRowProps) {
+  const { line, index, isLast, year, onMove, onAskPosition, onRemove } = props;
+  const { colors } = useAppearance();
+  const number = formatNumber(index + 1);
+  const where = [line.code && `MCC code ${line.code}`, line.place].filter(Boolean).join(' · ');
+  return (
+    <View testID="choice" style={[styles.card, { backgroundColor: colors.card }]}>
+      <View style={styles.controls}>
+        <Tappable
+          aria-label={`Move no. ${number} to a position`}
+          onPress={onAskPosition}
+          style={[styles.number, { backgroundColor: colors.accentTint }]}
+        >
+          <Text size="small" weight="bold" color="accent" maxScale={1.3}>
+            {number}
+          </Text>
+        </Tappable>
+        <IconButton label={`Remove no. ${number}`} icon="trash-2" onPress={onRemove} />
+      </View>
+      <View style={styles.facts}>
+        <Text size="small" weight="bold">
+          {line.college}
+        </Text>
+        <Text size="small">{line.course}</Text>
+        {where !== '' && (
+          <Text size="tiny" color="quiet">
+            {where}
+          </Text>
+        )}
+        <View style={styles.figures}>
+          {line.closingRank !== null && (
+            <Text size="tiny" color="quiet">
+              <Text size="small" weight="bold">
+                {formatNumber(line.closingRank)}
+              </Text>
+              {` closing rank, ${year}`}
+            </Text>
+          )}
+          {line.step && <MarkTag mark={line.step} brief />}
+        </View>
+        {line.note !== '' && (
+          <Text size="tiny" color="caution">
+            {line.note}
+          </Text>
+        )}
+      </View>
+      <View style={styles.controls}>
+        <IconButton
+          label={`Move no. ${number} up`}
+          icon="arrow-up"
+          disabled={index === 0}
+          onPress={() => onMove(index - 1)}
+        />
+        <IconButton
+          label={`Move no. ${number} down`}
+          icon="arrow-down"
+          disabled={isLast}
+          onPress={() => onMove(index + 1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: 6,
+    padding: 4,
+    marginBottom: metrics.gap,
+    borderRadius: metrics.cardRadius,
+  },
+  controls: { justifyContent: 'space-between' },
+  number: { alignItems: 'center', justifyContent: 'center', borderRadius: metrics.cardRadius },
+  facts: { flex: 1, gap: 2, paddingVertical: 4 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+});
