@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MAX_CHOICES } from '@mcg/core';
 
@@ -18,7 +18,11 @@ const ranks = (closingRanks: Record<string, number>, version?) =>
     version
   );
 const THREE = { A: 950, B: 2000, C: 3000 };
-const orderIn = (account) => account.choices.all().map(({ collegeId }) => collegeId).join('');
+const orderIn = (account) =>
+  account.choices
+    .all()
+    .map(({ collegeId }) => collegeId)
+    .join('');
 const seat = (collegeId, quota = 'All India') => ({
   collegeId,
   courseCode: 'MD-PAEDIATRICS',
@@ -33,14 +37,17 @@ it('builds and orders a list offline, keeps it through a restart, and sends it l
   await type('Rank', '1000');
   server.failure = () => 'offline';
   await tap('Estimate');
-  await tap(/^Add to my choices: Invented College B/);
+  const add = await screen.findByRole('button', { name: /^Add to my choices: Invented College B/ });
+  await act(async () => fireEvent.press(add));
   await see('Added as no. 1');
-  await tap('Add to my choices: all 3 rows');
+  await tap('Add all 3 rows to my choices');
   await see('Added as no. 2 to 3');
   app.unmount();
 
   launch(device, 'choices');
-  await see('With your rank in 2024, the first choice within reach was no. 1. No choice is Well within.');
+  await see(
+    'With your rank in 2024, the first choice within reach was no. 1. No choice is Well within.'
+  );
   await see(/^Saved on device/);
   await tap('Move no. 2 up');
   await see(/within reach was no. 2/);
@@ -66,7 +73,9 @@ it('marks a seat that staff removed, follows a merge, and shares the list as tex
   const content = ranks({ A: 500, B: 600 });
   content.directory.mergedColleges = { OLD: 'B' };
   const { account, device } = await signedInPhone({ content });
-  account.choices.edit({ edits: [{ type: 'add', id: '1', seats: ['GONE', 'OLD', 'B'].map((id) => seat(id)) }] });
+  account.choices.edit({
+    edits: [{ type: 'add', id: '1', seats: ['GONE', 'OLD', 'B'].map((id) => seat(id)) }],
+  });
   launch(device, 'rank-scope');
   await type('Rank', '1000');
   await tap('Estimate');
@@ -81,14 +90,18 @@ it('marks a seat that staff removed, follows a merge, and shares the list as tex
   await tap('Download PDF / Share');
   await waitFor(() => expect(sharePdf).toHaveBeenCalled());
   const [{ html }] = jest.mocked(sharePdf).mock.calls[0];
-  expect(html).toMatch(/>1<[^]*Once &lt;GONE&gt;[^]*>2<[^]*Invented College B[^]*600[^]*Out of reach/);
+  expect(html).toMatch(
+    />1<[^]*Once &lt;GONE&gt;[^]*>2<[^]*Invented College B[^]*600[^]*Out of reach/
+  );
   expect(html).toContain('not a prediction or guarantee');
 });
 
 it('adds a seat that is out of reach from its sheet, but none past the limit', async () => {
   const { account, device } = await signedInPhone({ content: ranks(THREE) });
   for (let number = 1; number < MAX_CHOICES; number += 100) {
-    const seats = Array.from({ length: Math.min(100, MAX_CHOICES - number) }, (_, n) => seat(`X${number + n}`));
+    const seats = Array.from({ length: Math.min(100, MAX_CHOICES - number) }, (_, n) =>
+      seat(`X${number + n}`)
+    );
     account.choices.edit({ edits: [{ type: 'add', id: String(number), seats }] });
   }
   const app = launch(device, 'colleges/A?course=MD-PAEDIATRICS&quota=All%20India&rank=9000');

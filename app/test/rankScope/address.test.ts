@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { DEFAULT_QUOTAS, STUDENT_CATEGORIES } from '@mcg/core';
 
-import { readSearch, readSeats, seatKey, toParams } from '~/screens/rankScope/address';
+import { readSearch, readSeats, seatParam, toParams } from '~/screens/rankScope/address';
 
 const directory = {
   courses: [{ code: 'MD-A', name: 'A', degree: 'MD' }],
@@ -70,9 +70,9 @@ it('reads back any 2 to 4 seats, and no other number', () => {
   const name = fc.string({ unit: fc.constantFrom('a', ',', '~', '%', '2C', '25', ' ') });
   const seat = fc.record({ collegeId: name, courseCode: name, quota: name });
   fc.assert(
-    fc.property(fc.uniqueArray(seat, { maxLength: 6, selector: seatKey }), (seats) => {
+    fc.property(fc.uniqueArray(seat, { maxLength: 6, selector: seatParam }), (seats) => {
       const comparable = seats.length >= 2 && seats.length <= 4;
-      expect(readSeats(seats.map(seatKey).join())).toEqual(comparable ? seats : null);
+      expect(readSeats(seats.map(seatParam).join())).toEqual(comparable ? seats : null);
     }),
     { seed: 4 }
   );

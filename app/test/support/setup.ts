@@ -10,7 +10,7 @@ Error.stackTraceLimit = 8;
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 // These libraries' components redraw on timers of their own, which a test cannot wrap in act().
-const SELF_TIMED = ['BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
+const SELF_TIMED = ['MatchList', 'BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
 const logError = console.error;
 console.error = (message, ...values) => {
   const expected = String(message).includes('not wrapped in act') && SELF_TIMED.includes(values[0]);

@@ -10,13 +10,16 @@ import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { LastEditNotice, useHasLastEdit } from './LastEditNotice';
 
-export const ADD_LABEL = 'Add to my choices';
-
 function useToggle(seat: NamedSeat) {
   const number = useChoiceNumber(seat);
   const { add, remove } = useChoiceEdits();
   if (number === undefined) {
-    return { label: ADD_LABEL, caption: 'Add', icon: 'plus' as const, onPress: () => add(seat) };
+    return {
+      label: 'Add to my choices',
+      caption: 'Add',
+      icon: 'plus' as const,
+      onPress: () => add(seat),
+    };
   }
   return {
     label: `Remove from my choices (no. ${formatNumber(number)})`,

@@ -66,6 +66,10 @@ export function roundsLabel(rounds: readonly number[]): string {
 export const quotaLabel = (quota: string): string =>
   quota === PAID_QUOTA ? `${quota} (paid seat)` : quota;
 
+/** The quota, unless it goes without saying, as DNB does after "DNB Paediatrics". */
+export const quotaAfterCourse = (quota: string, course: string): string[] =>
+  course.startsWith(quota) ? [] : [quotaLabel(quota)];
+
 /** How far a student's rank is from a closing rank. */
 export function gapLabel(rank: number, closingRank: number): string {
   if (rank === closingRank) return 'Closed at your rank';

@@ -23,7 +23,7 @@ export function choicesDocument(student: NamedStudent, list: MarkedList): PdfDoc
     return html`<tr>
       <td class="figure">${formatNumber(index + 1)}</td>
       <td>${code}</td>
-      <td>${college} <span class="quiet">${place}</span></td>
+      <td>${college}${place && html`<span class="quiet">, ${place}</span>`}</td>
       <td>${course}${note && html`<p class="caution">${note}</p>`}</td>
       <td class="figure">${closingRank !== null && formatNumber(closingRank)}</td>
       <td>${step && briefMark(step)}</td>

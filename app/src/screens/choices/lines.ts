@@ -11,7 +11,12 @@ import {
 import type { SeatFacts } from '~/data/choices/seatFacts';
 import { indexesOf, presentSeat } from '~/data/choices/useChoices';
 import type { CachedDirectory } from '~/data/directory/directory';
-import { courseLabel, placeAfterName, quotaLabel, roundsLabel } from '~/data/directory/labels';
+import {
+  courseLabel,
+  placeAfterName,
+  quotaAfterCourse,
+  roundsLabel,
+} from '~/data/directory/labels';
 import { type Step, type WellFrom, stepOf } from '~/data/directory/marks';
 import { missingRounds } from '~/data/directory/missingRounds';
 
@@ -61,6 +66,7 @@ export function lineOf(choice: Choice, index: number, list: MarkedList): ChoiceL
   const seat = presentSeat(choice, merges);
   const facts = list.facts.get(seatKey(seat));
   const first = indexesOf(list.choices, merges).get(seatKey(seat)) ?? index;
+  const course = facts ? courseLabel(facts.course) : choice.courseName;
   const notes = [
     facts === null && 'No longer in your institute’s data',
     first < index && `The same seat as no. ${formatNumber(first + 1)}`,
@@ -70,7 +76,7 @@ export function lineOf(choice: Choice, index: number, list: MarkedList): ChoiceL
     college: facts?.college.name ?? choice.collegeName,
     place: facts ? placeAfterName(facts.college) : '',
     code: isMccCode(seat.collegeId) ? seat.collegeId : '',
-    course: `${facts ? courseLabel(facts.course) : choice.courseName} · ${quotaLabel(seat.quota)}`,
+    course: [course, ...quotaAfterCourse(seat.quota, course)].join(' · '),
     closingRank: facts?.closingRank ?? null,
     step: stepFor(facts, list),
     note: notes.filter(Boolean).join('. '),

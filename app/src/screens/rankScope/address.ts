@@ -147,7 +147,7 @@ export function readCandidate(params: SearchParams, directory: CachedDirectory):
 }
 
 /** A seat's identity, in a list and in Compare's address. */
-export const seatKey = ({ collegeId, courseCode, quota }: Seat): string =>
+export const seatParam = ({ collegeId, courseCode, quota }: Seat): string =>
   [collegeId, courseCode, quota].map(escape).join('~');
 
 const seatsSchema = z

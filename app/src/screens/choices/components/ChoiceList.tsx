@@ -32,7 +32,7 @@ export function ChoiceList({ list }: { list: MarkedList }) {
     <View style={styles.header}>
       <LiveText weight="medium">{summaryOf(list)}</LiveText>
       <Text size="tiny" color="quiet">
-        {`${formatCount(choices.length, 'choice')} · ${candidateLabel(list.candidate)} · Tap a number to move it far`}
+        {`${formatCount(choices.length, 'choice')} · ${candidateLabel(list.candidate)} · Tap a number to change it`}
       </Text>
       <Disclaimer />
       <DirectoryBanners />

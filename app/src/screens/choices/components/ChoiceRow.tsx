@@ -11,6 +11,9 @@ import { metrics } from '~/styles/theme';
 
 import type { ChoiceLine } from '../lines';
 
+/** Between the controls of a small phone, larger names would break in mid-word. */
+const NAME_SCALE = 1.6;
+
 interface ChoiceRowProps {
   line: ChoiceLine;
   index: number;
@@ -41,10 +44,12 @@ export function ChoiceRow(props: ChoiceRowProps) {
         <IconButton label={`Remove no. ${number}`} icon="trash-2" onPress={onRemove} />
       </View>
       <View style={styles.facts}>
-        <Text size="small" weight="bold">
+        <Text size="small" weight="bold" maxScale={NAME_SCALE}>
           {line.college}
         </Text>
-        <Text size="small">{line.course}</Text>
+        <Text size="small" maxScale={NAME_SCALE}>
+          {line.course}
+        </Text>
         {where !== '' && (
           <Text size="tiny" color="quiet">
             {where}

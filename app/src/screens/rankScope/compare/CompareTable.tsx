@@ -11,7 +11,7 @@ import { courseLabel, placeAfterName } from '~/data/directory/labels';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
-import { seatKey } from '../address';
+import { seatParam } from '../address';
 import { useCompareLines } from './useCompareLines';
 
 /** Two fit side by side on the narrowest phone, and three on a common one. */
@@ -36,7 +36,7 @@ function PinnedNames({ seats, column, shift }: PinnedNamesProps) {
     >
       <Animated.View style={[styles.row, { transform: [{ translateX: shift }] }]}>
         {seats.map((seat) => (
-          <View key={seatKey(seat)} style={[styles.cell, { width: column }]}>
+          <View key={seatParam(seat)} style={[styles.cell, { width: column }]}>
             <Text size="tiny" weight="bold" numberOfLines={3} maxScale={1.5}>
               {seat.college.name}
             </Text>
@@ -98,7 +98,7 @@ export function CompareTable({ seats, search, directory, children }: CompareTabl
           <View role="table" aria-label="Comparison">
             <View role="row" style={[styles.row, { backgroundColor: colors.accentTint }]}>
               {seats.map(({ college, ...seat }) => (
-                <View key={seatKey(seat)} role="columnheader" style={cell}>
+                <View key={seatParam(seat)} role="columnheader" style={cell}>
                   <Text size="small" weight="bold">
                     {college.name}
                   </Text>
@@ -116,7 +116,7 @@ export function CompareTable({ seats, search, directory, children }: CompareTabl
                 style={[styles.row, index % 2 === 1 && { backgroundColor: colors.card }]}
               >
                 {seats.map((seat) => (
-                  <View key={seatKey(seat)} role="cell" style={cell}>
+                  <View key={seatParam(seat)} role="cell" style={cell}>
                     <Text size="tiny" color="quiet">
                       {label}
                     </Text>

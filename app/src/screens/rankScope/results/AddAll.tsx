@@ -1,6 +1,6 @@
 import { MAX_CHOICES, formatCount } from '@mcg/core';
 
-import { ADD_LABEL, ChoiceControl } from '~/components/choices/ChoiceButton';
+import { ChoiceControl } from '~/components/choices/ChoiceButton';
 import { namedSeat } from '~/data/choices/edits';
 import { useChoiceEdits } from '~/data/choices/useChoices';
 import { useRowReader } from '~/data/directory/useEstimate';
@@ -19,7 +19,7 @@ export function AddAll({ estimate: { scope, view, wellFrom, counts } }: { estima
     (await readRows(scope, { show, wellFrom, limit: MAX_CHOICES })).map(namedSeat);
   return (
     <ChoiceControl
-      label={`${ADD_LABEL}: all ${formatCount(count, 'row')}`}
+      label={`Add all ${formatCount(count, 'row')} to my choices`}
       caption="Add all"
       icon="plus"
       onPress={() => addMany(count, readSeats)}

@@ -8,7 +8,7 @@ import { yearBeside } from '~/data/directory/directory';
 import type { Match } from '~/data/directory/estimate';
 import { stepOf } from '~/data/directory/marks';
 
-import { candidateParams, seatKey } from '../address';
+import { candidateParams, seatParam } from '../address';
 import { afterPaint } from '../afterPaint';
 import { VIEW_LABELS } from '../wording';
 import { MatchRow } from './MatchRow';
@@ -75,7 +75,7 @@ export function MatchList({ estimate, header }: { estimate: Estimate; header: Re
     <FlashList
       ref={list}
       data={rows}
-      keyExtractor={seatKey}
+      keyExtractor={seatParam}
       renderItem={({ item }) => (
         <MatchRow
           match={item}

@@ -17,7 +17,7 @@ import {
   courseLabel,
   gapLabel,
   placeAfterName,
-  quotaLabel,
+  quotaAfterCourse,
   roundLabel,
 } from '~/data/directory/labels';
 import type { Step } from '~/data/directory/marks';
@@ -25,7 +25,7 @@ import { seatTicked } from '~/redux/ticksSlice';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
-import { seatKey } from '../address';
+import { seatParam } from '../address';
 
 const CONTROLS_WIDTH = 60;
 
@@ -38,11 +38,9 @@ interface MatchRowProps {
   onOpen?: (match: Match) => void;
 }
 
-/** `All India · Open · Round 2`. After "DNB Paediatrics", the DNB quota goes without saying. */
-function seatLine({ course, quota, category, round }: Match): string {
-  const parts = [category, roundLabel(round)];
-  return (course.degree.startsWith(quota) ? parts : [quotaLabel(quota), ...parts]).join(' · ');
-}
+/** `All India · Open · Round 2`. */
+const seatLine = ({ course, quota, category, round }: Match): string =>
+  [...quotaAfterCourse(quota, course.degree), category, roundLabel(round)].join(' · ');
 
 function Facts({ match, rank, step, otherYear }: MatchRowProps) {
   const { college, course, year, closingRank, otherClosingRank } = match;
@@ -88,7 +86,7 @@ export const MatchRow = memo(function MatchRow(props: MatchRowProps) {
   const { colors } = useAppearance();
   const dispatch = useDispatch();
   // A tick belongs to its seat, since the list reuses its rows.
-  const key = seatKey(match);
+  const key = seatParam(match);
   const ticked = useAppSelector(({ ticks }) => ticks.keys.includes(key));
   return (
     <View
