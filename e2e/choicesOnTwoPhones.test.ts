@@ -72,7 +72,10 @@ async function createPhone(inFlight: Set<unknown>) {
 
 const place = fc.nat(11);
 const action = fc.oneof(
-  { weight: 3, arbitrary: fc.record({ add: fc.uniqueArray(place, { minLength: 1, maxLength: 4 }) }) },
+  {
+    weight: 3,
+    arbitrary: fc.record({ add: fc.uniqueArray(place, { minLength: 1, maxLength: 4 }) }),
+  },
   { weight: 2, arbitrary: fc.record({ remove: place }) },
   { weight: 2, arbitrary: fc.record({ move: place, to: place }) },
   { weight: 2, arbitrary: fc.record({ network: fc.constantFrom('up', 'offline', 'repliesLost') }) },
@@ -146,6 +149,10 @@ test('two phones and the server end up agreeing, with no added choice missing', 
         expect(phone.store.read().choices).toEqual(items);
       }
     }),
-    { seed: Number(process.env.SEED ?? 16), numRuns: Number(process.env.CHOICE_RUNS ?? 40), endOnFailure: true }
+    {
+      seed: Number(process.env.SEED ?? 16),
+      numRuns: Number(process.env.CHOICE_RUNS ?? 40),
+      endOnFailure: true,
+    }
   );
 }, 600_000);

@@ -8,7 +8,7 @@ import * as choices from './migrations/005-choices';
 import type { Database } from './tables';
 
 /** A released migration never changes: add the next one here. */
-const MIGRATIONS = {
+export const MIGRATIONS = {
   '001-first-release': firstRelease,
   '002-directory-imports': directoryImports,
   '003-accounts': accounts,

@@ -59,7 +59,10 @@ describeOnBothDatabases('choices', (database) => {
 
     await edit([add('1', 'a')]);
     const full = many('full', MAX_STORED_CHOICES).seats.map((one) => ({ ...one, addedBy: ['0'] }));
-    await server.db.updateTable('choiceLists').set({ items: JSON.stringify(full) }).execute();
+    await server.db
+      .updateTable('choiceLists')
+      .set({ items: JSON.stringify(full) })
+      .execute();
     expect((await edit([add('3', 'b')])).body.code).toBe('too_many_choices');
 
     await server.db.deleteFrom('students').execute();

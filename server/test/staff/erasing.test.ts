@@ -67,6 +67,9 @@ describeOnBothDatabases('students delete', (database) => {
 
     const student = await signedIn(server, { name: 'Earlier Name' });
     await student.post('/saved-searches', { name: 'Private plan', rank: 4321, year: 2024 });
+    const seat = { collegeId: 'C', courseCode: 'MD', quota: 'DNB', courseName: 'MD' };
+    const seats = [{ ...seat, collegeName: 'Private plan' }];
+    await student.post('/choices/edits', { edits: [{ type: 'add', id: '1', seats }] });
     const { first, second } = await reachEndOfPartTwo(student);
     await student.submit(second);
     await student.scoredResult();
