@@ -7,8 +7,10 @@ import pLimit from 'p-limit';
 
 import { Refusal } from '../http/refusal';
 
-/** Well inside the 10 s after which the app stops waiting for a reply. */
-export const MAX_WAIT_MS = 5000;
+/** The queue takes this much work, by its estimate of how long a check takes. */
+const QUEUE_MS = 5000;
+/** Leaves room for a low estimate, inside the 10 s after which the app stops waiting for a reply. */
+export const MAX_WAIT_MS = 7000;
 
 /**
  * One more than the cores, since a check also waits for the database. At most three of Node's four
@@ -17,15 +19,15 @@ export const MAX_WAIT_MS = 5000;
 const CHECKS_AT_ONCE = Math.min(availableParallelism() + 1, 3);
 
 /** Phones come back spread out, and before the queue has run empty. */
-const busy = () => new Refusal('busy', { retryAfterMs: randomInt(2000, MAX_WAIT_MS) });
+const busy = () => new Refusal('busy', { retryAfterMs: randomInt(2000, QUEUE_MS) });
 
 /** So that a flood of connections slows signing in, and does not stop it. */
 const MAX_TURNS_FOR_CONNECTIONS = 100;
 
 /**
- * Node accepts one new connection in each turn of its event loop. Were those turns spent on signing
- * in, a class would wait unseen in the system's backlog until its phones gave up. Gives a function
- * that resolves once no more connections arrive.
+ * Gives a function that resolves once no more connections arrive. Node accepts only one connection
+ * in each turn of its event loop, and sign-ins make the turns slow. Without this pause, phones would
+ * time out before the server had even accepted them.
  */
 function watchConnections(server: EventEmitter) {
   let accepted = 0;
@@ -33,7 +35,7 @@ function watchConnections(server: EventEmitter) {
   return async () => {
     for (let turns = 0; turns < MAX_TURNS_FOR_CONNECTIONS; turns++) {
       const before = accepted;
-      // The first may only end the present turn.
+      // Two waits span one whole turn, wherever in a turn the first begins.
       await nextTurn();
       await nextTurn();
       if (accepted === before) return;
@@ -52,7 +54,7 @@ export function createPasswordQueue(server: EventEmitter) {
   let averageCheckMs = 50;
 
   return async <Result>(connection: { destroyed: boolean }, check: () => Promise<Result>) => {
-    if ((inTurn.pendingCount * averageCheckMs) / CHECKS_AT_ONCE > MAX_WAIT_MS) throw busy();
+    if ((inTurn.pendingCount * averageCheckMs) / CHECKS_AT_ONCE > QUEUE_MS) throw busy();
     const arrivedAt = performance.now();
     return inTurn(async () => {
       if (connection.destroyed || performance.now() - arrivedAt > MAX_WAIT_MS) throw busy();
