@@ -21,6 +21,8 @@ import { makeFolder } from './makeFolder';
 /** How long a write waits for another process's, such as an import. */
 const BUSY_TIMEOUT_MS = 30_000;
 const BUSY_RETRY_MS = 5;
+const MAX_KEPT_STATEMENTS = 500;
+const MAX_KEPT_LENGTH = 2000;
 const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON'];
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'medical-college-guide.db');
@@ -28,12 +30,28 @@ export const sqliteFile = (dataDir: string): string => join(dataDir, 'medical-co
 const isBusy = (error: unknown) =>
   error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
 
+/** Preparing a short statement takes longer than running it, and Kysely prepares at every call. */
+function withKeptStatements(database: Sqlite.Database) {
+  const kept = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(sql: string) {
+      // Some pragmas act when they are prepared, and not when they run.
+      if (sql.length > MAX_KEPT_LENGTH || /^\s*pragma/i.test(sql)) return database.prepare(sql);
+      if (kept.size >= MAX_KEPT_STATEMENTS) kept.clear();
+      const statement = kept.get(sql) ?? database.prepare(sql);
+      kept.set(sql, statement);
+      return statement;
+    },
+  };
+}
+
 /** For a database that the server and the staff commands write at the same time. */
 class SharedFileDriver extends SqliteDriver {
   private readonly inLine = pLimit(1);
 
   constructor(private readonly database: Sqlite.Database) {
-    super({ database });
+    super({ database: withKeptStatements(database) });
   }
 
   override async init() {
