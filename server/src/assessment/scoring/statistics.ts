@@ -22,9 +22,20 @@ export const isFlat = (values: readonly number[]): boolean => sumOfSquares(value
 
 /** Pearson's r, taken as 0 when either side does not vary. */
 export function correlation(a: readonly number[], b: readonly number[]): number {
-  const [squaresA, squaresB] = [sumOfSquares(a), sumOfSquares(b)];
+  const centreA = mean(a);
+  const centreB = mean(b);
+  let squaresA = 0;
+  let squaresB = 0;
+  let together = 0;
+  for (let index = 0; index < a.length; index++) {
+    const x = (a[index] ?? NaN) - centreA;
+    const y = (b[index] ?? NaN) - centreB;
+    squaresA += x * x;
+    squaresB += y * y;
+    together += x * y;
+  }
   if (squaresA < EPSILON || squaresB < EPSILON) return 0;
-  return sum(products(deviations(a), deviations(b))) / Math.sqrt(squaresA * squaresB);
+  return together / Math.sqrt(squaresA * squaresB);
 }
 
 /** Each value as a z-score within its column, by the population standard deviation. */

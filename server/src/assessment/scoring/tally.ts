@@ -2,7 +2,7 @@ import { optionKeyAt, optionTexts } from '../content/options';
 import { type QuestionSet, SCALE_POINTS, allQuestions } from '../content/questionSet';
 
 /** The answer to a goal pair, as goal ids. */
-export interface GoalChoice {
+interface GoalChoice {
   chosen: string;
   passedOver: string;
 }
@@ -24,7 +24,9 @@ export interface Tally {
 }
 
 function append(groups: Map<string, number[]>, name: string, value: number) {
-  groups.set(name, [...(groups.get(name) ?? []), value]);
+  const group = groups.get(name);
+  if (group) group.push(value);
+  else groups.set(name, [value]);
 }
 
 /** An answer that names no question or option of the set counts as blank. */
@@ -32,7 +34,8 @@ export function tallyAnswers(set: QuestionSet, answers: ReadonlyMap<string, stri
   const questions = allQuestions(set);
   const picks = questions.map(({ id, key }) => {
     const picked = answers.get(id);
-    return optionTexts(set.scales, key).findIndex((_, at) => optionKeyAt(at) === picked) + 1;
+    const index = Number(picked) - 1;
+    return index in optionTexts(set.scales, key) && optionKeyAt(index) === picked ? index + 1 : 0;
   });
   const tally: Tally = {
     total: questions.length,
