@@ -7,7 +7,7 @@ import { openDatabase } from '../../src/database/open';
 import { describeOnBothDatabases, openTestDatabase } from '../support/databases';
 import { needs } from '../support/needs';
 import { postgresBin, startPostgres } from '../support/postgres';
-import { SERVE_FROM_SOURCE } from '../support/serverProcess';
+import { SERVE } from '../support/serverProcess';
 import { expectedFindings, partOne, partTwo, picksOf, reachEndOfPartTwo } from './assessment';
 import { clientOf, times } from './client';
 import { newToken, startProcess } from './processes';
@@ -151,7 +151,7 @@ test('a full disk gives an error, never a false "saved"', async () => {
   const token = await newToken(db);
   await sql`pragma wal_checkpoint(truncate)`.execute(db);
   // No file of this process can grow past 600 blocks, so its journal soon cannot.
-  const command = ['sh', '-c', 'ulimit -f 600 && exec "$@"', 'sh', ...SERVE_FROM_SOURCE];
+  const command = ['sh', '-c', 'ulimit -f 600 && exec "$@"', 'sh', ...SERVE];
   const server = await startProcess({ env, command });
   const student = clientOf(server, token);
   const attempt = await student.start('P1');

@@ -9,7 +9,8 @@ import { COLLEGES, openFolder, studentsFile } from '../import/office';
 import { openTestDatabase } from '../support/databases';
 import { needs } from '../support/needs';
 import { postgresBin } from '../support/postgres';
-import { EXECUTABLE, runApart } from './sitting';
+import { EXECUTABLE } from '../support/serverProcess';
+import { runApart } from './sitting';
 
 /** Gives the server and the sign-ins that it printed. */
 async function start(env: Record<string, string>, ...args: string[]) {

@@ -5,10 +5,8 @@ import { expect } from 'vitest';
 
 import { partOne } from '../api/assessment';
 import { signedIn } from '../api/client';
-import { SERVE_FROM_SOURCE } from '../support/serverProcess';
+import { EXECUTABLE } from '../support/serverProcess';
 import type { TestServer } from '../support/testServer';
-
-export const EXECUTABLE = SERVE_FROM_SOURCE.slice(0, -1);
 
 /** Runs a command in a process of its own, and rejects if it fails. */
 export function runApart(environment: NodeJS.ProcessEnv, ...args: string[]) {

@@ -16,9 +16,10 @@ import { describeOnBothDatabases, openTestDatabase } from '../support/databases'
 import { createLocation } from '../support/location';
 import { needs } from '../support/needs';
 import { postgresBin } from '../support/postgres';
+import { EXECUTABLE } from '../support/serverProcess';
 import { addStudent } from '../support/students';
 import { openDesk, runStaff } from './desk';
-import { EXECUTABLE, runApart, startSitting } from './sitting';
+import { runApart, startSitting } from './sitting';
 
 /** The steps that the staff guide gives. */
 async function restore(database, file: string) {

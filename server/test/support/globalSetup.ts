@@ -1,7 +1,9 @@
 import { postgresBin, startPostgres } from './postgres';
+import { buildExecutable } from './serverProcess';
 
-/** One cluster serves the whole run; each test makes its own database in it. */
-export default async function startSharedPostgres() {
+/** One bundle and one cluster serve the whole run. Each test makes its own database. */
+export default async function prepareRun() {
+  buildExecutable();
   if (!postgresBin) return undefined;
   const cluster = await startPostgres({ durable: false });
   process.env.TEST_POSTGRES_URL = cluster.url;

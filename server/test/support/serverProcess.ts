@@ -1,12 +1,19 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
 import { freePort } from './machine';
 
-const entry = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
-export const SERVE_FROM_SOURCE = [process.execPath, '--import', 'tsx', entry, 'serve'];
+const inRoot = (path: string) => fileURLToPath(new URL(`../../../${path}`, import.meta.url));
+
+/** The released bundle, which starts several times faster than the sources. */
+export const EXECUTABLE = [process.execPath, inRoot('dist/medical-college-guide.js')] as const;
+export const SERVE = [...EXECUTABLE, 'serve'];
+
+export function buildExecutable(): void {
+  execFileSync(process.execPath, [inRoot('scripts/build.js'), 'server']);
+}
 
 interface ProcessOptions {
   /** `DATA_DIR`, `DATABASE_URL` and any other setting. */
@@ -16,11 +23,7 @@ interface ProcessOptions {
 }
 
 /** A server in a process of its own on loopback, for what a test cannot do to its own process. */
-export async function startServerProcess({
-  env,
-  port,
-  command = SERVE_FROM_SOURCE,
-}: ProcessOptions) {
+export async function startServerProcess({ env, port, command = SERVE }: ProcessOptions) {
   port ??= await freePort();
   const [program = '', ...args] = command;
   const child = spawn(program, args, {
