@@ -17,8 +17,11 @@ const similarity = byName((t) => byName((s) => correlation(z[t], z[s])));
 const key = byName((at) => ratingsOf(names[at]));
 
 const onScale = (value) => Math.min(5, Math.max(1, Math.round(value)));
-const mapValues = (object, change) =>
-  Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value)]));
+function mapValues(object, change) {
+  const changed = new Map();
+  for (const name in object) changed.set(name, change(object[name]));
+  return changed;
+}
 const share = (students, holds) => students.filter(holds).length / students.length;
 const isFirst = ({ target, leaders }) => leaders[0] === target;
 const isInTopThree = ({ target, leaders }) => leaders.includes(target);
@@ -68,8 +71,8 @@ test('noisy students mostly find theirs in the top three', async ({ annotate }) 
     const likes = mapValues(similarity[target], (closeness) => 3 + closeness + normal(0.6));
     const answer = (value) => (uniform() < 0.05 ? null : onScale(value + normal(0.9)));
     return {
-      statement: (dimension, reversed) => answer(wants[dimension] + (reversed ? -bias : bias)),
-      situation: (name) => answer(likes[name] + bias),
+      statement: (dimension, reversed) => answer(wants.get(dimension) + (reversed ? -bias : bias)),
+      situation: (name) => answer(likes.get(name) + bias),
     };
   });
   const [first, topThree] = [share(students, isFirst), share(students, isInTopThree)];
