@@ -6,7 +6,7 @@ import { markResultsPending } from './results';
 
 type AnswerRow = Tables['answers'];
 
-export interface ArrivedPick {
+interface ArrivedPick {
   studentId: string;
   answer: AnswerRow;
   arrivedAt: number;

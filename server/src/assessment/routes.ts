@@ -26,7 +26,7 @@ import { readAttempts, readStatus } from './attempts';
 import { closeOverdue, submitAttempt } from './closing';
 import { loadQuestionSet, questionSetIdFor } from './questionSets';
 import { readResult, scorePending } from './results';
-import { startPart } from './start';
+import { type StartRequest, startParts } from './start';
 
 const config = { access: ['assessment'] } as const;
 
@@ -37,8 +37,11 @@ const toInstant = (timestamp: string) =>
 export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, services, done) => {
   const { db, now, isScoringHeld } = services;
   const serverTime = () => toTimestamp(now());
-  // A write waits for the disk, so answers that arrive together share one commit.
+  // A write waits for the disk, so answers or Starts that arrive together share one commit.
   const saveAnswer = batchedWrites(db, saveAnswers);
+  const startPart = batchedWrites(db, (trx, requests: StartRequest[]) =>
+    startParts(trx, requests, now)
+  );
   const preparedSets = new Map<string, PreparedReply>();
 
   const closeAndScoreSoon = repeat(app, { name: 'closing and scoring', everyMs: 500 }, async () => {
@@ -82,8 +85,9 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
     },
     async (request) => {
       const studentId = studentIdOf(request);
-      await startPart(services, studentId, request.params.partId, request.body?.startTry);
-      return attemptReply(studentId, ({ partId }) => partId === request.params.partId);
+      const { partId } = request.params;
+      await startPart({ studentId, partId, startTry: request.body?.startTry });
+      return attemptReply(studentId, (attempt) => attempt.partId === partId);
     }
   );
 
@@ -162,8 +166,6 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
     '/result',
     {
       config,
-      // A whole class asks while its results are being scored, and each reply is only 3 kB.
-      compress: false,
       schema: { summary: "The student's result", response: { 200: resultSchema } },
     },
     async (request) => {

@@ -4,7 +4,6 @@ import type { PartId, StartTry } from '@mcg/core';
 
 import type { DatabaseTransaction } from '../database/tables';
 import { Refusal } from '../http/refusal';
-import type { Services } from '../http/services';
 import { closedAt } from './closing';
 import { type AttemptRow, lockAttempts } from './locks';
 import { loadPart, newestQuestionSetId } from './questionSets';
@@ -28,35 +27,55 @@ async function startsAfresh(trx: DatabaseTransaction, attempt: AttemptRow, start
   return startTry.number > attempt.startTry && !(await answers.limit(1).executeTakeFirst());
 }
 
-/** Starts the part's timer. A part that has begun keeps its timer, unless nobody has seen it. */
-export function startPart(
-  { db, now }: Services,
-  studentId: string,
-  partId: PartId,
-  startTry?: StartTry
-): Promise<void> {
-  return db.transaction().execute(async (trx) => {
-    const own = await lockAttempts(trx, 'studentId', [studentId]);
-    const [first] = own;
-    const begun = own.find((attempt) => attempt.partId === partId);
-    if (begun && !(await startsAfresh(trx, begun, startTry))) return;
+export interface StartRequest {
+  studentId: string;
+  partId: PartId;
+  startTry?: StartTry | undefined;
+}
 
-    const startedAt = now();
-    const firstIsClosed = first && closedAt(first, startedAt) !== null;
-    if (partId === 'P2' && !firstIsClosed) throw new Refusal('part_locked');
-    const questionSetId = first?.questionSetId ?? (await newestQuestionSetId(trx));
-    const { durationSec } = await loadPart(trx, questionSetId, partId);
-    const timer = {
-      startedAt,
-      endsAt: startedAt + durationSec * 1000,
-      startKey: startTry?.key,
-      startTry: startTry?.number,
-    };
-    if (begun) return openAgain(trx, begun, timer);
+/** Starts the part's timer. A part that has begun keeps its timer, unless nobody has seen it. */
+async function startPart(
+  trx: DatabaseTransaction,
+  { studentId, partId, startTry }: StartRequest,
+  now: () => number
+): Promise<Refusal | null> {
+  const own = await lockAttempts(trx, 'studentId', [studentId]);
+  const [first] = own;
+  const begun = own.find((attempt) => attempt.partId === partId);
+  if (begun && !(await startsAfresh(trx, begun, startTry))) return null;
+
+  const startedAt = now();
+  const firstIsClosed = first && closedAt(first, startedAt) !== null;
+  if (partId === 'P2' && !firstIsClosed) return new Refusal('part_locked');
+  const questionSetId = first?.questionSetId ?? (await newestQuestionSetId(trx));
+  const { durationSec } = await loadPart(trx, questionSetId, partId);
+  const timer = {
+    startedAt,
+    endsAt: startedAt + durationSec * 1000,
+    startKey: startTry?.key,
+    startTry: startTry?.number,
+  };
+  if (begun) await openAgain(trx, begun, timer);
+  else {
     await trx
       .insertInto('attempts')
       .values({ id: randomUUID(), studentId, partId, questionSetId, ...timer })
       .onConflict((conflict) => conflict.columns(['studentId', 'partId']).doNothing())
       .execute();
-  });
+  }
+  return null;
+}
+
+/** Starts many students' parts, and gives each request its refusal or null. */
+export async function startParts(
+  trx: DatabaseTransaction,
+  requests: StartRequest[],
+  now: () => number
+): Promise<(Refusal | null)[]> {
+  // All at once, since locking student by student could deadlock with a batch of answers.
+  const studentIds = requests.map(({ studentId }) => studentId);
+  await lockAttempts(trx, 'studentId', studentIds);
+  const refusals: (Refusal | null)[] = [];
+  for (const request of requests) refusals.push(await startPart(trx, request, now));
+  return refusals;
 }

@@ -186,3 +186,18 @@ describeOnBothDatabases('an attempt', (database) => {
     expect(await picks()).toEqual({});
   });
 });
+
+describeOnBothDatabases('Starts that share a commit', (database) => {
+  test('give each student one attempt, and a refusal only to the one who earned it', async () => {
+    const server = await startServer({ database });
+    const [early, ...students] = await times(6, () => signedIn(server));
+    const [refused, ...twice] = await Promise.all([
+      early.post('/assessment/P2/start'),
+      ...students.map((student) => times(2, () => student.start('P1'))),
+    ]);
+
+    expect(refused.body.code).toBe('part_locked');
+    expect(twice.map(([first]) => first.userId)).toEqual(students.map(({ id }) => id));
+    for (const [first, second] of twice) expect(second).toEqual(first);
+  });
+});

@@ -34,6 +34,8 @@ describeOnBothDatabases('the result', (database) => {
       state: 'ready',
       readyAt: expect.any(String),
     });
+    const { headers } = await student.get('/result', { 'accept-encoding': 'gzip' });
+    expect(headers.get('content-encoding')).toBe('gzip');
   });
 
   test('is made for an overdue Part 2 without any call from the student', async () => {
