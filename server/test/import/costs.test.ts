@@ -28,6 +28,9 @@ describe('a cell of costs', () => {
     ['annualFee', 'Rs. 2,40,000/-', 240_000],
     ['annualFee', '₹ 240,000.00 per annum', 240_000],
     ['annualFee', '240000/Year', 240_000],
+    ['annualFee', 'Rs 2 40 000/-', 240_000],
+    ['annualFee', '240\u202f000.00', 240_000],
+    ['annualFee', '2.40500E+05', 240_500],
     ['annualFee', '2.35 lakh', 235_000],
     ['annualFee', '1.1 Cr', 11_000_000],
     ['annualFee', '9,00,000-45,00,000', 900_000, 4_500_000],
@@ -78,7 +81,9 @@ describe('a cell of costs', () => {
         const cell = pieces.join('');
         const figure = readFigure(item, cell);
         if (typeof figure === 'string') return;
-        const stated = cell.match(/\d[\d,]*/g)!.map((digits) => Number(digits.replaceAll(',', '')));
+        const stated = cell
+          .match(/\d[\d,]*( \d{2,3}\b)*/g)!
+          .map((digits) => Number(digits.replace(/\D/g, '')));
         expect([...new Set([figure.low, figure.high])]).toEqual([...new Set(stated)]);
       }),
       { seed: 13, numRuns: 2000 }

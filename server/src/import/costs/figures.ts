@@ -1,5 +1,7 @@
 import { type Cost, type CostItem, parseWholeNumber } from '@mcg/core';
 
+import { readNumber } from '../cells';
+
 export type Figure = Pick<Cost, 'low' | 'high' | 'unit'>;
 
 /** Why a cell that is not blank gives no figure. */
@@ -27,7 +29,9 @@ const RANGE = / ?(?:[-–—]|\bto\b) ?/;
 /** As in `1,25,000/-`, which says that no paise follow. */
 const END_MARK = /(?<=\d) ?[/\\][-=]?(?= |-|$)/g;
 const CURRENCY = String.raw`(?:(?:rs|inr|₹)[.:]?|(?<dollars>(?:us ?)?\$|usd))`;
-const MONEY = new RegExp(String.raw`^${CURRENCY}? ?(?<digits>[\d,.]+) ?(?<word>[a-z]*)$`);
+const MONEY = new RegExp(
+  String.raw`^${CURRENCY}? ?(?<digits>[\d,.]+(?: [\d.]+)*) ?(?<word>[a-z]*)$`
+);
 const DURATION = /^(?<digits>[\d.]+) ?(?<word>[a-z]*)$/;
 
 const RUPEES_IN: [RegExp, number][] = [
@@ -43,7 +47,7 @@ const MONTHS_IN: [RegExp, number][] = [
 
 /** Three digits after a point may be a thousands mark, so `1.250` is not read. */
 function valueOf(digits: string, factor: number): number | null {
-  const [, whole = '', decimals = ''] = /^([\d,]+)(?:\.(\d\d?))?$/.exec(digits) ?? [];
+  const [, whole = '', decimals = ''] = /^([\d, ]+)(?:\.(\d\d?))?$/.exec(digits) ?? [];
   const units = parseWholeNumber(whole);
   if (units === null) return null;
   const value = ((units * 100 + Number(decimals.padEnd(2, '0'))) * factor) / 100;
@@ -72,7 +76,8 @@ function parseFigure(item: CostItem, text: string): Figure | null {
  */
 export function readFigure(item: CostItem, cell: string): Figure | Unusable {
   const { period, bounds } = RULES[item];
-  const text = cell.normalize('NFKC').toLowerCase().trim();
+  const typed = cell.normalize('NFKC').toLowerCase().trim();
+  const text = readNumber(typed)?.toString() ?? typed;
   if (NOT_STATED.test(text)) return 'notStated';
 
   const amount = period ? text.replace(period, '') : text;
