@@ -111,6 +111,16 @@ describe("reading an institute's text", () => {
     expect(institute(text)).toMatchObject({ town, state });
   });
 
+  it.each([
+    ['Opal Hospital, Mill Lane, Kota, Rajasthan, 324005', 'Kota'],
+    ['Opal Hospital, Sangod, Kota, Rajasthan, 325601', 'Near Kota'],
+    ['Opal Hospital, Sangod, Kota Dt, Rajasthan', 'Kota district'],
+    ['Opal Hospital, Nadiad Dist. Kheda, Gujarat', 'Nadiad'],
+    ['Opal Hospital, Kalyan Bhavan, Maharashtra, 431136', undefined],
+  ])('shows no more of the city than %s tells', (text, city) => {
+    expect(institute(text).city).toBe(city);
+  });
+
   it('keeps no contact details, however they are mangled', () => {
     const { text } = instituteText(
       'Opal Hospital, DEAN OPAL@EXAMP LE ORG, Mob 9000000000, DSOPAL AT GMAIL DOT COM, www.example.org, Kerala, 682016'

@@ -5,7 +5,7 @@ import type { Tables } from '../../database/tables';
 import type { Draft } from '../../directory/edit/draft';
 import { LAYOUTS } from '../../directory/edit/layouts';
 import { presentIdIn } from '../../directory/mergedIds';
-import { isGenericName, placeOf, readableName, wordMenderFor } from './names';
+import { isGenericName, placeOf, quarterOf, readableName, wordMenderFor } from './names';
 import { type InstituteText, byLegibility, parseInstitute, spelledForComparing } from './text';
 
 export const STATE_NOT_KNOWN = 'Not known';
@@ -77,19 +77,33 @@ function inferFacts(draft: Draft): Tables['inferredColleges'][] {
     const institutes = own.map((text) => parseInstitute({ ...text, text: mend(text.text) }));
     const first = <Value>(valueOf: (institute: (typeof institutes)[number]) => Value) =>
       institutes.map(valueOf).find((value) => value);
-    const city = first(({ town }) => town) ?? null;
+    const placed = institutes.find(({ town, city }) => town && town === city);
     const name = first(({ text }) => readableName(text)) ?? id;
-    const management = managementOf(institutes[0]?.text.replace(/,.*/, '') ?? '', quotas.get(id));
-    const state = first((institute) => institute.state);
-    return { id, name, city, state, management, place: city ?? first(placeOf) };
+    return {
+      id,
+      name,
+      state: first(({ state }) => state) ?? STATE_NOT_KNOWN,
+      city: placed?.city ?? first(({ city }) => city) ?? null,
+      management: managementOf(institutes[0]?.text.replace(/,.*/, '') ?? '', quotas.get(id)),
+      place: placed?.town ?? first(placeOf),
+      pin: first(({ pin }) => pin),
+      quarter: first(quarterOf),
+    };
   });
 
   const named = groupBy(colleges, ({ name }) => spelledForComparing(name));
-  return colleges.map(({ id, name, state = STATE_NOT_KNOWN, city, management, place }) => {
+  return colleges.map(({ id, name, state, city, management, place, pin, quarter }) => {
     const spelled = spelledForComparing(name);
-    const isShared = isGenericName(name) || named.get(spelled)?.length !== 1;
-    const needsPlace = place && isShared && !spelled.includes(spelledForComparing(place));
-    const fullName = (needsPlace ? `${name}, ${place}` : name).slice(0, MAX_KEY_LENGTH).trim();
+    const namesakes = named.get(spelled) ?? [];
+    const isShared = isGenericName(name) || namesakes.length > 1;
+    // At one PIN they are more likely one institute under two codes, which should read the same.
+    const isBranch = namesakes.some(
+      (other) => place && other.place === place && pin && other.pin && other.pin !== pin
+    );
+    const added = [isBranch && quarter !== place && quarter, isShared && place].filter(
+      (part) => part && !spelled.includes(spelledForComparing(part))
+    );
+    const fullName = [name, ...added].join(', ').slice(0, MAX_KEY_LENGTH).trim();
     return { id, name: fullName, state, city, management };
   });
 }

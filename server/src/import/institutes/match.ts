@@ -9,7 +9,7 @@ import { type Institute, spelledForComparing, withoutCommonWords } from './text'
 const CANDIDATES = 8;
 /** Far more than any PIN has. It keeps the work in step with the number of texts. */
 const MAX_AT_ONE_PIN = 100;
-/** Shorter than this, a street's name cannot speak against a match. */
+/** A street's name shorter than this is too little to rule a match out. */
 const MIN_TELLING_STREET = 6;
 const MIN_DISTINCTIVE_NAME = 5;
 

@@ -3,7 +3,7 @@ import { textsOfColleges } from './facts';
 import { isMadeUpId } from './text';
 
 /**
- * Gives a function that records staff's word that two colleges are one, for `refile` to act on. The
+ * Gives a function that records staff's decision that two colleges are one, for `refile` to act on. The
  * first goes into the second, unless that would give up a real id for a made-up one.
  */
 export function mergerFor(draft: Draft) {
@@ -11,7 +11,7 @@ export function mergerFor(draft: Draft) {
   return (one: string, other: string): { formerId: string; collegeId: string } => {
     const keepsOne = isMadeUpId(other) && !isMadeUpId(one);
     const [formerId, collegeId] = keepsOne ? [other, one] : [one, other];
-    // Each text is tied on its own, since a later file may group them otherwise.
+    // The decision is stored for each text, since a later file may group the texts differently.
     const textIds = isMadeUpId(formerId) ? (texts.get(formerId) ?? []).map(({ id }) => id) : [];
     for (const id of [formerId, ...textIds]) {
       if (draft.mergedColleges.get({ formerId: id })?.byStaff) continue;

@@ -1,3 +1,5 @@
+import { fold, stateOf } from '../spellings';
+import { presentTownName } from './places';
 import { type Institute, spelledForComparing, withoutCommonWords } from './text';
 
 const WORD = /\p{L}+/gu;
@@ -64,6 +66,7 @@ const tidied = (part = '') =>
     .replace(/\bpvt\b\W*ltd\b|\bprivate limited\b/gi, '')
     .replace(/ & |(?<=\p{L}{4})&(?=\p{L}{3})/gu, ' and ')
     .replace(/([(-]) (?=\p{L})/gu, '$1')
+    .replace(/(?<=\p{L})\(/gu, ' (')
     .replace(/(?<=\p{L}\.)(?=\p{L}{3})/gu, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[\s.-]+|[\s.-]+$/g, '');
@@ -87,13 +90,41 @@ export function readableName(text: string): string {
 export const isGenericName = (name: string): boolean =>
   withoutCommonWords(spelledForComparing(name)).length < 3;
 
-/** The town, or else the first part of the address that is a place's name and no more. */
-export function placeOf({ text, town, state }: Institute): string | undefined {
-  const isPlace = (part: string) =>
-    /^[\p{L} .]{3,25}$/u.test(part) &&
-    !KIND_OF_PLACE.test(part) &&
-    !/\b(near|opp|road|office|officer|superintendent|principal)\b/i.test(part) &&
-    !spelledForComparing(state ?? '').startsWith(spelledForComparing(part));
-  const part = text.split(',').slice(1).map(tidied).find(isPlace);
-  return town ?? (part && inTitleCase(part.replace(new RegExp(` ${state}$`, 'i'), '')));
+const NOT_A_PLACE =
+  /\b(near|opp|opposite|behind|beside|adjacent|road|rd|street|marg|lane|floor|block|sector|plot|office|officer|director|superintendent|principal|dist|district|india)\b/i;
+
+/** The parts of the address that are a place's name and no more, without the town and the state. */
+function localitiesOf({ text, town, state }: Institute): string[] {
+  const wider = [state, town && `new ${town}`, town].flatMap((place) => place ?? []);
+  const ending = new RegExp(`((^| )(${wider.join('|')}))+$`, 'i');
+  // MCC cuts a long address short, so the start of the town's or the state's name counts as it.
+  const isWider = (part: string) =>
+    stateOf(part) !== undefined ||
+    presentTownName(part, state ?? '') === town ||
+    wider.some((place) => fold(place).startsWith(fold(part)));
+  return text
+    .split(',')
+    .slice(1)
+    .map((part) => tidied(part).replace(ending, ''))
+    .filter((part) => /^[\p{L} .]{3,25}$/u.test(part) && !isWider(part))
+    .filter((part) => !KIND_OF_PLACE.test(part) && !NOT_A_PLACE.test(part))
+    .map(inTitleCase);
+}
+
+/** The quarter of its town, which an address gives last before the town. */
+export const quarterOf = (institute: Institute): string | undefined =>
+  localitiesOf(institute).at(-1);
+
+/** Where the address repeats a plain name with its place, as in "General Hospital Kadur". */
+function placeAfterName({ text }: Institute): string | undefined {
+  const [, word] = /,[^,]*?hospital (?!and\b|campus\b)(\p{L}{4,})/iu.exec(text) ?? [];
+  return word && !NOT_A_PLACE.test(word) && !isGenericName(word) ? inTitleCase(word) : undefined;
+}
+
+/** What tells an institute from its namesakes elsewhere. */
+export function placeOf(institute: Institute): string | undefined {
+  const { text, town, city } = institute;
+  if (town && town === city) return town;
+  const own = isGenericName(readableName(text)) ? placeAfterName(institute) : undefined;
+  return own ?? town ?? localitiesOf(institute)[0] ?? city;
 }

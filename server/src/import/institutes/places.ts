@@ -78,22 +78,44 @@ function townsIn(text: string, state: string | undefined): Town[] {
   return found;
 }
 
+/** "Dist" stands before its district's name, unless no word follows it. */
 const DISTRICT =
-  /\b(dist|distt|district)\b\W+(?!hosp)\p{L}+|\p{L}+ (dist|distt|district)\b(?! hosp)/giu;
+  /\b(dist|distt|district)\b\W+(?!hosp)\p{L}+|\p{L}+ ((district|dt)\b(?! hosp)|distt?\b(?![ .:-]+\p{L}))/giu;
 
 /**
- * The town by the PIN, or else the first that the address names, since a district follows its town.
- * The name comes last, and a private hospital's not at all: there is a Bombay Hospital in Indore.
+ * The nearest known town: by the PIN, or else the first that the address names, since a district
+ * follows its town. The name comes last, and a private hospital's not at all: there is a Bombay
+ * Hospital in Indore.
+ *
+ * `city` is what can be shown as fact. Many an address names the town of its district, hours away.
  */
-export function townOf(text: string, state: string | undefined, pin = ''): Town | undefined {
+export function locate(
+  text: string,
+  state: string | undefined,
+  pin = ''
+): { town?: Town; city?: string } {
   const byPin = [6, 5, 4, 3]
     .map((digits) => BY_PIN.get(pin.slice(0, digits)))
     .find((town) => town && town.state === state);
+  if (byPin) return { town: byPin, city: byPin.names[0] };
+
   const [name = '', ...parts] = text.replace(/jammu\W*(and)?\W*kashmir/gi, '').split(',');
   const address = parts.join(',').replaceAll(name.trim(), '');
   const isPublic = /\b(college|district|civil|government|govt|sciences)\b/i.test(name);
-  // A district's name is near enough, but not for one of its many hospitals of one name.
+  // In another postal region, "Kalyan Bhavan" or "Nai Basti" is a building or a quarter.
+  const fitsPin = ({ pins: [own] }: Town) => !pin || !own || own.startsWith(pin.slice(0, 2));
+  const townsOf = (place: string) => townsIn(place, state).filter(fitsPin);
+  const inName = isPublic ? townsOf(name) : [];
+  const town = townsOf(address.replace(DISTRICT, ''))[0] ?? inName[0];
+  if (town) {
+    const isOutside = pin !== '' && town.pins.length > 0 && !inName.includes(town);
+    return { town, city: isOutside ? `Near ${town.names[0]}` : town.names[0] };
+  }
+  const [district] = townsOf(address);
+  // A district has many hospitals of these names, so its town says nothing of which one this is.
   const isOneOfMany = /^\W*(area|general|taluk|sub)/i.test(name);
-  const places = [address.replace(DISTRICT, ''), isPublic ? name : '', isOneOfMany ? '' : address];
-  return byPin ?? places.flatMap((place) => townsIn(place, state))[0];
+  return {
+    town: isOneOfMany ? undefined : district,
+    city: district && `${district.names[0]} district`,
+  };
 }

@@ -43,7 +43,7 @@ function moveRanks(draft: Draft, collegeOf: (row: Tables['allottedRanks']) => st
   return before;
 }
 
-/** Hands all that staff gave for colleges that are merged away to the colleges that remain. */
+/** Moves what staff loaded for a merged college to the college that it went into. */
 function moveStaffData(draft: Draft, moves: Map<string, string>, allotted: DraftTable<Cutoff>) {
   function moveRows<Row extends { collegeId: string }>(
     table: DraftTable<Row>,

@@ -40,7 +40,7 @@ export function likelyPairs(draft: Draft): [Entry, Entry][] {
   const settled = new Set(
     draft.distinctColleges.all().map((row) => pairKey(row.collegeId, row.otherId))
   );
-  // Staff's own ids are in question only beside MCC's codes.
+  // A college with an id of staff's own is paired only with one from MCC's list.
   const isOpen = (id: string, other: string) =>
     isMadeUpId(id) || (isMccCode(other) && texts.has(other));
 

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { fold, stateOf } from '../spellings';
-import { stateOfPin, townOf } from './places';
+import { locate, stateOfPin } from './places';
 
 /** MCC's free text for an institute, usually "name, address, state, PIN". */
 export interface InstituteText {
@@ -22,7 +22,10 @@ export interface Institute extends InstituteText {
   address: string;
   /** The address without its town or contact details. */
   street: string;
+  /** The nearest known town, for comparing. */
   town: string | undefined;
+  /** The place as it is shown. */
+  city: string | undefined;
   state: string | undefined;
   pin: string | undefined;
 }
@@ -97,7 +100,7 @@ export function parseInstitute({ id, key, text }: InstituteText): Institute {
   // An address may still end in the state that its own was carved from.
   const confirmsPin = ofPin && fold(text).includes(fold(ofPin));
   const named = confirmsPin ? ofPin : (states.at(-1) ?? ofPin);
-  const town = townOf(text, named, pin);
+  const { town, city } = locate(text, named, pin);
   const state = named ?? town?.state;
   const ending = new RegExp(`(${spelledForComparing(state ?? '')})?(nct)?(${pin ?? ''})?$`);
   const spelled = spelledForComparing(key).replace(ending, '');
@@ -107,5 +110,5 @@ export function parseInstitute({ id, key, text }: InstituteText): Institute {
   const street = withoutCommonWords(
     without(spelledForComparing(text), [firstPart, ...places])
   ).replace(/nct$/, '');
-  return { id, key, text, spelled, name, address, street, town: town?.names[0], state, pin };
+  return { id, key, text, spelled, name, address, street, town: town?.names[0], city, state, pin };
 }
