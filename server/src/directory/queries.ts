@@ -7,8 +7,8 @@ import type { Database, Tables } from '../database/tables';
 import { presentIdIn } from './mergedIds';
 
 /**
- * About a twentieth of a second's reading, for which answers wait. Each page in turn waits for the
- * answers, so with small pages a busy server takes longer over a download than a phone allows.
+ * A page takes about 50 ms to read, and students' answers are saved between pages. With smaller
+ * pages, a busy server takes longer to build a download than a phone waits for it.
  */
 const COLLEGES_PER_PAGE = 500;
 
@@ -24,8 +24,24 @@ export async function readVersions(db: Database): Promise<Versions> {
   return { ...directory, years };
 }
 
+/**
+ * MCC's list also has former codes, colleges for MBBS alone and test entries. So a college that an
+ * import named is shown to students only once it has a course.
+ */
+const shownColleges = (db: Database) =>
+  db.selectFrom('colleges').where((eb) => {
+    const hasRowIn = (table: 'seats' | 'cutoffs') =>
+      eb.exists(eb.selectFrom(table).select('collegeId').whereRef('collegeId', '=', 'colleges.id'));
+    const inferred = eb
+      .selectFrom('inferredColleges')
+      .select('inferredColleges.id')
+      .whereRef('inferredColleges.id', '=', 'colleges.id')
+      .whereRef('inferredColleges.name', '=', 'colleges.name');
+    return eb.or([eb.not(eb.exists(inferred)), hasRowIn('cutoffs'), hasRowIn('seats')]);
+  });
+
 export async function readColleges(db: Database, id?: string): Promise<DirectoryCollege[]> {
-  const colleges = db.selectFrom('colleges').selectAll().orderBy('name').orderBy('id');
+  const colleges = shownColleges(db).selectAll().orderBy('name').orderBy('id');
   const aliases = db.selectFrom('aliases').selectAll().orderBy('alias');
   const rows = await (id ? aliases.where('collegeId', '=', id) : aliases).execute();
   const byCollege = groupBy(rows, ({ collegeId }) => collegeId);
@@ -48,8 +64,16 @@ export const toCost = (row: Tables['costs']): Cost => ({
 });
 
 export async function readCosts(db: Database): Promise<Cost[]> {
-  const costs = db.selectFrom('costs').selectAll().orderBy('collegeId').orderBy('courseCode');
-  return (await costs.orderBy('quota').orderBy('item').execute()).map(toCost);
+  const costs = await db
+    .selectFrom('costs')
+    .selectAll()
+    .where('collegeId', 'in', shownColleges(db).select('id'))
+    .orderBy('collegeId')
+    .orderBy('courseCode')
+    .orderBy('quota')
+    .orderBy('item')
+    .execute();
+  return costs.map(toCost);
 }
 
 export const readCourses = (db: Database): Promise<Course[]> =>
