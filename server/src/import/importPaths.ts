@@ -27,7 +27,7 @@ export interface ImportReport extends DirectoryPlan {
 }
 
 async function readPaths(db: Database, paths: readonly string[], options: ImportOptions) {
-  // An export's memory comes first, since it declares quotas that the sheets beside it use.
+  // An export's matching.json is read first, since it declares quotas that the sheets beside it use.
   const memories = await readMemories(paths);
   const exported = [...memories.values()].flatMap(({ quotas }) => quotas.flat());
   const kinds = kindsWith([...(await declaredQuotas(db)), ...exported]);

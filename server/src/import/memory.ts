@@ -53,7 +53,7 @@ const tablesOf = (draft: Draft) =>
     table: draft[name] as unknown as DraftTable<Record<string, unknown>>,
   }));
 
-/** Merges that were not staff's are left out: they follow from the rest. */
+/** An import's own merges are left out: they only keep old links to this server working. */
 export function memoryOf(draft: Draft): string {
   const entries = tablesOf(draft).map(({ name, table }) => {
     const kept = table.sorted().filter(({ byStaff }) => byStaff !== 0);

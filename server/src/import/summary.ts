@@ -24,7 +24,7 @@ function show({ heading, rows, closing }: Listing, limit: number): string[] {
 
 /** What staff read after an import. Without `details`, each list of rows is cut short. */
 export function summarise(report: ImportReport, { details = false } = {}): string {
-  const { dryRun, listings, notes, removesSample, changesDirectory } = report;
+  const { dryRun, warnings, listings, notes, removesSample, changesDirectory } = report;
   const outcomes = Object.entries(report.outcomes);
   const upTo = (limit: number) => (details ? Infinity : limit);
   const did = (verb: string) => (dryRun ? `Would be ${verb.toLowerCase()}` : verb);
@@ -52,8 +52,11 @@ export function summarise(report: ImportReport, { details = false } = {}): strin
   const closing = [
     ...(removesSample ? [`${did('Removed')}: the sample colleges and the sample accounts.`] : []),
     ...notes,
+    ...warnings,
     ...(changesDirectory && !dryRun
-      ? ['To take these changes of the directory back: medical-college-guide undo']
+      ? [
+          'To take these changes of the directory back, before any other: medical-college-guide undo',
+        ]
       : []),
   ];
   return [counts, ...rows, ...others, closing.join('\n')].filter(Boolean).join('\n\n');

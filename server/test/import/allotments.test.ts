@@ -3,9 +3,16 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
+import { readDraft } from '../../src/directory/edit/draft';
+import { saveDraft } from '../../src/directory/edit/save';
 import { exportFolder } from '../../src/import/exportFolder';
+import { kindsWith } from '../../src/import/kinds';
+import { planDirectory } from '../../src/import/plan/directory';
+import { Problems } from '../../src/import/problems';
+import { readInputs } from '../../src/import/read/inputs';
 import { summarise } from '../../src/import/summary';
 import { signedIn } from '../api/client';
 import { openDesk } from '../staff/desk';
@@ -54,10 +61,19 @@ async function exported(db) {
   return { folder, files: Object.fromEntries(files) };
 }
 
-/** Every row but those that say when the directory changed. */
+let tables: string[] | undefined;
+
+/** Every row but those that say when the directory changed. Listing the tables is slow. */
 async function dataOf(db) {
-  const contents = Object.entries(await contentsOf(db));
-  return contents.filter(([table]) => !/^(directory|cutoffYears|lastChange|tokens)$/.test(table));
+  tables ??= Object.keys(await contentsOf(db)).filter(
+    (table) => !/^(directory|cutoffYears|lastChange|tokens)$/.test(table)
+  );
+  const contents = {};
+  for (const table of tables) {
+    const { rows } = await sql`select * from ${sql.table(table)}`.execute(db);
+    contents[table] = rows.map((row) => JSON.stringify(row)).sort();
+  }
+  return contents;
 }
 
 describe('allotments', () => {
@@ -85,6 +101,32 @@ describe('allotments', () => {
     const office = await emptyOffice();
     await office.load(allotmentsFile([1, LANTERN], [2, LANTERN_TOO], [3, LANTERN_VAGUE]));
     expect(await office.cutoffs()).toHaveLength(3);
+  });
+
+  it('tell branches in one town, and hospitals of a plain name, apart by name', async () => {
+    const office = await emptyOffice();
+    const texts = [
+      'Lantern Hospital, 4 Mill Road, Old Harbour, Chennai, Tamil N, Tamil Nadu, 600006',
+      'Lantern Hospital, Windmill Gardens Chennai, Tamil Nadu, 600081',
+      'General Hospital, General Hospital Opalur Salem District, Tamil Nadu, 636401',
+    ];
+    await office.load(allotmentsFile(...texts.map((text): Allotment => [1, text])));
+    expect((await office.colleges()).map(({ name }) => name).sort()).toEqual([
+      'General Hospital, Opalur',
+      'Lantern Hospital, Old Harbour, Chennai',
+      'Lantern Hospital, Windmill Gardens, Chennai',
+    ]);
+  });
+
+  it('say so when they disagree with a stored round, as a mislabelled file does', async () => {
+    const office = await emptyOffice();
+    const first = allotmentsFile([90, AMBER], [50, LANTERN]);
+    const agreeing = [first, first, allotmentsFile([95, AMBER, MEDICINE, 2])];
+    for (const file of agreeing) expect((await office.load(file)).warnings).toEqual([]);
+    const report = await office.load(allotmentsFile([95, AMBER], [40, LANTERN], [7, STATE]));
+    expect(summarise(report)).toMatch(
+      /Round 1 of 2024 was loaded before.* 2 closing ranks of it, and add 1\..*\n.* undo$/
+    );
   });
 
   it("go to a text's second code for DNB, and to a course that staff named their own way", async () => {
@@ -192,9 +234,14 @@ describeOnBothDatabases("staff's decisions", (kind) => {
       [4, STATE, odd]
     );
     await load(LIST);
+    expect((await served('/directory')).colleges).toEqual([]);
     await expect(load(allotments)).rejects.toThrow(/Mend 1 problem.*line 5.*teach "MD \(MOUNTAIN/s);
     await staff('teach', 'md (mount ain med)', 'MD', 'Mountain Medicine');
     await undoable(() => load(allotments));
+
+    await load('id,name,state\n900002,Named by Staff,Kerala\n');
+    const shown = (await served('/directory')).colleges.map(({ id }) => id);
+    expect(shown.filter((id) => /^\d/.test(id)).sort()).toEqual(['700001', '700002', '900002']);
 
     await staff('review', join(folder, 'review.csv'));
     const pairs = readCsv(join(folder, 'review.csv'));
@@ -275,8 +322,24 @@ describe.runIf(needs("MCC's own files", realDataDir))("MCC's own files", () => {
   });
 
   it("give the stray round's closing ranks with no list of institutes", async () => {
+    const { inputs, notes } = await readInputs(
+      [real('official/2024-stray.pdf')],
+      kindsWith([]),
+      {}
+    );
+    const rows = inputs.allotments.flat();
+    expect(notes).toEqual([
+      expect.stringContaining('round 4 of 2024: 2,331 rows read, 2,331 with'),
+    ]);
+    expect(rows.slice(0, 3).map(({ rank }) => rank)).toEqual([1192, 1281, 1313]);
+    expect(rows.filter(({ institute }) => /whatsapp/i.test(institute))).toEqual([]);
+
+    // Reading is the slow part, so these rows are planned and saved without a second reading.
     const office = await emptyOffice();
-    await office.loadPaths([real('official/2024-stray.pdf')]);
+    const [draft, problems] = [await readDraft(office.db), new Problems()];
+    planDirectory(draft, inputs, { replace: false, sample: false }, problems);
+    problems.throwIfAny();
+    await saveDraft(office.db, draft, 'the stray round');
     const stray = expected().filter((row) => row.includes(',2024,4,'));
     expect(stray).toHaveLength(2160);
     expect(withoutCollege(await office.cutoffs())).toEqual(withoutCollege(stray));

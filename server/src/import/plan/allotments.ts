@@ -79,7 +79,8 @@ export const listOf = ({ year, round, quota }: Tables['cutoffs']): string =>
 /**
  * Stores the ranks, and gives the cutoffs that they make. A file may hold only a part of its round,
  * so without `replace` it raises a closing rank and never lowers one. Nor does a rank that was
- * imported before overwrite staff's correction of it. `overruled` are the ranks that did not count.
+ * imported before overwrite staff's correction of it. `closing` is what the files alone give, and
+ * `overruled` those of them that did not count.
  */
 export function addAllottedRanks(draft: Draft, ranks: readonly AllottedRank[], replace: boolean) {
   const lists = new Set(ranks.map(listOf));
@@ -92,9 +93,9 @@ export function addAllottedRanks(draft: Draft, ranks: readonly AllottedRank[], r
     if (row.closingRank > stored) draft.allottedRanks.put(row);
   }
 
-  const given = closingRanksOf(ranks).all();
+  const closing = closingRanksOf(ranks).all();
   const overruled: (AllottedRank & { stored: number })[] = [];
-  const cutoffs = given.map((row) => {
+  const cutoffs = closing.map((row) => {
     const stored = replace ? 0 : (draft.cutoffs.get(row)?.closingRank ?? 0);
     const known = earlier.get(row)?.closingRank ?? 0;
     const isNew = row.closingRank > known;
@@ -103,5 +104,5 @@ export function addAllottedRanks(draft: Draft, ranks: readonly AllottedRank[], r
     overruled.push({ ...row, stored: closingRank });
     return { ...row, closingRank };
   });
-  return { cutoffs, overruled };
+  return { closing, cutoffs, overruled };
 }

@@ -8,7 +8,7 @@ import type { Row } from '../read/rows';
 import { stateOf } from '../spellings';
 import { distinctIn, putGiven } from './rows';
 
-/** Refuses an ID that only looks new. */
+/** Refuses an ID that is a known one in another letter case, or without its leading zeros. */
 function checkIds<Key extends string>(
   key: Key,
   stored: Record<Key, string>[],
@@ -31,7 +31,7 @@ export function addCourses(draft: Draft, rows: Row<'courses'>[], problems: Probl
     putGiven(draft.courses, row);
 }
 
-/** Gives the colleges whose aliases changed, and notes for staff. */
+/** Adds and corrects the colleges and their aliases, and gives notes for staff. */
 export function addColleges(draft: Draft, rows: Row<'colleges'>[], problems: Problems) {
   checkIds('id', draft.colleges.all(), rows, problems);
   const current = rows.filter(({ id }) => !draft.mergedColleges.get({ formerId: id }));

@@ -49,7 +49,7 @@ export function planCosts(
   for (const [key, cost] of [...given]) {
     const collegeId = presentId(cost.collegeId);
     const known = draft.costs.get({ ...cost, collegeId });
-    // The same figure with no date is no news, and keeps the date that it had.
+    // An unchanged figure that comes without a date keeps its stored date.
     if (known?.low === cost.low && known.high === cost.high) cost.declaredOn ??= known.declaredOn;
     if (collegeId === cost.collegeId) continue;
     given.delete(key);

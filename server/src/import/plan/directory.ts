@@ -14,6 +14,7 @@ import { addColleges, addCourses } from './colleges';
 import { planCosts } from './costs';
 import type { Listing, Outcome } from './outcome';
 import { LABELS, applyRows, distinctIn, outcomeOf } from './rows';
+import { disagreementsWithStored } from './storedRounds';
 
 export interface DirectoryOptions {
   replace: boolean;
@@ -24,6 +25,8 @@ export interface DirectoryOptions {
 
 export interface DirectoryPlan {
   outcomes: Record<string, Outcome>;
+  /** What may mean that the files are not the right ones. */
+  warnings: string[];
   listings: Listing[];
   notes: string[];
 }
@@ -89,7 +92,7 @@ function givenCutoffs(draft: Draft, inputs: Inputs, presentId: PresentId, proble
   return given;
 }
 
-/** Colleges and courses come from several kinds of file, so what changed is read off the draft. */
+/** Several kinds of file make colleges and courses, so their changes are counted in the draft. */
 function outcomeSoFar(draft: Draft, name: 'colleges' | 'courses', named: Iterable<string>) {
   const table = draft[name] as Draft['colleges'];
   const changes = table.changes().flatMap(({ before, after }) => (after ? { before, after } : []));
@@ -142,6 +145,7 @@ export function planDirectory(
     replace,
   });
   const given = givenCutoffs(draft, inputs, presentId, problems);
+  const warnings = disagreementsWithStored(draft, [...given.values(), ...allotted.closing]);
   for (const row of allotted.cutoffs) {
     const key = draft.cutoffs.keyOf(row);
     if (!given.has(key)) given.set(key, row);
@@ -176,14 +180,15 @@ export function planDirectory(
       ...(has('cutoffs', 'allotments') && { cutoffs }),
       ...(has('costs') && { costs: costs.outcome }),
     },
+    warnings,
     listings: [
       {
-        heading: `Kept, ${formatCount(allotted.overruled.length, 'closing rank')} for which the allotments give another`,
+        heading: `Kept, ${formatCount(allotted.overruled.length, 'stored closing rank')} for which the allotments give another`,
         rows: allotted.overruled.map(
           (row) => () => `${LABELS.cutoffs(row)}: ${row.stored}, not ${row.closingRank}`
         ),
         closing:
-          'A file may be a part of its round. If these are whole, import again with --replace.',
+          'Allotments never lower a closing rank, since a file may be a part of its round. For a whole, revised result, import again with --replace.',
       },
       ...costs.listings,
     ],
