@@ -81,5 +81,10 @@ export const questionSetSchema = frameSchema.extend({
 });
 export type QuestionSet = z.infer<typeof questionSetSchema>;
 
-export const allQuestions = (set: Pick<QuestionSet, 'parts'>): KeyedQuestion[] =>
-  set.parts.flatMap((part) => part.sections.flatMap((section) => section.questions));
+export function allQuestions(set: Pick<QuestionSet, 'parts'>): KeyedQuestion[] {
+  const all: KeyedQuestion[] = [];
+  for (const { sections } of set.parts) {
+    for (const { questions } of sections) all.push(...questions);
+  }
+  return all;
+}
