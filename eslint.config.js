@@ -16,11 +16,10 @@ export default defineConfig(
       },
     },
     rules: {
-      // The compiler checks these, and far faster.
+      // The compiler checks these, and far faster. So does oxlint for import cycles.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         {

@@ -138,6 +138,8 @@ describe.runIf(canRun)('the core job on real data', { timeout: 240_000 }, () => 
         await phone.page.getByRole('radio', { name: text, exact: true }).dispatchEvent('click');
       }
       await phone.see('71/71 answered');
+      // These picks come far faster than a student's, and the submit waits behind them.
+      await phone.page.getByText('Saved', { exact: true }).waitFor({ timeout: 120_000 });
       await phone.button('Submit part').first().click();
       await phone.page
         .getByRole('dialog')
