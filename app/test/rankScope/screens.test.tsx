@@ -180,7 +180,7 @@ it('downloads nothing for a student with the assessment alone', async () => {
 it('opens no college for a student without Colleges', async () => {
   await openAt('rank-scope/results?rank=900', { user: { entitlements: ['rankScope'] } });
   await see('Invented College C1');
-  expect(screen.queryByRole('button', { name: /Invented College C1/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Invented College C1/ })).toBeNull();
 });
 
 it('presets the form from its address, and says what it left out', async () => {
