@@ -7,7 +7,7 @@ const PRIMARY = '#C62E3E';
 const config: ExpoConfig = {
   name: `Medical College Guide${isDevelopment ? ' (dev)' : ''}`,
   slug: 'medical-college-guide',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: 'medicalcollegeguide',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -39,11 +39,12 @@ it.each(releases)('a phone that stored its data as in %s opens it whole', async 
     secrets: memoryStore(secrets),
   });
 
-  const { id, sitting, snapshots } = sessions.current();
+  const { id, sitting, snapshots, choices } = sessions.current();
   expect(store.getState().account.user.email).toBe(expected.email);
   expect(candidateOf(store.getState(), id)).toMatchObject(expected.standing);
   const { items: searches } = await snapshots.read('savedSearches', savedSearchListSchema);
   expect(searches).toMatchObject([expected.search]);
+  expect(choices.read().choices).toEqual(expected.choices ?? []);
   const estimate = await readEstimate(directoryDb, searches[0], {
     show: 'all',
     after: null,
