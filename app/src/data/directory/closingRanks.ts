@@ -36,7 +36,7 @@ const counts = ({ categories, lastRound }: Counted) =>
  */
 export const closingRanks = (counted: Counted, where: Sql): Sql => sql`(
   SELECT year, college_id, course_code, quota, max(closing_rank) AS closing_rank
-  FROM cutoffs WHERE ${counts(counted)} AND ${where}
+  FROM cutoffs WHERE ${where} AND ${counts(counted)}
   GROUP BY year, college_id, course_code, quota
 )`;
 

@@ -19,6 +19,9 @@ import { useResultsNavigation } from './useResultsNavigation';
 /** Switching between All and Within must not chase a row that both lists hold. */
 const NO_ANCHOR = { disabled: true };
 
+/** FlashList otherwise draws and measures the first screen two rows at a time. */
+const FIRST_SCREEN_AT_ONCE = { initialDrawBatchSize: 6 };
+
 function NoRows({ estimate }: { estimate: Estimate }) {
   const { counts, view, error } = estimate;
   const { changeView } = useResultsNavigation(estimate);
@@ -88,6 +91,7 @@ export function MatchList({ estimate, header }: { estimate: Estimate; header: Re
       onEndReached={readMore}
       drawDistance={drawAhead ? 250 : 0}
       onLoad={() => afterPaint(() => setDrawAhead(true))}
+      overrideProps={FIRST_SCREEN_AT_ONCE}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
