@@ -133,7 +133,7 @@ describeInBrowser('signing in', ({ site, newPhone }) => {
     const focused = page.locator(':focus');
     await expect.poll(() => focused.getAttribute('role')).toBe('dialog');
     await page.keyboard.press('Tab');
-    expect(await page.getByRole('dialog').locator(':focus').count()).toBe(1);
+    await expect.poll(() => page.getByRole('dialog').locator(':focus').count()).toBe(1);
     await page.keyboard.press('Shift+Tab');
     expect(await page.locator('[role="main"] :focus').count()).toBe(0);
     await page.keyboard.press('Escape');

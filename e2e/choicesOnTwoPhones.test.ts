@@ -106,14 +106,14 @@ test('two phones and the server end up agreeing, with no added choice missing', 
       await server.db.deleteFrom('choiceLists').execute();
       const inFlight = new Set();
       const phones = [await createPhone(inFlight), await createPhone(inFlight)];
-      // Each addition that reached a disk stands, until a phone that has seen it removes it.
-      const standing = new Map<string, string>();
+      // Each addition that reached a disk is kept, until a phone that has seen it removes it.
+      const kept = new Map<string, string>();
       for (const phone of phones) {
         phone.onStored = (edits) => {
           for (const { type, id, seats = [], addedBy } of edits) {
             for (const { collegeId } of seats) {
-              if (type === 'add') standing.set(`${id} ${collegeId}`, collegeId);
-              else for (const addition of addedBy) standing.delete(`${addition} ${collegeId}`);
+              if (type === 'add') kept.set(`${id} ${collegeId}`, collegeId);
+              else for (const addition of addedBy) kept.delete(`${addition} ${collegeId}`);
             }
           }
         };
@@ -139,7 +139,7 @@ test('two phones and the server end up agreeing, with no added choice missing', 
 
       const { items } = (await server.app.inject({ url: '/choices', headers })).json();
       expect(items.map(({ collegeId }) => collegeId).sort()).toEqual(
-        [...new Set(standing.values())].sort()
+        [...new Set(kept.values())].sort()
       );
       for (const phone of phones) {
         expect(phone.store.read().choices).toEqual(items);

@@ -108,7 +108,7 @@ describeInBrowser('Rank Scope', ({ site, newPhone }) => {
       return (await phone.page.getByRole('table').innerText()).replace(/\s+/g, ' ');
     };
     const table = await compared();
-    expect(await phone.page.getByRole('columnheader').count()).toBe(2);
+    await expect.poll(() => phone.page.getByRole('columnheader').count()).toBe(2);
     expect(table).toMatch(
       /MD Paediatrics.*MS Surgery.*2 ranks short.*1 rank short.*1,000.*None in the data.*5,001.*5,002/
     );

@@ -54,7 +54,7 @@ describeInBrowser('the result', ({ site, newPhone }) => {
     expect(await rankings.getByRole('listitem').count()).toBe(30);
     expect(await rankings.getByRole('listitem').first().innerText()).toMatch(/^1\s+Paediatrics/);
     await enterRank(phone, '12000', 'General');
-    expect(await rankings.getByText(/^[\d,]+ within your rank$/).count()).toBe(30);
+    await expect.poll(() => rankings.getByText(/^[\d,]+ within your rank$/).count()).toBe(30);
     expect(await accessViolations(phone.page)).toEqual([]);
   });
 

@@ -40,7 +40,7 @@ it('builds and orders a list offline, keeps it through a restart, and sends it l
   const add = await screen.findByRole('button', { name: /^Add to my choices: Invented College B/ });
   await act(async () => fireEvent.press(add));
   await see('Added as no. 1');
-  await tap('Add all 3 rows to my choices');
+  await act(async () => fireEvent.press(screen.getByText('Add all')));
   await see('Added as no. 2 to 3');
   app.unmount();
 

@@ -42,7 +42,7 @@ describeInBrowser('the directory', ({ site, newPhone }) => {
     const lead = phone.page
       .getByRole('heading', { name: 'The courses you came for' })
       .locator('../..');
-    expect(await lead.getByRole('button').count()).toBe(5);
+    await expect.poll(() => lead.getByRole('button').count()).toBe(5);
     expect(await lead.innerText()).toContain('MS Orthopaedics');
   });
 

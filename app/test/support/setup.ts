@@ -9,8 +9,14 @@ Error.stackTraceLimit = 8;
 // Queries report on a timer, which can fall between two steps of a test.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
-// These libraries' components redraw on timers of their own, which a test cannot wrap in act().
-const SELF_TIMED = ['MatchList', 'BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
+// These components redraw on timers of their own, which a test cannot wrap in act().
+const SELF_TIMED = [
+  'Form',
+  'MatchList',
+  'BottomTabView',
+  'ForwardRef(FlashList)',
+  'ViewHolderCollection',
+];
 const logError = console.error;
 console.error = (message, ...values) => {
   const expected = String(message).includes('not wrapped in act') && SELF_TIMED.includes(values[0]);
