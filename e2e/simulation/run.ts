@@ -33,12 +33,18 @@ async function recover(scene: Scene, network: Network) {
   network.roughness = 0;
   await sleep(RECOVERY_MS);
   for (const handset of handsets) {
-    const records = handset.student()?.sitting.read();
+    const sitting = handset.student()?.sitting;
     // A part that has only just ended has its call still under way.
     const isLongOver = ({ endsAt }) => Date.parse(endsAt) < Date.now() - 2000;
-    const waiting = records
-      ? [...records.queued, ...records.submits, ...runningAttempts(records).filter(isLongOver)]
-      : [];
+    const longOver = () => (sitting ? runningAttempts(sitting.read()).filter(isLongOver) : []);
+    // A phone that restarted while the server's clock was behind cannot know that its part is over.
+    // An assessment screen learns that at its periodic check, and no screen is open here.
+    if (longOver().length > 0 && handset.app().clock.now() < Date.now() - 2000) {
+      sitting?.checkForChanges();
+      await sleep(1000);
+    }
+    const { queued = [], submits = [] } = sitting?.read() ?? {};
+    const waiting = [...queued, ...submits, ...longOver()];
     if (waiting.length > 0) diary.complaints.push('a sender gave up');
     await signedIn(scene, handset);
   }
