@@ -23,7 +23,18 @@ async function wipeSqlite(db: Database) {
   });
 }
 
+/** A rewrite keeps the deleted rows that a transaction from before the deletion could still see. */
+async function outwaitOlderTransactions(db: Database) {
+  const { rows } = await sql<{ id: string }>`select pg_current_xact_id()::text as id`.execute(db);
+  await insist(async () => {
+    const older = await sql`select pid from pg_stat_activity where datname = current_database()
+      and age(backend_xmin) >= age(${rows[0]?.id}::xid8::xid)`.execute(db);
+    return older.rows.length === 0;
+  });
+}
+
 async function wipePostgres(db: Database, tables: string[]) {
+  await outwaitOlderTransactions(db);
   // Students' requests queue behind a rewrite that waits for its lock, as it does during a backup.
   await sql`set lock_timeout = '1s'`.execute(db);
   for (const table of tables) {

@@ -95,9 +95,13 @@ describeOnBothDatabases('students delete', (database) => {
       /No student has/
     );
     expect((await student.get('/result')).status).toBe(200);
+    // PostgreSQL keeps deleted rows for as long as an older transaction runs.
+    const older =
+      database === 'postgres' && sql`select pg_current_xact_id(), pg_sleep(2)`.execute(server.db);
     expect(await staff('students', 'delete', email, enrollmentId, '--yes')).toMatch(
       /^Erased 1 student\./
     );
+    await older;
 
     expect((await student.get('/result')).status).toBe(401);
     expect(await contentsOf(server.db)).toEqual(before);
