@@ -78,3 +78,25 @@ it('says on the Result screen how many answers did not count, until that is read
   await tap('OK');
   await waitFor(() => expect(screen.queryByText(/did not count/)).toBeNull());
 });
+
+it('asks again at Refresh, even while the questions are still downloading', async () => {
+  const { server, account, device } = await signedInPhone();
+  let finishDownload;
+  const download = new Promise((resolve) => (finishDownload = resolve));
+  function connect(onServerTime) {
+    const api = server.connect(onServerTime);
+    const withToken = (token) => {
+      const calls = api.withToken(token);
+      return { ...calls, assessment: () => download.then(calls.assessment) };
+    };
+    return { ...api, withToken };
+  }
+  launch({ ...device, connect }, 'result');
+  await screen.findByText('No result yet');
+
+  for (const partId of ['P1', 'P2']) account.attempts.submit(account.attempts.start(partId).id);
+  account.attempts.score(findings('Sat on another phone'));
+  await tap('Refresh');
+  finishDownload();
+  expect(await screen.findByText('Sat on another phone')).toBeVisible();
+});

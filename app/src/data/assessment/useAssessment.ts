@@ -24,6 +24,8 @@ export function useAssessment() {
   const { refetch, isFetching } = useQuery({
     queryKey: ['assessment'],
     queryFn: () => sitting.refresh().then(() => null),
+    // A query with no data joins the fetch that is under way, so Refresh would not ask again.
+    initialData: null,
     subscribed: useIsFocused(),
   });
   // A student who waits on a screen for staff to give them time sees it without a tap.
