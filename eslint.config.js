@@ -56,6 +56,14 @@ export default defineConfig(
   {
     files: ['app/src/{screens,components,navigation}/**'],
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name=/(View|Tappable|Pressable|Card|Screen|Sheet|Dialog)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/^(Template)?Literal$/])',
+          message: 'A phone refuses text that stands outside a <Text>, though a browser draws it.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         { name: 'axios', message: 'A screen reads through a query hook.' },

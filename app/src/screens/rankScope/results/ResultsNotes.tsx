@@ -85,7 +85,6 @@ export function ResultsNotes({
     <View style={styles.notes}>
       <Disclaimer />
       <View style={styles.coverage}>
-        {' '}
         <Text size="tiny" color="quiet" style={styles.words}>
           {filters !== '' && <Text size="tiny" weight="medium">{`${filters} · `}</Text>}
           {describeCoverage(search, directory)}
