@@ -10,7 +10,8 @@ import { type DirectoryPlan, planDirectory } from './plan/directory';
 import { Problems } from './problems';
 import { declaredQuotas } from './quotas';
 import { type ReadOptions, readInputs } from './read/inputs';
-import { type ClassListOptions, planClassLists } from './students';
+import { type ClassListOptions, findChanges } from './students/changes';
+import { prepareSaving } from './students/saving';
 
 export interface ImportOptions extends ReadOptions, ClassListOptions {
   dryRun?: boolean;
@@ -58,7 +59,7 @@ export async function importPaths(
   if (inputs.allotments.length > 0) onProgress('Matching institutes and courses');
   const problems = new Problems();
   const plan = planDirectory(draft, inputs, { replace, year, sample: sample.colleges }, problems);
-  const students = await planClassLists(db, inputs.students, options, problems);
+  const students = await findChanges(db, inputs.students.flat(), options, problems);
   problems.throwIfAny();
 
   const description = `the import of ${paths.map((path) => basename(path)).join(', ')}`;
@@ -70,13 +71,12 @@ export async function importPaths(
     changesDirectory: saveDirectory !== undefined,
     notes: [...notes, ...plan.notes, ...students.notes],
   };
-  if (inputs.students.length > 0) {
-    report.outcomes.students = { ...students.outcome, removed: [], kept: [] };
-  }
+  if (inputs.students.length > 0) report.outcomes.students = students.outcome;
   if (dryRun) return report;
 
-  const accounts = await students.prepare(onProgress);
-  if (!saveDirectory && accounts.isEmpty) return { ...report, removesSample: false };
+  const changesStudents = students.added.length + students.updates.length > 0;
+  if (!saveDirectory && !changesStudents) return { ...report, removesSample: false };
+  const accounts = await prepareSaving(db, students, options);
   onProgress('Saving');
   const saving = db.transaction().execute(async (trx) => {
     await lockDirectory(trx, draft.version);

@@ -15,7 +15,7 @@ function countsOf({ added, changed, removed, unchanged }: Outcome): string {
 
 function show({ heading, rows, closing }: Listing, limit: number): string[] {
   if (rows.length === 0) return [];
-  const lines = rows.slice(0, limit).map((describe) => describe());
+  const lines = rows.slice(0, limit);
   if (rows.length > limit) {
     lines.push(`…and ${formatNumber(rows.length - limit)} more (--details lists them all)`);
   }
@@ -34,7 +34,7 @@ export function summarise(report: ImportReport, { details = false } = {}): strin
     ...outcomes.map(([kind, outcome]) => `  ${kind.padEnd(9)} ${countsOf(outcome)}`),
   ].join('\n');
   const rows = outcomes.flatMap(([kind, { changed, removed, kept }]) => {
-    const listing = (verb: string, list: Listing['rows'], which = '') => ({
+    const listing = (verb: string, list: string[], which = '') => ({
       heading: `${did(verb)}, ${formatCount(list.length, 'row')} of ${kind}${which}`,
       rows: list,
     });

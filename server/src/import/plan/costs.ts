@@ -57,13 +57,12 @@ export function planCosts(
     if (!known && !given.has(draft.costs.keyOf(moved))) given.set(draft.costs.keyOf(moved), moved);
   }
 
-  const asRows = (lines: Iterable<string>) => Array.from(lines, (line) => () => line);
   const listings: Listing[] = [
     {
       heading: `Passed over the costs of ${formatCount(unknownIds.size, 'college')} not in the directory`,
-      rows: asRows(unknownIds),
+      rows: [...unknownIds],
     },
-    ...notKnown.map(({ heading, cells }) => ({ heading, rows: asRows(cells) })),
+    ...notKnown.map(({ heading, cells }) => ({ heading, rows: cells })),
   ];
   const listOf = ({ collegeId }: { collegeId: string }) => collegeId;
   return { outcome: applyRows(draft, 'costs', given, { listOf, replace }), listings };

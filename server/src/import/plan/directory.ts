@@ -185,7 +185,7 @@ export function planDirectory(
       {
         heading: `Kept, ${formatCount(allotted.overruled.length, 'stored closing rank')} for which the allotments give another`,
         rows: allotted.overruled.map(
-          (row) => () => `${LABELS.cutoffs(row)}: ${row.stored}, not ${row.closingRank}`
+          (row) => `${LABELS.cutoffs(row)}: ${row.stored}, not ${row.closingRank}`
         ),
         closing:
           'Allotments never lower a closing rank, since a file may be a part of its round. For a whole, revised result, import again with --replace.',

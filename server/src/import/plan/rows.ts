@@ -1,8 +1,8 @@
 import type { Tables } from '../../database/tables';
 import type { Draft, DraftTable } from '../../directory/edit/draft';
 import type { Place, Problems } from '../problems';
-import { distinctRows } from './difference';
-import { type Outcome, describeChange } from './outcome';
+import { describeChange, distinctRows } from './difference';
+import type { Outcome } from './outcome';
 
 type ImportedTable = 'colleges' | 'courses' | 'seats' | 'cutoffs' | 'costs';
 
@@ -27,7 +27,7 @@ export function distinctIn<T extends ImportedTable, Row extends Place & Partial<
   problems: Problems
 ): Map<string, Row> {
   const table = tableOf(draft, name);
-  return distinctRows<Row>([rows], (row) => table.keyOf(row), table.layout.facts, problems);
+  return distinctRows<Row>(rows, (row) => table.keyOf(row), table.layout.facts, problems);
 }
 
 /** Adds or corrects a row. A fact that it does not give keeps its stored value, or is not known. */
@@ -51,14 +51,12 @@ export function outcomeOf<T extends ImportedTable>(
 ): Outcome {
   const table = tableOf(draft, name);
   const label: (row: Tables[T]) => string = LABELS[name];
+  const { facts } = table.layout;
   const outcome: Outcome = { added: 0, unchanged: 0, changed: [], removed: [], kept: [] };
   for (const { before, after } of rows) {
     if (!before) outcome.added += 1;
     else if (table.areSame(before, after)) outcome.unchanged += 1;
-    else
-      outcome.changed.push(
-        () => `${label(before)}: ${describeChange({ before, after }, table.layout.facts)}`
-      );
+    else outcome.changed.push(`${label(before)}: ${describeChange(before, after, facts)}`);
   }
   return outcome;
 }
@@ -84,7 +82,7 @@ export function applyRows<T extends ImportedTable>(
     !given.has(key) && lists.has(listOf(row));
 
   const label: (row: Tables[T]) => string = LABELS[name];
-  const describe = (row: Tables[T]) => () =>
+  const describe = (row: Tables[T]) =>
     `${label(row)}: ${table.layout.facts.map((fact) => `${fact} ${String(row[fact] ?? '(blank)')}`).join(', ')}`;
   const goes = (row: Tables[T]) => isLeftOut(row);
   const removed = replace ? (remove?.(goes) ?? table.deleteWhere(goes)) : [];

@@ -1,20 +1,26 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Insertable } from 'kysely';
+import pLimit from 'p-limit';
 
 import { formatCount, formatNumber } from '@mcg/core';
 
 import { hashPassword, randomPassword } from '../../auth/passwords';
 import { joinEntitlements } from '../../auth/students';
-import type { Tables } from '../../database/tables';
+import { inChunks } from '../../database/rows';
+import type { Database, Tables } from '../../database/tables';
 import type { ListedStudent } from './columns';
 
 /** Leaves cores free for a server on the same machine. */
 const HASHES_AT_ONCE = 2;
 const PROGRESS_EVERY = 200;
+const STUDENTS_IN_A_STATEMENT = 500;
+
+type StudentRow = Insertable<Tables['students']>;
+type NewStudent = Pick<ListedStudent, 'email' | 'name' | 'enrollmentId'> & Partial<ListedStudent>;
 
 /** The stored form of what a row says beyond who the student is. */
-export function factsOf({ name, entitlements, active }: ListedStudent) {
+export function factsOf({ name, entitlements, active }: NewStudent) {
   return {
     name,
     ...(entitlements && { entitlements: joinEntitlements(entitlements) }),
@@ -23,9 +29,9 @@ export function factsOf({ name, entitlements, active }: ListedStudent) {
 }
 
 /** The row of a new student, and the password that signs them in. */
-export async function newAccount(student: ListedStudent) {
+export async function newAccount(student: NewStudent) {
   const password = student.password ?? randomPassword();
-  const row: Insertable<Tables['students']> = {
+  const row: StudentRow = {
     id: randomUUID(),
     email: student.email,
     enrollmentId: student.enrollmentId,
@@ -38,18 +44,23 @@ export async function newAccount(student: ListedStudent) {
   return { row, password, generated: student.password === undefined };
 }
 
-export async function newAccounts(
-  students: ListedStudent[],
-  onProgress: (message: string) => void
-) {
-  const accounts: Awaited<ReturnType<typeof newAccount>>[] = [];
-  for (let done = 0; done < students.length; done += HASHES_AT_ONCE) {
-    if (done > 0 && done % PROGRESS_EVERY === 0) {
-      onProgress(`Secured ${formatNumber(done)} of ${formatCount(students.length, 'password')}`);
-    }
-    accounts.push(
-      ...(await Promise.all(students.slice(done, done + HASHES_AT_ONCE).map(newAccount)))
-    );
+export function newAccounts(students: NewStudent[], onProgress?: (message: string) => void) {
+  const inTurn = pLimit(HASHES_AT_ONCE);
+  const all = formatCount(students.length, 'password');
+  function secure(student: NewStudent, done: number) {
+    if (done > 0 && done % PROGRESS_EVERY === 0)
+      onProgress?.(`Secured ${formatNumber(done)} of ${all}`);
+    return newAccount(student);
   }
-  return accounts;
+  return Promise.all(students.map((student, done) => inTurn(secure, student, done)));
+}
+
+/** Gives false if another command has taken one of their e-mail addresses or IDs. */
+export async function insertStudents(db: Database, students: StudentRow[]): Promise<boolean> {
+  for (const rows of inChunks(students, STUDENTS_IN_A_STATEMENT)) {
+    const insert = db.insertInto('students').values(rows);
+    const inserted = insert.onConflict((conflict) => conflict.doNothing()).returning('id');
+    if ((await inserted.execute()).length < rows.length) return false;
+  }
+  return true;
 }

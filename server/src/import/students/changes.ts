@@ -3,38 +3,35 @@ import { type Entitlement, formatCount } from '@mcg/core';
 import { USER_COLUMNS } from '../../auth/students';
 import type { Database } from '../../database/tables';
 import { identifier, looseId } from '../cells';
-import { distinctRows } from '../plan/difference';
-import { describeChange } from '../plan/outcome';
+import { describeChange, distinctRows } from '../plan/difference';
 import { type Place, type Problems, quoted } from '../problems';
 import { factsOf } from './accounts';
 import type { ListedStudent } from './columns';
 
-export interface ChangeOptions {
+export interface ClassListOptions {
   /** The features of new students whose rows name none. */
   entitlements?: Entitlement[];
   /** Known students take the enrollment IDs of the list. */
   newIds?: boolean;
   /** Disabled students who are on the list are enabled, unless their rows say otherwise. */
   enable?: boolean;
+  /** Where to write generated passwords, if not beside the class list. */
+  passwords?: string;
+  onProgress?: (message: string) => void;
 }
 
-export type Listed = ListedStudent & Place;
+type Listed = ListedStudent & Place;
 export type Changes = Awaited<ReturnType<typeof findChanges>>;
 type Identity = Pick<ListedStudent, 'email' | 'enrollmentId'>;
 
 const FACTS = ['name', 'enrollmentId', 'entitlements', 'active'] as const;
 const STUDENTS_NAMED = 5;
 
-/** A student may come twice, but may not have two names, say. */
-export const distinctStudents = (lists: Listed[][], problems: Problems): Listed[] => [
-  ...distinctRows(lists, ({ email }) => email, [...FACTS, 'password'], problems).values(),
-];
-
 /** Refuses an ID that replaces a student's own unasked, or that two students would have. */
 function checkIds(
   rows: Listed[],
   stored: Identity[],
-  { newIds }: ChangeOptions,
+  { newIds }: ClassListOptions,
   problems: Problems
 ) {
   const refuse = (row: Listed, holder: Identity, advice: string) =>
@@ -82,10 +79,12 @@ function notesOn(added: Listed[], known: Listed[], stillDisabled: string[]): str
 /** Works out who is new and who changes, and writes nothing. Sample accounts count as not there. */
 export async function findChanges(
   db: Database,
-  rows: Listed[],
-  options: ChangeOptions,
+  listed: Listed[],
+  options: ClassListOptions,
   problems: Problems
 ) {
+  const distinct = distinctRows(listed, ({ email }) => email, [...FACTS, 'password'], problems);
+  const rows = [...distinct.values()];
   const real = db.selectFrom('students').select(USER_COLUMNS).where('sample', '=', 0);
   const stored = rows.length > 0 ? await real.execute() : [];
   checkIds(rows, stored, options, problems);
@@ -115,11 +114,14 @@ export async function findChanges(
     const active = row.active === false ? false : options.enable || undefined;
     if (!before.active && active === undefined) stillDisabled.push(row.email);
     const set = { ...factsOf({ ...row, active }), enrollmentId: row.enrollmentId };
-    const change = describeChange({ before, after: { ...before, ...set } }, [...FACTS]);
+    const change = describeChange(before, { ...before, ...set }, FACTS);
     const hasNewId = before.enrollmentId !== row.enrollmentId;
     return change ? [{ id: before.id, set, hasNewId, description: `${row.email}: ${change}` }] : [];
   });
 
   const known = rows.filter(({ email }) => byEmail.has(email));
-  return { added, updates, notes: notesOn(added, known, stillDisabled) };
+  const changed = updates.map(({ description }) => description);
+  const unchanged = known.length - changed.length;
+  const outcome = { added: added.length, changed, unchanged, removed: [], kept: [] };
+  return { rows, added, updates, outcome, notes: notesOn(added, known, stillDisabled) };
 }

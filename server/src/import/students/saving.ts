@@ -1,38 +1,26 @@
 import { rm } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 
 import type { Database, DatabaseTransaction } from '../../database/tables';
 import { datedPath, toCsv, writePrivateFile } from '../privateFiles';
-import { messageOf } from '../problems';
-import { newAccounts } from './accounts';
-import type { Changes } from './changes';
+import { Problems, messageOf } from '../problems';
+import { insertStudents, newAccounts } from './accounts';
+import { type Changes, type ClassListOptions, findChanges } from './changes';
 
-const STUDENTS_IN_A_STATEMENT = 500;
+const CHANGED_MEANWHILE =
+  'Nothing was imported: another command changed these students meanwhile. Run it again.';
 
-interface SavingOptions {
-  passwordsPath: string | undefined;
-  isStillRight: (trx: Database) => Promise<boolean>;
-  onProgress: (message: string) => void;
-}
-
-const changedMeanwhile = () =>
-  new Error(
-    'Nothing was imported: another command changed these students meanwhile. Run it again.'
-  );
-
-export async function prepareSaving(
-  db: Database,
-  { added, updates }: Changes,
-  { passwordsPath, isStillRight, onProgress }: SavingOptions
-) {
-  const accounts = await newAccounts(added, onProgress);
+/** Hashes the new passwords, which is slow and so comes before the transaction. */
+export async function prepareSaving(db: Database, changes: Changes, options: ClassListOptions) {
+  const { rows, added, updates } = changes;
+  const accounts = await newAccounts(added, options.onProgress);
   const generated = accounts.filter((account) => account.generated);
   const path =
-    passwordsPath ?? datedPath(dirname(resolve(added[0]?.source ?? '.')), 'passwords', 'csv');
+    options.passwords ?? datedPath(dirname(resolve(added[0]?.source ?? '.')), 'passwords', 'csv');
   let written = false;
 
   return {
-    isEmpty: accounts.length + updates.length === 0,
     /** For the summary, once the transaction is committed. */
     notes:
       generated.length > 0
@@ -41,7 +29,12 @@ export async function prepareSaving(
 
     /** The last step before the commit, so that no account exists whose password is not on disk. */
     async save(trx: DatabaseTransaction) {
-      if (!(await isStillRight(trx))) throw changedMeanwhile();
+      // Another command may have changed these students while their passwords were being hashed.
+      const conflicts = new Problems();
+      const now = await findChanges(trx, rows, options, conflicts);
+      if (!conflicts.isEmpty || !isDeepStrictEqual(now, changes))
+        throw new Error(CHANGED_MEANWHILE);
+
       // One student's old ID may be another's new one, and no two rows may hold it at once.
       for (const { id } of updates.filter(({ hasNewId }) => hasNewId)) {
         await trx.updateTable('students').set({ enrollmentId: id }).where('id', '=', id).execute();
@@ -49,26 +42,15 @@ export async function prepareSaving(
       for (const { id, set } of updates) {
         await trx.updateTable('students').set(set).where('id', '=', id).execute();
       }
-      for (let start = 0; start < accounts.length; start += STUDENTS_IN_A_STATEMENT) {
-        const rows = accounts.slice(start, start + STUDENTS_IN_A_STATEMENT).map(({ row }) => row);
-        const insert = trx
-          .insertInto('students')
-          .values(rows)
-          .onConflict((it) => it.doNothing());
-        const inserted = await insert.returning('id').execute();
-        if (inserted.length < rows.length) throw changedMeanwhile();
-      }
+      const students = accounts.map(({ row }) => row);
+      if (!(await insertStudents(trx, students))) throw new Error(CHANGED_MEANWHILE);
       if (generated.length === 0) return;
-      const rows = generated.map(({ row, password }) => [
-        row.email,
-        row.name,
-        row.enrollmentId,
-        password,
+
+      const sheet = toCsv([
+        ['email', 'name', 'enrollmentId', 'password'],
+        ...generated.map(({ row, password }) => [row.email, row.name, row.enrollmentId, password]),
       ]);
-      await writePrivateFile(
-        path,
-        toCsv([['email', 'name', 'enrollmentId', 'password'], ...rows])
-      ).catch((cause: unknown) => {
+      await writePrivateFile(path, sheet).catch((cause: unknown) => {
         throw new Error(
           `Nothing was imported: ${messageOf(cause)} --passwords says where the passwords go.`,
           { cause }
