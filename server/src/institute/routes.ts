@@ -1,6 +1,12 @@
 import { DEFAULT_NOTICES_URL, instituteSchema } from '@mcg/core';
 
+import type { Database } from '../database/tables';
 import type { Routes } from '../http/services';
+
+export async function readInstitute(db: Database) {
+  const row = await db.selectFrom('institute').selectAll().executeTakeFirstOrThrow();
+  return { ...row, noticesUrl: row.noticesUrl ?? DEFAULT_NOTICES_URL };
+}
 
 export const instituteRoutes: Routes = (app, { db }, done) => {
   app.get(
@@ -13,10 +19,7 @@ export const instituteRoutes: Routes = (app, { db }, done) => {
         response: { 200: instituteSchema },
       },
     },
-    async () => {
-      const row = await db.selectFrom('institute').selectAll().executeTakeFirstOrThrow();
-      return { ...row, noticesUrl: row.noticesUrl ?? DEFAULT_NOTICES_URL };
-    }
+    () => readInstitute(db)
   );
   done();
 };

@@ -6,22 +6,13 @@ import { promisify } from 'node:util';
 
 import { sql } from 'kysely';
 
+import { readConfig } from '../config';
 import type { Database } from '../database/tables';
 import { alreadyExists, datedPath, writePrivateFile } from '../import/privateFiles';
+import type { Context } from './context';
 
-interface BackupOptions {
-  databaseUrl: string | undefined;
-  environment: NodeJS.ProcessEnv;
-  signal: AbortSignal;
-}
-
-async function dumpPostgres(
-  databaseUrl: string,
-  path: string,
-  { environment, signal }: BackupOptions
-) {
+async function dumpPostgres(url: URL, path: string, { environment }: Context, signal: AbortSignal) {
   // Anyone on the machine can read a program's arguments, but not its environment.
-  const url = new URL(databaseUrl);
   const password = url.searchParams.get('password') ?? decodeURIComponent(url.password);
   url.password = '';
   if (url.searchParams.has('password')) url.searchParams.delete('password');
@@ -48,13 +39,13 @@ async function dumpPostgres(
  * Copies the database as it is at one instant, while writers carry on. The copy gets its name only
  * when it is whole and on the disk.
  */
-export async function backUp(db: Database, path: string, options: BackupOptions): Promise<void> {
-  const { databaseUrl, signal } = options;
+export async function backUp(db: Database, path: string, context: Context, signal: AbortSignal) {
+  const { databaseUrl } = readConfig(context.environment);
   if (existsSync(path)) throw alreadyExists(path);
   const partial = resolve(datedPath(dirname(path), basename(path), 'partial'));
   await writePrivateFile(partial, '');
   try {
-    if (databaseUrl) await dumpPostgres(databaseUrl, partial, options);
+    if (databaseUrl) await dumpPostgres(new URL(databaseUrl), partial, context, signal);
     else await sql`vacuum into ${partial}`.execute(db);
     const file = await open(partial, 'r+');
     await file.sync().finally(() => file.close());

@@ -1,10 +1,12 @@
-import { type Command, InvalidArgumentError } from 'commander';
+import { type Command, InvalidArgumentError, Option } from 'commander';
 
-import { type Config, readConfig } from '../config';
+import { readConfig } from '../config';
+import { databaseExists, openDatabase, openEmptyDatabase } from '../database/open';
 import type { Database } from '../database/tables';
 import type { Cell } from '../import/cells';
 
 export const PROGRAM = 'medical-college-guide';
+export const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 
 /** All that a command knows of the process that runs it. */
 export interface Context {
@@ -23,33 +25,34 @@ export interface Context {
  */
 type IfMissing = 'refuse' | 'create' | 'empty';
 
-async function open(config: Config, ifMissing: IfMissing) {
-  const { databaseExists, openDatabase, openEmptyDatabase } = await import('../database/open');
+/** With `await using`, the database closes when the command ends. */
+export async function connect(
+  context: Context,
+  ifMissing: IfMissing = 'refuse'
+): Promise<Database> {
+  const config = readConfig(context.environment);
   if (ifMissing === 'create' || (await databaseExists(config))) return openDatabase(config);
   if (ifMissing === 'empty') return openEmptyDatabase();
   throw new Error(
-    `There is no Medical College Guide database in ${databaseName(config)}. Set DATA_DIR or DATABASE_URL as the server has it. ` +
+    `There is no Medical College Guide database in ${databaseName(context)}. Set DATA_DIR or DATABASE_URL as the server has it. ` +
       'To begin a new database, run "import" or "serve". Nothing was changed.'
   );
 }
 
 export async function withDatabase<T>(
-  { environment }: Context,
-  work: (db: Database, config: Config) => Promise<T>,
+  context: Context,
+  work: (db: Database) => Promise<T>,
   { ifMissing = 'refuse' }: { ifMissing?: IfMissing } = {}
 ): Promise<T> {
-  const config = readConfig(environment);
-  const db = await open(config, ifMissing);
-  try {
-    return await work(db, config);
-  } finally {
-    await db.destroy();
-  }
+  await using db = await connect(context, ifMissing);
+  return await work(db);
 }
 
 /** For staff to see that they work on the database that they mean. It never shows a password. */
-export const databaseName = ({ dataDir, databaseUrl }: Config): string =>
-  databaseUrl ? 'PostgreSQL (DATABASE_URL)' : dataDir;
+export function databaseName({ environment }: Context): string {
+  const { dataDir, databaseUrl } = readConfig(environment);
+  return databaseUrl ? 'PostgreSQL (DATABASE_URL)' : dataDir;
+}
 
 /** An argument is read by the same rule as its column in a file. */
 export const parseWith =
@@ -60,6 +63,11 @@ export const parseWith =
     throw new InvalidArgumentError(`Cause: ${result.error.issues[0]?.message ?? 'unknown'}.`);
   };
 
+export const hiddenRowsOption = (): Option =>
+  new Option('--hidden-rows <what>', "what to do with a workbook's hidden rows and sheets").choices(
+    ['load', 'skip']
+  );
+
 export const withExamples = (command: Command, ...examples: string[]): Command =>
   command.addHelpText(
     'after',
@@ -67,15 +75,9 @@ export const withExamples = (command: Command, ...examples: string[]): Command =
   );
 
 export function inColumns(rows: string[][]): string {
-  const widths: number[] = [];
-  for (const row of rows)
-    row.forEach((cell, at) => (widths[at] = Math.max(widths[at] ?? 0, cell.length)));
-  return rows
-    .map((row) =>
-      row
-        .map((cell, at) => cell.padEnd(widths[at] ?? 0))
-        .join('  ')
-        .trimEnd()
-    )
-    .join('\n');
+  const widthOf = (at: number) =>
+    rows.reduce((most, row) => Math.max(most, row[at]?.length ?? 0), 0);
+  const widths = (rows[0] ?? []).map((_, at) => widthOf(at));
+  const lines = rows.map((row) => row.map((cell, at) => cell.padEnd(widths[at] ?? 0)).join('  '));
+  return lines.map((line) => line.trimEnd()).join('\n');
 }

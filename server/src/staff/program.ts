@@ -21,21 +21,6 @@ Settings, as environment variables:
   DATABASE_URL  a PostgreSQL database, in place of the embedded one
   PORT, HOST    where the server listens (3000 on 127.0.0.1)`;
 
-const COMMANDS = [
-  addServeCommand,
-  addImportCommand,
-  addCollegeCommands,
-  addExportCommands,
-  addStudentCommands,
-  addInstituteCommand,
-  addQuotaCommands,
-  addRemoveCommands,
-  addQuestionCommands,
-  addResultCommands,
-  addBackupCommand,
-  addCopyCommand,
-];
-
 function createProgram(context: Context): Command {
   const program = new Command(PROGRAM)
     .description(
@@ -49,7 +34,18 @@ function createProgram(context: Context): Command {
       writeErr: (text) => context.report(text.replace(/\n$/, '')),
     })
     .addHelpText('after', SETTINGS);
-  for (const add of COMMANDS) add(program, context);
+  addServeCommand(program, context);
+  addImportCommand(program, context);
+  addCollegeCommands(program, context);
+  addExportCommands(program, context);
+  addStudentCommands(program, context);
+  addInstituteCommand(program, context);
+  addQuotaCommands(program, context);
+  addRemoveCommands(program, context);
+  addQuestionCommands(program, context);
+  addResultCommands(program, context);
+  addBackupCommand(program, context);
+  addCopyCommand(program, context);
   return withExamples(program, 'import data/ class-2027.xlsx', 'students list', 'serve');
 }
 

@@ -4,12 +4,18 @@ import type { Command } from 'commander';
 
 import { formatCount } from '@mcg/core';
 
-import type { Config } from '../../config';
-import type { Database } from '../../database/tables';
+import { readConfig } from '../../config';
+import { countRows } from '../../database/schema';
 import { datedPath } from '../../import/privateFiles';
-import { type Context, PROGRAM, databaseName, withDatabase, withExamples } from '../context';
-
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+import { backUp } from '../backup';
+import {
+  type Context,
+  PROGRAM,
+  STOP_SIGNALS,
+  connect,
+  databaseName,
+  withExamples,
+} from '../context';
 
 /** Ctrl-C aborts the signal and does not end the process, so that `work` can clean up. */
 async function stoppable(work: (signal: AbortSignal) => Promise<void>) {
@@ -23,10 +29,9 @@ async function stoppable(work: (signal: AbortSignal) => Promise<void>) {
   }
 }
 
-async function backUpTo(path: string, db: Database, config: Config, context: Context) {
-  const { backUp } = await import('../backup');
-  const { countRows } = await import('../../database/schema');
-  const { databaseUrl, dataDir } = config;
+async function backUpTo(path: string, context: Context) {
+  await using db = await connect(context);
+  const { databaseUrl, dataDir } = readConfig(context.environment);
   const students = await countRows(db, 'students');
   // Release 1.0.0 left an empty database in the default folder when cron ran it without DATA_DIR.
   const isDefault = !databaseUrl && !context.environment.DATA_DIR;
@@ -38,11 +43,9 @@ async function backUpTo(path: string, db: Database, config: Config, context: Con
 
   const isFolder = path.endsWith('/') || statSync(path, { throwIfNoEntry: false })?.isDirectory();
   const file = isFolder ? datedPath(path, PROGRAM, databaseUrl ? 'dump' : 'db') : path;
-  await stoppable((signal) =>
-    backUp(db, file, { databaseUrl, environment: context.environment, signal })
-  );
+  await stoppable((signal) => backUp(db, file, context, signal));
   context.print(
-    `Backed up ${databaseName(config)}, with ${formatCount(students, 'student')}, to ${file}`
+    `Backed up ${databaseName(context)}, with ${formatCount(students, 'student')}, to ${file}`
   );
 }
 
@@ -54,8 +57,6 @@ export function addBackupCommand(program: Command, context: Context): void {
       'Copy the whole database to a file that only you can read. The server can keep running. On PostgreSQL this needs pg_dump.'
     )
     .argument('<path>', 'a new file, or a folder that gets a dated file')
-    .action((path: string) =>
-      withDatabase(context, (db, config) => backUpTo(path, db, config, context))
-    );
+    .action((path: string) => backUpTo(path, context));
   withExamples(command, 'backup backups/', 'backup before-round-2.db');
 }

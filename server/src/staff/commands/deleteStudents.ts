@@ -5,9 +5,8 @@ import { type User, formatCount } from '@mcg/core';
 import type { Database } from '../../database/tables';
 import { looseId } from '../../import/cells';
 import { describePlace } from '../../import/problems';
-import { type Context, inColumns, withDatabase, withExamples } from '../context';
+import { type Context, hiddenRowsOption, inColumns, withDatabase, withExamples } from '../context';
 import { WHO, findStudent, listStudents } from '../students';
-import { hiddenRowsOption } from './importOptions';
 
 interface Options {
   file?: string;

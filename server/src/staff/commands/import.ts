@@ -1,19 +1,25 @@
 import { type Command, Option } from 'commander';
 
+import { entitlements } from '../../import/cells';
+import type { ImportOptions } from '../../import/importPaths';
 import { kindsWith } from '../../import/kinds';
 import type { Column } from '../../import/read/columns';
 import { MAX_IMPORT_BYTES, MEGABYTE } from '../../import/read/files';
+import { round, year } from '../../import/read/seatColumns';
 import { summarise } from '../../import/summary';
-import { type Context, databaseName, inColumns, withDatabase, withExamples } from '../context';
-import { addFileOptions } from './importOptions';
+import {
+  type Context,
+  STOP_SIGNALS,
+  connect,
+  databaseName,
+  hiddenRowsOption,
+  inColumns,
+  parseWith,
+  withExamples,
+} from '../context';
 
-interface Options {
-  dryRun?: boolean;
-  replace?: boolean;
-  details?: boolean;
-}
-
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+/** The command's options bear the names of `ImportOptions`. */
+type Options = ImportOptions & { details?: boolean };
 
 function columnsHelp(): string {
   const kinds = Object.entries(kindsWith([])).map(([kind, columns]) => [
@@ -41,29 +47,37 @@ export function addImportCommand(program: Command, context: Context): void {
     )
     .addOption(new Option('--keep-missing', 'the default').conflicts('replace').hideHelp())
     .option('--details', 'list every changed, removed and kept row')
+    .option('--year <year>', 'the year, for files that do not say it', parseWith(year))
+    .option('--round <round>', 'the round, for files that do not say it', parseWith(round))
+    .addOption(hiddenRowsOption())
+    .option(
+      '--features, --entitlements <list>',
+      'the features of new students whose rows name none: some of colleges, rankScope and assessment; or all, or none',
+      parseWith(entitlements)
+    )
+    .option('--new-ids', 'give known students the enrollment IDs that the class list has for them')
+    .option('--enable', 'enable the disabled students of the class list, unless it says otherwise')
+    .option(
+      '--passwords <file>',
+      'where to write generated passwords (default: beside the class list)'
+    )
     .addHelpText('after', columnsHelp)
     .action(async (paths: string[], options: Options) => {
       const { importPaths } = await import('../../import/importPaths');
       const carryOn = () => context.report('Too late to stop: the import is being saved.');
+      await using db = await connect(context, options.dryRun ? 'empty' : 'create');
+      context.report(`Database: ${databaseName(context)}`);
       try {
-        const report = await withDatabase(
-          context,
-          (db, config) => {
-            context.report(`Database: ${databaseName(config)}`);
-            return importPaths(db, paths, {
-              ...options,
-              onProgress: context.report,
-              onCommitting: () => STOP_SIGNALS.forEach((signal) => process.on(signal, carryOn)),
-            });
-          },
-          { ifMissing: options.dryRun ? 'empty' : 'create' }
-        );
+        const report = await importPaths(db, paths, {
+          ...options,
+          onProgress: context.report,
+          onCommitting: () => STOP_SIGNALS.forEach((signal) => process.on(signal, carryOn)),
+        });
         context.print(summarise(report, options));
       } finally {
         for (const signal of STOP_SIGNALS) process.off(signal, carryOn);
       }
     });
-  addFileOptions(command);
   withExamples(
     command,
     'import institutes.csv round-1.pdf round-2.pdf',

@@ -1,9 +1,10 @@
 import type { Command } from 'commander';
 
-import { DEFAULT_NOTICES_URL, instituteSchema } from '@mcg/core';
+import { instituteSchema } from '@mcg/core';
 
 import { type Cell, orUnsaid, readAs, text } from '../../import/cells';
-import { type Context, inColumns, parseWith, withDatabase, withExamples } from '../context';
+import { readInstitute } from '../../institute/routes';
+import { type Context, connect, inColumns, parseWith, withExamples } from '../context';
 
 type Options = Partial<Record<'name' | 'contact' | 'noticesUrl' | 'privacyUrl', string>>;
 
@@ -30,31 +31,23 @@ export function addInstituteCommand(program: Command, context: Context): void {
       'your privacy policy, which both stores require',
       orCleared(link)
     )
-    .action((options: Options) =>
-      withDatabase(
-        context,
-        async (db) => {
-          const changes = Object.entries(options).map(
-            ([column, value]) => [column, value || null] as const
-          );
-          if (changes.length > 0)
-            await db.updateTable('institute').set(Object.fromEntries(changes)).execute();
-          const { name, contact, noticesUrl, privacyUrl } = await db
-            .selectFrom('institute')
-            .selectAll()
-            .executeTakeFirstOrThrow();
-          context.print(
-            inColumns([
-              ['Name', name ?? '(not set)'],
-              ['Contact', contact ?? '(not set)'],
-              ['Notices', noticesUrl ?? DEFAULT_NOTICES_URL],
-              ['Privacy policy', privacyUrl ?? '(not set)'],
-            ])
-          );
-        },
-        { ifMissing: Object.keys(options).length > 0 ? 'create' : 'refuse' }
-      )
-    );
+    .action(async (options: Options) => {
+      const changes = Object.entries(options).map(
+        ([name, value]) => [name, value || null] as const
+      );
+      await using db = await connect(context, changes.length > 0 ? 'create' : 'refuse');
+      if (changes.length > 0)
+        await db.updateTable('institute').set(Object.fromEntries(changes)).execute();
+      const institute = await readInstitute(db);
+      context.print(
+        inColumns([
+          ['Name', institute.name ?? '(not set)'],
+          ['Contact', institute.contact ?? '(not set)'],
+          ['Notices', institute.noticesUrl],
+          ['Privacy policy', institute.privacyUrl ?? '(not set)'],
+        ])
+      );
+    });
   withExamples(
     command,
     'institute',

@@ -3,8 +3,7 @@ import type { Command } from 'commander';
 import { formatCount } from '@mcg/core';
 
 import { allQuestions } from '../../assessment/content/questionSet';
-import { type Context, withDatabase, withExamples } from '../context';
-import { hiddenRowsOption } from './importOptions';
+import { type Context, connect, hiddenRowsOption, withExamples } from '../context';
 
 const questionFiles = () => import('../questionFiles');
 
@@ -20,9 +19,8 @@ export function addQuestionCommands(program: Command, context: Context): void {
     .argument('<folder>', 'where to write them')
     .action(async (folder: string) => {
       const { exportQuestions } = await questionFiles();
-      const paths = await withDatabase(context, (db) => exportQuestions(db, folder), {
-        ifMissing: 'empty',
-      });
+      await using db = await connect(context, 'empty');
+      const paths = await exportQuestions(db, folder);
       context.print(
         `Wrote ${paths.join(' and ')}. Both show how answers are scored, so keep them from students.`
       );
@@ -37,11 +35,8 @@ export function addQuestionCommands(program: Command, context: Context): void {
     .addOption(hiddenRowsOption())
     .action(async (paths: string[], options: { dryRun?: boolean }) => {
       const { loadQuestions } = await questionFiles();
-      const { set, changed, notes } = await withDatabase(
-        context,
-        (db) => loadQuestions(db, paths, options),
-        { ifMissing: options.dryRun ? 'empty' : 'create' }
-      );
+      await using db = await connect(context, options.dryRun ? 'empty' : 'create');
+      const { set, changed, notes } = await loadQuestions(db, paths, options);
       for (const note of notes) context.report(note);
       const size = `${formatCount(allQuestions(set).length, 'question')} and ${formatCount(set.specialties.length, 'specialty', 'specialties')}`;
       if (!changed) context.print(`These ${size} are in use already. Nothing changed.`);

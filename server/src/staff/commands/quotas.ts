@@ -4,7 +4,7 @@ import { BUILT_IN_QUOTAS } from '@mcg/core';
 
 import { text } from '../../import/cells';
 import { declareQuota, declaredQuotas, removeQuota } from '../../import/quotas';
-import { type Context, parseWith, withDatabase, withExamples } from '../context';
+import { type Context, connect, parseWith, withExamples } from '../context';
 
 export function addQuotaCommands(program: Command, context: Context): void {
   const quotas = program
@@ -16,10 +16,9 @@ export function addQuotaCommands(program: Command, context: Context): void {
     .command('list')
     .description('list the quotas')
     .action(async () => {
-      const declared = await withDatabase(context, declaredQuotas, { ifMissing: 'empty' });
-      context.print(
-        [...BUILT_IN_QUOTAS, ...declared.map((name) => `${name} (declared)`)].join('\n')
-      );
+      await using db = await connect(context, 'empty');
+      const declared = (await declaredQuotas(db)).map((name) => `${name} (declared)`);
+      context.print([...BUILT_IN_QUOTAS, ...declared].join('\n'));
     });
   withExamples(list, 'quotas list');
 
@@ -30,7 +29,8 @@ export function addQuotaCommands(program: Command, context: Context): void {
     )
     .argument('<name>', 'the name that students see and files use', parseWith(text))
     .action(async (name: string) => {
-      await withDatabase(context, (db) => declareQuota(db, name), { ifMissing: 'create' });
+      await using db = await connect(context, 'create');
+      await declareQuota(db, name);
       context.print(
         `Declared ${name}. Once it has cutoffs, students can choose it under "More options".`
       );
@@ -42,9 +42,8 @@ export function addQuotaCommands(program: Command, context: Context): void {
     .description('remove a declared quota that no cutoff or cost uses')
     .argument('<name>', 'its name', parseWith(text))
     .action(async (name: string) => {
-      context.print(
-        `Removed the quota ${await withDatabase(context, (db) => removeQuota(db, name))}.`
-      );
+      await using db = await connect(context);
+      context.print(`Removed the quota ${await removeQuota(db, name)}.`);
     });
   withExamples(remove, 'quotas remove "Institutional Preference"');
 }

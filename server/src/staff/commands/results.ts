@@ -3,7 +3,8 @@ import type { Command } from 'commander';
 import { formatCount } from '@mcg/core';
 
 import { toCsv, writePrivateFile } from '../../import/privateFiles';
-import { type Context, withDatabase, withExamples } from '../context';
+import { type Context, connect, withExamples } from '../context';
+import { resultTable } from '../resultTable';
 
 export function addResultCommands(program: Command, context: Context): void {
   const results = program
@@ -16,8 +17,8 @@ export function addResultCommands(program: Command, context: Context): void {
     .description('write one row for each student as CSV')
     .argument('<file>', 'a new file, which only you can read')
     .action(async (file: string) => {
-      const { resultTable } = await import('../resultTable');
-      const table = await withDatabase(context, (db) => resultTable(db));
+      await using db = await connect(context);
+      const table = await resultTable(db);
       await writePrivateFile(file, toCsv(table));
       context.print(`Wrote ${formatCount(table.length - 1, 'student')} to ${file}.`);
     });

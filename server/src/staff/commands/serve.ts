@@ -3,7 +3,10 @@ import { existsSync } from 'node:fs';
 import type { Command } from 'commander';
 
 import { readConfig } from '../../config';
-import { type Context, databaseName, inColumns, withDatabase, withExamples } from '../context';
+import { removeSample } from '../../directory/sample';
+import { renewSampleSignIns } from '../../sample/accounts';
+import { acceptsSample, seedSample } from '../../sample/seed';
+import { type Context, connect, databaseName, inColumns, withExamples } from '../context';
 
 /** Gives the line that says where the server is. */
 async function listen({ environment, webRoot }: Context): Promise<string> {
@@ -16,34 +19,17 @@ async function listen({ environment, webRoot }: Context): Promise<string> {
 }
 
 export async function serveForTrying(context: Context): Promise<void> {
-  const { acceptsSample, seedSample } = await import('../../sample/seed');
-  const { renewSampleSignIns } = await import('../../sample/accounts');
-  await withDatabase(
-    context,
-    async (db, config) => {
-      const seeded =
-        !config.databaseUrl && (await acceptsSample(db)) ? await seedSample(db) : undefined;
-      // Routine log lines would push the sign-ins off the screen.
-      const environment = { LOG_LEVEL: 'warn', ...context.environment };
-      const address = await listen({ ...context, environment });
-      // Only once it listens: a start that fails must not change a running server's passwords.
-      const signIns = seeded ? Object.values(seeded) : await renewSampleSignIns(db);
-      const table = inColumns(
-        signIns.map(({ email, password, shows }) => [`  ${email}`, password, shows])
-      );
-      const sample = `\nSample sign-ins, with new passwords at each start:\n${table}\nThe first import removes the sample.`;
-      context.print(
-        [
-          '',
-          address,
-          `Data: ${databaseName(config)}`,
-          ...(signIns.length > 0 ? [sample] : []),
-          '',
-        ].join('\n')
-      );
-    },
-    { ifMissing: 'create' }
-  );
+  await using db = await connect(context, 'create');
+  const isEmbedded = !readConfig(context.environment).databaseUrl;
+  if (isEmbedded && (await acceptsSample(db))) await seedSample(db);
+  // Routine log lines would push the sign-ins off the screen.
+  const environment = { LOG_LEVEL: 'warn', ...context.environment };
+  const address = await listen({ ...context, environment });
+  // Only once it listens: a start that fails must not change a running server's passwords.
+  const signIns = await renewSampleSignIns(db);
+  const rows = signIns.map(({ email, password, shows }) => [`  ${email}`, password, shows]);
+  const sample = `\nSample sign-ins, with new passwords at each start:\n${inColumns(rows)}\nThe first import removes the sample.\n`;
+  context.print(`\n${address}\nData: ${databaseName(context)}\n${rows.length > 0 ? sample : ''}`);
 }
 
 export function addServeCommand(program: Command, context: Context): void {
@@ -54,10 +40,8 @@ export function addServeCommand(program: Command, context: Context): void {
       'Serve the API and the app to students. Any sample data and sample accounts are removed for good.'
     )
     .action(async () => {
-      const { removeSample } = await import('../../directory/sample');
-      const removed = await withDatabase(context, (db) => db.transaction().execute(removeSample), {
-        ifMissing: 'create',
-      });
+      await using db = await connect(context, 'create');
+      const removed = await db.transaction().execute(removeSample);
       // Standard output is kept for the log, which is JSON.
       if (removed) context.report('Removed the sample colleges and the sample accounts.');
       context.report(await listen(context));

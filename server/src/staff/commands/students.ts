@@ -5,8 +5,8 @@ import { type Entitlement, type User, formatCount } from '@mcg/core';
 import { issueResetCode } from '../../auth/resetCodes';
 import { joinEntitlements } from '../../auth/students';
 import * as cells from '../../import/cells';
-import { newAccount } from '../../import/students/accounts';
-import { type Context, inColumns, parseWith, withDatabase, withExamples } from '../context';
+import { insertStudents, newAccount } from '../../import/students/accounts';
+import { type Context, connect, inColumns, parseWith, withExamples } from '../context';
 import { WHO, findStudent, listStudents, refuseTaken, updateStudents } from '../students';
 import { addAttemptCommands } from './attempts';
 import { addDeleteCommand } from './deleteStudents';
@@ -36,7 +36,8 @@ function addList(students: Command, context: Context) {
     .description('list the students')
     .argument('[text]', 'only those whose e-mail, name or enrollment ID holds this', '')
     .action(async (text: string) => {
-      const found = (await withDatabase(context, listStudents)).filter((student) =>
+      await using db = await connect(context);
+      const found = (await listStudents(db)).filter((student) =>
         [student.email, student.name, student.enrollmentId].some((fact) =>
           fact.toLowerCase().includes(text.toLowerCase())
         )
@@ -55,31 +56,15 @@ function addAdd(students: Command, context: Context) {
     .requiredOption('--name <name>', 'their name', name)
     .requiredOption('--enrollment-id <id>', 'their enrollment ID', enrollmentId)
     .requiredOption('--entitlements <list>', FEATURES, entitlements)
-    .action((address: string, facts: Pick<User, 'name' | 'enrollmentId' | 'entitlements'>) =>
-      withDatabase(
-        context,
-        async (db) => {
-          const { row, password } = await newAccount({
-            ...facts,
-            email: address,
-            active: true,
-            password: undefined,
-          });
-          await refuseTaken(db, row);
-          const { numInsertedOrUpdatedRows } = await db
-            .insertInto('students')
-            .values(row)
-            .onConflict((conflict) => conflict.doNothing())
-            .executeTakeFirst();
-          if (numInsertedOrUpdatedRows === 0n)
-            throw new Error(
-              'Another command has just added that e-mail or ID. Nothing was changed.'
-            );
-          context.print(`Added ${address}. Their password, which is not shown again: ${password}`);
-        },
-        { ifMissing: 'create' }
-      )
-    );
+    .action(async (email: string, facts: Pick<User, 'name' | 'enrollmentId' | 'entitlements'>) => {
+      await using db = await connect(context, 'create');
+      const { row, password } = await newAccount({ ...facts, email });
+      await refuseTaken(db, row);
+      if (!(await insertStudents(db, [row]))) {
+        throw new Error('Another command has just added that e-mail or ID. Nothing was changed.');
+      }
+      context.print(`Added ${email}. Their password, which is not shown again: ${password}`);
+    });
   withExamples(
     command,
     'students add one@example.com --name "Student One" --enrollment-id 2027-001 --entitlements all'
@@ -94,22 +79,21 @@ function addEdit(students: Command, context: Context) {
     .option('--email <email>', 'the right e-mail address', email)
     .option('--name <name>', 'the right name', name)
     .option('--enrollment-id <id>', 'the right enrollment ID', enrollmentId)
-    .action((who: string, facts: Partial<Pick<User, 'email' | 'name' | 'enrollmentId'>>) =>
-      withDatabase(context, async (db) => {
-        if (Object.keys(facts).length === 0)
-          throw new Error('Give --email, --name or --enrollment-id.');
-        await refuseTaken(db, facts, await findStudent(db, who));
-        context.print(tableOf(await updateStudents(db, [who], facts)));
-      })
-    );
+    .action(async (who: string, facts: Partial<Pick<User, 'email' | 'name' | 'enrollmentId'>>) => {
+      await using db = await connect(context);
+      if (Object.keys(facts).length === 0)
+        throw new Error('Give --email, --name or --enrollment-id.');
+      await refuseTaken(db, facts, await findStudent(db, who));
+      context.print(tableOf(await updateStudents(db, [who], facts)));
+    });
   withExamples(command, 'students edit 2027-001 --email uno@example.com');
 }
 
 function addAccess(students: Command, context: Context) {
-  const update = (who: string[], change: Parameters<typeof updateStudents>[2]) =>
-    withDatabase(context, async (db) =>
-      context.print(tableOf(await updateStudents(db, who, change)))
-    );
+  async function update(who: string[], change: Parameters<typeof updateStudents>[2]) {
+    await using db = await connect(context);
+    context.print(tableOf(await updateStudents(db, who, change)));
+  }
 
   const disable = students
     .command('disable')
@@ -148,32 +132,24 @@ function addCode(students: Command, context: Context) {
     .command('code')
     .description('issue a one-time code for "Forgot password"')
     .argument('<student>', WHO)
-    .action((who: string) =>
-      withDatabase(context, async (db) => {
-        const student = await findStudent(db, who);
-        if (!student.active)
-          throw new Error(`${student.email} is disabled. Run "students enable" first.`);
-        const { code, expiresAt } = await issueResetCode(db, student);
-        const hours = Math.round((expiresAt - Date.now()) / 3_600_000);
-        context.print(
-          `Code for ${student.email}: ${code}\nIt works once, within ${hours} hours, under "Forgot password".`
-        );
-      })
-    );
+    .action(async (who: string) => {
+      await using db = await connect(context);
+      const student = await findStudent(db, who);
+      if (!student.active)
+        throw new Error(`${student.email} is disabled. Run "students enable" first.`);
+      const { code, expiresAt } = await issueResetCode(db, student);
+      const hours = Math.round((expiresAt - Date.now()) / 3_600_000);
+      context.print(
+        `Code for ${student.email}: ${code}\nIt works once, within ${hours} hours, under "Forgot password".`
+      );
+    });
   withExamples(command, 'students code one@example.com');
 }
 
 export function addStudentCommands(program: Command, context: Context): void {
   const students = program.command('students').description('list, add, change and erase students');
-  for (const add of [
-    addList,
-    addAdd,
-    addEdit,
-    addAccess,
-    addCode,
-    addDeleteCommand,
-    addAttemptCommands,
-  ])
-    add(students, context);
+  for (const add of [addList, addAdd, addEdit, addAccess, addCode]) add(students, context);
+  addDeleteCommand(students, context);
+  addAttemptCommands(students, context);
   withExamples(students, 'students list', 'students code one@example.com', 'students add --help');
 }
