@@ -45,13 +45,11 @@ export const openEmptyDatabase = (): Promise<Database> => openAndMigrate(memoryD
 /** Changes nothing. A PostgreSQL database without our tables does not count. */
 export async function databaseExists({ dataDir, databaseUrl }: DatabaseLocation): Promise<boolean> {
   if (!databaseUrl) return existsSync(sqliteFile(dataDir));
-  const db = new Kysely({ dialect: postgresDialect(databaseUrl) });
+  await using db = new Kysely({ dialect: postgresDialect(databaseUrl) });
   try {
     const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
     return tables.some(({ name }) => name === 'kysely_migration');
   } catch (cause) {
     throw new Error(`The database could not be opened: ${(cause as Error).message}`, { cause });
-  } finally {
-    await db.destroy();
   }
 }

@@ -48,17 +48,13 @@ async function checksumOf(pages: Pages, { columns }: Table): Promise<bigint> {
 
 /** A server that has run with no data leaves only the rows that every new database has. */
 async function refuseUnlessEmpty(target: Database, tables: Table[]) {
-  const fresh = await openEmptyDatabase();
-  try {
-    for (const { name } of tables) {
-      const count = await countRows(target, name);
-      if (count <= (await countRows(fresh, name))) continue;
-      throw new Error(
-        `The PostgreSQL database is not empty: "${name}" has ${formatCount(count, 'row')}. Nothing was copied.`
-      );
-    }
-  } finally {
-    await fresh.destroy();
+  await using fresh = await openEmptyDatabase();
+  for (const { name } of tables) {
+    const count = await countRows(target, name);
+    if (count <= (await countRows(fresh, name))) continue;
+    throw new Error(
+      `The PostgreSQL database is not empty: "${name}" has ${formatCount(count, 'row')}. Nothing was copied.`
+    );
   }
 }
 

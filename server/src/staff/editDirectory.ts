@@ -1,7 +1,7 @@
 import { type Draft, readDraft } from '../directory/edit/draft';
 import { saveDraft } from '../directory/edit/save';
 import { updateInferredFacts } from '../import/institutes/facts';
-import { type Context, withDatabase } from './context';
+import { type Context, connect } from './context';
 
 export const YES = ['--yes', 'do it; without this, only say what would happen'] as const;
 
@@ -13,17 +13,16 @@ interface Wording {
 }
 
 /** Runs an edit that staff confirm and can undo. `edit` gives the words for what it changed. */
-export function editDirectory(
+export async function editDirectory(
   context: Context,
   { yes, does, did, noun }: Wording,
   edit: (draft: Draft) => string
 ): Promise<void> {
-  return withDatabase(context, async (db) => {
-    const draft = await readDraft(db);
-    const what = edit(draft);
-    if (!yes) throw new Error(`This ${does} ${what}. Add --yes to go ahead.`);
-    updateInferredFacts(draft);
-    await saveDraft(db, draft, `the ${noun} of ${what}`);
-    context.print(`${did} ${what}.`);
-  });
+  await using db = await connect(context);
+  const draft = await readDraft(db);
+  const what = edit(draft);
+  if (!yes) throw new Error(`This ${does} ${what}. Add --yes to go ahead.`);
+  updateInferredFacts(draft);
+  await saveDraft(db, draft, `the ${noun} of ${what}`);
+  context.print(`${did} ${what}.`);
 }

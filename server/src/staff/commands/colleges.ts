@@ -11,7 +11,7 @@ import { likelyPairs, reviewSheet } from '../../import/institutes/review';
 import { toCsv, writePrivateFile } from '../../import/privateFiles';
 import { quoted } from '../../import/problems';
 import { degreeOf } from '../../import/spellings';
-import { type Context, PROGRAM, parseWith, withDatabase, withExamples } from '../context';
+import { type Context, PROGRAM, connect, parseWith, withExamples } from '../context';
 import { YES, editDirectory } from '../editDirectory';
 
 function mergeColleges(draft: Draft, one: string, other: string): string {
@@ -37,7 +37,8 @@ export function addCollegeCommands(program: Command, context: Context): void {
     )
     .argument('<file>', 'a new CSV file')
     .action(async (file: string) => {
-      const pairs = likelyPairs(await withDatabase(context, (db) => readDraft(db)));
+      await using db = await connect(context);
+      const pairs = likelyPairs(await readDraft(db));
       if (pairs.length === 0) return context.print('No pair of colleges is in question.');
       await writePrivateFile(file, toCsv(reviewSheet(pairs)));
       context.print(
@@ -68,13 +69,8 @@ export function addCollegeCommands(program: Command, context: Context): void {
     .argument('<degree>', degrees, parseWith(readAs(`one of ${degrees}`, degreeOf)))
     .argument('<specialty>', 'a known specialty, or the name of a new one', parseWith(text))
     .action(async (label: string, degree: string, name: string) => {
-      const course = await withDatabase(
-        context,
-        (db) => teachCourseLabel(db, label, degree, name),
-        {
-          ifMissing: 'create',
-        }
-      );
+      await using db = await connect(context, 'create');
+      const course = await teachCourseLabel(db, label, degree, name);
       context.print(
         `${quoted(label)} now stands for ${course.degree} ${course.name}. Run the import again.`
       );

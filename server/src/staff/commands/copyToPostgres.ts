@@ -3,28 +3,25 @@ import type { Command } from 'commander';
 import { formatNumber } from '@mcg/core';
 
 import { readConfig } from '../../config';
-import { type Context, inColumns, withDatabase, withExamples } from '../context';
+import { isInUse } from '../../database/sqlite';
+import { type Context, connect, inColumns, withExamples } from '../context';
+import { copyToPostgres } from '../copyToPostgres';
 
 async function copy(context: Context) {
   const { dataDir, databaseUrl } = readConfig(context.environment);
   if (!databaseUrl) {
     throw new Error('Set DATABASE_URL to the empty PostgreSQL database that gets the copy.');
   }
-  const { copyToPostgres } = await import('../copyToPostgres');
-  const { isInUse } = await import('../../database/sqlite');
   // What a running server saves after the copy would be left behind.
   if (isInUse(dataDir)) {
     throw new Error(
       `The database in ${dataDir} is in use. Stop the server first. Nothing was copied.`
     );
   }
-  const embedded = { ...context, environment: { DATA_DIR: dataDir } };
-  return withDatabase(embedded, (source) => {
-    context.report(`Copying ${dataDir}`);
-    return withDatabase(context, (target) => copyToPostgres(source, target), {
-      ifMissing: 'create',
-    });
-  });
+  await using source = await connect({ ...context, environment: { DATA_DIR: dataDir } });
+  context.report(`Copying ${dataDir}`);
+  await using target = await connect(context, 'create');
+  return await copyToPostgres(source, target);
 }
 
 export function addCopyCommand(program: Command, context: Context): void {

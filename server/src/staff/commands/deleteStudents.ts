@@ -5,7 +5,8 @@ import { type User, formatCount } from '@mcg/core';
 import type { Database } from '../../database/tables';
 import { looseId } from '../../import/cells';
 import { describePlace } from '../../import/problems';
-import { type Context, hiddenRowsOption, inColumns, withDatabase, withExamples } from '../context';
+import { type Context, connect, hiddenRowsOption, inColumns, withExamples } from '../context';
+import { eraseStudents } from '../eraseStudents';
 import { WHO, findStudent, listStudents } from '../students';
 
 interface Options {
@@ -45,7 +46,8 @@ async function preview(db: Database, students: User[]) {
   );
 }
 
-async function deleteStudents(db: Database, who: string[], options: Options, context: Context) {
+async function deleteStudents(who: string[], options: Options, context: Context) {
+  await using db = await connect(context);
   const found = options.file ? await findListed(db, options.file, options, context) : [];
   if (options.file && found.length === 0) {
     throw new Error(`${options.file} names none of the students. Nothing was changed.`);
@@ -61,7 +63,6 @@ async function deleteStudents(db: Database, who: string[], options: Options, con
       `This erases ${count} for good, with their answers, results and saved searches. Add --yes to go ahead.`
     );
   }
-  const { eraseStudents } = await import('../eraseStudents');
   await eraseStudents(db, students);
   context.print(
     `Erased ${count}. Earlier backups, exports and password files still hold what they held.`
@@ -79,9 +80,7 @@ export function addDeleteCommand(students: Command, context: Context): void {
     )
     .addOption(hiddenRowsOption())
     .option('--yes', 'do it; without this, only list who would go')
-    .action((who: string[], options: Options) =>
-      withDatabase(context, (db) => deleteStudents(db, who, options, context))
-    );
+    .action((who: string[], options: Options) => deleteStudents(who, options, context));
   withExamples(
     command,
     'students delete one@example.com --yes',
