@@ -47,27 +47,15 @@ export async function newestQuestionSetId(db: Database): Promise<string> {
   return storeQuestionSet(db, builtInQuestionSet);
 }
 
-export async function readQuestionSet(db: Database, id: string): Promise<QuestionSet> {
-  const { content } = await db
-    .selectFrom('questionSets')
-    .select('content')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  return withBuiltInText(questionSetSchema.parse(JSON.parse(content)));
-}
-
-interface LoadedSet {
-  set: QuestionSet;
-  parts: AssessmentPart[];
-}
-
 /** An id is a hash of the content, so what is kept here is right for any database, for ever. */
-const loaded = new Map<string, LoadedSet>();
+const loaded = new Map<string, { set: QuestionSet; parts: AssessmentPart[] }>();
 
-export async function loadQuestionSet(db: Database, id: string): Promise<LoadedSet> {
+export async function loadQuestionSet(db: Database, id: string) {
   const known = loaded.get(id);
   if (known) return known;
-  const set = await readQuestionSet(db, id);
+  const stored = db.selectFrom('questionSets').select('content').where('id', '=', id);
+  const { content } = await stored.executeTakeFirstOrThrow();
+  const set = withBuiltInText(questionSetSchema.parse(JSON.parse(content)));
   const fresh = { set, parts: publicParts(set) };
   loaded.set(id, fresh);
   return fresh;

@@ -28,11 +28,9 @@ export async function readResult({ db, now }: Services, userId: string): Promise
   const [row] = closed;
   if (!row || closed.length < PART_IDS.length) return null;
   const { set } = await loadQuestionSet(db, row.questionSetId);
+  const findings = row.findings === null ? NO_FINDINGS : (JSON.parse(row.findings) as Findings);
   return {
-    ...withGuides(
-      set,
-      row.findings === null ? NO_FINDINGS : (JSON.parse(row.findings) as Findings)
-    ),
+    ...withGuides(set, findings),
     userId,
     state: row.state ?? 'pending',
     // A clock that had jumped forward must not leave the result dated in the future.
@@ -51,21 +49,16 @@ export async function markResultsPending(trx: DatabaseTransaction, studentIds: s
 
 /** A result waits while staff have reopened one of its parts. */
 const resultsToScore = (db: Database) =>
-  db
-    .selectFrom('results')
-    .select('studentId')
-    .where('state', '=', 'pending')
-    .where((eb) =>
-      eb.not(
-        eb.exists(
-          eb
-            .selectFrom('attempts')
-            .select('id')
-            .whereRef('attempts.studentId', '=', 'results.studentId')
-            .where('submittedAt', 'is', null)
-        )
-      )
-    );
+  db.selectFrom('results').select('studentId').where('state', '=', 'pending')
+    .where(sql<boolean>`not exists (select 1 from attempts
+      where attempts."studentId" = results."studentId" and "submittedAt" is null)`);
+
+/** The columns of `results` that hold these findings. */
+export function storedResult(findings: Findings, now: number) {
+  const isReady = findings.failureReason === null;
+  const state = isReady ? 'ready' : 'failed';
+  return { state, findings: JSON.stringify(findings), readyAt: isReady ? now : null } as const;
+}
 
 async function scoreStudent(
   trx: DatabaseTransaction,
@@ -86,14 +79,9 @@ async function scoreStudent(
   } catch (error) {
     log.error({ err: error, studentId }, 'scoring failed');
   }
-  const ready = findings.failureReason === null;
   await trx
     .updateTable('results')
-    .set({
-      state: ready ? 'ready' : 'failed',
-      findings: JSON.stringify(findings),
-      readyAt: ready ? now : null,
-    })
+    .set(storedResult(findings, now))
     .where('studentId', '=', studentId)
     .execute();
 }

@@ -35,15 +35,12 @@ export class Problems {
   }
 
   throwIfAny(): void {
-    if (!this.isEmpty) throw this.toError();
-  }
-
-  toError(): Error {
+    if (this.isEmpty) return;
     const hidden = this.count - this.shown.length;
     const lines =
       hidden > 0 ? [...this.shown, `…and ${formatCount(hidden, 'more', 'more')}`] : this.shown;
     const heading = `Nothing was imported. Mend ${formatCount(this.count, 'problem')} and run it again:`;
-    return new Error([heading, ...lines].join('\n  '));
+    throw new Error([heading, ...lines].join('\n  '));
   }
 }
 

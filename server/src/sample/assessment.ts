@@ -6,7 +6,8 @@ import {
   type QuestionSet,
   SCALE_POINTS,
 } from '../assessment/content/questionSet';
-import { newestQuestionSetId, readQuestionSet } from '../assessment/questionSets';
+import { loadQuestionSet, newestQuestionSetId } from '../assessment/questionSets';
+import { storedResult } from '../assessment/results';
 import { scoreAssessment } from '../assessment/scoring';
 import type { DatabaseTransaction } from '../database/tables';
 import { type Dice, seededDice } from './dice';
@@ -45,7 +46,7 @@ function leaningStudent({ specialties, dimensions }: QuestionSet, dice: Dice) {
 /** Gives the student both parts, answered in full, and the result that the scorer finds for them. */
 export async function takeSampleAssessment(trx: DatabaseTransaction, studentId: string) {
   const questionSetId = await newestQuestionSetId(trx);
-  const set = await readQuestionSet(trx, questionSetId);
+  const { set } = await loadQuestionSet(trx, questionSetId);
   const pointFor = leaningStudent(set, seededDice(SEED));
   const picks = new Map<string, string>();
 
@@ -71,15 +72,9 @@ export async function takeSampleAssessment(trx: DatabaseTransaction, studentId: 
     startedAt = submittedAt;
   }
 
-  const findings = scoreAssessment(set, picks);
-  const ready = findings.failureReason === null;
+  const result = storedResult(scoreAssessment(set, picks), startedAt);
   await trx
     .insertInto('results')
-    .values({
-      studentId,
-      state: ready ? 'ready' : 'failed',
-      findings: JSON.stringify(findings),
-      readyAt: ready ? startedAt : null,
-    })
+    .values({ studentId, ...result })
     .execute();
 }

@@ -2,8 +2,8 @@ import type { CollegeFacts, Management } from '@mcg/core';
 
 import type { Dice } from './dice';
 
-/** `standing` multiplies a course's closing ranks: the lower, the more sought after. */
-export type SampleCollege = CollegeFacts & { standing: number; quotas: string[] };
+/** `rankFactor` multiplies a course's closing ranks: the lower, the more sought after. */
+export type SampleCollege = CollegeFacts & { rankFactor: number; quotas: string[] };
 
 export const SHOWCASE: SampleCollege = {
   id: 'sample-01',
@@ -12,7 +12,7 @@ export const SHOWCASE: SampleCollege = {
   city: 'Mysuru',
   management: 'government',
   established: 1962,
-  standing: 1,
+  rankFactor: 1,
   quotas: ['All India'],
 };
 
@@ -98,7 +98,7 @@ export function inventColleges(dice: Dice): SampleCollege[] {
       city: index % 30 === 11 ? null : dice.pick(cities),
       management,
       established: isHospital || dice.chance(0.15) ? null : Math.round(dice.between(1925, 2016)),
-      standing: dice.between(0.4, 1.9) * (management === 'central' ? 0.4 : 1),
+      rankFactor: dice.between(0.4, 1.9) * (management === 'central' ? 0.4 : 1),
       quotas: quotasOf(management, dice),
     };
   });

@@ -7,7 +7,7 @@ import { SAMPLE_COURSES, type SampleCourse } from './courses';
 import { type Dice, seededDice } from './dice';
 
 const SEED = 2024;
-const YEARS = [2023, 2024];
+export const YEARS = [2023, 2024];
 const LAST_RANK = 210_000;
 
 /** For each round: how often it allots a seat, and how far it closes after round 1. */
@@ -53,7 +53,8 @@ const capped = (rank: number) => Math.ceil(LAST_RANK * (1 - Math.exp(-rank / LAS
 
 function inventCutoffs(college: SampleCollege, course: SampleCourse, seats: number, dice: Dice) {
   const cutoffs: Tables['cutoffs'][] = [];
-  const usual = course.demand * college.standing * dice.between(0.85, 1.15);
+  const offered = { collegeId: college.id, courseCode: course.code };
+  const usual = course.demand * college.rankFactor * dice.between(0.85, 1.15);
   for (const year of YEARS) {
     if (college !== SHOWCASE && dice.chance(0.06)) continue;
     const inYear = usual * dice.between(0.88, 1.14);
@@ -68,15 +69,7 @@ function inventCutoffs(college: SampleCollege, course: SampleCourse, seats: numb
           const boost = college === SHOWCASE && !isStrayRound(round) ? 1.25 : 1;
           if (!certain && !dice.chance(held * boost)) continue;
           const closingRank = capped(opening * categoryReach * reach * dice.between(0.86, 1.14));
-          cutoffs.push({
-            collegeId: college.id,
-            courseCode: course.code,
-            year,
-            round,
-            quota,
-            category,
-            closingRank,
-          });
+          cutoffs.push({ ...offered, year, round, quota, category, closingRank });
         }
       }
     }
@@ -103,15 +96,8 @@ export function generateSampleDirectory(seed = SEED) {
     }
   }
   return {
-    colleges: colleges.map(({ id, name, state, city, management, established }) => ({
-      id,
-      name,
-      state,
-      city,
-      management,
-      established,
-    })),
-    courses: SAMPLE_COURSES.map(({ code, name, degree }) => ({ code, name, degree })),
+    colleges,
+    courses: SAMPLE_COURSES,
     seats,
     cutoffs,
     aliases: [{ collegeId: SHOWCASE.id, alias: 'Old Ferry Hospital' }],

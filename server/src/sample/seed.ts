@@ -1,13 +1,11 @@
-import type { Database } from '../database/tables';
+import type { Database, DatabaseTransaction } from '../database/tables';
 import { markDirectoryChanged } from '../directory/changes';
 import { LAYOUTS } from '../directory/edit/layouts';
 import { upserts } from '../directory/edit/statements';
-import { newAccount } from '../import/students/accounts';
-import { SAMPLE_ACCOUNTS, type SampleSignIn } from './accounts';
+import { insertStudents, newAccount } from '../import/students/accounts';
+import { SAMPLE_ACCOUNTS } from './accounts';
 import { takeSampleAssessment } from './assessment';
-import { generateSampleDirectory } from './directory';
-
-type Role = keyof typeof SAMPLE_ACCOUNTS;
+import { YEARS, generateSampleDirectory } from './directory';
 
 /** True for a database that is empty, and has never had an import or a production server. */
 export async function acceptsSample(db: Database): Promise<boolean> {
@@ -20,48 +18,37 @@ export async function acceptsSample(db: Database): Promise<boolean> {
   return !sampleRetired && !college && !student;
 }
 
-/** Puts the invented colleges and the sample accounts into an empty database, all or nothing. */
-export async function seedSample(db: Database): Promise<Record<Role, SampleSignIn>> {
+async function addDirectory(trx: DatabaseTransaction) {
   const directory = generateSampleDirectory();
-  const queries = (
-    ['colleges', 'courses', 'seats', 'cutoffs', 'aliases', 'costs'] as const
-  ).flatMap((table) => {
+  for (const table of ['colleges', 'courses', 'seats', 'cutoffs', 'aliases', 'costs'] as const) {
     const columns = [...LAYOUTS[table].key, ...LAYOUTS[table].facts];
     const rows: Record<string, unknown>[] = directory[table];
-    return upserts(
-      db,
-      table,
-      rows.map((row) => columns.map((column) => row[column]))
-    );
-  });
-  const accounts = await Promise.all(
-    Object.entries(SAMPLE_ACCOUNTS).map(async ([role, account]) => ({
-      role,
-      shows: account.shows,
-      ...(await newAccount(account)),
-    }))
-  );
-  const signIns = Object.fromEntries(
-    accounts.map(({ role, shows, row: { id, email }, password }) => [
-      role,
-      { id, email, password, shows },
-    ])
-  ) as Record<Role, SampleSignIn>;
+    const values = rows.map((row) => columns.map((column) => row[column]));
+    for (const query of upserts(trx, table, values)) await trx.executeQuery(query);
+  }
+  await markDirectoryChanged(trx, { years: YEARS, sample: true });
+}
 
-  await db.transaction().execute(async (trx) => {
+/** Puts the invented colleges and the sample accounts into an empty database, all or nothing. */
+export function seedSample(db: Database) {
+  return db.transaction().execute(async (trx) => {
     await trx.selectFrom('directory').select('id').forUpdate().execute();
     if (!(await acceptsSample(trx)))
       throw new Error('The sample goes only into a new, empty database.');
-    for (const query of queries) await trx.executeQuery(query);
-    await markDirectoryChanged(trx, {
-      years: directory.cutoffs.map(({ year }) => year),
-      sample: true,
-    });
-    await trx
-      .insertInto('students')
-      .values(accounts.map(({ row }) => ({ ...row, sample: 1 as const })))
-      .execute();
+    await addDirectory(trx);
+
+    async function add(role: keyof typeof SAMPLE_ACCOUNTS) {
+      const { row, password } = await newAccount(SAMPLE_ACCOUNTS[role]);
+      await insertStudents(trx, [{ ...row, sample: 1 }]);
+      return { id: row.id, email: row.email, password };
+    }
+    const signIns = {
+      everything: await add('everything'),
+      collegesOnly: await add('collegesOnly'),
+      withResult: await add('withResult'),
+      disabled: await add('disabled'),
+    };
     await takeSampleAssessment(trx, signIns.withResult.id);
+    return signIns;
   });
-  return signIns;
 }

@@ -39,15 +39,6 @@ export async function connect(
   );
 }
 
-export async function withDatabase<T>(
-  context: Context,
-  work: (db: Database) => Promise<T>,
-  { ifMissing = 'refuse' }: { ifMissing?: IfMissing } = {}
-): Promise<T> {
-  await using db = await connect(context, ifMissing);
-  return await work(db);
-}
-
 /** For staff to see that they work on the database that they mean. It never shows a password. */
 export function databaseName({ environment }: Context): string {
   const { dataDir, databaseUrl } = readConfig(environment);

@@ -1,20 +1,19 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { type QuestionSet, toTables } from '../assessment/content';
-import { type TableName, cellsOf, fromCells, sheetKinds } from '../assessment/content/tables';
-import { newestQuestionSetId, readQuestionSet, storeQuestionSet } from '../assessment/questionSets';
+import type { QuestionSet } from '../assessment/content';
+import { TABLE_NAMES, fromTables, sheetKinds, toTables } from '../assessment/content/tables';
+import { loadQuestionSet, newestQuestionSetId, storeQuestionSet } from '../assessment/questionSets';
 import type { Database } from '../database/tables';
 import { alreadyExists, toCsv, writePrivateFile } from '../import/privateFiles';
 import { type ReadOptions, readInputs } from '../import/read/inputs';
 
-const NAMES = ['questions', 'key'] as const;
-
-const currentSet = async (db: Database) => readQuestionSet(db, await newestQuestionSetId(db));
+const currentSet = async (db: Database) =>
+  (await loadQuestionSet(db, await newestQuestionSetId(db))).set;
 
 export async function exportQuestions(db: Database, folder: string): Promise<string[]> {
   const tables = toTables(await currentSet(db));
-  const files = NAMES.map((name) => ({ path: join(folder, `${name}.csv`), ...tables[name] }));
+  const files = TABLE_NAMES.map((name) => ({ path: join(folder, `${name}.csv`), ...tables[name] }));
   const taken = files.find(({ path }) => existsSync(path));
   if (taken) throw alreadyExists(taken.path);
   for (const { path, header, rows } of files)
@@ -31,17 +30,15 @@ export async function loadQuestions(
   const before = await currentSet(db);
   const current = toTables(before);
   const { inputs, notes } = await readInputs(paths, sheetKinds(before), options);
-  function sheet(name: TableName) {
-    const [given, another] = inputs[name];
-    if (given && another) {
-      throw new Error(
-        `Both ${given[0]?.source} and ${another[0]?.source} hold the ${name}. Give only one.`
-      );
-    }
-    return given ?? cellsOf(before, name, current[name]);
+  for (const name of TABLE_NAMES) {
+    const [one, another] = inputs[name].map(([row]) => row?.source);
+    if (one && another)
+      throw new Error(`Both ${one} and ${another} hold the ${name}. Give only one.`);
   }
 
-  const set = fromCells(before, { questions: sheet('questions'), key: sheet('key') });
+  const [questions = current.questions] = inputs.questions;
+  const [key = current.key] = inputs.key;
+  const set = fromTables(before, { questions, key });
   const changed = JSON.stringify(toTables(set)) !== JSON.stringify(current);
   if (changed && !options.dryRun) await storeQuestionSet(db, set);
   return { set, changed, notes };

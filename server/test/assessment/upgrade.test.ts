@@ -5,8 +5,8 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { builtInQuestionSet } from '../../src/assessment/content';
 import {
+  loadQuestionSet,
   newestQuestionSetId,
-  readQuestionSet,
   storeQuestionSet,
 } from '../../src/assessment/questionSets';
 import { sqliteFile } from '../../src/database/sqlite';
@@ -31,7 +31,9 @@ test('a database of 1.0.0 gets the new questions for new attempts, and keeps all
     JSON.stringify((await student.get('/assessment/parts')).body);
 
   expect(await questionsOf(await signedIn(server))).toContain('OT list');
-  expect(await readQuestionSet(db, await newestQuestionSetId(db))).toEqual(builtInQuestionSet);
+  expect((await loadQuestionSet(db, await newestQuestionSetId(db))).set).toEqual(
+    builtInQuestionSet
+  );
   expect(await questionsOf(graduate)).toContain('theatre list');
 
   const result = (await graduate.get('/result')).body;
@@ -42,7 +44,7 @@ test('a database of 1.0.0 gets the new questions for new attempts, and keeps all
   const own = JSON.parse(old.content.replace('theatre list', 'operating list'));
   const ownId = await storeQuestionSet(db, own);
   expect(await questionsOf(await signedIn(server))).toContain('operating list');
-  const read = await readQuestionSet(db, ownId);
+  const { set: read } = await loadQuestionSet(db, ownId);
   expect(read.dimensions).toEqual(builtInQuestionSet.dimensions);
   expect(read.specialties[0].career).toEqual(builtInQuestionSet.specialties[0].career);
 });

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { DEFAULT_QUOTAS, MAX_RANK, SEAT_CATEGORIES } from '@mcg/core';
 
-import { readQuestionSet } from '../../src/assessment/questionSets';
+import { loadQuestionSet } from '../../src/assessment/questionSets';
 import { scoreAssessment } from '../../src/assessment/scoring';
 import { exportFolder } from '../../src/import/exportFolder';
 import { summarise } from '../../src/import/summary';
@@ -86,7 +86,7 @@ describeOnBothDatabases('the sample', (database) => {
       )
     );
     const findings = scoreAssessment(
-      await readQuestionSet(server.db, attempts[0].questionSetId),
+      (await loadQuestionSet(server.db, attempts[0].questionSetId)).set,
       picks
     );
     expect((await finisher.get('/result')).body).toMatchObject({

@@ -1,27 +1,11 @@
-import { formatNumber } from '@mcg/core';
-
-import { blankOrTextUpTo } from '../../import/cells';
-import { type Place, type Problems, quoted } from '../../import/problems';
-import { column, optional } from '../../import/read/columns';
+import { type Problems, quoted } from '../../import/problems';
+import type { UntypedRow } from '../../import/read/rows';
 
 /** A sheet of text cells, as it is exported and as the built-in ones are kept. */
 export interface Table {
   header: string[];
   rows: string[][];
 }
-
-/** A row as the reader of files gives it: its place, and a text under each column's name. */
-export type Cells = Place & Record<string, unknown>;
-
-const MAX_ROWS = 1000;
-const MAX_CELL_LENGTH = 500;
-
-const CELL = blankOrTextUpTo(MAX_CELL_LENGTH);
-
-export const textColumns = (required: readonly string[], others: readonly string[] = []) => ({
-  ...Object.fromEntries(required.map((name) => [name, column(CELL)])),
-  ...Object.fromEntries(others.map((name) => [name, optional(CELL)])),
-});
 
 export const joinList = (items: readonly string[] = []): string => items.join('; ');
 export const splitList = (cell: string): string[] =>
@@ -34,9 +18,10 @@ export const splitList = (cell: string): string[] =>
 export const sameName = (a: string, b: string): boolean => folded(a) === folded(b);
 const folded = (name: string) => name.replace(/\s/g, '').toLowerCase();
 
+/** A row of a sheet. What is wrong with a cell is noted in `problems`, and reading goes on. */
 export class Row {
   constructor(
-    readonly cells: Cells,
+    readonly cells: UntypedRow,
     private readonly problems: Problems
   ) {}
 
@@ -73,26 +58,8 @@ export class Row {
 }
 
 /** The rows of one sheet, whose rules look across rows and across the two sheets. */
-export class Rows {
-  readonly all: Row[];
-
-  constructor(
-    private readonly cells: Cells[],
-    private readonly problems: Problems
-  ) {
-    if (cells.length > MAX_ROWS) {
-      problems.inFile(this.source, `A table holds at most ${formatNumber(MAX_ROWS)} rows`);
-      throw problems.toError();
-    }
-    this.all = cells.map((row) => new Row(row, problems));
-  }
-
-  private get source() {
-    return this.cells[0]?.source ?? 'An empty table';
-  }
-
+export interface Rows {
+  all: Row[];
   /** For a fault that lies in no one row. */
-  refuse(column: string, cause: string): void {
-    this.problems.inFile(`${this.source}, column ${column}`, cause);
-  }
+  refuse: (column: string, cause: string) => void;
 }

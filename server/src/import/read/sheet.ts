@@ -20,9 +20,3 @@ export interface Sheet extends Omit<Place, 'line'> {
   /** What staff are told about its reading. */
   note?: string;
 }
-
-/** A sheet of cells that are in memory already. */
-export const sheetOf = (source: string, rows: string[][]): Sheet => ({
-  source,
-  rows: rows.map((cells, at) => ({ line: at + 1, cells })),
-});
