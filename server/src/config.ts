@@ -34,18 +34,10 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 
-export interface Config {
-  port: number;
-  host: string;
-  dataDir: string;
-  /** PostgreSQL, in place of the embedded database in `dataDir`. */
-  databaseUrl: string | undefined;
-  trustProxy: string[];
-  logLevel: (typeof LOG_LEVELS)[number];
-}
+export type Config = ReturnType<typeof readConfig>;
 
 /** An empty variable counts as unset. An error never repeats a value, which may hold a password. */
-export function readConfig(environment = process.env): Config {
+export function readConfig(environment = process.env) {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim()]);
   const parsed = environmentSchema.safeParse(
     Object.fromEntries(given.filter(([, value]) => value))
@@ -61,6 +53,7 @@ export function readConfig(environment = process.env): Config {
     port: PORT,
     host: HOST,
     dataDir: resolve(DATA_DIR),
+    /** PostgreSQL, in place of the embedded database in `dataDir`. */
     databaseUrl: DATABASE_URL,
     trustProxy: TRUST_PROXY,
     logLevel: LOG_LEVEL,

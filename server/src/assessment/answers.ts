@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { DatabaseTransaction, Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
 import { type AttemptRow, lockAttempts } from './locks';
@@ -44,23 +46,16 @@ async function writeLatest(trx: DatabaseTransaction, answers: AnswerRow[]): Prom
   if (answers.length === 0) return new Set();
   const oldestFirst = answers.toSorted((a, b) => a.savedAt - b.savedAt);
   const latest = new Map(oldestFirst.map((row) => [`${row.attemptId} ${row.questionId}`, row]));
+  const isNewPick = sql<boolean>`excluded."savedAt" > answers."savedAt"
+    or (excluded."savedAt" = answers."savedAt" and excluded."optionKey" <> answers."optionKey")`;
   const changed = await trx
     .insertInto('answers')
     .values([...latest.values()])
     .onConflict((conflict) =>
       conflict
         .columns(['attemptId', 'questionId'])
-        .doUpdateSet((eb) => ({
-          optionKey: eb.ref('excluded.optionKey'),
-          savedAt: eb.ref('excluded.savedAt'),
-        }))
-        .whereRef('excluded.savedAt', '>=', 'answers.savedAt')
-        .where((eb) =>
-          eb.or([
-            eb('excluded.savedAt', '>', eb.ref('answers.savedAt')),
-            eb('excluded.optionKey', '<>', eb.ref('answers.optionKey')),
-          ])
-        )
+        .doUpdateSet({ optionKey: sql`excluded."optionKey"`, savedAt: sql`excluded."savedAt"` })
+        .where(isNewPick)
     )
     .returning('attemptId')
     .execute();

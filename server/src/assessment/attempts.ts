@@ -1,9 +1,15 @@
+import { sql } from 'kysely';
+
 import type { Attempt, AttemptStatus } from '@mcg/core';
 
 import { Refusal } from '../http/refusal';
 import { type Services, toTimestamp } from '../http/services';
 import { closedAt } from './closing';
 import type { AttemptRow } from './locks';
+
+/** A column for a query on `attempts`. */
+export const ANSWERED_COUNT =
+  sql<number>`(select count(*) from answers where "attemptId" = attempts.id)`.as('answeredCount');
 
 function stateOf(row: AttemptRow, now: number): Pick<Attempt, 'state' | 'submittedAt' | 'endsAt'> {
   const closed = closedAt(row, now);
@@ -49,16 +55,13 @@ export async function readStatus(
   const row = await db
     .selectFrom('attempts')
     .selectAll()
-    .select((eb) =>
-      eb
-        .selectFrom('answers')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('attemptId', '=', 'attempts.id')
-        .as('answeredCount')
-    )
+    .select(ANSWERED_COUNT)
     .where((eb) => eb.and({ id, studentId }))
     .executeTakeFirst();
   if (!row) throw new Refusal('not_found');
-  const answeredCount = row.answeredCount ?? 0;
-  return { ...stateOf(row, time), answeredCount, serverTime: toTimestamp(now()) };
+  return {
+    ...stateOf(row, time),
+    answeredCount: row.answeredCount,
+    serverTime: toTimestamp(now()),
+  };
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { DatabaseTransaction } from '../database/tables';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../http/services';
@@ -66,19 +68,13 @@ export function submitAttempt(
 
 /** Closes some overdue attempts, and says whether it did. Locked ones are left for the next run. */
 export async function closeOverdue({ db, now }: Services): Promise<boolean> {
-  const overdue = db
-    .selectFrom('attempts')
-    .select('id')
-    .where('submittedAt', 'is', null)
-    .where('endsAt', '<=', now());
-  if (!(await overdue.limit(1).executeTakeFirst())) return false;
+  const isOverdue = sql<boolean>`"submittedAt" is null and "endsAt" <= ${now()}`;
+  // On SQLite a transaction keeps other writers out, so none begins while there is nothing to do.
+  const any = await db.selectFrom('attempts').select('id').where(isOverdue).limit(1).execute();
+  if (any.length === 0) return false;
   return db.transaction().execute(async (trx) => {
-    const attempts = await attemptsForUpdate(trx)
-      .skipLocked()
-      .where('submittedAt', 'is', null)
-      .where('endsAt', '<=', now())
-      .limit(CLOSE_AT_ONCE)
-      .execute();
+    const overdue = attemptsForUpdate(trx).skipLocked().where(isOverdue);
+    const attempts = await overdue.limit(CLOSE_AT_ONCE).execute();
     if (attempts.length > 0) await closeAttempts(trx, attempts);
     return attempts.length > 0;
   });

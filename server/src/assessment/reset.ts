@@ -7,12 +7,9 @@ import { lockAttempts } from './locks';
  */
 export function resetAssessment(db: Database, studentId: string): Promise<number> {
   return db.transaction().execute(async (trx) => {
-    await lockAttempts(trx, 'studentId', [studentId]);
-    const { numDeletedRows } = await trx
-      .deleteFrom('attempts')
-      .where('studentId', '=', studentId)
-      .executeTakeFirst();
+    const attempts = await lockAttempts(trx, 'studentId', [studentId]);
+    await trx.deleteFrom('attempts').where('studentId', '=', studentId).execute();
     await trx.deleteFrom('results').where('studentId', '=', studentId).execute();
-    return Number(numDeletedRows);
+    return attempts.length;
   });
 }

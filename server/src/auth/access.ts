@@ -5,7 +5,7 @@ import type { Entitlement } from '@mcg/core';
 import { batched } from '../database/batch';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../http/services';
-import { type Caller, findCallers } from './sessions';
+import { type Caller, findOwners } from './sessions';
 
 /** A list admits an active student who has any one of its entitlements. */
 type Access = 'public' | 'signedIn' | readonly Entitlement[];
@@ -33,7 +33,7 @@ const accessOf = (request: FastifyRequest) => request.routeOptions.config.access
 
 /** Checks every call against its route's `config.access`. A route without one stops start-up. */
 export function guardRoutes(app: FastifyInstance, services: Services): void {
-  const findCaller = batched((tokens: string[]) => findCallers(services, tokens));
+  const findOwner = batched((tokens: string[]) => findOwners(services, tokens));
 
   app.addHook('onRoute', ({ method, url, config }) => {
     if (!config?.access) throw new Error(`${String(method)} ${url} does not say who may call it`);
@@ -42,7 +42,8 @@ export function guardRoutes(app: FastifyInstance, services: Services): void {
   app.addHook('onRequest', async (request) => {
     if (accessOf(request) === 'public') return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (token) request.caller = await findCaller(token);
+    const user = token && (await findOwner(token));
+    if (user) request.caller = { token, user };
   });
   // The rate limit runs between these two hooks, so refused calls count towards it.
   app.addHook('preParsing', (request, _reply, payload, done) => {

@@ -60,27 +60,20 @@ export async function signIn(
 }
 
 /** The owner of each token, or null for one that is unknown or has expired. */
-export async function findCallers(
+export async function findOwners(
   { db, now }: Services,
   tokens: string[]
-): Promise<(Caller | null)[]> {
-  const hashed = tokens.map((token) => ({ token, hash: hashToken(token) }));
+): Promise<(User | null)[]> {
+  const hashes = tokens.map(hashToken);
   const rows = await db
     .selectFrom('tokens')
     .innerJoin('students', 'students.id', 'tokens.studentId')
     .select(['hash', ...USER_COLUMNS])
-    .where(
-      'hash',
-      'in',
-      hashed.map(({ hash }) => hash)
-    )
+    .where('hash', 'in', hashes)
     .where('expiresAt', '>', now())
     .execute();
   const owners = new Map(rows.map((row) => [row.hash, toUser(row)]));
-  return hashed.map(({ token, hash }) => {
-    const user = owners.get(hash);
-    return user ? { token, user } : null;
-  });
+  return hashes.map((hash) => owners.get(hash) ?? null);
 }
 
 /** A token stays the same when it is renewed, so a lost reply signs nobody out. */

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import { formatCount } from '@mcg/core';
 
 import type { Database } from '../database/tables';
@@ -31,23 +33,14 @@ export async function countGuess(
   email: string,
   now: number
 ): Promise<void> {
-  const windowEnd = now + GUESS_WINDOW_MS;
+  const lapsed = sql`throttles."expiresAt" <= ${now}`;
   const { tries, expiresAt } = await db
     .insertInto('throttles')
-    .values({ key: keyOf(secret, email), tries: 1, expiresAt: windowEnd })
+    .values({ key: keyOf(secret, email), tries: 1, expiresAt: now + GUESS_WINDOW_MS })
     .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet((eb) => {
-        const ifLapsed = eb.case().when('throttles.expiresAt', '<=', now);
-        return {
-          tries: ifLapsed
-            .then(1)
-            .else(eb('throttles.tries', '+', 1))
-            .end(),
-          expiresAt: ifLapsed
-            .then(eb.ref('excluded.expiresAt'))
-            .else(eb.ref('throttles.expiresAt'))
-            .end(),
-        };
+      conflict.column('key').doUpdateSet({
+        tries: sql`case when ${lapsed} then 1 else throttles.tries + 1 end`,
+        expiresAt: sql`case when ${lapsed} then excluded."expiresAt" else throttles."expiresAt" end`,
       })
     )
     .returning(['tries', 'expiresAt'])

@@ -15,13 +15,9 @@ const SHARED_LOCK_WAIT_MS = 200;
 export function batched<Input, Output>(
   run: (inputs: Input[]) => Promise<(Output | Error)[]>
 ): (input: Input) => Promise<Output> {
-  const runCalls = (calls: readonly { input: Input }[]) => run(calls.map(({ input }) => input));
-  const loader = new DataLoader(runCalls, {
-    cache: false,
-    maxBatchSize: BATCH_SIZE,
-    batchScheduleFn: setImmediate,
-  });
-  return (input) => loader.load({ input });
+  const options = { cache: false, maxBatchSize: BATCH_SIZE, batchScheduleFn: setImmediate };
+  const loader = new DataLoader((inputs: readonly Input[]) => run([...inputs]), options);
+  return (input) => loader.load(input);
 }
 
 /**

@@ -1,6 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
 
-import { batched } from '../database/batch';
 import type { Database } from '../database/tables';
 import { type PreparedReply, prepareReply } from '../http/preparedReply';
 import { type Versions, readVersions } from './queries';
@@ -12,7 +11,7 @@ interface Download {
 }
 
 /** Says what to send, given the data's present versions. */
-export type Choice = (versions: Versions) => Download;
+export type ChooseDownload = (versions: Versions) => Download;
 
 /**
  * Keeps each download until its data changes. Every request reads the versions, so an import by
@@ -20,23 +19,19 @@ export type Choice = (versions: Versions) => Download;
  */
 export function createDownloadCache(db: Database, log: FastifyBaseLogger) {
   const built = new Map<string, { version: string; reply: Promise<PreparedReply | null> }>();
-  const currentVersions = batched(async (requests: null[]) => {
-    const versions = await readVersions(db);
-    return requests.map(() => versions);
-  });
 
   // One long transaction would hold SQLite's only connection and stall answers. So the pages are
   // read apart, and they are one snapshot if the version is the same afterwards.
-  async function build({ name, version, toJson }: Download, choose: Choice) {
+  async function build({ name, version, toJson }: Download, choose: ChooseDownload) {
     const json = await toJson();
     if (choose(await readVersions(db)).version !== version) return null;
     log.info({ download: name, version }, 'built a download');
     return prepareReply(version, json);
   }
 
-  return async (choose: Choice): Promise<PreparedReply> => {
+  return async (choose: ChooseDownload): Promise<PreparedReply> => {
     for (;;) {
-      const download = choose(await currentVersions(null));
+      const download = choose(await readVersions(db));
       let entry = built.get(download.name);
       if (entry?.version !== download.version) {
         entry = { version: download.version, reply: build(download, choose) };

@@ -2,7 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { College, CollegeCourse, Cost, Course, DirectoryCollege } from '@mcg/core';
 
-import { groupBy } from '../database/rows';
+import { groupBy, inChunks } from '../database/rows';
+import { snapshot } from '../database/snapshot';
 import type { Database, Tables } from '../database/tables';
 import { presentIdIn } from './mergedIds';
 
@@ -85,15 +86,11 @@ export async function inPages<Row>(
   read: (db: Database, collegeIds: string[]) => Promise<Row[]>
 ): Promise<Row[]> {
   const colleges = await db.selectFrom('colleges').select('id').orderBy('id').execute();
+  const ids = colleges.map(({ id }) => id);
   const pages: Row[][] = [];
-  for (let first = 0; first < colleges.length; first += COLLEGES_PER_PAGE) {
+  for (const page of inChunks(ids, COLLEGES_PER_PAGE)) {
     await nextTurn();
-    pages.push(
-      await read(
-        db,
-        colleges.slice(first, first + COLLEGES_PER_PAGE).map(({ id }) => id)
-      )
-    );
+    pages.push(await read(db, page));
   }
   return pages.flat();
 }
@@ -150,15 +147,11 @@ export const toCollege = (facts: DirectoryCollege, seats: CollegeCourse[]): Coll
 });
 
 export function readCollege(db: Database, id: string) {
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute(async (trx) => {
-      const [facts] = await readColleges(trx, id);
-      if (!facts) return undefined;
-      const courses = await readSeats(trx, [id]);
-      const { updatedAt } = await readVersions(trx);
-      return { ...toCollege(facts, courses), courses, updatedAt };
-    });
+  return snapshot(db).execute(async (trx) => {
+    const [facts] = await readColleges(trx, id);
+    if (!facts) return undefined;
+    const courses = await readSeats(trx, [id]);
+    const { updatedAt } = await readVersions(trx);
+    return { ...toCollege(facts, courses), courses, updatedAt };
+  });
 }

@@ -16,7 +16,7 @@ import { sendPrepared } from '../http/preparedReply';
 import { Refusal } from '../http/refusal';
 import { repeat } from '../http/repeat';
 import { type Routes, toTimestamp } from '../http/services';
-import { type Choice, createDownloadCache } from './downloadCache';
+import { type ChooseDownload, createDownloadCache } from './downloadCache';
 import {
   collegesJson,
   coursesJson,
@@ -40,11 +40,11 @@ const cutoffQuerySchema = z.object({
 });
 
 const listOf =
-  (db: Database, [name, , , toJson]: (typeof LISTS)[number]): Choice =>
+  (db: Database, [name, , , toJson]: (typeof LISTS)[number]): ChooseDownload =>
   (versions) => ({ name, version: versions.version, toJson: () => toJson(db, versions) });
 
 const cutoffsOf =
-  (db: Database, { year: wanted, format }: z.infer<typeof cutoffQuerySchema>): Choice =>
+  (db: Database, { year: wanted, format }: z.infer<typeof cutoffQuerySchema>): ChooseDownload =>
   ({ years, version, updatedAt }) => {
     const held = years.find(({ year }) => wanted === undefined || year === wanted);
     if (held) {

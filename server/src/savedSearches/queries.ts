@@ -12,12 +12,10 @@ import type { Database, Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
 import { type Services, toTimestamp } from '../http/services';
 
-interface OwnSearch {
-  id: string;
-  studentId: string;
-}
+type SearchRow = Tables['savedSearches'];
+type OwnSearch = Pick<SearchRow, 'id' | 'studentId'>;
 
-const toSavedSearch = (row: Tables['savedSearches']): SavedSearch => ({
+const toSavedSearch = (row: SearchRow): SavedSearch => ({
   ...shownSearchSchema.parse(JSON.parse(row.search)),
   id: row.id,
   userId: row.studentId,
@@ -25,15 +23,16 @@ const toSavedSearch = (row: Tables['savedSearches']): SavedSearch => ({
   createdAt: toTimestamp(row.createdAt),
 });
 
-export async function listSearches(db: Database, studentId: string): Promise<SavedSearch[]> {
-  const rows = await db
+const readRows = (db: Database, studentId: string) =>
+  db
     .selectFrom('savedSearches')
     .selectAll()
     .where('studentId', '=', studentId)
     .orderBy('createdAt', 'desc')
     .execute();
-  return rows.map(toSavedSearch);
-}
+
+export const listSearches = async (db: Database, studentId: string): Promise<SavedSearch[]> =>
+  (await readRows(db, studentId)).map(toSavedSearch);
 
 export function saveSearch(
   { db, now }: Services,
@@ -42,11 +41,7 @@ export function saveSearch(
 ): Promise<SavedSearch> {
   return db.transaction().execute(async (trx) => {
     await lockStudent(trx, studentId);
-    const held = await trx
-      .selectFrom('savedSearches')
-      .selectAll()
-      .where('studentId', '=', studentId)
-      .execute();
+    const held = await readRows(trx, studentId);
     const text = JSON.stringify(search);
     const equal = once && held.find((row) => row.name === name && row.search === text);
     if (equal) return toSavedSearch(equal);

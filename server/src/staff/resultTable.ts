@@ -1,6 +1,8 @@
 import { type Findings, NO_FINDINGS, PART_IDS } from '@mcg/core';
 
+import { ANSWERED_COUNT } from '../assessment/attempts';
 import { closedAt } from '../assessment/closing';
+import { snapshot } from '../database/snapshot';
 import type { Database } from '../database/tables';
 import { toTimestamp } from '../http/services';
 
@@ -14,9 +16,8 @@ const HEADER = [
   ...['ranking', 'remarks'],
 ];
 
-function readAll(db: Database) {
-  const snapshot = db.transaction().setAccessMode('read only').setIsolationLevel('repeatable read');
-  return snapshot.execute(async (trx) => ({
+const readAll = (db: Database) =>
+  snapshot(db).execute(async (trx) => ({
     students: await trx
       .selectFrom('students')
       .leftJoin('results', 'results.studentId', 'students.id')
@@ -25,17 +26,9 @@ function readAll(db: Database) {
       .execute(),
     attempts: await trx
       .selectFrom('attempts')
-      .select(['studentId', 'partId', 'endsAt', 'submittedAt'])
-      .select((eb) =>
-        eb
-          .selectFrom('answers')
-          .select(eb.fn.countAll<number>().as('count'))
-          .whereRef('attemptId', '=', 'attempts.id')
-          .as('answered')
-      )
+      .select(['studentId', 'partId', 'endsAt', 'submittedAt', ANSWERED_COUNT])
       .execute(),
   }));
-}
 
 /** A header, then a row for each student, so that those who have not finished show too. */
 export async function resultTable(db: Database, now = Date.now()): Promise<unknown[][]> {
@@ -48,7 +41,7 @@ export async function resultTable(db: Database, now = Date.now()): Promise<unkno
     const parts = PART_IDS.map((partId) => {
       const attempt = byPart.get(`${id} ${partId}`);
       if (!attempt) return ['not started', null];
-      return [closedAt(attempt, now) === null ? 'in progress' : 'submitted', attempt.answered];
+      return [closedAt(attempt, now) === null ? 'in progress' : 'submitted', attempt.answeredCount];
     });
     // Staff can reopen a part, and the student has no result until it closes again.
     const finished = parts.every(([progress]) => progress === 'submitted');
