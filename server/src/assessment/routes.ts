@@ -55,84 +55,69 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
     return { attempt, serverTime: serverTime() };
   }
 
-  app.get(
-    '/assessment/parts',
-    {
-      config,
-      compress: false,
-      schema: { summary: 'Both parts with their questions', response: { 200: assessmentSchema } },
-    },
-    async (request, reply) => {
+  app.get('/assessment/parts', {
+    config,
+    compress: false,
+    schema: { summary: 'Both parts with their questions', response: { 200: assessmentSchema } },
+    handler: async (request, reply) => {
       const id = await questionSetIdFor(db, studentIdOf(request));
       const { parts } = await loadQuestionSet(db, id);
       const prepared =
         preparedSets.get(id) ?? prepareReply(id, JSON.stringify({ questionSetId: id, parts }));
       preparedSets.set(id, prepared);
       return sendPrepared(reply, prepared);
-    }
-  );
-
-  app.post(
-    '/assessment/:partId/start',
-    {
-      config,
-      schema: {
-        summary: 'Start a part, or get the attempt that has begun',
-        params: z.object({ partId: partIdSchema }),
-        body: startSchema.nullish(),
-        response: { 200: attemptReplySchema },
-      },
     },
-    async (request) => {
+  });
+
+  app.post('/assessment/:partId/start', {
+    config,
+    schema: {
+      summary: 'Start a part, or get the attempt that has begun',
+      params: z.object({ partId: partIdSchema }),
+      body: startSchema.nullish(),
+      response: { 200: attemptReplySchema },
+    },
+    handler: async (request) => {
       const studentId = studentIdOf(request);
       const { partId } = request.params;
       await startPart({ studentId, partId, startTry: request.body?.startTry });
       return attemptReply(studentId, (attempt) => attempt.partId === partId);
-    }
-  );
-
-  app.get(
-    '/attempts',
-    {
-      config,
-      schema: {
-        summary: "The student's attempts and answers",
-        response: { 200: attemptListSchema },
-      },
     },
-    async (request) => ({
+  });
+
+  app.get('/attempts', {
+    config,
+    schema: {
+      summary: "The student's attempts and answers",
+      response: { 200: attemptListSchema },
+    },
+    handler: async (request) => ({
       items: await readAttempts(services, studentIdOf(request)),
       serverTime: serverTime(),
-    })
-  );
+    }),
+  });
 
-  app.get(
-    '/attempts/:id',
-    {
-      config,
-      compress: false,
-      schema: {
-        summary: "An attempt's state, without its answers",
-        params: z.object({ id: keySchema }),
-        response: { 200: attemptStatusSchema },
-      },
+  app.get('/attempts/:id', {
+    config,
+    compress: false,
+    schema: {
+      summary: "An attempt's state, without its answers",
+      params: z.object({ id: keySchema }),
+      response: { 200: attemptStatusSchema },
     },
-    (request) => readStatus(services, studentIdOf(request), request.params.id)
-  );
+    handler: (request) => readStatus(services, studentIdOf(request), request.params.id),
+  });
 
-  app.put(
-    '/attempts/:id/answers/:questionId',
-    {
-      config,
-      compress: false,
-      schema: {
-        summary: 'Save an answer',
-        params: z.object({ id: keySchema, questionId: keySchema }),
-        body: pickSchema,
-        response: { 200: serverTimeSchema },
-      },
+  app.put('/attempts/:id/answers/:questionId', {
+    config,
+    compress: false,
+    schema: {
+      summary: 'Save an answer',
+      params: z.object({ id: keySchema, questionId: keySchema }),
+      body: pickSchema,
+      response: { 200: serverTimeSchema },
     },
-    async (request) => {
+    handler: async (request) => {
       const { id: attemptId, questionId } = request.params;
       const { optionKey } = request.body;
       const arrivedAt = now();
@@ -140,40 +125,34 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
       const answer = { attemptId, questionId, optionKey, savedAt };
       await saveAnswer({ studentId: studentIdOf(request), answer, arrivedAt });
       return { serverTime: serverTime() };
-    }
-  );
-
-  app.post(
-    '/attempts/:id/submit',
-    {
-      config,
-      schema: {
-        summary: 'Submit a part; repeating it changes nothing',
-        params: z.object({ id: keySchema }),
-        body: submitSchema.nullish(),
-        response: { 200: attemptReplySchema },
-      },
     },
-    async (request) => {
+  });
+
+  app.post('/attempts/:id/submit', {
+    config,
+    schema: {
+      summary: 'Submit a part; repeating it changes nothing',
+      params: z.object({ id: keySchema }),
+      body: submitSchema.nullish(),
+      response: { 200: attemptReplySchema },
+    },
+    handler: async (request) => {
       const studentId = studentIdOf(request);
       await submitAttempt(services, studentId, request.params.id, request.body?.timesReopened);
       closeAndScoreSoon();
       return attemptReply(studentId, ({ id }) => id === request.params.id);
-    }
-  );
-
-  app.get(
-    '/result',
-    {
-      config,
-      schema: { summary: "The student's result", response: { 200: resultSchema } },
     },
-    async (request) => {
+  });
+
+  app.get('/result', {
+    config,
+    schema: { summary: "The student's result", response: { 200: resultSchema } },
+    handler: async (request) => {
       const result = await readResult(services, studentIdOf(request));
       if (!result) throw new Refusal('not_found', { message: 'Part 2 is not submitted yet' });
       if (result.state === 'pending') closeAndScoreSoon();
       return result;
-    }
-  );
+    },
+  });
   done();
 };

@@ -14,50 +14,38 @@ export const authRoutes: Routes = (app, services, done) => {
     deleteExpired(services).then(() => false)
   );
 
-  app.post(
-    '/auth/login',
-    {
-      config: { access: 'public' },
-      schema: { summary: 'Sign in', body: credentialsSchema, response: { 200: sessionSchema } },
-    },
-    ({ body, socket }) => inTurn(socket, () => signIn(services, body))
-  );
+  app.post('/auth/login', {
+    config: { access: 'public' },
+    schema: { summary: 'Sign in', body: credentialsSchema, response: { 200: sessionSchema } },
+    handler: ({ body, socket }) => inTurn(socket, () => signIn(services, body)),
+  });
 
-  app.post(
-    '/auth/refresh',
-    {
-      config: { access: 'signedIn' },
-      schema: { summary: 'Renew the token for 30 days', response: { 200: sessionSchema } },
-    },
-    (request) => renewSession(services, callerOf(request))
-  );
+  app.post('/auth/refresh', {
+    config: { access: 'signedIn' },
+    schema: { summary: 'Renew the token for 30 days', response: { 200: sessionSchema } },
+    handler: (request) => renewSession(services, callerOf(request)),
+  });
 
-  app.post(
-    '/auth/logout',
-    {
-      config: { access: 'signedIn' },
-      schema: { summary: 'Revoke the token', response: NO_CONTENT },
-    },
-    async (request, reply) => {
+  app.post('/auth/logout', {
+    config: { access: 'signedIn' },
+    schema: { summary: 'Revoke the token', response: NO_CONTENT },
+    handler: async (request, reply) => {
       await signOut(db, callerOf(request));
       return reply.status(204).send(null);
-    }
-  );
-
-  app.post(
-    '/auth/reset-password',
-    {
-      config: { access: 'public' },
-      schema: {
-        summary: 'Set a new password with a one-time code from staff',
-        body: passwordResetSchema,
-        response: NO_CONTENT,
-      },
     },
-    async ({ body, socket }, reply) => {
+  });
+
+  app.post('/auth/reset-password', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Set a new password with a one-time code from staff',
+      body: passwordResetSchema,
+      response: NO_CONTENT,
+    },
+    handler: async ({ body, socket }, reply) => {
       await inTurn(socket, () => resetPassword(db, body, now()));
       return reply.status(204).send(null);
-    }
-  );
+    },
+  });
   done();
 };

@@ -71,42 +71,37 @@ export const directoryRoutes: Routes = (app, { db }, done) => {
 
   for (const list of LISTS) {
     const [name, summary, schema] = list;
-    app.get(
-      name,
-      { config, compress: false, schema: { summary, response: { 200: schema } } },
-      async (_request, reply) => sendPrepared(reply, await download(listOf(db, list)))
-    );
-  }
-
-  app.get(
-    '/cutoffs',
-    {
+    app.get(name, {
       config,
       compress: false,
-      schema: {
-        summary: "One year's closing ranks, by default the latest",
-        querystring: cutoffQuerySchema,
-        response: { 200: z.union([cutoffListSchema, packedCutoffsSchema]) },
-      },
-    },
-    async ({ query }, reply) => sendPrepared(reply, await download(cutoffsOf(db, query)))
-  );
+      schema: { summary, response: { 200: schema } },
+      handler: async (_request, reply) => sendPrepared(reply, await download(listOf(db, list))),
+    });
+  }
 
-  app.get(
-    '/colleges/:id',
-    {
-      config: { access: ['colleges'] },
-      schema: {
-        summary: 'One college with its courses and seats',
-        params: z.object({ id: keySchema }),
-        response: { 200: collegeDetailSchema },
-      },
+  app.get('/cutoffs', {
+    config,
+    compress: false,
+    schema: {
+      summary: "One year's closing ranks, by default the latest",
+      querystring: cutoffQuerySchema,
+      response: { 200: z.union([cutoffListSchema, packedCutoffsSchema]) },
     },
-    async ({ params }) => {
+    handler: async ({ query }, reply) => sendPrepared(reply, await download(cutoffsOf(db, query))),
+  });
+
+  app.get('/colleges/:id', {
+    config: { access: ['colleges'] },
+    schema: {
+      summary: 'One college with its courses and seats',
+      params: z.object({ id: keySchema }),
+      response: { 200: collegeDetailSchema },
+    },
+    handler: async ({ params }) => {
       const college = await readCollege(db, params.id);
       if (!college) throw new Refusal('not_found');
       return { ...college, updatedAt: toTimestamp(college.updatedAt) };
-    }
-  );
+    },
+  });
   done();
 };

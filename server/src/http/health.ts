@@ -55,16 +55,13 @@ function watchWrites(app: FastifyInstance, { db, now }: Services) {
 
 export function addHealth(app: FastifyInstance, services: Services): void {
   const takesWrites = watchWrites(app, services);
-  app.get(
-    '/health',
-    {
-      config: { access: 'public', rateLimit: false },
-      schema: {
-        summary: 'Whether the server can read and write its database',
-        response: { 200: z.object({ status: z.literal('ok') }) },
-      },
+  app.get('/health', {
+    config: { access: 'public', rateLimit: false },
+    schema: {
+      summary: 'Whether the server can read and write its database',
+      response: { 200: z.object({ status: z.literal('ok') }) },
     },
-    async (request) => {
+    handler: async (request) => {
       try {
         await services.db.selectFrom('directory').select('id').execute();
       } catch (error) {
@@ -74,6 +71,6 @@ export function addHealth(app: FastifyInstance, services: Services): void {
       if (!(await takesWrites()))
         throw unhealthy('The database takes no writes. Its disk may be full.');
       return { status: 'ok' as const };
-    }
-  );
+    },
+  });
 }

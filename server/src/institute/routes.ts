@@ -9,17 +9,14 @@ export async function readInstitute(db: Database) {
 }
 
 export const instituteRoutes: Routes = (app, { db }, done) => {
-  app.get(
-    '/institute',
-    {
-      // "Forgot password" shows the contact to a student who cannot sign in.
-      config: { access: 'public' },
-      schema: {
-        summary: "The institute's contact and privacy policy, and the official notices",
-        response: { 200: instituteSchema },
-      },
+  app.get('/institute', {
+    // "Forgot password" shows the contact to a student who cannot sign in.
+    config: { access: 'public' },
+    schema: {
+      summary: "The institute's contact and privacy policy, and the official notices",
+      response: { 200: instituteSchema },
     },
-    () => readInstitute(db)
-  );
+    handler: () => readInstitute(db),
+  });
   done();
 };

@@ -18,54 +18,45 @@ const params = z.object({ id: keySchema });
 export const savedSearchRoutes: Routes = (app, services, done) => {
   const { db } = services;
 
-  app.get(
-    '/saved-searches',
-    {
-      config,
-      schema: {
-        summary: "The student's saved searches, newest first",
-        response: { 200: savedSearchListSchema },
-      },
+  app.get('/saved-searches', {
+    config,
+    schema: {
+      summary: "The student's saved searches, newest first",
+      response: { 200: savedSearchListSchema },
     },
-    async (request) => ({ items: await listSearches(db, studentIdOf(request)) })
-  );
+    handler: async (request) => ({ items: await listSearches(db, studentIdOf(request)) }),
+  });
 
-  app.post(
-    '/saved-searches',
-    {
-      config,
-      schema: {
-        summary: 'Save a search',
-        body: newSavedSearchSchema,
-        response: { 201: savedSearchSchema },
-      },
+  app.post('/saved-searches', {
+    config,
+    schema: {
+      summary: 'Save a search',
+      body: newSavedSearchSchema,
+      response: { 201: savedSearchSchema },
     },
-    async (request, reply) =>
-      reply.status(201).send(await saveSearch(services, studentIdOf(request), request.body))
-  );
+    handler: async (request, reply) =>
+      reply.status(201).send(await saveSearch(services, studentIdOf(request), request.body)),
+  });
 
-  app.patch(
-    '/saved-searches/:id',
-    {
-      config,
-      schema: {
-        summary: 'Rename a saved search',
-        params,
-        body: searchNameSchema,
-        response: { 200: savedSearchSchema },
-      },
+  app.patch('/saved-searches/:id', {
+    config,
+    schema: {
+      summary: 'Rename a saved search',
+      params,
+      body: searchNameSchema,
+      response: { 200: savedSearchSchema },
     },
-    (request) =>
-      renameSearch(db, { ...request.params, studentId: studentIdOf(request) }, request.body.name)
-  );
+    handler: (request) =>
+      renameSearch(db, { ...request.params, studentId: studentIdOf(request) }, request.body.name),
+  });
 
-  app.delete(
-    '/saved-searches/:id',
-    { config, schema: { summary: 'Delete a saved search', params, response: NO_CONTENT } },
-    async (request, reply) => {
+  app.delete('/saved-searches/:id', {
+    config,
+    schema: { summary: 'Delete a saved search', params, response: NO_CONTENT },
+    handler: async (request, reply) => {
       await deleteSearch(db, { ...request.params, studentId: studentIdOf(request) });
       return reply.status(204).send(null);
-    }
-  );
+    },
+  });
   done();
 };
