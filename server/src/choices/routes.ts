@@ -9,27 +9,21 @@ const config = { access: ['rankScope'] } as const;
 const MAX_EDITS_BYTES = 256 * 1024;
 
 export const choiceRoutes: Routes = (app, { db }, done) => {
-  app.get(
-    '/choices',
-    {
-      config,
-      schema: { summary: "The student's choices, in order", response: { 200: choiceListSchema } },
-    },
-    (request) => readChoices(db, studentIdOf(request))
-  );
+  app.get('/choices', {
+    config,
+    schema: { summary: "The student's choices, in order", response: { 200: choiceListSchema } },
+    handler: (request) => readChoices(db, studentIdOf(request)),
+  });
 
-  app.post(
-    '/choices/edits',
-    {
-      config,
-      bodyLimit: MAX_EDITS_BYTES,
-      schema: {
-        summary: 'Add, move or remove choices. An edit that is sent twice counts once',
-        body: choiceEditsSchema,
-        response: { 200: editedChoicesSchema },
-      },
+  app.post('/choices/edits', {
+    config,
+    bodyLimit: MAX_EDITS_BYTES,
+    schema: {
+      summary: 'Add, move or remove choices. An edit that is sent twice counts once',
+      body: choiceEditsSchema,
+      response: { 200: editedChoicesSchema },
     },
-    (request) => editChoices(db, studentIdOf(request), request.body)
-  );
+    handler: (request) => editChoices(db, studentIdOf(request), request.body),
+  });
   done();
 };

@@ -1,3 +1,4 @@
+import { snapshot } from '../../database/snapshot';
 import type { Database, Tables } from '../../database/tables';
 import { EDITED_TABLES, type EditedTable, LAYOUTS, type Layout } from './layouts';
 
@@ -78,21 +79,17 @@ export const SETTING_TABLES: readonly EditedTable[] = ['quotas', 'courseLabels']
 
 /** Tables that are not among `tables` start empty. */
 export function readDraft(db: Database, tables = EDITED_TABLES as readonly EditedTable[]) {
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute(async (trx) => {
-      const draft: Record<string, unknown> = await trx
-        .selectFrom('directory')
-        .select('version')
-        .executeTakeFirstOrThrow();
-      for (const table of EDITED_TABLES) {
-        const stored = tables.includes(table)
-          ? await trx.selectFrom(table).selectAll().execute()
-          : [];
-        draft[table] = new DraftTable(LAYOUTS[table] as Layout<object>, stored);
-      }
-      return draft as Draft;
-    });
+  return snapshot(db).execute(async (trx) => {
+    const draft: Record<string, unknown> = await trx
+      .selectFrom('directory')
+      .select('version')
+      .executeTakeFirstOrThrow();
+    for (const table of EDITED_TABLES) {
+      const stored = tables.includes(table)
+        ? await trx.selectFrom(table).selectAll().execute()
+        : [];
+      draft[table] = new DraftTable(LAYOUTS[table] as Layout<object>, stored);
+    }
+    return draft as Draft;
+  });
 }

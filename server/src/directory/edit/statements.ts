@@ -1,5 +1,6 @@
 import { type CompiledQuery, type RawBuilder, sql } from 'kysely';
 
+import { inChunks } from '../../database/rows';
 import type { Database } from '../../database/tables';
 import { type EditedTable, LAYOUTS } from './layouts';
 
@@ -19,15 +20,12 @@ function inBatches(
   statement: (tuples: RawBuilder<unknown>) => RawBuilder<unknown>
 ): CompiledQuery[] {
   const templates = new Map<number, CompiledQuery>();
-  const queries: CompiledQuery[] = [];
-  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
-    const batch = rows.slice(start, start + BATCH_ROWS);
+  return inChunks(rows, BATCH_ROWS).map((batch) => {
     const template =
       templates.get(batch.length) ?? statement(sql.join(batch.map(() => tuple))).compile(db);
     templates.set(batch.length, template);
-    queries.push({ ...template, parameters: ([] as Values).concat(...batch) });
-  }
-  return queries;
+    return { ...template, parameters: ([] as Values).concat(...batch) };
+  });
 }
 
 /** Statements that add or overwrite the rows. */
