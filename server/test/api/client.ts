@@ -45,7 +45,7 @@ export function clientOf({ url }: { url: string }, token?: string) {
     async scoredResult() {
       let result;
       const state = async () => (result = (await get('/result')).body).state;
-      await expect.poll(state, { timeout: 30_000 }).toMatch(/ready|failed/);
+      await expect.poll(state).toMatch(/ready|failed/);
       return result;
     },
   };

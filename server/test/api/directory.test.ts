@@ -137,7 +137,7 @@ describeOnBothDatabases('the directory', (database) => {
     const logStream = { write: (line) => built.push(JSON.parse(line).download) };
     await startServer({ dataDir, databaseUrl, logLevel: 'info', logStream });
     await expect
-      .poll(() => built.filter(Boolean), { timeout: 15_000 })
+      .poll(() => built.filter(Boolean))
       .toEqual(['/directory', '/cutoffs 2024 packed', '/cutoffs 2023 packed']);
   });
 

@@ -54,12 +54,10 @@ function startSitting(servers, tokens) {
     async disturb(fault) {
       const { saved, failures } = progress;
       progress.allowed = saved + 200;
-      await expect
-        .poll(() => progress.saved, { interval: 1, timeout: 30_000 })
-        .toBeGreaterThan(saved + 50);
+      await expect.poll(() => progress.saved, { interval: 1 }).toBeGreaterThan(saved + 50);
       await fault();
       progress.allowed = progress.saved + 50;
-      await expect.poll(() => progress.failures, { timeout: 30_000 }).toBeGreaterThan(failures);
+      await expect.poll(() => progress.failures).toBeGreaterThan(failures);
     },
     finish() {
       progress.allowed = Infinity;
@@ -120,7 +118,7 @@ describeOnBothDatabases('a server killed by SIGKILL', (kind) => {
     await unblock.execute(db);
     expect(await stored()).toEqual([{ state: 'pending' }]);
     await startProcess({ env, port: server.port });
-    await expect.poll(stored, { timeout: 30_000 }).toEqual([{ state: 'ready' }]);
+    await expect.poll(stored).toEqual([{ state: 'ready' }]);
     expect(await student.scoredResult()).toMatchObject(await expectedFindings(student));
   });
 });
@@ -165,7 +163,7 @@ test('a full disk gives an error, never a false "saved"', async () => {
   }
   expect(refusals).toEqual(new Set(['server_error']));
   const health = async () => (await student.get('/health')).body.message;
-  await expect.poll(health, { timeout: 10_000 }).toMatch(/disk may be full/);
+  await expect.poll(health).toMatch(/disk may be full/);
   expect(server.output()).not.toContain('cannot rollback');
   expect(Object.keys(acknowledged).length).toBeGreaterThan(0);
   expect(picksOf((await student.attempts())[0])).toEqual(acknowledged);

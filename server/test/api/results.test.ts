@@ -43,7 +43,7 @@ describeOnBothDatabases('the result', (database) => {
     await reachEndOfPartTwo(student);
     server.clock.advance(partTwo.durationSec * 1000);
     const stored = () => server.db.selectFrom('results').select('state').execute();
-    await expect.poll(stored, { timeout: 30_000 }).toEqual([{ state: 'ready' }]);
+    await expect.poll(stored).toEqual([{ state: 'ready' }]);
   });
 
   test('stays ready through repeats of the submit and of an answer', async () => {

@@ -28,7 +28,7 @@ test('SIGTERM lets the request in hand finish, and the server exits cleanly', as
   await once(request, 'continue');
 
   const exitCode = server.stop('SIGTERM');
-  await expect.poll(server.output, { timeout: 10_000 }).toContain('"msg":"stopping"');
+  await expect.poll(server.output).toContain('"msg":"stopping"');
   const [response] = await once(request.end(JSON.stringify(student)), 'response');
   expect(await json(response)).toMatchObject({ user: { id: student.id } });
   expect(await exitCode).toBe(0);
@@ -77,7 +77,7 @@ async function startNginx(upstreamPorts) {
   });
 
   const plain = () => fetch(`http://127.0.0.1:${httpPort}/app?a=1`, { redirect: 'manual' });
-  await expect.poll(async () => (await plain()).status, { timeout: 20_000 }).toBe(308);
+  await expect.poll(async () => (await plain()).status).toBe(308);
   const tls = { ca: readFileSync(certificate), servername: 'guide.example.com' };
   return {
     plain,

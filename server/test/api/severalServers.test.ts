@@ -111,7 +111,7 @@ describe.runIf(needs('PostgreSQL', postgresBin))(
           .where('id', '=', second.id)
           .execute();
         const stored = () => db.selectFrom('results').select('state').execute();
-        await expect.poll(stored, { timeout: 20_000 }).toHaveLength(1);
+        await expect.poll(stored).toHaveLength(1);
         expect(await scorePending({ db, now: Date.now }, servers[0].app.log)).toBe(false);
         expect(await stored()).toEqual([{ state: 'pending' }]);
       });
@@ -131,7 +131,7 @@ describe.runIf(needs('PostgreSQL', postgresBin))(
       await db.transaction().execute(async (trx) => {
         const [, attempt] = await lockAttempts(trx, 'studentId', [id]);
         reply = on[0].answer(second, question.id, question.options[0].key, Date.now());
-        await expect.poll(waitingForLocks(db), { timeout: 20_000 }).toBeGreaterThan(0);
+        await expect.poll(waitingForLocks(db)).toBeGreaterThan(0);
         await closeAttempts(trx, [attempt], Date.now() + 1);
         await trx.updateTable('results').set({ state: 'ready' }).execute();
       });

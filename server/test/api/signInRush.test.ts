@@ -37,7 +37,7 @@ test('500 students sign in from one address while one account there is throttled
   const release = await holdSignIns(server);
   const guesses = times(30, () => signIn({ ...target, password: 'a guess' }));
   const sessions = Promise.all(students.map(signIn));
-  await expect.poll(() => refusals.length, { timeout: 20_000 }).toBeGreaterThan(0);
+  await expect.poll(() => refusals.length).toBeGreaterThan(0);
   await release();
 
   expect(countStatuses(await guesses)).toEqual({ 401: MAX_GUESSES, 429: 20 });

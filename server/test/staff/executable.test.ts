@@ -15,7 +15,7 @@ import { runApart } from './sitting';
 /** Gives the server and the sign-ins that it printed. */
 async function start(env: Record<string, string>, ...args: string[]) {
   const server = await startProcess({ env, command: [...EXECUTABLE, ...args] });
-  await expect.poll(server.output, { timeout: 30_000 }).toContain(`running at ${server.url}`);
+  await expect.poll(server.output).toContain(`running at ${server.url}`);
   const printed = [...server.output().matchAll(/(\S+@example\.com) +(\S+)/g)];
   return { ...server, signIns: printed.map(([, email, password]) => ({ email, password })) };
 }

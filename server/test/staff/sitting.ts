@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 
 import { expect } from 'vitest';
 
+import { STUDENT_REQUESTS_PER_MINUTE } from '../../src/http/plumbing';
 import { partOne } from '../api/assessment';
 import { signedIn } from '../api/client';
 import { EXECUTABLE } from '../support/serverProcess';
@@ -32,14 +33,15 @@ export async function startSitting(server: TestServer, size = 4) {
     })
   );
   const answering = seats.map(async (seat) => {
-    for (; going; seat.saved += 1) {
+    // Beside a slow command they could reach the rate limit, of which Start has used one request.
+    for (; going && seat.saved < STUDENT_REQUESTS_PER_MINUTE - 1; seat.saved += 1) {
       const { id } = questions[seat.saved % questions.length];
       statuses.add(
         (await seat.student.answer(seat.attempt, id, '1', seat.from + seat.saved)).status
       );
     }
   });
-  await expect.poll(() => seats.every(({ saved }) => saved > 0), { timeout: 30_000 }).toBe(true);
+  await expect.poll(() => seats.every(({ saved }) => saved > 0)).toBe(true);
 
   return {
     /** How many answers of each student have been acknowledged. */

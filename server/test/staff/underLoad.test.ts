@@ -1,9 +1,8 @@
 import { execFile } from 'node:child_process';
-import { chmodSync, copyFileSync, readFileSync, readdirSync, statSync, watch } from 'node:fs';
+import { chmodSync, copyFileSync, readFileSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { openDatabase } from '../../src/database/open';
@@ -107,16 +106,17 @@ it("the manual's cron line backs up the server's database", async () => {
 
 describeOnBothDatabases('Ctrl-C during a backup', (database) => {
   it('leaves no file', async () => {
-    const { db, env } = await openTestDatabase(database);
+    const { env } = await openTestDatabase(database);
     const { folder } = openFolder();
-    // A backup of this takes long enough for the signal to arrive.
-    const filler =
-      database === 'sqlite' ? sql`hex(randomblob(20000000))` : sql`repeat('x', 40000000)`;
-    await db.updateTable('healthCheck').set({ filler }).execute();
+    // The command signals itself as its first file appears. A signal from here could come too late.
+    const interrupt = openFolder().write(
+      'interrupt.cjs',
+      `require('node:fs').watch(${JSON.stringify(folder)}, { persistent: false })
+        .once('change', () => process.kill(process.pid, 'SIGINT'));`
+    );
+    const NODE_OPTIONS = `--require ${JSON.stringify(interrupt)}`;
     const PATH = [postgresBin, process.env.PATH].filter(Boolean).join(':');
-    const backingUp = runApart({ ...env, PATH }, 'backup', folder);
-    const watcher = watch(folder).once('change', () => backingUp.child.kill('SIGINT'));
-    onTestFinished(() => watcher.close());
+    const backingUp = runApart({ ...env, PATH, NODE_OPTIONS }, 'backup', folder);
 
     await expect(backingUp).rejects.toMatchObject({
       code: 1,
