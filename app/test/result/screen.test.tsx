@@ -60,7 +60,7 @@ const findings = {
     advice: ['Talk to residents.', 'This has not been validated.'],
   },
   guides: names.map((specialty) => ({ specialty, courseNames: [], career: careerIn(specialty) })),
-  readyAt: '2027-01-06T09:00:00.000Z',
+  readyAt: new Date(2027, 0, 6, 12).toISOString(),
 };
 const SENTENCES = [
   /Your aim is to teach/,
