@@ -41,7 +41,11 @@ it.each(releases)('a phone that stored its data as in %s opens it whole', async 
 
   const { id, sitting, snapshots, choices } = sessions.current();
   expect(store.getState().account.user.email).toBe(expected.email);
-  expect(candidateOf(store.getState(), id)).toMatchObject(expected.standing);
+  expect(candidateOf(store.getState(), id)).toMatchObject({
+    rank: 12_000,
+    category: 'OBC',
+    pwd: true,
+  });
   const { items: searches } = await snapshots.read('savedSearches', savedSearchListSchema);
   expect(searches).toMatchObject([expected.search]);
   expect(choices.read().choices).toEqual(expected.choices ?? []);
