@@ -68,10 +68,16 @@ describeInBrowser('signing in', ({ site, newPhone }) => {
       headers: { 'retry-after': '1' },
       json: { code: 'busy', message: '' },
     };
-    await phone.page.route('/auth/login', (route) => route.fulfill(busy), { times: 2 });
+    // The server is busy twice, and beyond that until the notice has been looked at.
+    let refusals = 0;
+    let isSeen = false;
+    await phone.page.route('/auth/login', (route) =>
+      refusals++ < 2 || !isSeen ? route.fulfill(busy) : route.continue()
+    );
     await phone.submitSignIn(student);
     await phone.see('the app will keep trying');
     expect(await accessViolations(phone.page)).toEqual([]);
+    isSeen = true;
     await expect.poll(() => phone.tab('Profile').isVisible()).toBe(true);
   });
 
@@ -105,7 +111,7 @@ describeInBrowser('signing in', ({ site, newPhone }) => {
     await phone.see(/15 minutes.*code/);
     await phone.button('Forgot password').click();
     await phone.see('for a one-time code');
-    expect(phone.page.url()).toMatch(/\/app\/forgot-password$/);
+    await expect.poll(() => phone.page.url()).toMatch(/\/app\/forgot-password$/);
     await phone.field('One-time code').fill('WRONG');
     await phone.page.getByLabel('New password', { exact: true }).fill('a longer phrase');
     await phone.button('Set new password').click();
@@ -132,6 +138,9 @@ describeInBrowser('signing in', ({ site, newPhone }) => {
     await phone.button('Question palette').press('Enter');
     const focused = page.locator(':focus');
     await expect.poll(() => focused.getAttribute('role')).toBe('dialog');
+    // A sheet that is slow to rise is mounted again, and its buttons with it.
+    const top = async () => (await phone.button('Close').boundingBox())?.y;
+    await expect.poll(top).toBeLessThan(page.viewportSize()!.height / 2);
     await page.keyboard.press('Tab');
     await expect.poll(() => page.getByRole('dialog').locator(':focus').count()).toBe(1);
     await page.keyboard.press('Shift+Tab');

@@ -1,3 +1,4 @@
+import type { Locator } from 'playwright-core';
 import { expect, it } from 'vitest';
 
 import type { Attempt } from '@mcg/core';
@@ -18,6 +19,14 @@ async function answer(phone: Phone, ...indexes: number[]) {
     await option(phone, index).click();
     await phone.see(`Question ${position + 2} of`);
   }
+}
+
+/** Two taps on one spot, 150 ms apart by the page's clock, which must be paused. */
+async function doubleTap({ page }: Phone, control: Locator) {
+  await control.click();
+  await page.clock.runFor(150);
+  await page.mouse.down();
+  await page.mouse.up();
 }
 
 describeInBrowser('the timed assessment', ({ site, newPhone }) => {
@@ -159,6 +168,7 @@ describeInBrowser('the timed assessment', ({ site, newPhone }) => {
     const student = await signedIn(server);
     await student.submit(await student.start('P1'));
     const phone = await newPhone({ width: 360, height: 740 });
+    await phone.page.clock.install();
     await phone.signIn(student, 'assessment');
     await phone.context.route('**/start', async (route) => {
       await route.fetch();
@@ -170,6 +180,7 @@ describeInBrowser('the timed assessment', ({ site, newPhone }) => {
     server.clock.advance(3_600_000);
     await phone.page.reload();
     await phone.button('Start').click();
+    await phone.see('Question 1 of 71');
     await phone.page.getByRole('timer', { name: /^2[45]:\d\d left/ }).waitFor();
 
     const tabs = await phone.page.getByRole('tablist', { name: 'Sections' }).getByRole('tab').all();
@@ -178,8 +189,12 @@ describeInBrowser('the timed assessment', ({ site, newPhone }) => {
       const { x, width } = (await tab.boundingBox())!;
       expect(x >= 0 && x + width <= 360).toBe(true);
     }
-    await phone.button('Next').dblclick({ delay: 50 });
-    await option(phone, 0).dblclick({ delay: 50 });
+    // A running clock would let a stall part the two taps. It pauses only at a time still to come.
+    await phone.page.clock.pauseAt(Date.now() + 60_000);
+    await doubleTap(phone, phone.button('Next'));
+    await phone.page.clock.runFor(400);
+    await doubleTap(phone, option(phone, 0));
+    await phone.page.clock.resume();
     await phone.see('Question 3 of 71');
     // A key press stands for a screen reader's, which never moves on.
     await option(phone, 1).press('Enter');

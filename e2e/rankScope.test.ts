@@ -135,12 +135,20 @@ describeInBrowser('Rank Scope', ({ site, newPhone }) => {
     expect(await compared()).toBe(ofFour);
 
     await phone.page.setViewportSize({ width: 320, height: 480 });
-    await phone.page.getByRole('cell').last().scrollIntoViewIfNeeded();
+    const figure = phone.page.getByRole('cell').last();
     const lastName = phone.page.getByTestId('pinned-names').getByText('Invented College C2');
-    const figure = await phone.page.getByRole('cell').last().boundingBox();
-    await expect.poll(async () => Math.round((await lastName.boundingBox()).x - figure.x)).toBe(8);
-    expect((await lastName.boundingBox()).y).toBeGreaterThan(0);
-    expect((await lastName.boundingBox()).y).toBeLessThan(figure.y);
+    // The table takes its new size a moment after the window.
+    await expect
+      .poll(async () => {
+        await figure.scrollIntoViewIfNeeded();
+        const [name, cell] = [await lastName.boundingBox(), await figure.boundingBox()];
+        return {
+          indent: Math.round(name.x - cell.x),
+          isInView: name.y > 0,
+          isAbove: name.y < cell.y,
+        };
+      })
+      .toEqual({ indent: 8, isInView: true, isAbove: true });
   });
 
   it('shows only Near or only Within, also after a reload', async () => {
@@ -170,13 +178,17 @@ describeInBrowser('Rank Scope', ({ site, newPhone }) => {
   it('reaches an estimate from a cold start offline, and after a spoilt or cut-off refresh', async () => {
     const phone = await signedIn('rank-scope');
     await phone.field('Rank').waitFor();
-    async function expectOldData() {
+    async function restart() {
       await phone.open('rank-scope');
+      await phone.see('Data may be out of date');
+    }
+    async function expectOldData() {
       await estimate(phone, '1000');
       await phone.see('1 match · 1 within · 0 near');
       await phone.see('Data may be out of date');
     }
     await phone.goOffline();
+    await restart();
     await expectOldData();
     await phone.goOnline();
 
@@ -184,10 +196,15 @@ describeInBrowser('Rank Scope', ({ site, newPhone }) => {
     await phone.page.route('**/directory', (route) => route.fulfill({ json: directory }));
     const whole = JSON.stringify(cutoffs[0]);
     for (const body of [whole.slice(0, -20), whole.replace('"Open",5', '"Open",0')]) {
-      await phone.page.route('**/cutoffs?*', (route) =>
-        route.fulfill({ body, contentType: 'application/json' })
-      );
+      const spoil = (route) => route.fulfill({ body, contentType: 'application/json' });
+      await phone.page.route('**/cutoffs?*', spoil);
+      await restart();
+      // An estimate checks for new data too. That check must be over, or Retry would only join it.
+      const held = new Promise((hold) => phone.page.route('**/cutoffs?*', hold, { times: 1 }));
       await expectOldData();
+      const check = await held;
+      await spoil(check);
+      await (await check.request().response()).finished();
     }
     await phone.page.route('**/cutoffs?*', (route) => route.fulfill({ json: cutoffs[0] }));
     await phone.button('Retry').click();

@@ -117,6 +117,7 @@ describeInBrowser('the result', ({ site, newPhone }) => {
     expect(Number(count)).toBeGreaterThan(0);
     await link.click();
     await phone.see(new RegExp(` · ${count} within · `));
+    await phone.page.waitForURL(/rank-scope/);
     const address = Object.fromEntries(new URL(phone.page.url()).searchParams);
     expect(address).toMatchObject({ rank: '12000', category: 'SC' });
     const courses = await site().server.db.selectFrom('courses').selectAll().execute();

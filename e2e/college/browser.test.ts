@@ -11,9 +11,9 @@ describeInBrowser('the directory', ({ site, newPhone }) => {
     await site().load(writeContent(site().server.dataDir, collegeContent(96)));
   });
 
-  async function onTheList(options?: PhoneOptions) {
+  async function onTheList(options?: PhoneOptions, student = {}) {
     const phone = await newPhone(options);
-    await phone.signIn(await site().server.addStudent(), 'colleges');
+    await phone.signIn(await site().server.addStudent(student), 'colleges');
     await phone.see('100 colleges');
     return phone;
   }
@@ -84,7 +84,12 @@ describeInBrowser('the directory', ({ site, newPhone }) => {
   });
 
   it('opens a college for the first time offline, by a tap and by a link', async () => {
-    const phone = await onTheList();
+    // The assessment's calls at launch follow one another, and a late one would be counted below.
+    const phone = await onTheList({}, { entitlements: ['colleges', 'rankScope'] });
+    // The list shows before the closing ranks are stored, and Rank Scope's form after.
+    await phone.tab('Rank Scope').click();
+    await phone.field('Rank').waitFor();
+    await phone.tab('Colleges').click();
     await phone.goOffline();
     const asked: string[] = [];
     phone.page.on('request', (request) => asked.push(request.url()));
