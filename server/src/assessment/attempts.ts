@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 
 import type { Attempt, AttemptStatus } from '@mcg/core';
 
+import { groupBy } from '../database/rows';
+import type { Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
 import { type Services, toTimestamp } from '../http/services';
 import { closedAt } from './closing';
@@ -19,31 +21,45 @@ function stateOf(row: AttemptRow, now: number): Pick<Attempt, 'state' | 'submitt
     : { state: 'submitted', submittedAt: toTimestamp(closed), endsAt };
 }
 
-/** The student's attempts, Part 1 first. */
-export async function readAttempts({ db, now }: Services, studentId: string): Promise<Attempt[]> {
+export const toAttempt = (row: AttemptRow, answers: Tables['answers'][], now: number): Attempt => ({
+  id: row.id,
+  userId: row.studentId,
+  partId: row.partId,
+  questionSetId: row.questionSetId,
+  ...stateOf(row, now),
+  startedAt: toTimestamp(row.startedAt),
+  startKey: answers.length === 0 ? row.startKey : null,
+  timesReopened: row.timesReopened,
+  answeredCount: answers.length,
+  answers: answers.map((answer) => ({ ...answer, savedAt: toTimestamp(answer.savedAt) })),
+});
+
+/** The student's attempts, Part 1 first, or `only` the one with that id. */
+export async function readAttempts(
+  { db, now }: Services,
+  studentId: string,
+  only?: { id: string }
+): Promise<Attempt[]> {
   const time = now();
-  const attempts = db.selectFrom('attempts').where('studentId', '=', studentId);
+  const attempts = db.selectFrom('attempts').where((eb) => eb.and({ studentId, ...only }));
   const rows = await attempts.selectAll().orderBy('partId').execute();
-  const allAnswers = await db
+  const answers = await db
     .selectFrom('answers')
     .selectAll()
     .where('attemptId', 'in', attempts.select('id'))
     .execute();
-  return rows.map((row) => {
-    const answers = allAnswers.filter(({ attemptId }) => attemptId === row.id);
-    return {
-      id: row.id,
-      userId: row.studentId,
-      partId: row.partId,
-      questionSetId: row.questionSetId,
-      ...stateOf(row, time),
-      startedAt: toTimestamp(row.startedAt),
-      startKey: answers.length === 0 ? row.startKey : null,
-      timesReopened: row.timesReopened,
-      answeredCount: answers.length,
-      answers: answers.map((answer) => ({ ...answer, savedAt: toTimestamp(answer.savedAt) })),
-    };
-  });
+  const byAttempt = groupBy(answers, ({ attemptId }) => attemptId);
+  return rows.map((row) => toAttempt(row, byAttempt.get(row.id) ?? [], time));
+}
+
+export async function readAttempt(
+  services: Services,
+  studentId: string,
+  id: string
+): Promise<Attempt> {
+  const [attempt] = await readAttempts(services, studentId, { id });
+  if (!attempt) throw new Refusal('not_found');
+  return attempt;
 }
 
 export async function readStatus(

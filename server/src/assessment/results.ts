@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 
 import { type Findings, NO_FINDINGS, PART_IDS, type Result } from '@mcg/core';
 
-import type { Database, DatabaseTransaction } from '../database/tables';
+import { groupBy } from '../database/rows';
+import type { Database, DatabaseTransaction, Tables } from '../database/tables';
 import { type Services, toTimestamp } from '../http/services';
 import { closedAt } from './closing';
 import { type AttemptRow, attemptsForUpdate } from './locks';
@@ -11,7 +12,7 @@ import { loadQuestionSet } from './questionSets';
 import { scoreAssessment, withGuides } from './scoring';
 
 /** Few enough that requests never wait long behind the transaction. */
-const SCORE_AT_ONCE = 20;
+const SCORE_AT_ONCE = 100;
 
 const SCORER_FAULT: Findings = { ...NO_FINDINGS, failureReason: 'The server could not score it.' };
 
@@ -60,29 +61,44 @@ export function storedResult(findings: Findings, now: number) {
   return { state, findings: JSON.stringify(findings), readyAt: isReady ? now : null } as const;
 }
 
-async function scoreStudent(
+/** Takes one locked attempt of each student, and stores their results with one statement. */
+async function scoreStudents(
   trx: DatabaseTransaction,
-  { studentId, questionSetId }: AttemptRow,
-  now: number,
+  attempts: AttemptRow[],
+  now: () => number,
   log: FastifyBaseLogger
 ) {
-  const { set } = await loadQuestionSet(trx, questionSetId);
+  const studentIds = attempts.map(({ studentId }) => studentId);
   const answers = await trx
     .selectFrom('answers')
     .innerJoin('attempts', 'attempts.id', 'answers.attemptId')
-    .select(['questionId', 'optionKey'])
-    .where('studentId', '=', studentId)
+    .select(['studentId', 'questionId', 'optionKey'])
+    .where('studentId', 'in', studentIds)
     .execute();
-  let findings = SCORER_FAULT;
-  try {
-    findings = scoreAssessment(set, new Map(answers.map((row) => [row.questionId, row.optionKey])));
-  } catch (error) {
-    log.error({ err: error, studentId }, 'scoring failed');
+  const byStudent = groupBy(answers, ({ studentId }) => studentId);
+
+  const results: Tables['results'][] = [];
+  for (const { studentId, questionSetId } of attempts) {
+    const { set } = await loadQuestionSet(trx, questionSetId);
+    const picks = new Map(byStudent.get(studentId)?.map((row) => [row.questionId, row.optionKey]));
+    let findings = SCORER_FAULT;
+    try {
+      findings = scoreAssessment(set, picks);
+    } catch (error) {
+      log.error({ err: error, studentId }, 'scoring failed');
+    }
+    results.push({ studentId, ...storedResult(findings, now()) });
   }
   await trx
-    .updateTable('results')
-    .set(storedResult(findings, now))
-    .where('studentId', '=', studentId)
+    .insertInto('results')
+    .values(results)
+    .onConflict((conflict) =>
+      conflict.column('studentId').doUpdateSet({
+        state: sql`excluded.state`,
+        findings: sql`excluded.findings`,
+        readyAt: sql`excluded."readyAt"`,
+      })
+    )
     .execute();
 }
 
@@ -106,13 +122,10 @@ export async function scorePending(
       .where('studentId', 'in', studentIds)
       .execute();
     const stillDue = await resultsToScore(trx).where('studentId', 'in', studentIds).execute();
-    let scored = false;
-    for (const { studentId } of stillDue) {
-      const [first, second] = locked.filter((attempt) => attempt.studentId === studentId);
-      if (!first || !second) continue;
-      await scoreStudent(trx, second, now(), log);
-      scored = true;
-    }
-    return scored;
+    const byStudent = groupBy(locked, ({ studentId }) => studentId);
+    // Only a student who has both attempts here has a second one.
+    const attempts = stillDue.flatMap(({ studentId }) => byStudent.get(studentId)?.[1] ?? []);
+    if (attempts.length > 0) await scoreStudents(trx, attempts, now, log);
+    return attempts.length > 0;
   });
 }

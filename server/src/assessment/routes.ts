@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { z } from 'zod';
 
 import {
@@ -17,12 +19,13 @@ import {
 
 import { studentIdOf } from '../auth/access';
 import { batchedWrites } from '../database/batch';
+import { onOneConnection } from '../database/postgres';
 import { type PreparedReply, prepareReply, sendPrepared } from '../http/preparedReply';
 import { Refusal } from '../http/refusal';
 import { repeat } from '../http/repeat';
 import { type Routes, toTimestamp } from '../http/services';
 import { saveAnswers } from './answers';
-import { readAttempts, readStatus } from './attempts';
+import { readAttempt, readAttempts, readStatus } from './attempts';
 import { closeOverdue, submitAttempt } from './closing';
 import { loadQuestionSet, questionSetIdFor } from './questionSets';
 import { readResult, scorePending } from './results';
@@ -39,21 +42,22 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
   const serverTime = () => toTimestamp(now());
   // A write waits for the disk, so answers or Starts that arrive together share one commit.
   const saveAnswer = batchedWrites(db, saveAnswers);
-  const startPart = batchedWrites(db, (trx, requests: StartRequest[]) =>
+  const startPart = batchedWrites<StartRequest, Attempt>(db, (trx, requests) =>
     startParts(trx, requests, now)
   );
   const preparedSets = new Map<string, PreparedReply>();
 
-  const closeAndScoreSoon = repeat(app, { name: 'closing and scoring', everyMs: 500 }, async () => {
-    if (await closeOverdue(services)) return true;
-    return !isScoringHeld() && scorePending(services, app.log);
-  });
-
-  async function attemptReply(studentId: string, wanted: (attempt: Attempt) => boolean) {
-    const attempt = (await readAttempts(services, studentId)).find(wanted);
-    if (!attempt) throw new Refusal('not_found');
-    return { attempt, serverTime: serverTime() };
-  }
+  // A class that asks for its results must not keep the scoring of them from the database.
+  const closeAndScoreSoon = repeat(app, { name: 'closing and scoring', everyMs: 500 }, (stopping) =>
+    onOneConnection(db, async (connection) => {
+      const own = { db: connection, now };
+      const scoreSome = async () => !isScoringHeld() && scorePending(own, app.log);
+      while (!stopping.aborted && ((await closeOverdue(own)) || (await scoreSome()))) {
+        // SQLite answers without yielding, and requests must get their turn.
+        await nextTurn();
+      }
+    })
+  );
 
   app.get('/assessment/parts', {
     config,
@@ -80,8 +84,8 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
     handler: async (request) => {
       const studentId = studentIdOf(request);
       const { partId } = request.params;
-      await startPart({ studentId, partId, startTry: request.body?.startTry });
-      return attemptReply(studentId, (attempt) => attempt.partId === partId);
+      const attempt = await startPart({ studentId, partId, startTry: request.body?.startTry });
+      return { attempt, serverTime: serverTime() };
     },
   });
 
@@ -140,7 +144,8 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
       const studentId = studentIdOf(request);
       await submitAttempt(services, studentId, request.params.id, request.body?.timesReopened);
       closeAndScoreSoon();
-      return attemptReply(studentId, ({ id }) => id === request.params.id);
+      const attempt = await readAttempt(services, studentId, request.params.id);
+      return { attempt, serverTime: serverTime() };
     },
   });
 

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { PartId, StartTry } from '@mcg/core';
+import type { Insertable } from 'kysely';
 
-import type { DatabaseTransaction } from '../database/tables';
+import type { Attempt, PartId, StartTry } from '@mcg/core';
+
+import { groupBy } from '../database/rows';
+import type { DatabaseTransaction, Tables } from '../database/tables';
 import { Refusal } from '../http/refusal';
+import { readAttempt, toAttempt } from './attempts';
 import { closedAt } from './closing';
 import { type AttemptRow, lockAttempts } from './locks';
 import { loadPart, newestQuestionSetId } from './questionSets';
@@ -33,49 +37,71 @@ export interface StartRequest {
   startTry?: StartTry | undefined;
 }
 
-/** Starts the part's timer. A part that has begun keeps its timer, unless nobody has seen it. */
-async function startPart(
-  trx: DatabaseTransaction,
-  { studentId, partId, startTry }: StartRequest,
-  now: () => number
-): Promise<Refusal | null> {
-  const own = await lockAttempts(trx, 'studentId', [studentId]);
-  const [first] = own;
-  const begun = own.find((attempt) => attempt.partId === partId);
-  if (begun && !(await startsAfresh(trx, begun, startTry))) return null;
+const mayStart = (partId: PartId, partOne: AttemptRow | undefined, now: number) =>
+  partId === 'P1' || (partOne !== undefined && closedAt(partOne, now) !== null);
 
-  const startedAt = now();
-  const firstIsClosed = first && closedAt(first, startedAt) !== null;
-  if (partId === 'P2' && !firstIsClosed) return new Refusal('part_locked');
-  const questionSetId = first?.questionSetId ?? (await newestQuestionSetId(trx));
+async function timerFor(
+  trx: DatabaseTransaction,
+  { partId, startTry }: StartRequest,
+  questionSetId: string,
+  startedAt: number
+) {
   const { durationSec } = await loadPart(trx, questionSetId, partId);
-  const timer = {
-    startedAt,
-    endsAt: startedAt + durationSec * 1000,
-    startKey: startTry?.key,
-    startTry: startTry?.number,
-  };
-  if (begun) await openAgain(trx, begun, timer);
-  else {
-    await trx
-      .insertInto('attempts')
-      .values({ id: randomUUID(), studentId, partId, questionSetId, ...timer })
-      .onConflict((conflict) => conflict.columns(['studentId', 'partId']).doNothing())
-      .execute();
-  }
-  return null;
+  const endsAt = startedAt + durationSec * 1000;
+  return { startedAt, endsAt, startKey: startTry?.key ?? null, startTry: startTry?.number ?? 0 };
 }
 
-/** Starts many students' parts, and gives each request its refusal or null. */
+/** Makes the attempts that may begin and do not exist yet. Gives each request its new row, if any. */
+async function addAttempts(trx: DatabaseTransaction, requests: StartRequest[], now: () => number) {
+  // All at once, since locking student by student could deadlock with a batch of answers.
+  const studentIds = requests.map(({ studentId }) => studentId);
+  const locked = await lockAttempts(trx, 'studentId', studentIds);
+  const byStudent = groupBy(locked, ({ studentId }) => studentId);
+
+  const wanted = new Map<StartRequest, Insertable<Tables['attempts']>>();
+  let newestSetId: string | undefined;
+  for (const request of requests) {
+    const { studentId, partId } = request;
+    const [partOne] = byStudent.get(studentId) ?? [];
+    if (!mayStart(partId, partOne, now())) continue;
+    const questionSetId =
+      partOne?.questionSetId ?? (newestSetId ??= await newestQuestionSetId(trx));
+    const timer = await timerFor(trx, request, questionSetId, now());
+    wanted.set(request, { id: randomUUID(), studentId, partId, questionSetId, ...timer });
+  }
+  if (wanted.size === 0) return [];
+  const added = await trx
+    .insertInto('attempts')
+    .values([...wanted.values()])
+    .onConflict((conflict) => conflict.columns(['studentId', 'partId']).doNothing())
+    .returningAll()
+    .execute();
+  return requests.map((request) => added.find(({ id }) => id === wanted.get(request)?.id));
+}
+
+/** For a request that made no attempt. A part keeps its timer, unless nobody has seen it. */
+async function startAgain(trx: DatabaseTransaction, request: StartRequest, now: () => number) {
+  const own = await lockAttempts(trx, 'studentId', [request.studentId]);
+  const begun = own.find(({ partId }) => partId === request.partId);
+  if (!begun) return new Refusal('part_locked');
+  if (await startsAfresh(trx, begun, request.startTry)) {
+    if (!mayStart(begun.partId, own[0], now())) return new Refusal('part_locked');
+    await openAgain(trx, begun, await timerFor(trx, request, begun.questionSetId, now()));
+  }
+  return readAttempt({ db: trx, now }, begun.studentId, begun.id);
+}
+
+/** Starts many students' parts, and gives each request its attempt or its refusal. */
 export async function startParts(
   trx: DatabaseTransaction,
   requests: StartRequest[],
   now: () => number
-): Promise<(Refusal | null)[]> {
-  // All at once, since locking student by student could deadlock with a batch of answers.
-  const studentIds = requests.map(({ studentId }) => studentId);
-  await lockAttempts(trx, 'studentId', studentIds);
-  const refusals: (Refusal | null)[] = [];
-  for (const request of requests) refusals.push(await startPart(trx, request, now));
-  return refusals;
+): Promise<(Attempt | Refusal)[]> {
+  const added = await addAttempts(trx, requests, now);
+  const outcomes: (Attempt | Refusal)[] = [];
+  for (const [index, request] of requests.entries()) {
+    const row = added[index];
+    outcomes.push(row ? toAttempt(row, [], now()) : await startAgain(trx, request, now));
+  }
+  return outcomes;
 }

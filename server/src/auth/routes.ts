@@ -11,7 +11,7 @@ export const authRoutes: Routes = (app, services, done) => {
   const { db, now } = services;
   const inTurn = createPasswordQueue(app.server);
   repeat(app, { name: 'deleting expired tokens', everyMs: 3_600_000 }, () =>
-    deleteExpired(services).then(() => false)
+    deleteExpired(services)
   );
 
   app.post('/auth/login', {

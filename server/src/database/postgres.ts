@@ -68,6 +68,13 @@ export function postgresDialect(connectionString: string, { timeLimits = false }
 export const isPostgres = (db: Database): boolean =>
   db.getExecutor().adapter instanceof PostgresAdapter;
 
+/**
+ * `work` waits in the pool's queue once, and not for each query, so a crowd of requests cannot starve
+ * it. SQLite's only connection stays shared.
+ */
+export const onOneConnection = (db: Database, work: (db: Database) => Promise<void>) =>
+  isPostgres(db) ? db.connection().execute(work) : work(db);
+
 /** For the rest of the transaction. SQLite has no row locks to wait for. */
 export async function limitLockWait(trx: DatabaseTransaction, ms: number): Promise<void> {
   if (isPostgres(trx)) await sql`set local lock_timeout = ${sql.lit(ms)}`.execute(trx);

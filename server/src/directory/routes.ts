@@ -66,7 +66,6 @@ export const directoryRoutes: Routes = (app, { db }, done) => {
     for (const { year } of (await readVersions(db)).years) {
       await download(cutoffsOf(db, { year, format: 'packed' }));
     }
-    return false;
   });
 
   for (const list of LISTS) {

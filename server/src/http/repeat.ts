@@ -3,13 +3,14 @@ import type { FastifyInstance } from 'fastify';
 /**
  * Runs background work while the server is up: at the start, at each interval, and whenever the
  * returned function is called. Runs never overlap, and a failed one is left to the next interval.
- * `work` returns true when it has more to do.
+ * Long work ends early once `stopping` is aborted.
  */
 export function repeat(
   app: FastifyInstance,
   { name, everyMs }: { name: string; everyMs: number },
-  work: () => Promise<boolean>
+  work: (stopping: AbortSignal) => Promise<void>
 ): () => void {
+  const stop = new AbortController();
   let timer: NodeJS.Timeout | undefined;
   let running: Promise<void> | undefined;
   let wanted = false;
@@ -18,7 +19,7 @@ export function repeat(
     while (wanted && timer) {
       wanted = false;
       try {
-        if (await work()) wanted = true;
+        await work(stop.signal);
       } catch (error) {
         app.log.error({ err: error }, `${name} failed`);
       }
@@ -41,6 +42,7 @@ export function repeat(
   app.addHook('onClose', async () => {
     clearInterval(timer);
     timer = undefined;
+    stop.abort();
     await running;
   });
   return wake;
