@@ -31,14 +31,20 @@ const seat = (collegeId, quota = 'All India') => ({
   courseName: 'MD Paediatrics',
 });
 
+/** The choice store answers a few promises after the tap, so `act` has to wait for it. */
+async function addRow(collegeId) {
+  const name = new RegExp(`^Add to my choices: Invented College ${collegeId}`);
+  const add = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(add));
+}
+
 it('builds and orders a list offline, keeps it through a restart, and sends it later', async () => {
   const { server, account, device } = await signedInPhone({ content: ranks(THREE) });
   const app = launch(device, 'rank-scope');
   await type('Rank', '1000');
   server.failure = () => 'offline';
   await tap('Estimate');
-  const add = await screen.findByRole('button', { name: /^Add to my choices: Invented College B/ });
-  await act(async () => fireEvent.press(add));
+  await addRow('B');
   await see('Added as no. 1');
   await act(async () => fireEvent.press(screen.getByText('Add all')));
   await see('Added as no. 2 to 3');
@@ -111,7 +117,7 @@ it('adds a seat that is out of reach from its sheet, but none past the limit', a
   app.unmount();
 
   launch(device, 'rank-scope/results?rank=2500');
-  await tap(/^Add to my choices: Invented College C/);
+  await addRow('C');
   await see('That would make 2,001 choices, and a list holds up to 2,000. Nothing was added.');
   await waitFor(() => expect(account.choices.all()).toHaveLength(MAX_CHOICES));
 });

@@ -224,13 +224,16 @@ describe('the PDF', () => {
       (options) => new Promise((resolve) => (finishLate = () => resolve(printToCache(options))))
     );
     await openReadyResult();
+    const button = screen.getByRole('button', { name: SHARE });
+    // Testing Library takes a spied `setTimeout` for fake timers, so nothing waits while it is one.
     const timers = jest.spyOn(globalThis, 'setTimeout');
-    await tap(SHARE);
-    await waitFor(() => expect(screen.getByRole('button', { name: SHARE })).toBeBusy());
+    await act(async () => fireEvent.press(button));
     const limit = timers.mock.calls.findIndex(([, delay]) => delay === 20_000);
+    const [timeOut] = timers.mock.calls[limit];
     clearTimeout(timers.mock.results[limit].value);
-    timers.mock.calls[limit][0]();
     timers.mockRestore();
+    await waitFor(() => expect(screen.getByRole('button', { name: SHARE })).toBeBusy());
+    timeOut();
     expect(await screen.findByText(PDF_FAILED)).toBeVisible();
 
     await act(async () => finishLate());
