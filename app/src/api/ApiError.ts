@@ -13,17 +13,21 @@ export const isRefusalCode = (code: string): code is RefusalCode => code in REFU
 
 /** A failed call. Its message is fit to show to the student. */
 export class ApiError extends Error {
-  readonly code: FailureCode;
-  /** How long a busy server asks the app to wait. */
-  readonly retryAfterMs: number | undefined;
-
-  constructor(code: FailureCode, message?: string, retryAfterMs?: number) {
+  constructor(
+    readonly code: FailureCode,
+    message?: string,
+    /** How long a busy server asks the app to wait. */
+    readonly retryAfterMs?: number
+  ) {
     super(message ?? (isRefusalCode(code) ? REFUSALS[code].message : TRANSPORT_FAILURES[code]));
     this.name = 'ApiError';
-    this.code = code;
-    this.retryAfterMs = retryAfterMs;
   }
 }
 
 export const failedWith = (error: unknown, ...codes: FailureCode[]): error is ApiError =>
   error instanceof ApiError && codes.includes(error.code);
+
+export function nullIfNotFound(error: unknown): null {
+  if (failedWith(error, 'not_found')) return null;
+  throw error;
+}

@@ -18,7 +18,7 @@ import {
 } from '@mcg/core';
 
 import type { Api, ServerTimeListener, StudentApi } from './Api';
-import { ApiError, failedWith } from './ApiError';
+import { ApiError, nullIfNotFound } from './ApiError';
 import { readBody, send } from './transport';
 
 const segment = encodeURIComponent;
@@ -88,18 +88,11 @@ function createStudentApi({ raw, read, command }: ReturnType<typeof createCaller
         data: { optionKey, savedAt },
       });
     },
-    submitAttempt: async (attemptId, timesReopened) =>
-      (
-        await read(
-          attemptReplySchema,
-          post(`/attempts/${segment(attemptId)}/submit`, { timesReopened })
-        )
-      ).attempt,
-    result: () =>
-      read(resultSchema, { url: '/result' }).catch((error: unknown) => {
-        if (failedWith(error, 'not_found')) return null;
-        throw error;
-      }),
+    async submitAttempt(attemptId, timesReopened) {
+      const request = post(`/attempts/${segment(attemptId)}/submit`, { timesReopened });
+      return (await read(attemptReplySchema, request)).attempt;
+    },
+    result: () => read(resultSchema, { url: '/result' }).catch(nullIfNotFound),
   };
 }
 

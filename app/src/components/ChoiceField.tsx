@@ -1,18 +1,18 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { Box } from './Box';
 import { ChipChoice } from './Chip';
 import { Text } from './Text';
 
 /** The control carries its own accessible name, so this label is for the eye alone. */
 export function LabelledField({ label, children }: { label: string; children: ReactNode }) {
   return (
-    <View style={styles.field}>
+    <Box gap={4}>
       <Text size="small" weight="medium" aria-hidden>
         {label}
       </Text>
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -23,5 +23,3 @@ export function ChoiceField<Value>(props: ComponentProps<typeof ChipChoice<Value
     </LabelledField>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: 4 } });

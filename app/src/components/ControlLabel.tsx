@@ -1,19 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Text } from './Text';
+import { Box } from './Box';
+import { Hint, Text } from './Text';
 
 /** The words of a row that ends in a tick or a switch. */
 export function ControlLabel({ label, detail }: { label: string; detail?: string }) {
   return (
-    <View style={styles.words}>
+    <Box fill>
       <Text>{label}</Text>
-      {detail && (
-        <Text size="small" color="quiet">
-          {detail}
-        </Text>
-      )}
-    </View>
+      {detail && <Hint>{detail}</Hint>}
+    </Box>
   );
 }
-
-const styles = StyleSheet.create({ words: { flex: 1 } });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
+import { Box } from './Box';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Heading, Text } from './Text';
@@ -20,16 +20,10 @@ interface DialogProps {
 /** A question to the student. It is open while it is rendered. */
 export function Dialog(props: DialogProps) {
   const { title, message, children, confirm, cancelLabel = 'Cancel', onCancel } = props;
-  const { colors } = useAppearance();
   return (
     <Overlay label={title} onClose={onCancel} closesOnScrim={false}>
       <KeyboardAvoidingView behavior="padding" style={styles.center}>
-        <View
-          style={[
-            styles.dialog,
-            { backgroundColor: colors.background, borderColor: colors.border },
-          ]}
-        >
+        <Box ground="background" edge="border" style={styles.dialog}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Heading>{title}</Heading>
             {message && <Text>{message}</Text>}
@@ -39,7 +33,7 @@ export function Dialog(props: DialogProps) {
               <Button label={cancelLabel} variant="plain" onPress={onCancel} />
             </View>
           </ScrollView>
-        </View>
+        </Box>
       </KeyboardAvoidingView>
     </Overlay>
   );

@@ -10,11 +10,7 @@ export function DirectoryBanners() {
   return (
     <>
       {unchecked && data.complete && (
-        <Notice
-          tone="caution"
-          text="Data may be out of date"
-          action={{ label: 'Retry', onPress: () => void refresh() }}
-        />
+        <Notice tone="caution" text="Data may be out of date" onRetry={refresh} />
       )}
       {data.sample && <Notice tone="caution" text="Sample data: these colleges are invented" />}
     </>

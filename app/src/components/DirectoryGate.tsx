@@ -7,7 +7,7 @@ import { useDirectory, useDirectorySync, useDownloadProgress } from '~/data/dire
 import { Card } from './Card';
 import { LiveText } from './LiveText';
 import { ProgressBar } from './ProgressBar';
-import { Heading, Text } from './Text';
+import { Heading, Hint } from './Text';
 import { ErrorState, Skeleton } from './states';
 
 function FirstDownload() {
@@ -24,9 +24,9 @@ function FirstDownload() {
           <LiveText>
             {progress ? `Closing ranks of ${progress.year}` : 'Colleges and courses'}
           </LiveText>
-          <Text size="small" color="quiet">
+          <Hint>
             This happens once. Afterwards, colleges and estimates work without a connection.
-          </Text>
+          </Hint>
         </Card>
       )}
     </ScrollView>

@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -14,11 +12,9 @@ export function Fact({ icon, text, size }: FactProps) {
   return (
     <Row>
       <Icon name={icon} size={18} color="quiet" />
-      <Text size={size} style={styles.text}>
+      <Text size={size} flex="fill">
         {text}
       </Text>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ text: { flex: 1 } });

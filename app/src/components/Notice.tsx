@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useAppearance } from '~/styles/appearance';
 import { type Tone, metrics } from '~/styles/theme';
 
 import { AlertText } from './AlertText';
+import { Box } from './Box';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -21,19 +22,21 @@ interface NoticeProps {
   /** `accent` is a failure, which screen readers announce. */
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** Gives it the action Retry. */
+  onRetry?: () => unknown;
 }
 
-export function Notice({ text, tone = 'info', action }: NoticeProps) {
-  const { colors } = useAppearance();
+export function Notice({ text, tone = 'info', onRetry, ...props }: NoticeProps) {
+  const action = onRetry ? { label: 'Retry', onPress: () => void onRetry() } : props.action;
   const Message = tone === 'accent' ? AlertText : Text;
   return (
-    <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <View style={styles.message}>
+    <Box ground={`${tone}Tint`} style={styles.notice}>
+      <Row style={styles.message}>
         <Icon name={ICONS[tone]} size={16} color={tone} />
-        <Message size="small" color={tone} style={styles.text}>
+        <Message size="small" color={tone} flex="fill">
           {text}
         </Message>
-      </View>
+      </Row>
       {action && (
         <Tappable onPress={action.onPress} style={styles.action}>
           <Text size="small" weight="bold" color={tone}>
@@ -41,7 +44,7 @@ export function Notice({ text, tone = 'info', action }: NoticeProps) {
           </Text>
         </Tappable>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -54,14 +57,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: metrics.cardRadius,
   },
-  message: {
-    flexGrow: 1,
-    flexBasis: 180,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: metrics.gap,
-    paddingVertical: metrics.gap,
-  },
-  text: { flex: 1 },
+  message: { flexGrow: 1, flexBasis: 180, paddingVertical: metrics.gap },
   action: { justifyContent: 'center', alignItems: 'center', maxWidth: '100%' },
 });

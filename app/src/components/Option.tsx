@@ -1,54 +1,40 @@
-import {
-  type GestureResponderEvent,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { type GestureResponderEvent, StyleSheet, type ViewProps } from 'react-native';
 
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
+import { Box } from './Box';
 import { ControlLabel } from './ControlLabel';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { TappableRow } from './Row';
 
-interface OptionProps {
+interface OptionProps extends Pick<ViewProps, 'style'> {
   role: 'radio' | 'checkbox';
   label: string;
   detail?: string;
   checked: boolean;
-  disabled?: boolean;
   onPress: (press: GestureResponderEvent) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Tick({ role, checked }: Pick<OptionProps, 'role' | 'checked'>) {
-  const { colors } = useAppearance();
   return (
-    <View
-      style={[
-        styles.tick,
-        {
-          borderRadius: role === 'radio' ? metrics.pillRadius : metrics.tagRadius,
-          borderColor: checked ? colors.primary : colors.outline,
-          backgroundColor: checked ? colors.primary : undefined,
-        },
-      ]}
+    <Box
+      ground={checked ? 'primary' : undefined}
+      edge={checked ? 'primary' : 'outline'}
+      style={[styles.tick, role === 'radio' && styles.round]}
     >
       {checked && <Icon name="check" size={14} color="onPrimary" />}
-    </View>
+    </Box>
   );
 }
 
 /** One choice among several. The chosen one has a primary border and a check mark. */
-export function Option({ role, label, detail, checked, disabled, onPress, style }: OptionProps) {
+export function Option({ role, label, detail, checked, onPress, style }: OptionProps) {
   const { colors } = useAppearance();
   return (
-    <Tappable
+    <TappableRow
       role={role}
       aria-checked={checked}
-      disabled={disabled}
       onPress={onPress}
       style={[
         styles.option,
@@ -58,16 +44,13 @@ export function Option({ role, label, detail, checked, disabled, onPress, style 
     >
       <ControlLabel label={label} detail={detail} />
       <Tick role={role} checked={checked} />
-    </Tappable>
+    </TappableRow>
   );
 }
 
 const styles = StyleSheet.create({
   option: {
     minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: metrics.gap,
     paddingHorizontal: 12,
     paddingVertical: metrics.gap,
     borderWidth: metrics.border,
@@ -79,5 +62,7 @@ const styles = StyleSheet.create({
     borderWidth: metrics.border,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: metrics.tagRadius,
   },
+  round: { borderRadius: metrics.pillRadius },
 });

@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
-import { metrics } from '~/styles/theme';
-
+import { Box } from './Box';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
+import { TappableRow } from './Row';
 import { Text } from './Text';
 
 interface PickerRowProps {
@@ -16,19 +13,14 @@ interface PickerRowProps {
 
 export function PickerRow({ label, value, placeholder, onPress }: PickerRowProps) {
   return (
-    <Tappable onPress={onPress} style={styles.row}>
-      <View style={styles.words}>
+    <TappableRow onPress={onPress}>
+      <Box fill>
         <Text>{label}</Text>
         <Text size="small" weight={value ? 'medium' : 'regular'} color={value ? 'accent' : 'quiet'}>
           {value || placeholder}
         </Text>
-      </View>
+      </Box>
       <Icon name="chevron-right" color="quiet" />
-    </Tappable>
+    </TappableRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: metrics.gap },
-  words: { flex: 1 },
-});

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
+
+import { Box } from './Box';
 
 interface ProgressBarProps {
   label: string;
@@ -10,19 +11,19 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, value, total }: ProgressBarProps) {
-  const { colors } = useAppearance();
   return (
-    <View
+    <Box
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={value}
-      style={[styles.track, { backgroundColor: colors.border }]}
+      ground="border"
+      style={styles.track}
     >
-      <View style={{ flex: value, backgroundColor: colors.primary }} />
+      <Box ground="primary" style={{ flex: value }} />
       <View style={{ flex: total - value }} />
-    </View>
+    </Box>
   );
 }
 

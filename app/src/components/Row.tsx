@@ -1,13 +1,32 @@
+import type { ComponentProps } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { metrics } from '~/styles/theme';
 
-/** Children side by side. With `wrap`, those that do not fit go on the next line. */
-export function Row({ wrap = false, style, ...props }: ViewProps & { wrap?: boolean }) {
-  return <View {...props} style={[styles.row, wrap && styles.wrap, style]} />;
+import { Tappable } from './Tappable';
+
+interface RowProps extends ViewProps {
+  /** Children that do not fit go on the next line. */
+  wrap?: boolean;
+  /** Pushes the children apart, to both ends. */
+  spread?: boolean;
+  gap?: number;
+  /** Between wrapped lines, where it differs from `gap`. */
+  rowGap?: number;
 }
+
+/** Children side by side. */
+export function Row({ wrap, spread, gap, rowGap = gap, style, ...props }: RowProps) {
+  const layout = [styles.row, wrap && styles.wrap, spread && styles.spread];
+  return <View {...props} style={[layout, { columnGap: gap, rowGap }, style]} />;
+}
+
+export const TappableRow = ({ style, ...props }: ComponentProps<typeof Tappable>) => (
+  <Tappable {...props} style={[styles.row, style]} />
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: metrics.gap },
   wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
 });

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
+import { Box } from './Box';
 import { ControlLabel } from './ControlLabel';
-import { Tappable } from './Tappable';
+import { TappableRow } from './Row';
 
 interface SwitchRowProps {
   label: string;
@@ -15,31 +15,22 @@ interface SwitchRowProps {
 
 /** The whole row is the switch, since the platform's own is smaller than a thumb. */
 export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps) {
-  const { colors } = useAppearance();
   return (
-    <Tappable
+    <TappableRow
       role="switch"
       aria-label={label}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={styles.row}
     >
       <ControlLabel label={label} detail={detail} />
-      <View
-        style={[
-          styles.track,
-          value && styles.on,
-          { backgroundColor: value ? colors.primary : colors.outline },
-        ]}
-      >
-        <View style={[styles.thumb, { backgroundColor: colors.onPrimary }]} />
-      </View>
-    </Tappable>
+      <Box ground={value ? 'primary' : 'outline'} style={[styles.track, value && styles.on]}>
+        <Box ground="onPrimary" style={styles.thumb} />
+      </Box>
+    </TappableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: metrics.gap },
   track: { width: 48, padding: 3, borderRadius: metrics.pillRadius },
   on: { alignItems: 'flex-end' },
   thumb: { width: 22, height: 22, borderRadius: metrics.pillRadius },

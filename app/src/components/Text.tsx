@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { useAppearance } from '~/styles/appearance';
 import { type Tone, fonts, textSizes } from '~/styles/theme';
@@ -8,13 +8,15 @@ interface TextProps extends NativeTextProps {
   weight?: keyof typeof fonts;
   color?: Tone | 'text' | 'onPrimary';
   centered?: boolean;
+  /** In a row: takes the room that is left, does so or moves to the next line, or only gives way. */
+  flex?: 'fill' | 'grow' | 'shrink';
   /** Caps the student's text size, for a label that has no room to grow. */
   maxScale?: number;
 }
 
 export function Text(props: TextProps) {
   const { size = 'body', weight = 'regular', color = 'text', ...rest } = props;
-  const { centered, maxScale = Infinity, style, ...native } = rest;
+  const { centered, flex, maxScale = Infinity, style, ...native } = rest;
   const { colors, fontScale } = useAppearance();
   const fontSize = textSizes[size] * Math.min(fontScale, maxScale);
   return (
@@ -31,6 +33,7 @@ export function Text(props: TextProps) {
           color: colors[color],
           textAlign: centered ? 'center' : undefined,
         },
+        flex && styles[flex],
         style,
       ]}
     />
@@ -41,3 +44,15 @@ export function Text(props: TextProps) {
 export const Heading = (props: TextProps) => (
   <Text role="heading" aria-level={2} size="large" weight="bold" {...props} />
 );
+
+/** A quieter line that explains what stands beside it. */
+export const Hint = (props: TextProps) => <Text size="small" color="quiet" {...props} />;
+
+/** Small print. */
+export const Caption = (props: TextProps) => <Text size="tiny" color="quiet" {...props} />;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1, maxWidth: '100%' },
+  shrink: { flexShrink: 1 },
+});

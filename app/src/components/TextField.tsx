@@ -1,12 +1,14 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useAppearance } from '~/styles/appearance';
 import { fonts, metrics, textSizes } from '~/styles/theme';
 
 import { AlertText } from './AlertText';
+import { Box } from './Box';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
+import { Row } from './Row';
 import { Text } from './Text';
 
 interface InputProps extends Omit<TextInputProps, 'style'> {
@@ -23,13 +25,9 @@ function InputBox(props: InputProps & { leading?: ReactNode; trailing?: ReactNod
   const { colors, fontScale } = useAppearance();
   const [focused, setFocused] = useState(false);
   const restingBorder = focused ? colors.text : colors.border;
+  const borderColor = error ? colors.accent : restingBorder;
   return (
-    <View
-      style={[
-        styles.box,
-        { backgroundColor: colors.card, borderColor: error ? colors.accent : restingBorder },
-      ]}
-    >
+    <Row style={[styles.box, { backgroundColor: colors.card, borderColor }]}>
       {leading}
       <TextInput
         {...input}
@@ -47,31 +45,23 @@ function InputBox(props: InputProps & { leading?: ReactNode; trailing?: ReactNod
         style={[styles.input, { color: colors.text, fontSize: textSizes.body * fontScale }]}
       />
       {trailing}
-    </View>
+    </Row>
   );
 }
 
 export function TextField(props: InputProps & { trailing?: ReactNode }) {
   return (
-    <View style={styles.field}>
+    <Box gap={4}>
       <Text size="small" weight="medium" aria-hidden>
         {props.label}
       </Text>
       <InputBox {...props} />
       {props.error && <AlertText>{props.error}</AlertText>}
-    </View>
+    </Box>
   );
 }
 
-interface SearchBoxProps {
-  label: string;
-  value: string;
-  onChangeText: (text: string) => void;
-  autoFocus?: boolean;
-  maxLength?: number;
-}
-
-export function SearchBox(props: SearchBoxProps) {
+export function SearchBox(props: InputProps & { onChangeText: (text: string) => void }) {
   return (
     <InputBox
       {...props}
@@ -90,15 +80,7 @@ export function SearchBox(props: SearchBoxProps) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 4 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: metrics.gap,
-    paddingLeft: 12,
-    borderWidth: metrics.border,
-    borderRadius: metrics.cardRadius,
-  },
+  box: { paddingLeft: 12, borderWidth: metrics.border, borderRadius: metrics.cardRadius },
   input: {
     flex: 1,
     minWidth: 0,

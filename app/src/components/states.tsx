@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
+import { Box } from './Box';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -16,12 +16,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, hint, action }: EmptyStateProps) {
-  const { colors } = useAppearance();
   return (
     <View style={styles.empty}>
-      <View style={[styles.badge, { backgroundColor: colors.accentTint }]}>
+      <Box ground="accentTint" style={styles.badge}>
         <Icon name={icon} size={28} color="accent" />
-      </View>
+      </Box>
       <Heading centered style={styles.words}>
         {title}
       </Heading>
@@ -46,19 +45,21 @@ export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => un
 }
 
 export function Skeleton() {
-  const { colors } = useAppearance();
-  const line = [styles.line, { backgroundColor: colors.border }];
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.skeleton}>
+    <Box role="progressbar" aria-label="Loading" gap={metrics.gap}>
       {[0, 1, 2, 3].map((key) => (
         <Card key={key}>
-          <View style={[line, styles.long]} />
-          <View style={[line, styles.short]} />
+          <Box ground="border" style={[styles.line, styles.long]} />
+          <Box ground="border" style={[styles.line, styles.short]} />
         </Card>
       ))}
-    </View>
+    </Box>
   );
 }
+
+/** Stands in for what a query has not given yet: a skeleton, or why it failed. */
+export const Loading = ({ error, onRetry }: { error: Error | null; onRetry: () => unknown }) =>
+  error ? <ErrorState error={error} onRetry={onRetry} /> : <Skeleton />;
 
 const styles = StyleSheet.create({
   empty: {
@@ -70,7 +71,6 @@ const styles = StyleSheet.create({
   },
   badge: { padding: 18, borderRadius: metrics.pillRadius },
   words: { maxWidth: '100%' },
-  skeleton: { gap: metrics.gap },
   line: { height: 16, marginVertical: 4, borderRadius: metrics.tagRadius },
   long: { width: '75%' },
   short: { width: '40%' },

@@ -2,7 +2,7 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { type NewSavedSearch, type SavedSearch, savedSearchListSchema } from '@mcg/core';
 
-import { failedWith } from '~/api/ApiError';
+import { failedWith, nullIfNotFound } from '~/api/ApiError';
 import { useEntitled, useStudent } from '~/data/account/useStudent';
 import { persisterOf } from '~/data/storage/persister';
 
@@ -57,9 +57,6 @@ export function useSavedSearchChanges() {
   }
 
   const without = (items: SavedSearch[], id: string) => items.filter((item) => item.id !== id);
-  const unlessGone = (error: unknown) => {
-    if (!failedWith(error, 'not_found')) throw error;
-  };
 
   return {
     save: (search: NewSavedSearch) =>
@@ -72,6 +69,6 @@ export function useSavedSearchChanges() {
         items.map((item) => (item.id === id ? renamed : item))
       ),
     remove: (id: string) =>
-      change(api.deleteSearch(id).catch(unlessGone), (items) => without(items, id)),
+      change(api.deleteSearch(id).catch(nullIfNotFound), (items) => without(items, id)),
   };
 }

@@ -47,22 +47,7 @@ export function guardSession(api: StudentApi, { onRenewed, onEnded }: SessionEve
       }
     };
 
-  return {
-    refresh,
-    signOut: api.signOut,
-    directory: guard(api.directory),
-    cutoffs: guard(api.cutoffs),
-    savedSearches: guard(api.savedSearches),
-    saveSearch: guard(api.saveSearch),
-    renameSearch: guard(api.renameSearch),
-    deleteSearch: guard(api.deleteSearch),
-    editChoices: guard(api.editChoices),
-    assessment: guard(api.assessment),
-    attempts: guard(api.attempts),
-    attemptStatus: guard(api.attemptStatus),
-    startPart: guard(api.startPart),
-    saveAnswer: guard(api.saveAnswer),
-    submitAttempt: guard(api.submitAttempt),
-    result: guard(api.result),
-  };
+  const calls = Object.entries(api) as [string, () => Promise<unknown>][];
+  const guarded = Object.fromEntries(calls.map(([name, call]) => [name, guard(call)]));
+  return { ...api, ...guarded, refresh, signOut: api.signOut };
 }

@@ -30,12 +30,6 @@ export interface Student {
   choices: ChoiceStore;
 }
 
-interface Sessions {
-  current: () => Student | null;
-  signIn: (credentials: Credentials) => Promise<void>;
-  signOut: () => Promise<void>;
-}
-
 interface Dependencies {
   api: Api;
   clock: ServerClock;
@@ -47,7 +41,7 @@ interface Dependencies {
 }
 
 /** Resumes the stored session, with no network. */
-export async function loadSessions(dependencies: Dependencies): Promise<Sessions> {
+export async function loadSessions(dependencies: Dependencies) {
   const { api, clock, store, settings, secrets, studentDb, prepare } = dependencies;
   let current: Student | null = null;
 
@@ -91,7 +85,7 @@ export async function loadSessions(dependencies: Dependencies): Promise<Sessions
 
   return {
     current: () => current,
-    async signIn(credentials) {
+    async signIn(credentials: Credentials) {
       const { user, token } = await api.signIn(credentials);
       await secrets.setItem(TOKEN_KEY, JSON.stringify({ userId: user.id, token }));
       await settings.setItem(USER_KEY, JSON.stringify(user));

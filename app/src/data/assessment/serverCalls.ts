@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import type { Attempt, PartId } from '@mcg/core';
 
 import type { StudentApi } from '~/api/Api';
-import { type ApiError, failedWith } from '~/api/ApiError';
+import { type ApiError, failedWith, nullIfNotFound } from '~/api/ApiError';
 
 import { attemptOf } from './progress';
 import type { QueuedAnswer, QueuedSubmit } from './queueTables';
@@ -72,10 +72,7 @@ export function createServerCalls(api: StudentApi, store: RecordStore) {
 
   /** True if the short reply was enough: the attempt is as this phone holds it, or has just closed. */
   async function fetchStatus(held: Attempt): Promise<boolean> {
-    const status = await api.attemptStatus(held.id).catch((error: unknown) => {
-      if (!failedWith(error, 'not_found')) throw error;
-      return null;
-    });
+    const status = await api.attemptStatus(held.id).catch(nullIfNotFound);
     if (status?.answeredCount !== held.answeredCount || status.endsAt !== held.endsAt) return false;
     const { state, submittedAt } = status;
     if (state === held.state) return true;
@@ -106,11 +103,8 @@ export function createServerCalls(api: StudentApi, store: RecordStore) {
 
   async function sendSubmit(submit: QueuedSubmit) {
     const { attemptId, timesReopened } = submit;
-    const attempt = await api.submitAttempt(attemptId, timesReopened).catch((error: unknown) => {
-      if (!failedWith(error, 'not_found')) throw error;
-      isStale = true;
-      return null;
-    });
+    const attempt = await api.submitAttempt(attemptId, timesReopened).catch(nullIfNotFound);
+    if (!attempt) isStale = true;
     await store.submitAnswered(submit, attempt);
   }
 

@@ -1,42 +1,36 @@
-import { StyleSheet } from 'react-native';
-
 import { Button } from '~/components/Button';
-import { Card } from '~/components/Card';
+import { Highlight } from '~/components/Highlight';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import { Heading, Text } from '~/components/Text';
-import { ErrorState, Skeleton } from '~/components/states';
+import { Loading } from '~/components/states';
 import { type PartProgress, hasFinished, isClosed } from '~/data/assessment/progress';
 import { useAssessment } from '~/data/assessment/useAssessment';
 import type { TabProps } from '~/navigation/types';
-import { useAppearance } from '~/styles/appearance';
-import { metrics } from '~/styles/theme';
 
 import { PartCard } from './components/PartCard';
 import { RefusedNotice } from './components/RefusedNotice';
 
 /** Says where the student stands, and once both parts are over leads to the result. */
 function Lead({ parts, onResult }: { parts: PartProgress[]; onResult: () => void }) {
-  const { colors } = useAppearance();
-  const style = [styles.lead, { backgroundColor: colors.accentTint }];
   if (parts.every(({ phase }) => isClosed(phase))) {
     return (
-      <Card style={style}>
+      <Highlight>
         <Heading>You have finished both parts</Heading>
         <Text size="small">See your aim, your specialty rankings and what to do next.</Text>
         <Button label="View result" icon="award" onPress={onResult} />
-      </Card>
+      </Highlight>
     );
   }
   if (parts.some(({ attempt }) => attempt)) return null;
   return (
-    <Card style={style}>
+    <Highlight>
       <Heading>Find the specialties that suit you</Heading>
       <Text size="small">
         Two timed parts, each taken once. You can take a break between them, and answers are kept if
         your signal drops.
       </Text>
-    </Card>
+    </Highlight>
   );
 }
 
@@ -47,14 +41,8 @@ export function OverviewScreen({ navigation }: TabProps<'Assessment'>) {
     // The key returns the list to its top, where "View result" appears.
     <Screen key={String(hasFinished(records))} title="Assessment" onRefresh={refetch}>
       <RefusedNotice />
-      {!parts && (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
-      {parts && error && (
-        <Notice
-          tone="caution"
-          text={error.message}
-          action={{ label: 'Retry', onPress: () => void refetch() }}
-        />
-      )}
+      {!parts && <Loading error={error} onRetry={refetch} />}
+      {parts && error && <Notice tone="caution" text={error.message} onRetry={refetch} />}
       {parts && <Lead parts={parts} onResult={() => navigation.navigate('Result')} />}
       {parts?.map((progress) => (
         <PartCard
@@ -66,5 +54,3 @@ export function OverviewScreen({ navigation }: TabProps<'Assessment'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ lead: { padding: 18, borderRadius: metrics.containerRadius } });

@@ -1,7 +1,7 @@
 import { partIdSchema } from '@mcg/core';
 
 import { Screen } from '~/components/Screen';
-import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import { EmptyState, Loading } from '~/components/states';
 import { isClosed } from '~/data/assessment/progress';
 import { useAssessment } from '~/data/assessment/useAssessment';
 import type { StackProps } from '~/navigation/types';
@@ -31,7 +31,7 @@ export function PartScreen({ route, navigation }: StackProps<'Part'>) {
   if (!parts || !progress) {
     return (
       <Screen title={PART_NAMES[partId]}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+        <Loading error={error} onRetry={refetch} />
       </Screen>
     );
   }

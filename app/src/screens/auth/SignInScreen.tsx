@@ -6,9 +6,9 @@ import { credentialsSchema } from '@mcg/core';
 
 import { Button } from '~/components/Button';
 import { Notice } from '~/components/Notice';
-import { PrivacyLink } from '~/components/PrivacyLink';
 import { Screen } from '~/components/Screen';
 import { Text } from '~/components/Text';
+import { PrivacyLink } from '~/components/links';
 import { useInstitute } from '~/data/account/useInstitute';
 import { useAppSelector } from '~/data/account/useStudent';
 import { useServices } from '~/data/useServices';

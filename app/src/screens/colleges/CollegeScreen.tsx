@@ -5,31 +5,21 @@ import { IconButton } from '~/components/Button';
 import { DirectoryGate } from '~/components/DirectoryGate';
 import { GlossarySheet } from '~/components/GlossarySheet';
 import { Screen } from '~/components/Screen';
-import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import { EmptyState, Loading } from '~/components/states';
 import type { CachedDirectory } from '~/data/directory/directory';
 import type { StackProps } from '~/navigation/types';
 
 import { CollegeDetail } from './detail/components/CollegeDetail';
 import { useCollegePage } from './detail/useCollegePage';
 
-const OWN_CANDIDATE = {
-  rank: undefined,
-  category: undefined,
-  pwd: undefined,
-  stray: undefined,
-  quotas: undefined,
-};
-
 interface CollegeProps extends StackProps<'College'> {
   directory: CachedDirectory;
-  onExplain: () => void;
   onScrollTo: (y: number) => void;
 }
 
 function College({ route: { params }, navigation, ...props }: CollegeProps) {
   const { page, error, retry } = useCollegePage(params, props.directory);
-  if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (page === undefined) return <Skeleton />;
+  if (error || page === undefined) return <Loading error={error} onRetry={retry} />;
   if (page === null) {
     return (
       <EmptyState
@@ -43,37 +33,30 @@ function College({ route: { params }, navigation, ...props }: CollegeProps) {
       />
     );
   }
-  return (
-    <CollegeDetail
-      {...props}
-      page={page}
-      lead={{ courseCodes: params.course?.toString().split(',') ?? [], quota: params.quota }}
-      onApply={(year) =>
-        navigation.setParams({
-          ...OWN_CANDIDATE,
-          year: year === page.year ? params.year : String(year),
-        })
-      }
-    />
-  );
+  const lead = { courseCodes: params.course?.toString().split(',') ?? [], quota: params.quota };
+  return <CollegeDetail {...props} page={page} lead={lead} />;
 }
 
 function OneCollege(props: StackProps<'College'>) {
   const [explaining, setExplaining] = useState(false);
   const scroller = useRef<ScrollView>(null);
-  const explain = () => setExplaining(true);
   return (
     <Screen
       title="College"
       scrollRef={scroller}
-      headerRight={<IconButton label="What the words mean" icon="help-circle" onPress={explain} />}
+      headerRight={
+        <IconButton
+          label="What the words mean"
+          icon="help-circle"
+          onPress={() => setExplaining(true)}
+        />
+      }
     >
       <DirectoryGate needsCutoffs>
         {(directory) => (
           <College
             {...props}
             directory={directory}
-            onExplain={explain}
             onScrollTo={(y) => scroller.current?.scrollTo({ y, animated: false })}
           />
         )}

@@ -1,15 +1,12 @@
-import { StyleSheet } from 'react-native';
-
 import { ENTITLEMENTS } from '@mcg/core';
 
 import { Card } from '~/components/Card';
 import { Fact } from '~/components/Fact';
-import { NoticesLink } from '~/components/NoticesLink';
-import { PrivacyLink } from '~/components/PrivacyLink';
 import { Row } from '~/components/Row';
 import { Screen } from '~/components/Screen';
 import { Tag } from '~/components/Tag';
-import { Heading, Text } from '~/components/Text';
+import { Heading, Hint, Text } from '~/components/Text';
+import { NoticesLink, PrivacyLink } from '~/components/links';
 import { FEATURE_NAMES } from '~/data/account/featureNames';
 import { useInstitute } from '~/data/account/useInstitute';
 import { useStudent, useUser } from '~/data/account/useStudent';
@@ -31,7 +28,7 @@ export function ProfileScreen() {
       <Card>
         <Heading>Your enrollment</Heading>
         {ENTITLEMENTS.map((feature) => (
-          <Row key={feature} wrap style={styles.feature}>
+          <Row key={feature} wrap spread>
             <Text>{FEATURE_NAMES[feature]}</Text>
             {user.entitlements.includes(feature) ? (
               <Tag label="Included" tone="good" icon="check" />
@@ -44,9 +41,9 @@ export function ProfileScreen() {
       <Card>
         {institute.name && <Fact icon="home" text={institute.name} />}
         {institute.contact && <Fact icon="phone" text={institute.contact} />}
-        <Text size="small" color="quiet">
+        <Hint>
           Only the counselling authority’s notices are final on seats, dates and allotments.
-        </Text>
+        </Hint>
         <NoticesLink />
         <PrivacyLink />
       </Card>
@@ -54,5 +51,3 @@ export function ProfileScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ feature: { justifyContent: 'space-between' } });

@@ -3,7 +3,7 @@ import type { Result } from '@mcg/core';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import { SharePdfButton } from '~/components/pdf/SharePdfButton';
-import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import { EmptyState, Loading } from '~/components/states';
 import { useUser } from '~/data/account/useStudent';
 import { useResult } from '~/data/assessment/useResult';
 import type { StackProps } from '~/navigation/types';
@@ -60,20 +60,11 @@ export function ResultScreen({ navigation }: StackProps<'Result'>) {
       footer={result?.state === 'ready' && <ShareResult result={result} />}
     >
       <RefusedNotice />
-      {result === undefined ? (
-        <>{error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}</>
-      ) : (
-        <>
-          {error && (
-            <Notice
-              tone="caution"
-              text={`Could not refresh: ${error.message}`}
-              action={{ label: 'Retry', onPress: () => void refetch() }}
-            />
-          )}
-          <Outcome result={result} navigation={navigation} />
-        </>
+      {result === undefined && <Loading error={error} onRetry={refetch} />}
+      {result !== undefined && error && (
+        <Notice tone="caution" text={`Could not refresh: ${error.message}`} onRetry={refetch} />
       )}
+      {result !== undefined && <Outcome result={result} navigation={navigation} />}
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Icon } from '~/components/Icon';
+import { Row } from '~/components/Row';
 import { Text } from '~/components/Text';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
@@ -24,8 +25,9 @@ export function Countdown({ endsAt }: { endsAt: string }) {
   }, [isLastMinute]);
 
   return (
-    <View
+    <Row
       accessible
+      gap={5}
       role="timer"
       aria-label={`${isLastMinute ? 'Last minute, ' : ''}${time} left`}
       style={[styles.pill, isLastMinute && { backgroundColor: colors.primary }]}
@@ -34,17 +36,11 @@ export function Countdown({ endsAt }: { endsAt: string }) {
       <Text size="title" weight="bold" color={color} maxScale={1.2} style={styles.digits}>
         {time}
       </Text>
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
-    paddingHorizontal: 10,
-    borderRadius: metrics.pillRadius,
-  },
+  pill: { paddingHorizontal: 10, borderRadius: metrics.pillRadius },
   digits: { fontVariant: ['tabular-nums'] },
 });

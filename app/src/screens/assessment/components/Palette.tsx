@@ -8,7 +8,7 @@ import { Icon } from '~/components/Icon';
 import { Row } from '~/components/Row';
 import { Sheet } from '~/components/Sheet';
 import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
+import { Caption, Hint, Text } from '~/components/Text';
 import type { PartProgress } from '~/data/assessment/progress';
 import { useAppearance } from '~/styles/appearance';
 import { type Colors, metrics } from '~/styles/theme';
@@ -40,35 +40,6 @@ function shapeOf(colors: Colors, answered: boolean, current: boolean) {
 const reportTop = (report: (top: number) => void) => (event: LayoutChangeEvent) =>
   report(event.nativeEvent.layout.y);
 
-interface NumberCellProps {
-  order: number;
-  answered: boolean;
-  current: boolean;
-  onPress: () => void;
-  onLayout?: (event: LayoutChangeEvent) => void;
-}
-
-function NumberCell({ order, answered, current, onPress, onLayout }: NumberCellProps) {
-  const { colors } = useAppearance();
-  const width = Math.min(useWindowDimensions().width, metrics.maxWidth);
-  // Rounded down, so that a full row never adds up to more than the whole.
-  const percent = Math.floor(1000 / Math.floor(width / COLUMN_WIDTH)) / 10;
-  const state = `${answered ? 'answered' : 'unanswered'}${current ? ', current' : ''}`;
-  return (
-    <View onLayout={onLayout} style={[styles.cell, { width: `${percent}%` }]}>
-      <Tappable
-        aria-label={`Question ${order}, ${state}`}
-        onPress={onPress}
-        style={[styles.number, shapeOf(colors, answered, current)]}
-      >
-        <Text weight="medium" color={answered ? 'onPrimary' : 'text'} maxScale={1.5}>
-          {order}
-        </Text>
-      </Tappable>
-    </View>
-  );
-}
-
 interface PaletteProps {
   progress: PartProgress;
   current: Question;
@@ -83,15 +54,39 @@ export function Palette({ progress, current, onChoose, onSubmit, onClose }: Pale
   const firstBlank = part.questions.find(({ id }) => !picks.has(id));
   const [sectionTop, setSectionTop] = useState(0);
   const [cellTop, setCellTop] = useState(0);
+  const width = Math.min(useWindowDimensions().width, metrics.maxWidth);
+  // Rounded down, so that a full row never adds up to more than the whole.
+  const cellPercent = Math.floor(1000 / Math.floor(width / COLUMN_WIDTH)) / 10;
+
+  function cell(question: Question) {
+    const answered = picks.has(question.id);
+    const isCurrent = question.id === current.id;
+    const state = `${answered ? 'answered' : 'unanswered'}${isCurrent ? ', current' : ''}`;
+    return (
+      <View
+        key={question.id}
+        onLayout={isCurrent ? reportTop(setCellTop) : undefined}
+        style={[styles.cell, { width: `${cellPercent}%` }]}
+      >
+        <Tappable
+          aria-label={`Question ${question.order}, ${state}`}
+          onPress={() => onChoose(question)}
+          style={[styles.number, shapeOf(colors, answered, isCurrent)]}
+        >
+          <Text weight="medium" color={answered ? 'onPrimary' : 'text'} maxScale={1.5}>
+            {question.order}
+          </Text>
+        </Tappable>
+      </View>
+    );
+  }
 
   const legend = (
-    <Row wrap style={styles.legend}>
+    <Row wrap gap={14} rowGap={4}>
       {LEGEND.map((entry) => (
-        <Row key={entry.label} style={styles.entry}>
+        <Row key={entry.label} gap={5}>
           <View style={[styles.sample, shapeOf(colors, entry.answered, entry.current)]} />
-          <Text size="tiny" color="quiet" maxScale={1.4}>
-            {entry.label}
-          </Text>
+          <Caption maxScale={1.4}>{entry.label}</Caption>
         </Row>
       ))}
     </Row>
@@ -125,23 +120,14 @@ export function Palette({ progress, current, onChoose, onSubmit, onClose }: Pale
             style={styles.section}
           >
             <Row>
-              <Text role="heading" aria-level={3} weight="medium" style={styles.title}>
+              <Text role="heading" aria-level={3} weight="medium" flex="fill">
                 {section.title}
               </Text>
               {done === questions.length && <Icon name="check" size={16} color="good" />}
-              <Text size="small" color="quiet">{`${done} of ${questions.length}`}</Text>
+              <Hint>{`${done} of ${questions.length}`}</Hint>
             </Row>
-            <Row wrap style={styles.numbers}>
-              {questions.map((question) => (
-                <NumberCell
-                  key={question.id}
-                  order={question.order}
-                  answered={picks.has(question.id)}
-                  current={question.id === current.id}
-                  onPress={() => onChoose(question)}
-                  onLayout={question.id === current.id ? reportTop(setCellTop) : undefined}
-                />
-              ))}
+            <Row wrap gap={0} rowGap={6}>
+              {questions.map(cell)}
             </Row>
           </View>
         );
@@ -151,12 +137,8 @@ export function Palette({ progress, current, onChoose, onSubmit, onClose }: Pale
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: 14, rowGap: 4 },
-  entry: { gap: 5 },
   sample: { width: 14, height: 14 },
   section: { gap: metrics.gap, paddingBottom: metrics.gap },
-  title: { flex: 1 },
-  numbers: { columnGap: 0, rowGap: 6 },
   cell: { alignItems: 'center' },
   number: { alignItems: 'center', justifyContent: 'center' },
 });

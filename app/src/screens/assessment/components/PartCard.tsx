@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { Button } from '~/components/Button';
 import { Card } from '~/components/Card';
 import { Notice } from '~/components/Notice';
 import { ProgressBar } from '~/components/ProgressBar';
 import { Row } from '~/components/Row';
 import { Tag } from '~/components/Tag';
-import { Heading, Text } from '~/components/Text';
+import { Heading, Hint, Text } from '~/components/Text';
 import type { PartProgress, Phase } from '~/data/assessment/progress';
-import { useAppearance } from '~/styles/appearance';
 
 import { useSecondsLeft } from '../useSecondsLeft';
 import {
@@ -41,28 +41,7 @@ function TimeLeft({ endsAt }: { endsAt: string }) {
   );
 }
 
-function Sections({ progress: { part } }: { progress: PartProgress }) {
-  const { colors } = useAppearance();
-  return (
-    <View style={[styles.sections, { borderColor: colors.border }]}>
-      {part.sections.map(({ id, title, questionCount }) => (
-        <Row key={id} wrap style={styles.spread}>
-          <Text size="small">{title}</Text>
-          <Text size="small" color="quiet">
-            {formatCount(questionCount, 'question')}
-          </Text>
-        </Row>
-      ))}
-    </View>
-  );
-}
-
-interface PartCardProps {
-  progress: PartProgress;
-  onOpen: () => void;
-}
-
-export function PartCard({ progress, onOpen }: PartCardProps) {
+export function PartCard({ progress, onOpen }: { progress: PartProgress; onOpen: () => void }) {
   const { part, phase, attempt, picks } = progress;
   const name = PART_NAMES[part.id];
   const total = part.questions.length;
@@ -71,19 +50,24 @@ export function PartCard({ progress, onOpen }: PartCardProps) {
   return (
     <Card role="region" aria-label={name}>
       <View>
-        <Row wrap style={styles.spread}>
+        <Row wrap spread rowGap={0}>
           <Heading>{name}</Heading>
           <View>
             <Tag {...TAGS[phase]} />
           </View>
         </Row>
         <Text weight="medium">{part.title}</Text>
-        <Text size="small" color="quiet">
-          {`${formatCount(total, 'question')} · ${formatDuration(part.durationSec)}`}
-        </Text>
+        <Hint>{`${formatCount(total, 'question')} · ${formatDuration(part.durationSec)}`}</Hint>
       </View>
-      <Sections progress={progress} />
-      <Row wrap style={styles.spread}>
+      <Box edge="border" gap={4} style={styles.sections}>
+        {part.sections.map(({ id, title, questionCount }) => (
+          <Row key={id} wrap spread rowGap={0}>
+            <Text size="small">{title}</Text>
+            <Hint>{formatCount(questionCount, 'question')}</Hint>
+          </Row>
+        ))}
+      </Box>
+      <Row wrap spread rowGap={0}>
         <Text size="small" weight="medium">
           {describeProgress(progress)}
         </Text>
@@ -92,11 +76,7 @@ export function PartCard({ progress, onOpen }: PartCardProps) {
       <ProgressBar label={`${name}, answered`} value={picks.size} total={total} />
       <UnwrittenNotice progress={progress} />
       {waiting && <Notice tone="caution" text={waiting} />}
-      {phase === 'locked' && (
-        <Text size="small" color="quiet">
-          Opens when Part 1 is submitted.
-        </Text>
-      )}
+      {phase === 'locked' && <Hint>Opens when Part 1 is submitted.</Hint>}
       {phase === 'ready' && <StartPart part={part} onStarted={onOpen} />}
       {phase === 'open' && <Button label="Resume" icon="play" onPress={onOpen} />}
     </Card>
@@ -104,7 +84,6 @@ export function PartCard({ progress, onOpen }: PartCardProps) {
 }
 
 const styles = StyleSheet.create({
-  spread: { justifyContent: 'space-between', rowGap: 0 },
-  sections: { gap: 4, paddingVertical: 10, borderTopWidth: 1, borderBottomWidth: 1 },
+  sections: { paddingVertical: 10, borderTopWidth: 1, borderBottomWidth: 1 },
   digits: { fontVariant: ['tabular-nums'] },
 });

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Question } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { useAnnouncement } from '~/components/LiveText';
 import { Option } from '~/components/Option';
 import { Heading, Text } from '~/components/Text';
@@ -50,7 +51,7 @@ export function QuestionPanel(props: QuestionPanelProps) {
   useAnnouncement(`${position}. ${question.text}`);
 
   const wording = (
-    <View style={styles.wording}>
+    <Box gap={4}>
       {!roomy && notices}
       <Text size={roomy ? 'small' : 'tiny'} weight="medium" color="accent">
         {position}
@@ -58,7 +59,7 @@ export function QuestionPanel(props: QuestionPanelProps) {
       <Heading size={wordingSize(room)} weight="medium">
         {question.text}
       </Heading>
-    </View>
+    </Box>
   );
   const options = (
     <View
@@ -84,7 +85,7 @@ export function QuestionPanel(props: QuestionPanelProps) {
   return (
     <>
       {roomy && notices}
-      <View aria-live="polite" style={styles.fill}>
+      <Box aria-live="polite" fill>
         {/* The key returns each new question to its first line. */}
         <ScrollView
           key={question.id}
@@ -96,18 +97,16 @@ export function QuestionPanel(props: QuestionPanelProps) {
           {wording}
           {cramped && options}
         </ScrollView>
-      </View>
+      </Box>
       {!cramped && options}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'space-between', gap: 12 },
   card: { marginVertical: 4, borderRadius: metrics.containerRadius },
   cardContent: { justifyContent: 'center', padding: 18 },
-  wording: { gap: 4 },
   options: { gap: 4 },
   option: { minHeight: metrics.target, gap: 4, paddingHorizontal: metrics.gap, paddingVertical: 4 },
   roomyOptions: { gap: metrics.gap, marginBottom: metrics.gap },

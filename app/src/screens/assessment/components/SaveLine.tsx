@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-
+import { Box } from '~/components/Box';
 import { Icon } from '~/components/Icon';
 import { ProgressBar } from '~/components/ProgressBar';
 import { Row } from '~/components/Row';
-import { Text } from '~/components/Text';
+import { Caption, Text } from '~/components/Text';
 import type { PartProgress } from '~/data/assessment/progress';
 import type { Records } from '~/data/assessment/records';
 import { useRecords } from '~/data/assessment/useAssessment';
@@ -28,13 +27,13 @@ function saveState({ writing, unwritten, failure }: Records, progress: PartProgr
 export function SaveLine({ progress }: { progress: PartProgress }) {
   const state = saveState(useRecords(), progress);
   return (
-    <View style={styles.block}>
-      <Row style={styles.line}>
-        <Text size="tiny" weight="medium" color="quiet" maxScale={1.5}>
+    <Box gap={4}>
+      <Row spread gap={0}>
+        <Caption weight="medium" maxScale={1.5}>
           {describeProgress(progress)}
-        </Text>
+        </Caption>
         {state && (
-          <Row style={styles.state}>
+          <Row gap={4}>
             <Icon name={state.icon} size={13} color={state.color} />
             <Text size="tiny" weight="medium" color={state.color} maxScale={1.5}>
               {state.text}
@@ -47,12 +46,6 @@ export function SaveLine({ progress }: { progress: PartProgress }) {
         value={progress.picks.size}
         total={progress.part.questions.length}
       />
-    </View>
+    </Box>
   );
 }
-
-const styles = StyleSheet.create({
-  block: { gap: 4 },
-  line: { justifyContent: 'space-between', gap: 0 },
-  state: { gap: 4 },
-});

@@ -3,11 +3,8 @@ import type { PartProgress } from '~/data/assessment/progress';
 import { useRecords } from '~/data/assessment/useAssessment';
 
 /** Names the questions whose last pick this phone could not store. */
-export function UnwrittenNotice({
-  progress: { part, attempt, phase },
-}: {
-  progress: PartProgress;
-}) {
+export function UnwrittenNotice({ progress }: { progress: PartProgress }) {
+  const { part, attempt, phase } = progress;
   const failed = useRecords().unwritten.filter(({ attemptId }) => attemptId === attempt?.id);
   const numbers = part.questions
     .filter(({ id }) => failed.some(({ questionId }) => questionId === id))

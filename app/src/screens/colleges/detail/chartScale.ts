@@ -1,18 +1,11 @@
 const TICK_GAPS = 4;
 const ROUND_STEPS = [1, 2, 5, 10];
 
-interface RankScale {
-  /** Round numbers that enclose the ranks drawn, best first. */
-  ticks: number[];
-  /** Where a rank lies, from 0 at the first tick to 1 at the last. */
-  share: (rank: number) => number;
-}
-
 /**
  * An axis for some closing ranks. It stretches to take in the student's rank, unless that lies so
  * far off that it would press the rounds into one flat line.
  */
-export function rankScale(closingRanks: readonly number[], studentRank: number | null): RankScale {
+export function rankScale(closingRanks: readonly number[], studentRank: number | null) {
   const [best, worst] = [Math.min(...closingRanks), Math.max(...closingRanks)];
   const reach = Math.max(2 * (worst - best), worst / 2);
   const fits = studentRank !== null && studentRank >= best - reach && studentRank <= worst + reach;
@@ -31,7 +24,9 @@ export function rankScale(closingRanks: readonly number[], studentRank: number |
   const top = Math.max(first, 1);
   const below = Array.from({ length: (last - first) / step }, (_, gap) => first + (gap + 1) * step);
   return {
+    /** Round numbers that enclose the ranks drawn, best first. */
     ticks: [top, ...below.filter((tick) => tick > top)],
-    share: (rank) => (rank - top) / (last - top),
+    /** Where a rank lies, from 0 at the first tick to 1 at the last. */
+    share: (rank: number) => (rank - top) / (last - top),
   };
 }

@@ -26,13 +26,6 @@ interface PageOptions {
   stepOf?: StepOf;
 }
 
-interface Verdict {
-  mark: Mark;
-  step: Step;
-  rank: number;
-  closingRank: number;
-}
-
 export interface QuotaSeat {
   quota: string;
   access: 'own' | 'other' | 'separateMerit';
@@ -42,7 +35,7 @@ export interface QuotaSeat {
   move: SeatMove | null;
   /** It lacks a round in the marked year, or in a year that is otherwise whole. */
   incomplete: boolean;
-  verdict: Verdict | null;
+  verdict: ReturnType<typeof verdictOf>;
 }
 
 export interface PageCourse extends Course {
@@ -70,21 +63,21 @@ export interface CollegePage {
   tally: Record<Step | 'unmarked', number>;
 }
 
+/** What a course's sheet shows: one of its quotas, in one year. */
+export interface ShownSeat {
+  page: CollegePage;
+  course: PageCourse;
+  seat: QuotaSeat;
+  entry: SeatYear;
+}
+
 const MARKS_BEST_FIRST = ['within', 'near', 'out'] as const;
 
-export function verdictOf(
-  rank: number | null,
-  closing: SeatCutoff | null,
-  stepOf: StepOf
-): Verdict | null {
+export function verdictOf(rank: number | null, closing: SeatCutoff | null, stepOf: StepOf) {
   if (rank === null || closing === null) return null;
   const { closingRank, year } = closing;
-  return {
-    mark: markOf(rank, closingRank),
-    step: stepOf(rank, closingRank, year),
-    rank,
-    closingRank,
-  };
+  const step = stepOf(rank, closingRank, year);
+  return { mark: markOf(rank, closingRank), step, rank, closingRank };
 }
 
 function accessTo(quota: string, quotas: readonly string[] | null): QuotaSeat['access'] {

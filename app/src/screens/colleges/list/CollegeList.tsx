@@ -7,7 +7,7 @@ import { formatCount } from '@mcg/core';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { LiveText } from '~/components/LiveText';
 import { SearchBox } from '~/components/TextField';
-import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import { EmptyState, Loading } from '~/components/states';
 import type { IndexedCollege } from '~/data/directory/collegeIndex';
 import { type CollegeFilters, NO_FILTERS, filterColleges } from '~/data/directory/collegeSearch';
 import type { CachedDirectory } from '~/data/directory/directory';
@@ -43,8 +43,7 @@ export function CollegeList({ directory }: { directory: CachedDirectory }) {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!colleges) return <Skeleton />;
+  if (error || !colleges) return <Loading error={error} onRetry={refetch} />;
   if (colleges.length === 0) {
     return (
       <>

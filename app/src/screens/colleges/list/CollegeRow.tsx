@@ -6,7 +6,7 @@ import { Card } from '~/components/Card';
 import { Row } from '~/components/Row';
 import { Tag } from '~/components/Tag';
 import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
+import { Hint, Text } from '~/components/Text';
 import { CodeAndDegrees } from '~/components/TwinNote';
 import type { IndexedCollege } from '~/data/directory/collegeIndex';
 import { managementLabel, placeLabel } from '~/data/directory/labels';
@@ -31,10 +31,8 @@ export const CollegeRow = memo(function CollegeRow({ college, courseCodes }: Col
         <Text weight="medium" maxScale={1.6}>
           {college.name}
         </Text>
-        <Row wrap style={styles.facts}>
-          <Text size="small" color="quiet" style={styles.place}>
-            {placeLabel(college)}
-          </Text>
+        <Row wrap rowGap={4}>
+          <Hint flex="grow">{placeLabel(college)}</Hint>
           {college.management && <Tag label={managementLabel(college.management)} />}
         </Row>
         {college.twins.length > 0 && <CodeAndDegrees college={college} />}
@@ -46,6 +44,4 @@ export const CollegeRow = memo(function CollegeRow({ college, courseCodes }: Col
 const styles = StyleSheet.create({
   row: { marginBottom: metrics.gap },
   card: { gap: 4 },
-  facts: { rowGap: 4 },
-  place: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { MAX_DIRECTORY_COURSES } from '@mcg/core';
 
@@ -48,7 +47,7 @@ interface FilterChipsProps {
 
 export function FilterChips({ directory, filters, onChange }: FilterChipsProps) {
   return (
-    <Row wrap style={styles.chips}>
+    <Row wrap gap={6}>
       <FilterChip
         title="State"
         options={() => stateOptions(directory)}
@@ -71,5 +70,3 @@ export function FilterChips({ directory, filters, onChange }: FilterChipsProps) 
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ chips: { gap: 6 } });

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Box } from '~/components/Box';
 import { Card } from '~/components/Card';
 import { Row } from '~/components/Row';
-import { Text } from '~/components/Text';
+import { Hint, Text } from '~/components/Text';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
@@ -10,19 +11,17 @@ import { type Fit, LEADER_COUNT, MAX_SCORE } from '../presentation';
 import { SeatsLink } from './SeatsLink';
 
 function ScoreBar({ fit: { rank, specialty, score } }: { fit: Fit }) {
-  const { colors } = useAppearance();
   const leading = rank <= LEADER_COUNT;
-  const backgroundColor = leading ? colors.primary : colors.outline;
   return (
     <View>
       <Text size="small" weight={leading ? 'bold' : 'medium'} maxScale={1.7}>
         {specialty}
       </Text>
       <Row>
-        <View style={[styles.track, { backgroundColor: colors.border }]}>
-          <View style={[styles.bar, { flex: score, backgroundColor }]} />
+        <Box fill ground="border" style={styles.track}>
+          <Box ground={leading ? 'primary' : 'outline'} style={[styles.bar, { flex: score }]} />
           <View style={{ flex: MAX_SCORE - score }} />
-        </View>
+        </Box>
         <Text size="tiny" weight={leading ? 'bold' : 'medium'}>
           {score}
         </Text>
@@ -42,14 +41,12 @@ export function Rankings({ fits }: { fits: readonly Fit[] }) {
           aria-label={`Rank ${fit.rank}, ${fit.specialty}, score ${fit.score}`}
           style={styles.item}
         >
-          <Text size="small" color="quiet" style={{ minWidth: 18 * fontScale }}>
-            {fit.rank}
-          </Text>
-          <View style={styles.fill}>
+          <Hint style={{ minWidth: 18 * fontScale }}>{fit.rank}</Hint>
+          <Box fill>
             <SeatsLink fit={fit} name={`${fit.specialty}, score ${fit.score}`}>
               <ScoreBar fit={fit} />
             </SeatsLink>
-          </View>
+          </Box>
         </Row>
       ))}
     </Card>
@@ -59,7 +56,6 @@ export function Rankings({ fits }: { fits: readonly Fit[] }) {
 const styles = StyleSheet.create({
   list: { gap: 14 },
   item: { alignItems: 'flex-start' },
-  fill: { flex: 1 },
-  track: { flex: 1, flexDirection: 'row', height: 6, borderRadius: metrics.pillRadius },
+  track: { flexDirection: 'row', height: 6, borderRadius: metrics.pillRadius },
   bar: { borderRadius: metrics.pillRadius },
 });

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { CAREER_NOTE, type Result } from '@mcg/core';
 
 import { Card } from '~/components/Card';
+import { Highlight } from '~/components/Highlight';
 import { Icon } from '~/components/Icon';
 import { Notice } from '~/components/Notice';
 import { Row } from '~/components/Row';
-import { Heading, Text } from '~/components/Text';
+import { Heading, Hint, Text } from '~/components/Text';
 import { formatDate } from '~/components/formatDate';
 import { useEntitled } from '~/data/account/useStudent';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { PREFERENCES_NOTE, SCORE_NOTE, arrange, countsNote } from '../presentation';
@@ -25,35 +25,26 @@ function Section({ title, note, children }: { title: string; note?: string; chil
   return (
     <View style={styles.section}>
       <Heading>{title}</Heading>
-      {note && (
-        <Text size="small" color="quiet">
-          {note}
-        </Text>
-      )}
+      {note && <Hint>{note}</Hint>}
       {children}
     </View>
   );
 }
 
 function AimCard({ aim, readyAt }: Pick<Result, 'aim' | 'readyAt'>) {
-  const { colors } = useAppearance();
   return (
-    <View style={[styles.aim, { backgroundColor: colors.accentTint }]}>
+    <Highlight>
       <Row wrap>
         <Icon name="compass" size={18} color="accent" />
-        <Heading size="body" color="accent" style={styles.aimTitle}>
+        <Heading size="body" color="accent" flex="grow">
           Aim
         </Heading>
-        {readyAt && (
-          <Text size="small" color="quiet">
-            {formatDate(readyAt)}
-          </Text>
-        )}
+        {readyAt && <Hint>{formatDate(readyAt)}</Hint>}
       </Row>
       <Text size="large" weight="medium" maxScale={1.5}>
         {aim}
       </Text>
-    </View>
+    </Highlight>
   );
 }
 
@@ -110,8 +101,4 @@ export function ReadyResult({ result }: { result: Result }) {
   );
 }
 
-const styles = StyleSheet.create({
-  aim: { padding: 18, gap: metrics.gap, borderRadius: metrics.containerRadius },
-  aimTitle: { flexGrow: 1 },
-  section: { marginTop: metrics.gap, gap: metrics.gap },
-});
+const styles = StyleSheet.create({ section: { marginTop: metrics.gap, gap: metrics.gap } });

@@ -6,12 +6,13 @@ import { Disclaimer } from '~/components/Disclaimer';
 import { Icon } from '~/components/Icon';
 import { Row } from '~/components/Row';
 import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
+import { Caption, Text } from '~/components/Text';
 import { useEntitled } from '~/data/account/useStudent';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { candidateLabel } from '~/data/directory/labels';
 
 import type { CollegePage } from '../page';
+import { useCollegeNavigation } from '../useCollegeNavigation';
 import { coverageLabel } from '../wording';
 import { CandidateForm } from './CandidateForm';
 import { ReachSummary } from './ReachSummary';
@@ -22,13 +23,13 @@ interface CandidateCardProps {
   page: CollegePage;
   year: number;
   directory: CachedDirectory;
-  onApply: (year: number) => void;
   onScrollTo: (y: number) => void;
 }
 
 /** Whose closing ranks the page shows, what they add up to, and the way to change them. */
-export function CandidateCard({ page, year, directory, onApply, onScrollTo }: CandidateCardProps) {
+export function CandidateCard({ page, year, directory, onScrollTo }: CandidateCardProps) {
   const { rank, candidate, courses } = page;
+  const { showOwnCandidate } = useCollegeNavigation();
   const [editing, setEditing] = useState(false);
   const lacksRank = useEntitled('rankScope') && rank === null;
   const action = lacksRank ? 'Add your rank' : 'Change';
@@ -50,20 +51,18 @@ export function CandidateCard({ page, year, directory, onApply, onScrollTo }: Ca
           onPress={() => setEditing(!editing)}
           style={styles.toggle}
         >
-          <Row wrap style={styles.line}>
-            <Text weight="medium" style={styles.words}>
+          <Row wrap rowGap={0}>
+            <Text weight="medium" flex="grow">
               {candidateLabel({ ...candidate, rank })}
             </Text>
-            <Row style={styles.action}>
+            <Row gap={2}>
               <Text size="small" weight="medium" color="accent">
                 {editing ? 'Cancel' : action}
               </Text>
               <Icon name={editing ? 'chevron-up' : 'chevron-down'} size={16} color="accent" />
             </Row>
           </Row>
-          <Text size="tiny" color="quiet">
-            {coverageLabel(candidate, directory.rounds[year] ?? [])}
-          </Text>
+          <Caption>{coverageLabel(candidate, directory.rounds[year] ?? [])}</Caption>
         </Tappable>
         {editing && (
           <CandidateForm
@@ -73,7 +72,7 @@ export function CandidateCard({ page, year, directory, onApply, onScrollTo }: Ca
             onDone={(chosenYear) => {
               setEditing(false);
               applied.current = true;
-              onApply(chosenYear);
+              showOwnCandidate(chosenYear === year ? undefined : chosenYear);
             }}
           />
         )}
@@ -83,9 +82,4 @@ export function CandidateCard({ page, year, directory, onApply, onScrollTo }: Ca
   );
 }
 
-const styles = StyleSheet.create({
-  toggle: { justifyContent: 'center', gap: 2 },
-  line: { rowGap: 0 },
-  words: { flexGrow: 1, maxWidth: '100%' },
-  action: { gap: 2 },
-});
+const styles = StyleSheet.create({ toggle: { justifyContent: 'center', gap: 2 } });

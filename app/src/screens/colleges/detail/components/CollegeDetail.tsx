@@ -1,10 +1,8 @@
-import { useCallback, useState } from 'react';
-
 import { Card } from '~/components/Card';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
-import { NoticesLink } from '~/components/NoticesLink';
-import { Text } from '~/components/Text';
+import { Hint } from '~/components/Text';
 import { formatDate } from '~/components/formatDate';
+import { NoticesLink } from '~/components/links';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { listOf } from '~/data/directory/labels';
 import { useAppearance } from '~/styles/appearance';
@@ -15,7 +13,6 @@ import { CollegeFacts, CollegeTitle } from './CollegeFacts';
 import { CostCard } from './CostCard';
 import { CourseGroup } from './CourseGroup';
 import { CourseList } from './CourseList';
-import { CourseSheet, type SheetChoice } from './CourseSheet';
 
 /** From this text size on, the facts under the name would push the answer off the first screen. */
 const LARGE_TEXT = 1.3;
@@ -25,20 +22,12 @@ interface CollegeDetailProps {
   directory: CachedDirectory;
   /** What the student came for: the courses of the list's filter, or one seat. */
   lead: { courseCodes: string[]; quota?: string };
-  onExplain: () => void;
-  onApply: (year: number) => void;
   onScrollTo: (y: number) => void;
 }
 
-export function CollegeDetail({ page, directory, lead, onExplain, ...events }: CollegeDetailProps) {
+export function CollegeDetail({ page, directory, lead, onScrollTo }: CollegeDetailProps) {
   const factsFirst = useAppearance().fontScale < LARGE_TEXT;
-  const [choice, setChoice] = useState<SheetChoice | null>(null);
-  const open = useCallback(
-    (courseCode: string, quota?: string) => setChoice({ courseCode, quota }),
-    []
-  );
   const leadCourses = page.courses.filter(({ code }) => lead.courseCodes.includes(code));
-  const openCourse = page.courses.find(({ code }) => code === choice?.courseCode);
 
   return (
     <>
@@ -50,36 +39,25 @@ export function CollegeDetail({ page, directory, lead, onExplain, ...events }: C
           title={`The ${leadCourses.length > 1 ? 'courses' : 'course'} you came for`}
           courses={leadCourses}
           lead={lead}
-          onOpen={open}
           page={page}
         />
       )}
       {page.year !== null && (
-        <CandidateCard page={page} year={page.year} directory={directory} {...events} />
+        <CandidateCard page={page} year={page.year} directory={directory} onScrollTo={onScrollTo} />
       )}
       {!factsFirst && <CollegeFacts page={page} />}
       <CostCard costs={page.costs} scope={{ courseCode: null, quota: null }} />
-      <CourseList page={page} leadCourses={leadCourses} onOpen={open} />
+      <CourseList page={page} leadCourses={leadCourses} />
       <Card>
-        <Text size="small" color="quiet">
+        <Hint>
           {page.years.length > 0
             ? `Closing ranks of ${listOf(page.years)}.`
             : 'No closing ranks have been loaded yet.'}{' '}
           Data updated {formatDate(directory.updatedAt)}. A seat count covers every quota and
           category, so only a part of it may be open to you.
-        </Text>
+        </Hint>
         <NoticesLink />
       </Card>
-      {choice && openCourse && (
-        <CourseSheet
-          page={page}
-          course={openCourse}
-          choice={choice}
-          onChoose={setChoice}
-          onExplain={onExplain}
-          onClose={() => setChoice(null)}
-        />
-      )}
     </>
   );
 }

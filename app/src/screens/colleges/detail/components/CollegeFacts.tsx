@@ -1,13 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type CollegeFacts as Facts, formatCount, isMccCode } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { Fact } from '~/components/Fact';
 import { Icon } from '~/components/Icon';
-import { Row } from '~/components/Row';
+import { Row, TappableRow } from '~/components/Row';
 import { Tag } from '~/components/Tag';
-import { Tappable } from '~/components/Tappable';
-import { Heading, Text } from '~/components/Text';
+import { Caption, Heading, Text } from '~/components/Text';
 import { CodeAndDegrees } from '~/components/TwinNote';
 import { managementLabel, placeLabel } from '~/data/directory/labels';
 import { useTwins } from '~/data/directory/useColleges';
@@ -15,7 +15,7 @@ import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import type { CollegePage } from '../page';
-import { useOpenCollege } from '../useOpenCollege';
+import { useCollegeNavigation } from '../useCollegeNavigation';
 import { totalSeatsLabel } from '../wording';
 
 /** Any larger, and a long word in a name breaks in two on a small phone. */
@@ -23,14 +23,14 @@ const TITLE_SCALE = 1.3;
 
 export function CollegeTitle({ college }: { college: Facts }) {
   return (
-    <View style={styles.title}>
+    <Box gap={2}>
       <Heading size="title" maxScale={TITLE_SCALE}>
         {college.name}
       </Heading>
       <Text color="quiet" maxScale={TITLE_SCALE}>
         {placeLabel(college)}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -38,11 +38,11 @@ export function CollegeFacts({ page }: { page: CollegePage }) {
   const { college, courses, seats } = page;
   const { colors } = useAppearance();
   const twins = useTwins(college.id);
-  const open = useOpenCollege();
+  const { open } = useCollegeNavigation();
   const degrees = [...new Set(courses.map(({ degree }) => degree))];
   const code = isMccCode(college.id) ? `MCC code ${college.id}` : null;
   return (
-    <View style={styles.facts}>
+    <Box gap={metrics.gap}>
       {(college.management ?? code) && (
         <Row wrap>
           {college.management && <Tag label={managementLabel(college.management)} tone="accent" />}
@@ -60,44 +60,40 @@ export function CollegeFacts({ page }: { page: CollegePage }) {
         />
       )}
       {seats.uncounted > 0 && seats.uncounted < courses.length && (
-        <Text size="tiny" color="quiet" style={styles.footnote}>
+        <Caption style={styles.footnote}>
           Seats not known for {formatCount(seats.uncounted, 'course')}
-        </Text>
+        </Caption>
       )}
       {twins.length > 0 && degrees.length > 0 && (
         <Fact size="small" icon="award" text={`Under this code: ${degrees.join(', ')}`} />
       )}
       {twins.map((twin) => (
-        <Tappable
+        <TappableRow
           key={twin.id}
           role="link"
           onPress={() => open({ id: twin.id })}
           style={[styles.twin, { borderColor: colors.border }]}
         >
-          <View style={styles.words}>
+          <Box fill>
             <Text size="small" weight="medium">
               Same name, another code
             </Text>
             <CodeAndDegrees college={twin} />
-          </View>
+          </Box>
           <Icon name="chevron-right" size={18} color="quiet" />
-        </Tappable>
+        </TappableRow>
       ))}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { gap: 2 },
-  facts: { gap: metrics.gap },
   footnote: { marginTop: -metrics.gap, paddingLeft: 26 },
   twin: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    gap: 0,
     paddingHorizontal: 12,
     paddingVertical: 6,
     borderWidth: metrics.border,
     borderRadius: metrics.cardRadius,
   },
-  words: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '~/components/Card';
 import { Row } from '~/components/Row';
-import { Heading, Text } from '~/components/Text';
+import { Caption, Heading } from '~/components/Text';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
@@ -15,20 +15,17 @@ interface CourseGroupProps {
   courses: readonly PageCourse[];
   /** Set for the courses that the student came for. */
   lead?: { quota?: string };
-  onOpen: (courseCode: string, quota?: string) => void;
 }
 
-export function CourseGroup({ title, page, courses, lead, onOpen }: CourseGroupProps) {
+export function CourseGroup({ title, page, courses, lead }: CourseGroupProps) {
   const { colors } = useAppearance();
   return (
     <View style={styles.group}>
       <Row wrap style={styles.head}>
-        <Heading size="body" maxScale={1.3} style={styles.title}>
+        <Heading size="body" maxScale={1.3} flex="grow">
           {title}
         </Heading>
-        <Text size="tiny" color="quiet" maxScale={1.3}>
-          Closing rank by year
-        </Text>
+        <Caption maxScale={1.3}>Closing rank by year</Caption>
       </Row>
       <Card
         style={[styles.card, lead && { borderWidth: metrics.border, borderColor: colors.primary }]}
@@ -40,7 +37,6 @@ export function CourseGroup({ title, page, courses, lead, onOpen }: CourseGroupP
             course={course}
             leadQuota={lead?.quota}
             first={index === 0}
-            onOpen={onOpen}
           />
         ))}
       </Card>
@@ -51,6 +47,5 @@ export function CourseGroup({ title, page, courses, lead, onOpen }: CourseGroupP
 const styles = StyleSheet.create({
   group: { gap: metrics.gap, paddingTop: 4 },
   head: { alignItems: 'baseline', rowGap: 0 },
-  title: { flexGrow: 1, maxWidth: '100%' },
   card: { paddingVertical: 0, gap: 0 },
 });

@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { Box } from '~/components/Box';
 import { ChipChoice } from '~/components/Chip';
 import { SearchBox } from '~/components/TextField';
 import { EmptyState } from '~/components/states';
@@ -18,10 +18,9 @@ interface CourseListProps {
   page: CollegePage;
   /** They stand at the top of the page, and so are listed here only as the result of a filter. */
   leadCourses: readonly PageCourse[];
-  onOpen: (courseCode: string) => void;
 }
 
-export function CourseList({ page, leadCourses, onOpen }: CourseListProps) {
+export function CourseList({ page, leadCourses }: CourseListProps) {
   const { courses, tally } = page;
   const [search, setSearch] = useState('');
   const [chosenMark, setMark] = useState<string | null>(null);
@@ -51,7 +50,7 @@ export function CourseList({ page, leadCourses, onOpen }: CourseListProps) {
   }
 
   return (
-    <View style={styles.list}>
+    <Box gap={12}>
       {courses.length >= SEARCHABLE_FROM && (
         <SearchBox label="Search courses" value={search} onChangeText={setSearch} />
       )}
@@ -72,7 +71,6 @@ export function CourseList({ page, leadCourses, onOpen }: CourseListProps) {
           title={`${degree} courses`}
           page={page}
           courses={painted.filter((course) => course.degree === degree)}
-          onOpen={onOpen}
         />
       ))}
       {courses.length === 0 && <EmptyState icon="book-open" title="No courses are listed yet" />}
@@ -83,8 +81,6 @@ export function CourseList({ page, leadCourses, onOpen }: CourseListProps) {
           action={{ label: 'Show all courses', onPress: clear }}
         />
       )}
-    </View>
+    </Box>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: 12 } });

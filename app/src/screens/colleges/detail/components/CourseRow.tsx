@@ -1,14 +1,16 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '~/components/Icon';
+import { Row } from '~/components/Row';
 import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
+import { Caption, Hint, Text } from '~/components/Text';
 import { courseLabel, listOf } from '~/data/directory/labels';
 import { useAppearance } from '~/styles/appearance';
 
 import type { CollegePage, PageCourse } from '../page';
 import { seatsLabel } from '../wording';
+import { CourseSheet } from './CourseSheet';
 import { SeatFigures } from './SeatFigures';
 
 interface CourseRowProps {
@@ -17,11 +19,11 @@ interface CourseRowProps {
   /** Shown first, whether or not it is one of the student's quotas. */
   leadQuota?: string;
   first: boolean;
-  onOpen: (courseCode: string, quota?: string) => void;
 }
 
 export const CourseRow = memo(function CourseRow(props: CourseRowProps) {
-  const { page, course, leadQuota, first, onOpen } = props;
+  const { page, course, leadQuota, first } = props;
+  const [open, setOpen] = useState(false);
   const { colors } = useAppearance();
   const own = course.quotas.filter(({ access }) => access === 'own');
   const lead = course.quotas.filter(({ quota }) => quota === leadQuota);
@@ -29,32 +31,32 @@ export const CourseRow = memo(function CourseRow(props: CourseRowProps) {
   const others = course.quotas.filter((seat) => !shown.includes(seat));
   return (
     <Tappable
-      onPress={() => onOpen(course.code, leadQuota)}
+      onPress={() => setOpen(true)}
       style={[styles.row, !first && { borderTopWidth: 1, borderColor: colors.border }]}
     >
-      <View style={styles.title}>
-        <View style={styles.words}>
-          <Text weight="medium" maxScale={1.7} style={styles.name}>
+      <Row gap={2} style={styles.title}>
+        <Row wrap rowGap={0} style={styles.words}>
+          <Text weight="medium" maxScale={1.7} flex="grow">
             {courseLabel(course)}
           </Text>
-          <Text size="small" color="quiet">
-            {seatsLabel(course.seats)}
-          </Text>
-        </View>
+          <Hint>{seatsLabel(course.seats)}</Hint>
+        </Row>
         <Icon name="chevron-right" size={18} color="quiet" />
-      </View>
+      </Row>
       {shown.map((seat) => (
         <SeatFigures key={seat.quota} page={page} seat={seat} />
       ))}
-      {shown.length === 0 && (
-        <Text size="small" color="quiet">
-          No closing ranks on record
-        </Text>
-      )}
+      {shown.length === 0 && <Hint>No closing ranks on record</Hint>}
       {others.length > 0 && (
-        <Text size="tiny" color="quiet">
-          Also {listOf(others.map(({ quota }) => quota))} seats, not in your quotas
-        </Text>
+        <Caption>Also {listOf(others.map(({ quota }) => quota))} seats, not in your quotas</Caption>
+      )}
+      {open && (
+        <CourseSheet
+          page={page}
+          course={course}
+          leadQuota={leadQuota}
+          onClose={() => setOpen(false)}
+        />
       )}
     </Tappable>
   );
@@ -62,13 +64,6 @@ export const CourseRow = memo(function CourseRow(props: CourseRowProps) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 12, gap: 8 },
-  title: { flexDirection: 'row', alignItems: 'center', gap: 2, marginRight: -4 },
-  words: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 8,
-  },
-  name: { flexGrow: 1, maxWidth: '100%' },
+  title: { marginRight: -4 },
+  words: { flex: 1, alignItems: 'baseline' },
 });

@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { eligibleCategories, isMccCode } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { Button } from '~/components/Button';
 import { ChipChoice } from '~/components/Chip';
 import { Disclaimer } from '~/components/Disclaimer';
+import { GlossarySheet } from '~/components/GlossarySheet';
 import { Sheet } from '~/components/Sheet';
-import { Text } from '~/components/Text';
+import { Hint } from '~/components/Text';
 import { TRACK_RECORD_TITLE, TrackRecordSheet } from '~/components/TrackRecordSheet';
 import { ChoiceButton } from '~/components/choices/ChoiceButton';
 import { EmptyState } from '~/components/states';
@@ -15,10 +16,9 @@ import { useEntitled } from '~/data/account/useStudent';
 import { namedSeat } from '~/data/choices/edits';
 import { courseLabel, quotaLabel } from '~/data/directory/labels';
 
-import { type CollegePage, type PageCourse, type QuotaSeat, openingSeat } from '../page';
+import { type CollegePage, type PageCourse, type ShownSeat, openingSeat } from '../page';
 import { chartLines, roundTable } from '../rounds';
-import type { SeatYear } from '../seatHistory';
-import { categoriesLabel, peersLabel, seatsLabel } from '../wording';
+import { categoriesLabel, seatsLabel } from '../wording';
 import { CostCard } from './CostCard';
 import { Neighbours } from './Neighbours';
 import { RoundChart } from './RoundChart';
@@ -26,21 +26,8 @@ import { RoundTables } from './RoundTables';
 import { SeatVerdict } from './SeatVerdict';
 import { Section } from './Section';
 
-/** What is left out follows the page. */
-export interface SheetChoice {
-  courseCode: string;
-  quota?: string;
-  year?: number;
-}
-
-interface SeatDetailProps {
-  page: CollegePage;
-  course: PageCourse;
-  seat: QuotaSeat;
-  entry: SeatYear;
-}
-
-function SeatDetail({ page, course, seat, entry }: SeatDetailProps) {
+function SeatDetail(shown: ShownSeat) {
+  const { page, course, seat, entry } = shown;
   const canChoose = useEntitled('rankScope');
   const courseCode = course.code;
   const { candidate, college, costs } = page;
@@ -51,7 +38,7 @@ function SeatDetail({ page, course, seat, entry }: SeatDetailProps) {
   const own = separate ? [] : eligibleCategories(candidate.category, candidate.pwd);
   return (
     <>
-      <SeatVerdict seat={seat} entry={entry} page={page} />
+      <SeatVerdict {...shown} />
       {canChoose && (
         <ChoiceButton
           seat={namedSeat({ collegeId: college.id, courseCode, quota, college, course })}
@@ -77,14 +64,7 @@ function SeatDetail({ page, course, seat, entry }: SeatDetailProps) {
           />
         </Section>
       )}
-      {entry.closing && !separate && (
-        <Neighbours
-          seat={{ collegeId: college.id, courseCode, quota, year }}
-          peers={peersLabel(quota, entry)}
-          page={page}
-          rank={rank}
-        />
-      )}
+      {entry.closing && !separate && <Neighbours {...shown} />}
     </>
   );
 }
@@ -92,53 +72,34 @@ function SeatDetail({ page, course, seat, entry }: SeatDetailProps) {
 interface CourseSheetProps {
   page: CollegePage;
   course: PageCourse;
-  choice: SheetChoice;
-  onChoose: (choice: SheetChoice) => void;
-  onExplain: () => void;
+  /** The quota to open at, in place of the one that earned the course its mark. */
+  leadQuota?: string;
   onClose: () => void;
 }
 
-export function CourseSheet({
-  page,
-  course,
-  choice,
-  onChoose,
-  onExplain,
-  onClose,
-}: CourseSheetProps) {
-  const seat = course.quotas.find(({ quota }) => quota === choice.quota) ?? openingSeat(course);
-  const entry = seat?.history.find(({ year }) => year === (choice.year ?? page.year));
-  const [showsRecord, setShowsRecord] = useState(false);
+export function CourseSheet({ page, course, leadQuota, onClose }: CourseSheetProps) {
+  const [chosenQuota, setQuota] = useState(leadQuota);
+  const [chosenYear, setYear] = useState<number>();
+  const [above, setAbove] = useState<'record' | 'glossary' | null>(null);
+  const seat = course.quotas.find(({ quota }) => quota === chosenQuota) ?? openingSeat(course);
+  const entry = seat?.history.find(({ year }) => year === (chosenYear ?? page.year));
+  const quotas = course.quotas.map(({ quota }) => ({ value: quota, label: quotaLabel(quota) }));
+  const years = page.years.map((year) => ({ value: year, label: String(year) })).reverse();
   return (
     <>
       <Sheet title={courseLabel(course)} onClose={onClose} tall={seat !== undefined}>
-        <View style={styles.content}>
-          <Text size="small" color="quiet" maxScale={1.5}>
+        <Box gap={10}>
+          <Hint maxScale={1.5}>
             {seatsLabel(course.seats)} · {page.college.name}
             {isMccCode(page.college.id) && ` · MCC code ${page.college.id}`}
-          </Text>
+          </Hint>
           {seat && entry ? (
             <>
-              {course.quotas.length > 1 && (
-                <ChipChoice
-                  label="Quota"
-                  options={course.quotas.map(({ quota }) => ({
-                    value: quota,
-                    label: quotaLabel(quota),
-                  }))}
-                  value={seat.quota}
-                  onChange={(quota) => onChoose({ ...choice, quota })}
-                />
+              {quotas.length > 1 && (
+                <ChipChoice label="Quota" options={quotas} value={seat.quota} onChange={setQuota} />
               )}
-              {page.years.length > 1 && (
-                <ChipChoice
-                  label="Year"
-                  options={[...page.years]
-                    .reverse()
-                    .map((year) => ({ value: year, label: String(year) }))}
-                  value={entry.year}
-                  onChange={(year) => onChoose({ ...choice, year })}
-                />
+              {years.length > 1 && (
+                <ChipChoice label="Year" options={years} value={entry.year} onChange={setYear} />
               )}
               <SeatDetail page={page} course={course} seat={seat} entry={entry} />
               {seat.rank !== null && (
@@ -146,14 +107,14 @@ export function CourseSheet({
                   label={TRACK_RECORD_TITLE}
                   variant="plain"
                   icon="bar-chart-2"
-                  onPress={() => setShowsRecord(true)}
+                  onPress={() => setAbove('record')}
                 />
               )}
               <Button
                 label="What the words mean"
                 variant="plain"
                 icon="help-circle"
-                onPress={onExplain}
+                onPress={() => setAbove('glossary')}
               />
             </>
           ) : (
@@ -166,17 +127,16 @@ export function CourseSheet({
               <CostCard costs={page.costs} scope={{ courseCode: course.code, quota: null }} />
             </>
           )}
-        </View>
+        </Box>
       </Sheet>
-      {showsRecord && entry && (
+      {above === 'glossary' && <GlossarySheet onClose={() => setAbove(null)} />}
+      {above === 'record' && entry && (
         <TrackRecordSheet
           candidate={page.candidate}
           year={entry.year}
-          onClose={() => setShowsRecord(false)}
+          onClose={() => setAbove(null)}
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: 10 } });

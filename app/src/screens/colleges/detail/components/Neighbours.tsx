@@ -1,61 +1,52 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { type Seat, formatNumber } from '@mcg/core';
+import { formatNumber } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
 import { MarkTag } from '~/components/MarkTag';
 import { Notice } from '~/components/Notice';
 import { Row } from '~/components/Row';
 import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
+import { Caption, Text } from '~/components/Text';
 import { TwinNote } from '~/components/TwinNote';
 import { placeLabel } from '~/data/directory/labels';
 import type { Step } from '~/data/directory/marks';
 import type { Placing } from '~/data/directory/placing';
 import { usePlacing } from '~/data/directory/useColleges';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
-import type { CollegePage } from '../page';
-import { useOpenCollege } from '../useOpenCollege';
-import { ordinal, placingHeadline } from '../wording';
+import type { ShownSeat } from '../page';
+import { useCollegeNavigation } from '../useCollegeNavigation';
+import { ordinal, peersLabel, placingHeadline } from '../wording';
 import { Section } from './Section';
 
 function Entry({ college, step }: { college: Placing['around'][number]; step: Step | null }) {
   return (
-    <View style={styles.words}>
+    <Box fill>
       <Text size="small" weight="medium">
         {college.name}
       </Text>
-      <Text size="tiny" color="quiet">
-        {placeLabel(college)}
-      </Text>
+      <Caption>{placeLabel(college)}</Caption>
       <TwinNote collegeId={college.id} />
       <Row wrap style={styles.figures}>
-        <Text size="small" style={styles.figure}>
+        <Text size="small" flex="grow">
           {ordinal(college.place)} · closed at {formatNumber(college.closingRank)}
         </Text>
         {step && <MarkTag mark={step} brief />}
       </Row>
-    </View>
+    </Box>
   );
 }
 
-interface NeighboursProps {
-  seat: Seat & { year: number };
-  /** What the colleges have in common, in words. */
-  peers: string;
-  page: CollegePage;
-  rank: number | null;
-}
-
 /** The college's place among all with this course and quota, between those that closed nearest. */
-export function Neighbours({ seat, peers, page, rank }: NeighboursProps) {
-  const { colors } = useAppearance();
-  const open = useOpenCollege();
+export function Neighbours({ page, course, seat: { quota, rank }, entry }: ShownSeat) {
+  const { open } = useCollegeNavigation();
+  const { year } = entry;
+  const seat = { collegeId: page.college.id, courseCode: course.code, quota, year };
   const { data: placing, error, refetch } = usePlacing(seat, page.candidate);
-  const { collegeId, courseCode, quota, year } = seat;
+  const peers = peersLabel(quota, entry);
 
   if (error) {
     const retry = { label: 'Try again', onPress: () => void refetch() };
@@ -76,19 +67,16 @@ export function Neighbours({ seat, peers, page, rank }: NeighboursProps) {
     >
       <Card style={styles.card}>
         {placing.around.map((college) =>
-          college.id === collegeId ? (
-            <View
-              key={college.id}
-              style={[styles.row, styles.own, { backgroundColor: colors.accentTint }]}
-            >
+          college.id === seat.collegeId ? (
+            <Box key={college.id} ground="accentTint" style={[styles.row, styles.own]}>
               <Entry college={college} step={stepAt(college.closingRank)} />
-            </View>
+            </Box>
           ) : (
             <Tappable
               key={college.id}
               role="link"
               onPress={() =>
-                open({ id: college.id, course: courseCode, quota, year: String(year) })
+                open({ id: college.id, course: course.code, quota, year: String(year) })
               }
               style={styles.row}
             >
@@ -106,7 +94,5 @@ const styles = StyleSheet.create({
   card: { padding: 6, gap: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 4, padding: metrics.gap },
   own: { paddingRight: 30, borderRadius: metrics.tagRadius },
-  words: { flex: 1 },
   figures: { paddingTop: 2, rowGap: 2 },
-  figure: { flexGrow: 1, maxWidth: '100%' },
 });

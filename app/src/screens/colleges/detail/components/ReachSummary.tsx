@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '~/components/Box';
 import { useAnnouncement } from '~/components/LiveText';
-import { Text } from '~/components/Text';
-import { useAppearance } from '~/styles/appearance';
+import { Row } from '~/components/Row';
+import { Hint, Text } from '~/components/Text';
 
 import type { CollegePage } from '../page';
 import { reachHeadline } from '../wording';
@@ -15,7 +16,6 @@ const SHARES = [
 ] as const;
 
 export function ReachSummary({ page, year }: { page: CollegePage; year: number }) {
-  const { colors } = useAppearance();
   const shares = SHARES.map((share) => ({ ...share, count: page.tally[share.key] })).filter(
     ({ count }) => count > 0
   );
@@ -26,7 +26,7 @@ export function ReachSummary({ page, year }: { page: CollegePage; year: number }
     (tally.well === 0 && [tally.within, tally.unmarked].includes(courses.length));
   useAnnouncement(`${lead} ${rest}`);
   return (
-    <View aria-live="polite" style={[styles.summary, { borderColor: colors.border }]}>
+    <Box aria-live="polite" edge="border" gap={10} style={styles.summary}>
       <Text maxScale={1.5}>
         <Text size="title" weight="bold" maxScale={1.5}>
           {lead}
@@ -34,40 +34,34 @@ export function ReachSummary({ page, year }: { page: CollegePage; year: number }
         {`\n${rest}`}
       </Text>
       {!headlineSaysAll && (
-        <View style={styles.bar}>
+        <Row gap={3}>
           {shares.map(({ key, count, color }) => (
-            <View
-              key={key}
-              style={[styles.share, { flex: count, backgroundColor: colors[color] }]}
-            />
+            <Box key={key} ground={color} style={[styles.share, { flex: count }]} />
           ))}
-        </View>
+        </Row>
       )}
       {!headlineSaysAll && (
-        <View style={styles.legend}>
+        <Row wrap gap={12} rowGap={2}>
           {shares.map(({ key, count, label, color }) => (
-            <View key={key} style={styles.entry}>
-              <View style={[styles.dot, { backgroundColor: colors[color] }]} />
-              <Text size="small" color="quiet" style={styles.label}>
+            <Row key={key} gap={5} style={styles.entry}>
+              <Box ground={color} style={styles.dot} />
+              <Hint flex="shrink">
                 {count} {label}
                 {key === 'within' &&
                   tally.well > 0 &&
                   ` (${tally.well === count && count > 1 ? 'all' : tally.well} well within)`}
-              </Text>
-            </View>
+              </Hint>
+            </Row>
           ))}
-        </View>
+        </Row>
       )}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 10, paddingBottom: 12, borderBottomWidth: 1 },
-  bar: { flexDirection: 'row', gap: 3 },
+  summary: { paddingBottom: 12, borderBottomWidth: 1 },
   share: { height: 8, borderRadius: 4 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2 },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 5, maxWidth: '100%' },
+  entry: { maxWidth: '100%' },
   dot: { width: 8, height: 8, borderRadius: 4 },
-  label: { flexShrink: 1 },
 });

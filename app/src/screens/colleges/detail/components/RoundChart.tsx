@@ -7,7 +7,7 @@ import { formatNumber } from '@mcg/core';
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
 import { Row } from '~/components/Row';
-import { Text } from '~/components/Text';
+import { Caption, Text } from '~/components/Text';
 import { useAppearance } from '~/styles/appearance';
 
 import { rankScale } from '../chartScale';
@@ -69,21 +69,17 @@ export function RoundChart({ lines, rank }: RoundChartProps) {
     <Card accessible role="img" aria-label={summary.filter(Boolean).join(' ')}>
       <Row style={styles.tight}>
         <Icon name="arrow-up" size={14} color="quiet" />
-        <Text size="tiny" color="quiet" style={styles.shrink}>
-          Better rank, harder to get
-        </Text>
+        <Caption flex="shrink">Better rank, harder to get</Caption>
       </Row>
       <View style={{ paddingLeft: gutter }}>
         {ticks.map((tick) => (
-          <Text
+          <Caption
             key={tick}
-            size="tiny"
-            color="quiet"
             maxScale={LABEL_SCALE}
             style={[styles.tick, { width: gutter - 6, top: y(tick) - 8 * scale }]}
           >
             {formatNumber(tick)}
-          </Text>
+          </Caption>
         ))}
         <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
           <Svg width={width} height={HEIGHT}>
@@ -107,20 +103,13 @@ export function RoundChart({ lines, rank }: RoundChartProps) {
         </View>
         <View style={styles.rounds}>
           {rounds.map((round) => (
-            <Text
-              key={round}
-              size="tiny"
-              color="quiet"
-              centered
-              maxScale={LABEL_SCALE}
-              style={styles.round}
-            >
+            <Caption key={round} centered maxScale={LABEL_SCALE} flex="fill">
               {column < ROUND_LABEL_WIDTH * scale ? `R${round}` : `Round ${round}`}
-            </Text>
+            </Caption>
           ))}
         </View>
       </View>
-      <Row wrap style={styles.legend}>
+      <Row wrap gap={16} rowGap={4}>
         {drawn.map(({ year, look }) => (
           <Row key={year} style={styles.tight}>
             <Svg width={32} height={14}>
@@ -136,27 +125,20 @@ export function RoundChart({ lines, rank }: RoundChartProps) {
             <Svg width={24} height={14}>
               <RankLine y={2} width={24} bottom={14} />
             </Svg>
-            <Text size="tiny" weight="medium" style={styles.shrink}>
+            <Text size="tiny" weight="medium" flex="shrink">
               {rankLabel}
             </Text>
           </Row>
         )}
       </Row>
-      {rankLabel && (
-        <Text size="tiny" color="quiet">
-          A point on or below your line was within your rank.
-        </Text>
-      )}
+      {rankLabel && <Caption>A point on or below your line was within your rank.</Caption>}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   tight: { gap: 6, maxWidth: '100%' },
-  shrink: { flexShrink: 1 },
   tick: { position: 'absolute', left: 0, textAlign: 'right' },
   plot: { height: HEIGHT },
   rounds: { flexDirection: 'row', paddingTop: 4 },
-  round: { flex: 1 },
-  legend: { columnGap: 16, rowGap: 4 },
 });

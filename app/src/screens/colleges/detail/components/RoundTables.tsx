@@ -2,9 +2,10 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { formatNumber, isStrayRound } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
-import { Text } from '~/components/Text';
+import { Caption, Text } from '~/components/Text';
 import type { SeatCutoff } from '~/data/directory/closingRanks';
 import { roundLabel } from '~/data/directory/labels';
 import { useAppearance } from '~/styles/appearance';
@@ -30,26 +31,22 @@ interface RoundTablesProps {
 }
 
 function Table({ table, counted, rounds }: RoundTablesProps & { rounds: number[] }) {
-  const { colors, fontScale } = useAppearance();
+  const { fontScale } = useAppearance();
   const category = [styles.category, { minWidth: CATEGORY_WIDTH * fontScale }];
   return (
     <Card role="table" aria-label={rounds.map(roundLabel).join(', ')} style={styles.table}>
       <View role="row" style={styles.row}>
-        <Text role="columnheader" size="tiny" color="quiet" style={category}>
+        <Caption role="columnheader" style={category}>
           Category
-        </Text>
+        </Caption>
         {rounds.map((round) => (
-          <Text key={round} role="columnheader" size="tiny" color="quiet" style={styles.cell}>
+          <Caption key={round} role="columnheader" style={styles.cell}>
             {roundLabel(round)}
-          </Text>
+          </Caption>
         ))}
       </View>
       {table.rows.map(({ category: name, own, cells }) => (
-        <View
-          key={name}
-          role="row"
-          style={[styles.row, own && { backgroundColor: colors.accentTint }]}
-        >
+        <Box key={name} role="row" ground={own ? 'accentTint' : undefined} style={styles.row}>
           <View
             accessible
             role="rowheader"
@@ -60,7 +57,7 @@ function Table({ table, counted, rounds }: RoundTablesProps & { rounds: number[]
               size="small"
               weight={own ? 'bold' : 'regular'}
               color={own ? 'text' : 'quiet'}
-              style={styles.name}
+              flex="shrink"
             >
               {name}
             </Text>
@@ -86,7 +83,7 @@ function Table({ table, counted, rounds }: RoundTablesProps & { rounds: number[]
               </Text>
             );
           })}
-        </View>
+        </Box>
       ))}
     </Card>
   );
@@ -101,13 +98,9 @@ export function RoundTables({ table, counted }: RoundTablesProps) {
   const width = Math.min(useWindowDimensions().width, metrics.maxWidth) - FRAME_WIDTH;
   const room = Math.floor((width / fontScale - CATEGORY_WIDTH) / CELL_WIDTH);
   const fitting = Math.min(Math.max(room, 1), MAX_COLUMNS);
-  const groups = [
-    ...inGroupsOf(
-      fitting,
-      table.rounds.filter((round) => !isStrayRound(round))
-    ),
-    ...inGroupsOf(fitting, table.rounds.filter(isStrayRound)),
-  ];
+  const regular = table.rounds.filter((round) => !isStrayRound(round));
+  const stray = table.rounds.filter(isStrayRound);
+  const groups = [...inGroupsOf(fitting, regular), ...inGroupsOf(fitting, stray)];
   const keys = (['noAllotment', 'noData'] as const)
     .filter((empty) => table.rows.some(({ cells }) => cells.includes(empty)))
     .map((empty) => EMPTY_CELLS[empty].key);
@@ -117,9 +110,7 @@ export function RoundTables({ table, counted }: RoundTablesProps) {
       {groups.map((rounds) => (
         <Table key={rounds[0]} table={table} counted={counted} rounds={rounds} />
       ))}
-      <Text size="tiny" color="quiet">
-        {keys.join(' ')}
-      </Text>
+      <Caption>{keys.join(' ')}</Caption>
     </>
   );
 }
@@ -134,7 +125,6 @@ const styles = StyleSheet.create({
     borderRadius: metrics.tagRadius,
   },
   category: { width: '30%', flexDirection: 'row', alignItems: 'center', gap: 4 },
-  name: { flexShrink: 1 },
   cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
   counted: { textDecorationLine: 'underline' },
 });

@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { MarkTag } from '~/components/MarkTag';
+import { Row } from '~/components/Row';
 import { Tag } from '~/components/Tag';
-import { Text } from '~/components/Text';
+import { Caption, Hint, Text } from '~/components/Text';
 import { gapLabel, quotaLabel, roundsLabel } from '~/data/directory/labels';
 import { useAppearance } from '~/styles/appearance';
 
@@ -21,42 +23,34 @@ export function SeatFigures({ page, seat }: { page: CollegePage; seat: QuotaSeat
   const moveLabel = move && MOVE_LABELS[move.kind];
   const accessLabel = ACCESS_LABELS[seat.access];
   return (
-    <View style={styles.seat}>
-      <View style={styles.line}>
-        <Text size="small" color="quiet" style={styles.quota}>
-          {quotaLabel(seat.quota)}
-        </Text>
+    <Box gap={4}>
+      <Row wrap gap={6} rowGap={2}>
+        <Hint flex="grow">{quotaLabel(seat.quota)}</Hint>
         {accessLabel && <Tag label={accessLabel} />}
         {verdict && (
-          <View style={[styles.line, styles.verdict]}>
-            <Text size="tiny" color="quiet">
-              {gapLabel(verdict.rank, verdict.closingRank)}
-            </Text>
+          <Row wrap gap={6} rowGap={2} style={styles.verdict}>
+            <Caption>{gapLabel(verdict.rank, verdict.closingRank)}</Caption>
             <MarkTag mark={verdict.step} brief />
-          </View>
+          </Row>
         )}
-      </View>
+      </Row>
       <View style={styles.figures}>
         {history.map((entry) => {
           const { year, closing } = entry;
           return (
             <View key={year} style={[styles.figure, { minWidth: FIGURE_WIDTH * fontScale }]}>
-              <Text size="tiny" color="quiet">
+              <Caption>
                 {closing && closing.category !== 'Open' ? `${year} · ${closing.category}` : year}
-              </Text>
+              </Caption>
               {closing ? (
                 <Text weight={year === page.year ? 'bold' : 'regular'}>
                   {formatNumber(closing.closingRank)}
                 </Text>
               ) : (
-                <Text size="tiny" color="quiet" style={styles.absence}>
-                  {absenceWords(entry).label}
-                </Text>
+                <Caption style={styles.absence}>{absenceWords(entry).label}</Caption>
               )}
               {isIncomplete(entry) && (
-                <Text size="tiny" color="quiet">
-                  {`Lacks ${roundsLabel(entry.missingRounds)}`}
-                </Text>
+                <Caption>{`Lacks ${roundsLabel(entry.missingRounds)}`}</Caption>
               )}
             </View>
           );
@@ -68,31 +62,17 @@ export function SeatFigures({ page, seat }: { page: CollegePage; seat: QuotaSeat
         )}
         {move && moveLabel && (
           <View style={styles.move}>
-            {history.length > 2 && (
-              <Text size="tiny" color="quiet">{`${move.from} to ${move.to}`}</Text>
-            )}
-            <Text size="tiny" color="quiet">
-              {moveLabel}
-            </Text>
+            {history.length > 2 && <Caption>{`${move.from} to ${move.to}`}</Caption>}
+            <Caption>{moveLabel}</Caption>
           </View>
         )}
       </View>
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  seat: { gap: 4 },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    rowGap: 2,
-    maxWidth: '100%',
-  },
-  verdict: { marginLeft: 'auto', justifyContent: 'flex-end' },
-  quota: { flexGrow: 1, maxWidth: '100%' },
+  verdict: { maxWidth: '100%', marginLeft: 'auto', justifyContent: 'flex-end' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   figure: { width: '30%' },
   absence: { paddingTop: 4 },

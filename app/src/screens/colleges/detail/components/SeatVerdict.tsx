@@ -7,12 +7,12 @@ import { Fact } from '~/components/Fact';
 import { MarkTag } from '~/components/MarkTag';
 import { Notice } from '~/components/Notice';
 import { Row } from '~/components/Row';
-import { Text } from '~/components/Text';
+import { Hint, Text } from '~/components/Text';
 import { gapLabel, quotaLabel, roundLabel } from '~/data/directory/labels';
 
-import { type CollegePage, type QuotaSeat, verdictOf } from '../page';
+import { type ShownSeat, verdictOf } from '../page';
 import { earliestRound } from '../rounds';
-import { type SeatYear, isIncomplete } from '../seatHistory';
+import { isIncomplete } from '../seatHistory';
 import {
   absenceWords,
   earliestRoundSentence,
@@ -26,13 +26,7 @@ const UNMARKED_BECAUSE = {
     'These seats follow a separate merit list, so the closing rank does not tell who can get one.',
 };
 
-interface SeatVerdictProps {
-  seat: QuotaSeat;
-  entry: SeatYear;
-  page: CollegePage;
-}
-
-export function SeatVerdict({ seat, entry, page: { candidate, stepOf } }: SeatVerdictProps) {
+export function SeatVerdict({ seat, entry, page: { candidate, stepOf } }: ShownSeat) {
   const { quota, access, rank, move } = seat;
   const { year, closing, absence } = entry;
   const verdict = verdictOf(rank, closing, stepOf);
@@ -40,18 +34,18 @@ export function SeatVerdict({ seat, entry, page: { candidate, stepOf } }: SeatVe
     <>
       <Card>
         <View>
-          <Text size="small" color="quiet">
+          <Hint>
             Closing rank in {year} · {quotaLabel(quota)}
-          </Text>
+          </Hint>
           <Row wrap style={styles.figure}>
             <Text size={closing ? 'display' : 'large'} weight="bold">
               {closing ? formatNumber(closing.closingRank) : absenceWords(entry).label}
             </Text>
-            <Text size="small" color="quiet" style={styles.shrink}>
+            <Hint style={styles.shrink}>
               {closing
                 ? `${closing.category} seat · ${roundLabel(closing.round)}`
                 : absenceWords(entry).reason}
-            </Text>
+            </Hint>
           </Row>
         </View>
         {verdict && (

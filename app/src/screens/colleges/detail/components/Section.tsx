@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Heading, Text } from '~/components/Text';
+import { Caption, Heading } from '~/components/Text';
 import { metrics } from '~/styles/theme';
 
 interface SectionProps {
@@ -17,11 +17,7 @@ export function Section({ title, caption, children }: SectionProps) {
         <Heading aria-level={3} size="body">
           {title}
         </Heading>
-        {caption && (
-          <Text size="tiny" color="quiet">
-            {caption}
-          </Text>
-        )}
+        {caption && <Caption>{caption}</Caption>}
       </View>
       {children}
     </View>

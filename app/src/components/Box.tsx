@@ -1,0 +1,20 @@
+import { View, type ViewProps } from 'react-native';
+
+import { useAppearance } from '~/styles/appearance';
+import type { Colors } from '~/styles/theme';
+
+interface BoxProps extends ViewProps {
+  gap?: number;
+  /** Takes the room that its neighbours leave. */
+  fill?: boolean;
+  ground?: keyof Colors;
+  /** The colour of whichever borders `style` draws. */
+  edge?: keyof Colors;
+}
+
+/** Children one below another, in the theme's colours. */
+export function Box({ gap, fill, ground, edge, style, ...props }: BoxProps) {
+  const { colors } = useAppearance();
+  const paint = { backgroundColor: ground && colors[ground], borderColor: edge && colors[edge] };
+  return <View {...props} style={[{ gap, flex: fill ? 1 : undefined, ...paint }, style]} />;
+}
