@@ -3,7 +3,7 @@ import type { Seat } from '@mcg/core';
 import { type CostLine, type CostTopic, costLine } from '~/data/directory/costLines';
 import { useCosts } from '~/data/directory/useColleges';
 
-import { Text } from './Text';
+import { Caption, Text } from './Text';
 
 /** A topic's main figure, with the others and the date in small print below it. */
 export function CostFigures({ line, dated = true }: { line: CostLine; dated?: boolean }) {
@@ -20,9 +20,7 @@ export function CostFigures({ line, dated = true }: { line: CostLine; dated?: bo
         {main ?? (line.varies ? 'Depends on the course or quota' : 'Not known')}
       </Text>
       {notes.map((note) => (
-        <Text key={note} size="tiny" color="quiet">
-          {note}
-        </Text>
+        <Caption key={note}>{note}</Caption>
       ))}
     </>
   );

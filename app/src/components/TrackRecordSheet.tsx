@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type Candidate, formatCount, formatNumber } from '@mcg/core';
 
@@ -11,15 +11,15 @@ import {
   isPastEarlyRounds,
 } from '~/data/directory/trackRecord';
 import { useRankHistory } from '~/data/directory/useTrackRecord';
-import { useAppearance } from '~/styles/appearance';
 
+import { Box } from './Box';
 import { Card } from './Card';
 import { MarkTag } from './MarkTag';
 import { Notice } from './Notice';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
-import { ErrorState, Skeleton } from './states';
+import { Hint, Text } from './Text';
+import { Loading } from './states';
 
 export const TRACK_RECORD_TITLE = 'How often a mark held';
 
@@ -27,23 +27,19 @@ const TEN = Array.from({ length: 10 }, (_, index) => index);
 const percent = (share: number) => `${Math.round(share * 100)}%`;
 
 function StepCard({ step, held, children }: { step: Step; held: number; children: ReactNode }) {
-  const { colors } = useAppearance();
   const times = Math.round(held * 10);
-  const filled = step === 'near' ? colors.caution : colors.good;
+  const filled = step === 'near' ? 'caution' : 'good';
   return (
     <Card>
-      <Row wrap style={styles.top}>
+      <Row wrap spread>
         <MarkTag mark={step} brief />
         <Text weight="bold" style={styles.times}>{`Held about ${times} in 10`}</Text>
       </Row>
-      <View style={styles.bar}>
+      <Row gap={3}>
         {TEN.map((index) => (
-          <View
-            key={index}
-            style={[styles.tenth, { backgroundColor: index < times ? filled : colors.border }]}
-          />
+          <Box key={index} fill ground={index < times ? filled : 'border'} style={styles.tenth} />
         ))}
-      </View>
+      </Row>
       <Text size="small">{children}</Text>
     </Card>
   );
@@ -75,7 +71,7 @@ export function TrackRecordSheet({ candidate, year, onClose }: TrackRecordSheetP
   const caveat = history && record && whyNoneIsWell(history, candidate, year);
   return (
     <Sheet title={TRACK_RECORD_TITLE} onClose={onClose}>
-      {!history && (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
+      {!history && <Loading error={error} onRetry={refetch} />}
       {record === null && (
         <Text>
           There is no track record yet. It takes two full years of data, with at least 50 seats of
@@ -100,9 +96,9 @@ export function TrackRecordSheet({ candidate, year, onClose }: TrackRecordSheetP
           <StepCard step="near" held={record.held.near}>
             Past the closing rank by up to 10%.
           </StepCard>
-          <Text size="small" color="quiet">
+          <Hint>
             {`This is history, not a promise for any seat. It counts only seats allotted in both years: ${percent(record.vanished)} of those of ${record.from} have no allotment in your categories in ${record.to}.`}
-          </Text>
+          </Hint>
         </>
       )}
     </Sheet>
@@ -110,8 +106,6 @@ export function TrackRecordSheet({ candidate, year, onClose }: TrackRecordSheetP
 }
 
 const styles = StyleSheet.create({
-  top: { justifyContent: 'space-between' },
   times: { maxWidth: '100%' },
-  bar: { flexDirection: 'row', gap: 3 },
-  tenth: { flex: 1, height: 8, borderRadius: 4 },
+  tenth: { height: 8, borderRadius: 4 },
 });

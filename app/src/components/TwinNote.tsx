@@ -5,22 +5,20 @@ import { byDegreeAndName } from '~/data/directory/labels';
 import { useColleges } from '~/data/directory/useColleges';
 import { useDirectory } from '~/data/directory/useDirectory';
 
-import { Text } from './Text';
+import { Caption } from './Text';
+
+type Twin = Pick<ListedCollege, 'id' | 'courseCodes'>;
 
 /** What tells twins apart: `MCC code 700118 · MD, MS`. */
-export function CodeAndDegrees({
-  college,
-}: {
-  college: Pick<ListedCollege, 'id' | 'courseCodes'>;
-}) {
+export function CodeAndDegrees({ college }: { college: Twin }) {
   const courses = useDirectory().data?.courses ?? [];
   const offered = courses.filter(({ code }) => college.courseCodes.includes(code));
   const degrees = [...new Set(offered.sort(byDegreeAndName).map(({ degree }) => degree))];
   const code = `${isMccCode(college.id) ? 'MCC code' : 'ID'} ${college.id}`;
   return (
-    <Text size="tiny" weight="medium" color="quiet">
+    <Caption weight="medium">
       {degrees.length > 0 ? `${code} · ${degrees.join(', ')}` : code}
-    </Text>
+    </Caption>
   );
 }
 

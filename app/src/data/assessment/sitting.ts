@@ -33,13 +33,12 @@ export async function openSitting(api: StudentApi, sources: RecordSources) {
     sender.wake();
   }
 
-  /** Asks whether staff, the clock or another phone have changed a part. A failure is not retried. */
+  /** A failure is not retried here. The sender sees whether anything is left to do. */
+  const inBackground = (call: Promise<void>) => void call.catch(() => undefined).then(sender.wake);
+
+  /** Asks whether staff, the clock or another phone have changed a part. */
   function checkForChanges() {
-    if (!store.read().attempts?.length) return;
-    void calls
-      .checkAll()
-      .catch(() => undefined)
-      .then(sender.wake);
+    if (store.read().attempts?.length) inBackground(calls.checkAll());
   }
 
   return {
@@ -51,11 +50,7 @@ export async function openSitting(api: StudentApi, sources: RecordSources) {
     /** Fetches the attempts. A phone that has never had them retries until it does. */
     findAttempts: () => {
       if (store.read().attempts === null) calls.markStale();
-      else
-        void calls
-          .fetchAttempts()
-          .catch(() => undefined)
-          .then(sender.wake);
+      else inBackground(calls.fetchAttempts());
       sender.wake();
     },
 

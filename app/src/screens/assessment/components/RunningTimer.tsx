@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Attempt, PartId } from '@mcg/core';
 
 import { Icon } from '~/components/Icon';
-import { Tappable } from '~/components/Tappable';
+import { TappableRow } from '~/components/Row';
 import { Text } from '~/components/Text';
 import { useStudent } from '~/data/account/useStudent';
 import { openAttemptOf } from '~/data/assessment/progress';
@@ -22,7 +22,7 @@ function Bar({ attempt: { partId, endsAt }, onResume }: RunningTimerProps & { at
   const { colors } = useAppearance();
   const time = formatSeconds(useSecondsLeft(endsAt));
   return (
-    <Tappable
+    <TappableRow
       onPress={() => onResume(partId)}
       style={[styles.bar, { backgroundColor: colors.infoTint }]}
     >
@@ -31,7 +31,7 @@ function Bar({ attempt: { partId, endsAt }, onResume }: RunningTimerProps & { at
         {`${PART_NAMES[partId]} is running · ${time} left`}
       </Text>
       <Icon name="chevron-right" size={18} color="info" />
-    </Tappable>
+    </TappableRow>
   );
 }
 
@@ -46,9 +46,6 @@ const styles = StyleSheet.create({
   bar: {
     width: '100%',
     maxWidth: 440,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: metrics.gap,
     marginBottom: metrics.gap,
     paddingHorizontal: 14,
     borderRadius: metrics.cardRadius,

@@ -48,11 +48,8 @@ export function SectionTabs({ part, currentId, onChoose }: SectionTabsProps) {
         <View role="tablist" aria-label="Sections" style={styles.tabs}>
           {part.sections.map(({ id, title }) => {
             const active = id === currentId;
-            const text = {
-              size: 'tiny',
-              color: active ? 'accent' : 'quiet',
-              maxScale: MAX_SCALE,
-            } as const;
+            const color = active ? 'accent' : 'quiet';
+            const text = { size: 'tiny', color, maxScale: MAX_SCALE } as const;
             return (
               <Tappable
                 key={id}

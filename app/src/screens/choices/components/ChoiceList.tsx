@@ -7,7 +7,7 @@ import { type Choice, formatCount, seatKey } from '@mcg/core';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { Disclaimer } from '~/components/Disclaimer';
 import { LiveText } from '~/components/LiveText';
-import { Text } from '~/components/Text';
+import { Caption } from '~/components/Text';
 import { SharePdfButton } from '~/components/pdf/SharePdfButton';
 import { useUser } from '~/data/account/useStudent';
 import { useChoiceEdits } from '~/data/choices/useChoices';
@@ -31,9 +31,9 @@ export function ChoiceList({ list }: { list: MarkedList }) {
   const header = (
     <View style={styles.header}>
       <LiveText weight="medium">{summaryOf(list)}</LiveText>
-      <Text size="tiny" color="quiet">
+      <Caption>
         {`${formatCount(choices.length, 'choice')} · ${candidateLabel(list.candidate)} · Tap a number to change it`}
-      </Text>
+      </Caption>
       <Disclaimer />
       <DirectoryBanners />
       <SharePdfButton makeDocument={() => choicesDocument(user, list)} />

@@ -5,7 +5,7 @@ import { formatNumber } from '@mcg/core';
 import { IconButton } from '~/components/Button';
 import { MarkTag } from '~/components/MarkTag';
 import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
+import { Caption, Text } from '~/components/Text';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
@@ -50,19 +50,15 @@ export function ChoiceRow(props: ChoiceRowProps) {
         <Text size="small" maxScale={NAME_SCALE}>
           {line.course}
         </Text>
-        {where !== '' && (
-          <Text size="tiny" color="quiet">
-            {where}
-          </Text>
-        )}
+        {where !== '' && <Caption>{where}</Caption>}
         <View style={styles.figures}>
           {line.closingRank !== null && (
-            <Text size="tiny" color="quiet">
+            <Caption>
               <Text size="small" weight="bold">
                 {formatNumber(line.closingRank)}
               </Text>
               {` closing rank, ${year}`}
-            </Text>
+            </Caption>
           )}
           {line.step && <MarkTag mark={line.step} brief />}
         </View>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '~/components/Text';
+import { Box } from '~/components/Box';
+import { Hint, Text } from '~/components/Text';
 
 /** Sentences as a list. One alone needs no bullet. */
 export function Bullets({ items }: { items: readonly string[] }) {
@@ -11,23 +12,17 @@ export function Bullets({ items }: { items: readonly string[] }) {
       </Text>
     ));
   return (
-    <View role="list" style={styles.list}>
+    <Box role="list" gap={4}>
       {items.map((item) => (
         <View key={item} role="listitem" style={styles.item}>
-          <Text aria-hidden size="small" color="quiet">
-            •
-          </Text>
-          <Text size="small" style={styles.text}>
+          <Hint aria-hidden>•</Hint>
+          <Text size="small" flex="fill">
             {item}
           </Text>
         </View>
       ))}
-    </View>
+    </Box>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { gap: 4 },
-  item: { flexDirection: 'row', gap: 6 },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ item: { flexDirection: 'row', gap: 6 } });

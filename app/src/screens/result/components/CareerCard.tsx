@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { careerSections } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
 import { Row } from '~/components/Row';
 import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
+import { Caption, Text } from '~/components/Text';
 import { metrics } from '~/styles/theme';
 
 import type { Arranged } from '../presentation';
@@ -21,10 +21,8 @@ export function CareerCard({ fit }: { fit: Arranged['careers'][number] }) {
     <Card>
       <Tappable aria-expanded={open} onPress={() => setOpen(!open)}>
         <Text weight="bold">{fit.specialty}</Text>
-        <Row style={styles.subtitle}>
-          <Text size="tiny" color="quiet" style={styles.why}>
-            {fit.why}
-          </Text>
+        <Row gap={metrics.gap / 2}>
+          <Caption flex="fill">{fit.why}</Caption>
           <Text size="small" weight="medium" color="accent" maxScale={1.3}>
             {open ? 'Less' : 'More'}
           </Text>
@@ -32,19 +30,13 @@ export function CareerCard({ fit }: { fit: Arranged['careers'][number] }) {
         </Row>
       </Tappable>
       {sections.slice(0, open ? undefined : 1).map(({ title, items, warns }) => (
-        <View key={title} style={styles.section}>
+        <Box key={title} gap={2}>
           <Text size="small" weight="bold" color={warns ? 'caution' : 'quiet'}>
             {title}
           </Text>
           <Bullets items={items} />
-        </View>
+        </Box>
       ))}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  subtitle: { gap: metrics.gap / 2 },
-  why: { flex: 1 },
-  section: { gap: 2 },
-});

@@ -5,7 +5,7 @@ import type { Preference } from '@mcg/core';
 
 import { Card } from '~/components/Card';
 import { Row } from '~/components/Row';
-import { Text } from '~/components/Text';
+import { Caption, Text } from '~/components/Text';
 import { useAppearance } from '~/styles/appearance';
 
 import { describePreference, placeOnScale } from '../presentation';
@@ -34,9 +34,9 @@ export function PreferenceChart({ preferences }: { preferences: readonly Prefere
     <Card accessible role="img" aria-label={summary} style={styles.chart}>
       <Row style={[styles.scale, styles.ends]}>
         {['Less', 'More'].map((end) => (
-          <Text key={end} size="tiny" color="quiet" maxScale={1.5}>
+          <Caption key={end} maxScale={1.5}>
             {end}
-          </Text>
+          </Caption>
         ))}
       </Row>
       {preferences.map(({ label, mean }) => (
@@ -46,9 +46,9 @@ export function PreferenceChart({ preferences }: { preferences: readonly Prefere
           </Text>
           <View style={styles.scale}>
             {mean === null ? (
-              <Text size="tiny" color="quiet" centered maxScale={1.5}>
+              <Caption centered maxScale={1.5}>
                 Not answered
-              </Text>
+              </Caption>
             ) : (
               <Mark mean={mean} />
             )}

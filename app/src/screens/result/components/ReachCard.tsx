@@ -8,7 +8,7 @@ import { Disclaimer } from '~/components/Disclaimer';
 import { Notice } from '~/components/Notice';
 import { Row } from '~/components/Row';
 import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
+import { Caption, Text } from '~/components/Text';
 import { ErrorState } from '~/components/states';
 import { useCandidate } from '~/data/account/useStudent';
 import { useAppearance } from '~/styles/appearance';
@@ -38,13 +38,11 @@ function BestFits({ groups }: Pick<ReachCardProps, 'groups'>) {
       )}
       {fits.map((fit) => (
         <SeatsLink key={fit.rank} fit={fit} style={[styles.fit, { borderColor: colors.border }]}>
-          <Row wrap style={styles.line}>
-            <Text weight="bold" style={styles.words}>
+          <Row wrap rowGap={0}>
+            <Text weight="bold" flex="grow">
               {fit.specialty}
             </Text>
-            <Text size="tiny" color="quiet">
-              {placeLabel(fit)}
-            </Text>
+            <Caption>{placeLabel(fit)}</Caption>
           </Row>
         </SeatsLink>
       ))}
@@ -81,17 +79,15 @@ function SeatsOrForm({ reach, groups, error, onRetry }: ReachCardProps) {
           onPress={() => setEditing(!editing)}
           style={styles.toggle}
         >
-          <Row wrap style={styles.line}>
-            <Text weight="medium" style={styles.words}>
+          <Row wrap rowGap={0}>
+            <Text weight="medium" flex="grow">
               {reach.candidate}
             </Text>
             <Text size="small" weight="medium" color="accent">
               {editing ? 'Cancel' : 'Change'}
             </Text>
           </Row>
-          <Text size="tiny" color="quiet">
-            {reach.coverage}
-          </Text>
+          <Caption>{reach.coverage}</Caption>
         </Tappable>
         {editing ? form : <BestFits groups={groups} />}
       </Card>
@@ -116,8 +112,6 @@ export const ReachCard = (props: ReachCardProps) => (
 
 const styles = StyleSheet.create({
   toggle: { justifyContent: 'center', gap: 2 },
-  line: { rowGap: 0 },
-  words: { flexGrow: 1, maxWidth: '100%' },
   groupTitle: { paddingBottom: metrics.gap },
   fit: { paddingVertical: metrics.gap, borderTopWidth: 1 },
 });

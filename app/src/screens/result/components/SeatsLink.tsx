@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
+import { Box } from '~/components/Box';
 import { Icon } from '~/components/Icon';
-import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
-import { metrics } from '~/styles/theme';
+import { Row, TappableRow } from '~/components/Row';
+import { Hint, Text } from '~/components/Text';
 
 import { toParams } from '../../rankScope/address';
 import { type Fit, paidLabel, withinLabel } from '../presentation';
@@ -28,9 +28,9 @@ export function SeatsLink({ fit, name, children, style }: SeatsLinkProps) {
   const { search, within } = seats;
   const paid = paidLabel(seats);
   const content = (
-    <View style={styles.content}>
+    <Box fill gap={2}>
       {children}
-      <Text size="small" color="quiet">
+      <Hint>
         <Text
           size="small"
           weight={within > 0 ? 'bold' : 'regular'}
@@ -40,26 +40,21 @@ export function SeatsLink({ fit, name, children, style }: SeatsLinkProps) {
         </Text>
         {paid && ` · ${paid}`}
         {!search && ' · no such course in the college data'}
-      </Text>
-    </View>
+      </Hint>
+    </Box>
   );
-  if (!search) return <View style={[styles.link, style]}>{content}</View>;
+  if (!search) return <Row style={style}>{content}</Row>;
 
   // With none within, Rank Scope has the near seats to show, or how far off the nearest was.
   const params = { ...toParams(search), show: within > 0 ? 'within' : 'all' };
   return (
-    <Tappable
+    <TappableRow
       aria-label={name && [`${name}: ${withinLabel(seats)}`, paid].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Estimate', params)}
-      style={[styles.link, style]}
+      style={style}
     >
       {content}
       <Icon name="chevron-right" size={18} color="quiet" />
-    </Tappable>
+    </TappableRow>
   );
 }
-
-const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: metrics.gap },
-  content: { flex: 1, gap: 2 },
-});

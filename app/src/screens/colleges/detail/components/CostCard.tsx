@@ -4,7 +4,7 @@ import type { Cost } from '@mcg/core';
 
 import { Card } from '~/components/Card';
 import { CostFigures } from '~/components/CostFigures';
-import { Text } from '~/components/Text';
+import { Caption, Hint } from '~/components/Text';
 import { COST_TOPICS, costLine } from '~/data/directory/costLines';
 import type { CostScope } from '~/data/directory/costs';
 import { useAppearance } from '~/styles/appearance';
@@ -22,19 +22,17 @@ export function CostCard({ costs, scope }: { costs: readonly Cost[]; scope: Cost
     <Card>
       {lines.map((line) => (
         <View key={line.topic} accessible style={styles.line}>
-          <Text size="small" color="quiet" style={{ width: TOPIC_WIDTH * fontScale }}>
-            {line.topic}
-          </Text>
+          <Hint style={{ width: TOPIC_WIDTH * fontScale }}>{line.topic}</Hint>
           <View style={[styles.figures, { flexBasis: FIGURES_WIDTH * fontScale }]}>
             <CostFigures line={line} dated={!sharedDate} />
           </View>
         </View>
       ))}
-      <Text size="tiny" color="quiet">
+      <Caption>
         {known.length > 0
           ? `As declared by the college${sharedDate}. Ask it to confirm.`
           : 'Ask the college before you choose.'}
-      </Text>
+      </Caption>
     </Card>
   );
 }
