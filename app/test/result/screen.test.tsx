@@ -175,6 +175,9 @@ describe('the screen', () => {
     expect(printedText()).toMatch(
       /Rank 1,000 · General .+ Paediatrics 1 within your rank An estimate, not a prediction/
     );
+    expect(printedText()).toContain(
+      'Anatomy 71 0 within your rank no such course in the college data'
+    );
     await waitFor(isIdle);
     await tap('Paediatrics, score 81: 1 within your rank');
     expect(await screen.findByText('1 match · 1 within · 0 near')).toBeVisible();

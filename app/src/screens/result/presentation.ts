@@ -82,6 +82,10 @@ export function paidLabel({ within, paid }: SeatsInReach): string {
   return paid === within ? 'paid seats only' : `${formatNumber(paid)} of them paid`;
 }
 
+/** What must be said beside a count, on the screen and in the PDF alike. */
+export const seatNotes = (seats: SeatsInReach): string[] =>
+  [paidLabel(seats), seats.search ? '' : 'no such course in the college data'].filter(Boolean);
+
 /** Where a preference lies across its picture. The margins leave room for the dot. */
 export const placeOnScale = (mean: number): string => `${50 + (mean - 3) * 22}%`;
 

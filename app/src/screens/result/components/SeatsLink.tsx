@@ -8,7 +8,7 @@ import { Row, TappableRow } from '~/components/Row';
 import { Hint, Text } from '~/components/Text';
 
 import { toParams } from '../../rankScope/address';
-import { type Fit, paidLabel, withinLabel } from '../presentation';
+import { type Fit, seatNotes, withinLabel } from '../presentation';
 
 interface SeatsLinkProps {
   fit: Fit;
@@ -26,7 +26,7 @@ export function SeatsLink({ fit, name, children, style }: SeatsLinkProps) {
   if (!seats) return children;
 
   const { search, within } = seats;
-  const paid = paidLabel(seats);
+  const notes = seatNotes(seats);
   const content = (
     <Box fill gap={2}>
       {children}
@@ -38,8 +38,7 @@ export function SeatsLink({ fit, name, children, style }: SeatsLinkProps) {
         >
           {withinLabel(seats)}
         </Text>
-        {paid && ` · ${paid}`}
-        {!search && ' · no such course in the college data'}
+        {notes.map((note) => ` · ${note}`).join('')}
       </Hint>
     </Box>
   );
@@ -49,7 +48,7 @@ export function SeatsLink({ fit, name, children, style }: SeatsLinkProps) {
   const params = { ...toParams(search), show: within > 0 ? 'within' : 'all' };
   return (
     <TappableRow
-      aria-label={name && [`${name}: ${withinLabel(seats)}`, paid].filter(Boolean).join(', ')}
+      aria-label={name && [`${name}: ${withinLabel(seats)}`, ...notes].join(', ')}
       onPress={() => navigation.navigate('Estimate', params)}
       style={style}
     >

@@ -15,8 +15,8 @@ import {
   SCORE_NOTE,
   arrange,
   countsNote,
-  paidLabel,
   placeLabel,
+  seatNotes,
   withinLabel,
 } from '../presentation';
 import type { Reach } from '../reach';
@@ -31,9 +31,9 @@ const bullets = (texts: string[]) =>
 
 function seatCount({ seats }: Fit): Markup | null {
   if (!seats) return null;
-  const paid = paidLabel(seats);
+  const notes = seatNotes(seats).map((note) => html` <span class="note">${note}</span>`);
   return html`<span class="${seats.within > 0 ? 'within' : 'quiet'}">${withinLabel(seats)}</span
-    >${paid && html` <span class="paid">${paid}</span>`}`;
+    >${notes}`;
 }
 
 function boxes(fits: Fit[], contentOf: (fit: Fit) => Markup): Markup {

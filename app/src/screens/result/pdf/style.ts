@@ -9,8 +9,8 @@ export const STYLE = `
 .boxes { display: flex; gap: 8pt; margin: 5pt 0; break-inside: avoid; }
 .boxes > div { flex: 1; padding: 7pt 8pt; border: 1pt solid ${border}; border-radius: 6pt; }
 .within { font-weight: bold; color: ${good}; }
-.boxes .paid { display: block; }
-.seats .paid::before { content: '· '; }
+.boxes .note { display: block; }
+.seats .note::before { content: '· '; }
 .columns { display: flex; align-items: flex-start; gap: 22pt; margin-top: 5pt; }
 .columns table { flex: 1; width: 50%; table-layout: fixed; }
 .leading th, .leading .score { font-weight: bold; }
