@@ -6,6 +6,7 @@ import { RefreshControl } from 'react-native';
 import { resultDocument } from '~/screens/result/pdf/resultDocument';
 
 import { launch, signedInPhone, tap, type } from '../support/launch';
+import { contentWithRanks } from '../support/ranks';
 
 const mockFiles = new Map();
 
@@ -81,15 +82,15 @@ const SENTENCES = [
   /not a percentage/,
 ];
 
-async function submittedPhone(user = {}) {
-  const phone = await signedInPhone({ user });
+async function submittedPhone(options = {}) {
+  const phone = await signedInPhone(options);
   const { attempts } = phone.account;
   for (const partId of ['P1', 'P2']) attempts.submit(attempts.start(partId).id);
   return phone;
 }
 
-async function openReadyResult(user = {}) {
-  const phone = await submittedPhone(user);
+async function openReadyResult(options = {}) {
+  const phone = await submittedPhone(options);
   phone.account.attempts.score(findings);
   launch(phone.device, 'result');
   await screen.findByText(findings.aim);
@@ -182,11 +183,33 @@ describe('the screen', () => {
     await tap('Paediatrics, score 81: 1 within your rank');
     expect(await screen.findByText('1 match · 1 within · 0 near')).toBeVisible();
   });
+
+  it('says which counts lack a round, there and in the PDF', async () => {
+    const content = contentWithRanks(
+      ['A', 'B', 'C'].flatMap((collegeId) => [
+        ...[1, 2, 3].map((round) => ({ collegeId, round })),
+        { collegeId, courseCode: 'MD-PATHOLOGY', round: 3 },
+      ])
+    );
+    await openReadyResult({ content });
+    await type('Rank', '1000');
+    await tap('Show seats');
+    const link = (name) => screen.findByRole('button', { name });
+    expect(await link('Paediatrics, score 81: 3 within your rank')).toBeVisible();
+    expect(
+      await link('Pathology, score 66: 3 within your rank, some rounds not on record')
+    ).toHaveTextContent(/3 within your rank · some rounds not on record/);
+
+    await tap(SHARE);
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    expect(printedText()).toContain('Pathology 66 3 within your rank some rounds not on record');
+    await waitFor(isIdle);
+  });
 });
 
 describe('the PDF', () => {
   it('acceptance check 11: PDF export', async () => {
-    await openReadyResult({ name: 'Sample Student' });
+    await openReadyResult({ user: { name: 'Sample Student' } });
     await tap(SHARE);
     const uri = 'file:///cache/Specialty-result-Sample-Student.pdf';
     await waitFor(() =>

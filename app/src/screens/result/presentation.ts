@@ -6,7 +6,7 @@ export const MAX_SCORE = 100;
 export const SCORE_NOTE = `A score, from 0 to ${MAX_SCORE}, shows how closely your answers follow a specialty’s daily work. It is not a percentage or a probability.`;
 export const PREFERENCES_NOTE = 'How much of each you would like, by your answers in Part 1.';
 export const NONE_IN_REACH =
-  'No seat in these specialties closed at or after your rank, for this category and these quotas.';
+  'No seat on record in these specialties closed at or after your rank, for this category and these quotas.';
 
 export const LEADER_COUNT = 3;
 const REACH_COUNT = 3;
@@ -84,7 +84,11 @@ export function paidLabel({ within, paid }: SeatsInReach): string {
 
 /** What must be said beside a count, on the screen and in the PDF alike. */
 export const seatNotes = (seats: SeatsInReach): string[] =>
-  [paidLabel(seats), seats.search ? '' : 'no such course in the college data'].filter(Boolean);
+  [
+    paidLabel(seats),
+    seats.incomplete ? 'some rounds not on record' : '',
+    seats.search ? '' : 'no such course in the college data',
+  ].filter(Boolean);
 
 /** Where a preference lies across its picture. The margins leave room for the dot. */
 export const placeOnScale = (mean: number): string => `${50 + (mean - 3) * 22}%`;

@@ -1,20 +1,23 @@
 import { useMemo } from 'react';
 
-import { type Course, type Result, type Search, specialtyOf } from '@mcg/core';
+import { type Result, type Search, specialtyOf } from '@mcg/core';
 
 import { useEntitled } from '~/data/account/useStudent';
 import type { CourseCounts } from '~/data/directory/courseCounts';
+import type { CachedDirectory } from '~/data/directory/directory';
 import { candidateLabel } from '~/data/directory/labels';
 import { useDirectory } from '~/data/directory/useDirectory';
 import { useCourseCounts } from '~/data/directory/useEstimate';
 import { useOwnSearch } from '~/data/directory/useOwnSearch';
 
-import { describeCoverage } from '../rankScope/wording';
+import { describeCoverage, missingCourseRounds } from '../rankScope/wording';
 
 export interface SeatsInReach {
   within: number;
   /** How many of `within` are paid seats. */
   paid: number;
+  /** One of its courses lacks a round that the year has, so the true count may be larger. */
+  incomplete: boolean;
   /** The Rank Scope search that lists them. Null when the directory has no such course. */
   search: Search | null;
 }
@@ -32,10 +35,10 @@ export interface Reach {
 function countSeats(
   { specialtyRanks, guides }: Result,
   search: Search,
-  courses: readonly Course[],
+  directory: CachedDirectory,
   counts: ReadonlyMap<string, CourseCounts>
 ): Reach['seats'] {
-  const offered = courses.map((course) => ({
+  const offered = directory.courses.map((course) => ({
     code: course.code,
     specialty: specialtyOf(course).name,
     counts: counts.get(course.code),
@@ -51,6 +54,9 @@ function countSeats(
       const seats = {
         within: own.reduce((sum, course) => sum + (course.counts?.within ?? 0), 0),
         paid: own.reduce((sum, course) => sum + (course.counts?.paid.within ?? 0), 0),
+        incomplete: own.some(
+          ({ code }) => missingCourseRounds(directory, search.year, code).length > 0
+        ),
         search: own.length > 0 ? { ...search, courseCodes: own.map(({ code }) => code) } : null,
       };
       return [specialty, seats];
@@ -70,7 +76,7 @@ export function useReach(result: Result) {
       candidate: candidateLabel(search),
       coverage: describeCoverage(search, directory),
       sample: directory.sample,
-      seats: countSeats(result, search, directory.courses, counts),
+      seats: countSeats(result, search, directory, counts),
     };
   }, [result, search, directory, counts]);
   return { reach, error, retry: refetch };
