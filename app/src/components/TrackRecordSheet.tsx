@@ -26,7 +26,7 @@ export const TRACK_RECORD_TITLE = 'How often a mark held';
 const TEN = Array.from({ length: 10 }, (_, index) => index);
 const percent = (share: number) => `${Math.round(share * 100)}%`;
 
-function StepCard({ step, held, children }: { step: Step; held: number; children: ReactNode }) {
+function HeldAtStep({ step, held, children }: { step: Step; held: number; children: ReactNode }) {
   const times = Math.round(held * 10);
   const filled = step === 'near' ? 'caution' : 'good';
   return (
@@ -85,17 +85,17 @@ export function TrackRecordSheet({ candidate, year, onClose }: TrackRecordSheetP
             {`We compared ${formatCount(record.seats, 'seat')} open to ${categoryLabel(candidate)} candidates. A mark from ${record.from} held if the same rank was within the seat’s closing rank in ${record.to}.`}
           </Text>
           {caveat && <Notice tone="caution" text={caveat} />}
-          <StepCard step="well" held={record.held.well}>
+          <HeldAtStep step="well" held={record.held.well}>
             Counted at the edge of this step; more room held more often. {roomSentence(record)}
-          </StepCard>
+          </HeldAtStep>
           {record.held.within !== null && (
-            <StepCard step="within" held={record.held.within}>
+            <HeldAtStep step="within" held={record.held.within}>
               Inside the closing rank, with less room than that.
-            </StepCard>
+            </HeldAtStep>
           )}
-          <StepCard step="near" held={record.held.near}>
+          <HeldAtStep step="near" held={record.held.near}>
             Past the closing rank by up to 10%.
-          </StepCard>
+          </HeldAtStep>
           <Hint>
             {`This is history, not a promise for any seat. It counts only seats allotted in both years: ${percent(record.vanished)} of those of ${record.from} have no allotment in your categories in ${record.to}.`}
           </Hint>
