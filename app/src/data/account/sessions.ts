@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { type Credentials, type User, userSchema } from '@mcg/core';
 
 import type { Api, StudentApi } from '~/api/Api';
-import { openAttemptOf } from '~/data/assessment/progress';
 import { queueTables } from '~/data/assessment/queueTables';
+import { openAttemptOf } from '~/data/assessment/records';
 import type { ServerClock } from '~/data/assessment/serverClock';
 import { type Sitting, openSitting } from '~/data/assessment/sitting';
 import { type ChoiceStore, openChoices } from '~/data/choices/choiceStore';

@@ -1,22 +1,17 @@
-import {
-  type AssessmentPart,
-  type Attempt,
-  MIN_ANSWERED_SHARE,
-  PART_IDS,
-  type PartId,
-} from '@mcg/core';
+import { type AssessmentPart, type Attempt, MIN_ANSWERED_SHARE, PART_IDS } from '@mcg/core';
 
 import {
+  type Phase,
   type Records,
+  attemptOf,
   countQuestions,
   hasMatchingQuestions,
-  isSubmitting,
+  phaseOf,
   unsentAnswers,
   withAnswers,
 } from './records';
 
-/** In `submitting` and `timeUp` the part is closed on this phone, but not yet on the server. */
-export type Phase = 'locked' | 'ready' | 'open' | 'submitting' | 'timeUp' | 'submitted';
+export { attemptOf };
 
 export interface PartProgress {
   part: AssessmentPart;
@@ -28,28 +23,11 @@ export interface PartProgress {
   unsent: number;
 }
 
-export const attemptOf = ({ attempts }: Records, id: PartId): Attempt | null =>
-  attempts?.find(({ partId }) => partId === id) ?? null;
-
-export function phaseOf(records: Records, partId: PartId): Phase {
-  const attempt = attemptOf(records, partId);
-  if (!attempt) {
-    return partId === 'P1' || attemptOf(records, 'P1')?.state === 'submitted' ? 'ready' : 'locked';
-  }
-  if (attempt.state === 'submitted') return 'submitted';
-  if (isSubmitting(records, attempt)) return 'submitting';
-  return records.overdue.includes(attempt.id) ? 'timeUp' : 'open';
-}
-
 export const isClosed = (phase: Phase): boolean =>
   phase === 'submitting' || phase === 'timeUp' || phase === 'submitted';
 
 export const hasFinished = (records: Records): boolean =>
   PART_IDS.every((partId) => isClosed(phaseOf(records, partId)));
-
-/** The attempt whose timer is running and that the student can still answer, if there is one. */
-export const openAttemptOf = (records: Records): Attempt | undefined =>
-  records.attempts?.find(({ partId }) => phaseOf(records, partId) === 'open');
 
 /** Both parts as the student sees them, or null until the phone has what it needs to show them. */
 export function progressOf(records: Records): PartProgress[] | null {

@@ -1,4 +1,4 @@
-import type { Answer, Assessment, Attempt } from '@mcg/core';
+import type { Answer, Assessment, Attempt, PartId } from '@mcg/core';
 
 import type { QueuedAnswer, QueuedSubmit } from './queueTables';
 import type { UnconfirmedStart } from './unconfirmedStart';
@@ -87,3 +87,23 @@ export const runningAttempts = ({ attempts }: Records): Attempt[] =>
 /** An attempt is never shown with the questions of another set. */
 export const hasMatchingQuestions = ({ assessment, attempts }: Records): boolean =>
   attempts?.every(({ questionSetId }) => questionSetId === assessment?.questionSetId) ?? true;
+
+/** In `submitting` and `timeUp` the part is closed on this phone, but not yet on the server. */
+export type Phase = 'locked' | 'ready' | 'open' | 'submitting' | 'timeUp' | 'submitted';
+
+export const attemptOf = ({ attempts }: Records, id: PartId): Attempt | null =>
+  attempts?.find(({ partId }) => partId === id) ?? null;
+
+export function phaseOf(records: Records, partId: PartId): Phase {
+  const attempt = attemptOf(records, partId);
+  if (!attempt) {
+    return partId === 'P1' || attemptOf(records, 'P1')?.state === 'submitted' ? 'ready' : 'locked';
+  }
+  if (attempt.state === 'submitted') return 'submitted';
+  if (isSubmitting(records, attempt)) return 'submitting';
+  return records.overdue.includes(attempt.id) ? 'timeUp' : 'open';
+}
+
+/** The attempt whose timer is running and that the student can still answer, if there is one. */
+export const openAttemptOf = (records: Records): Attempt | undefined =>
+  records.attempts?.find(({ partId }) => phaseOf(records, partId) === 'open');

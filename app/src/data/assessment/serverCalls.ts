@@ -5,10 +5,9 @@ import type { Attempt, PartId } from '@mcg/core';
 import type { StudentApi } from '~/api/Api';
 import { type ApiError, failedWith, nullIfNotFound } from '~/api/ApiError';
 
-import { attemptOf } from './progress';
 import type { QueuedAnswer, QueuedSubmit } from './queueTables';
 import type { RecordStore } from './recordStore';
-import { hasMatchingQuestions } from './records';
+import { attemptOf, hasMatchingQuestions } from './records';
 import { isNewHere, nextStart } from './unconfirmedStart';
 
 /** A refusal by our own server that no retry can change. A proxy's 400 or 404 is a `bad_reply`. */

@@ -4,10 +4,16 @@ import type { StudentApi } from '~/api/Api';
 import { createSender } from '~/data/storage/sender';
 
 import { loadPlace } from './place';
-import { attemptOf, phaseOf } from './progress';
 import type { QueuedAnswer } from './queueTables';
 import { type RecordSources, openRecordStore } from './recordStore';
-import { runningAttempts, savedAtFor, unsentAnswers, withAnswers } from './records';
+import {
+  attemptOf,
+  phaseOf,
+  runningAttempts,
+  savedAtFor,
+  unsentAnswers,
+  withAnswers,
+} from './records';
 import { createServerCalls } from './serverCalls';
 import { recheckAfterCorrections, watchForTimeUp } from './timeUp';
 

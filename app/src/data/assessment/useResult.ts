@@ -6,8 +6,8 @@ import { NO_FINDINGS, PART_IDS, type Result, resultSchema } from '@mcg/core';
 import { useStudent } from '~/data/account/useStudent';
 import { persisterOf } from '~/data/storage/persister';
 
-import { hasFinished, phaseOf } from './progress';
-import { type Records, unsentAnswers } from './records';
+import { hasFinished } from './progress';
+import { type Records, phaseOf, unsentAnswers } from './records';
 import { useAssessment } from './useAssessment';
 
 const KEY = 'result';

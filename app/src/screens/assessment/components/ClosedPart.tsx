@@ -1,7 +1,8 @@
 import type { IconName } from '~/components/Icon';
 import { Screen } from '~/components/Screen';
 import { EmptyState } from '~/components/states';
-import type { PartProgress, Phase } from '~/data/assessment/progress';
+import type { PartProgress } from '~/data/assessment/progress';
+import type { Phase } from '~/data/assessment/records';
 
 import { PART_NAMES, describeProgress, describeWaiting } from '../wording';
 import { RefusedNotice } from './RefusedNotice';

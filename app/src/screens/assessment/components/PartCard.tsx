@@ -11,7 +11,8 @@ import { ProgressBar } from '~/components/ProgressBar';
 import { Row } from '~/components/Row';
 import { Tag } from '~/components/Tag';
 import { Heading, Hint, Text } from '~/components/Text';
-import type { PartProgress, Phase } from '~/data/assessment/progress';
+import type { PartProgress } from '~/data/assessment/progress';
+import type { Phase } from '~/data/assessment/records';
 
 import { useSecondsLeft } from '../useSecondsLeft';
 import {

@@ -7,7 +7,7 @@ import { Icon } from '~/components/Icon';
 import { TappableRow } from '~/components/Row';
 import { Text } from '~/components/Text';
 import { useStudent } from '~/data/account/useStudent';
-import { openAttemptOf } from '~/data/assessment/progress';
+import { openAttemptOf } from '~/data/assessment/records';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 

@@ -4,8 +4,12 @@ import { formatCount } from '@mcg/core';
 
 import { Button } from '~/components/Button';
 import { Dialog } from '~/components/Dialog';
-import { openAttemptOf } from '~/data/assessment/progress';
-import { type Records, countQuestions, unsentAnswers } from '~/data/assessment/records';
+import {
+  type Records,
+  countQuestions,
+  openAttemptOf,
+  unsentAnswers,
+} from '~/data/assessment/records';
 import { useRecords } from '~/data/assessment/useAssessment';
 import { useChoices } from '~/data/choices/useChoices';
 import { useServices } from '~/data/useServices';
