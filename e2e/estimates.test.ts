@@ -110,7 +110,7 @@ describe.runIf(needs('the real closing ranks', realDataDir))('the downloaded cac
       ).toEqual([]);
       for (const [code, counts] of byCourse) {
         const rows = expected.filter(({ courseCode }) => courseCode === code);
-        const paid = countRows(rows.filter(({ quota }) => quota === 'Deemed'));
+        const paid = countRows(rows.filter(({ quota }) => /Deemed|Minority|NRI/.test(quota)));
         expect(counts, about).toMatchObject({ ...countRows(rows), paid });
       }
     }

@@ -184,6 +184,18 @@ describe('the screen', () => {
     expect(await screen.findByText('1 match · 1 within · 0 near')).toBeVisible();
   });
 
+  it('counts NRI and minority seats as paid, like the other seats of deemed universities', async () => {
+    const quotas = ['NRI', 'Jain Minority', 'Muslim Minority'];
+    const content = contentWithRanks(quotas.map((quota) => ({ quota })));
+    const { account, device } = await submittedPhone({ content });
+    account.attempts.score(findings);
+    const candidates = { [account.user.id]: { rank: 1000, quotas } };
+    await device.settings.setItem('settings', JSON.stringify({ candidates }));
+    launch(device, 'result');
+    expect(await screen.findByText('Only in paid (Deemed) seats')).toBeVisible();
+    expect(screen.getByLabelText('Paediatrics: 3 within your rank, paid seats only')).toBeVisible();
+  });
+
   it('says which counts lack a round, there and in the PDF', async () => {
     const content = contentWithRanks(
       ['A', 'B', 'C'].flatMap((collegeId) => [

@@ -6,6 +6,9 @@ import { type StepCounts, type WellFrom, countSteps } from './marks';
 import { type Scope, seatsOf } from './matches';
 import { readJson, sql } from './sql';
 
+/** Deemed universities also fill these other quotas, and none of them is a government seat. */
+const PAID_QUOTAS = [PAID_QUOTA, 'Jain Minority', 'Muslim Minority', 'NRI'];
+
 /** The counts include the paid seats, which `paid` counts again on their own. */
 export interface CourseCounts extends StepCounts {
   paid: StepCounts;
@@ -20,7 +23,7 @@ export async function readCourseCounts(db: Database, scope: Scope, wellFrom: Wel
     sql`SELECT json_group_array(json(course)) AS json FROM (
           SELECT json_object('code', course_code, 'last', max(closing_rank),
             'all', json_group_array(closing_rank),
-            'paid', json_group_array(closing_rank) FILTER (WHERE quota = ${PAID_QUOTA})) AS course
+            'paid', json_group_array(closing_rank) FILTER (WHERE quota IN ${PAID_QUOTAS})) AS course
           FROM ${await seatsOf(db, scope)} GROUP BY course_code)`
   );
   const count = (closingRanks: number[]) => countSteps(scope.rank, closingRanks, wellFrom);
