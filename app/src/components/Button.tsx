@@ -4,6 +4,7 @@ import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { Icon, type IconName } from './Icon';
+import { TappableRow } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -27,7 +28,7 @@ export function Button(props: ButtonProps) {
   const color = disabled ? 'quiet' : enabledColor;
   const backgroundColor = disabled && variant !== 'plain' ? colors.quietTint : grounds[variant];
   return (
-    <Tappable
+    <TappableRow
       onPress={onPress}
       disabled={disabled || busy}
       aria-label={label}
@@ -36,10 +37,10 @@ export function Button(props: ButtonProps) {
     >
       {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!busy && icon && <Icon name={icon} size={18} color={color} />}
-      <Text weight="medium" color={color} centered maxScale={props.maxScale} style={styles.label}>
+      <Text weight="medium" color={color} centered maxScale={props.maxScale} flex="shrink">
         {label}
       </Text>
-    </Tappable>
+    </TappableRow>
   );
 }
 
@@ -61,14 +62,10 @@ export function IconButton({ label, icon, onPress, disabled }: IconButtonProps) 
 const styles = StyleSheet.create({
   button: {
     minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: metrics.gap,
     paddingHorizontal: 18,
     paddingVertical: metrics.gap,
     borderRadius: metrics.pillRadius,
   },
-  label: { flexShrink: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center' },
 });

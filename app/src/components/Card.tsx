@@ -1,13 +1,14 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
-export function Card({ style, ...props }: ViewProps) {
-  const { colors } = useAppearance();
-  return <View {...props} style={[styles.card, { backgroundColor: colors.card }, style]} />;
-}
+import { Box } from './Box';
+
+export const Card = ({ style, ...props }: ComponentProps<typeof Box>) => (
+  <Box ground="card" gap={metrics.gap} {...props} style={[styles.card, style]} />
+);
 
 const styles = StyleSheet.create({
-  card: { borderRadius: metrics.cardRadius, padding: 14, gap: metrics.gap },
+  card: { borderRadius: metrics.cardRadius, padding: 14 },
 });

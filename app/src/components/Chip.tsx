@@ -4,8 +4,7 @@ import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { Icon } from './Icon';
-import { Row } from './Row';
-import { Tappable } from './Tappable';
+import { Row, TappableRow } from './Row';
 import { Text } from './Text';
 
 interface ChipProps {
@@ -23,7 +22,7 @@ export function Chip({ label, active, onPress, role = 'button', fill }: ChipProp
   const opensPicker = role === 'button';
   const color = active ? 'accent' : 'text';
   return (
-    <Tappable
+    <TappableRow
       role={role}
       aria-checked={opensPicker ? undefined : active}
       onPress={onPress}
@@ -36,11 +35,11 @@ export function Chip({ label, active, onPress, role = 'button', fill }: ChipProp
       ]}
     >
       {active && !opensPicker && <Icon name="check" size={14} color={color} />}
-      <Text size="small" weight="medium" color={color} style={styles.label}>
+      <Text size="small" weight="medium" color={color} flex="shrink">
         {label}
       </Text>
       {opensPicker && <Icon name="chevron-down" size={16} color={color} />}
-    </Tappable>
+    </TappableRow>
   );
 }
 
@@ -90,7 +89,7 @@ interface ChipChecksProps<Value> {
 export function ChipChecks<Value>(props: ChipChecksProps<Value>) {
   const { label, options, selected, onChange, fill } = props;
   return (
-    <Row wrap role="group" aria-label={label} style={styles.tight}>
+    <Row wrap role="group" aria-label={label} gap={4}>
       {options.map(({ label: name, values }) => {
         const active = values.every((value) => selected.includes(value));
         const others = selected.filter((value) => !values.includes(value));
@@ -111,8 +110,6 @@ export function ChipChecks<Value>(props: ChipChecksProps<Value>) {
 
 const styles = StyleSheet.create({
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     maxWidth: '100%',
     gap: 4,
@@ -122,5 +119,4 @@ const styles = StyleSheet.create({
   },
   fill: { flexGrow: 1, paddingHorizontal: 6 },
   tight: { gap: 4 },
-  label: { flexShrink: 1 },
 });

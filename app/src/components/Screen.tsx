@@ -91,7 +91,7 @@ export function Screen(props: ScreenProps) {
             <Notice
               tone="accent"
               text={`Could not refresh: ${failure.message}`}
-              action={{ label: 'Retry', onPress: refresh }}
+              onRetry={refresh}
             />
           </View>
         )}

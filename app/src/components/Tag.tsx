@@ -17,7 +17,7 @@ export function Tag({ label, tone = 'quiet', icon }: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor: colors[`${tone}Tint`] }]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
-      <Text size="tiny" weight="medium" color={tone} style={styles.label}>
+      <Text size="tiny" weight="medium" color={tone} flex="shrink">
         {label}
       </Text>
     </View>
@@ -35,5 +35,4 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: metrics.tagRadius,
   },
-  label: { flexShrink: 1 },
 });

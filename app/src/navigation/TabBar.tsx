@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Entitlement } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { Icon, type IconName } from '~/components/Icon';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
@@ -22,7 +23,7 @@ export const TABS: readonly { name: keyof TabParams; icon: IconName; feature?: E
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { colors, dark } = useAppearance();
+  const { dark } = useAppearance();
   const { entitlements } = useUser();
   const current = state.routes[state.index]?.name;
   return (
@@ -30,13 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {current !== 'Assessment' && entitlements.includes('assessment') && (
         <RunningTimer onResume={(partId) => navigation.navigate('Part', { partId })} />
       )}
-      <View
-        role="tablist"
-        style={[
-          styles.bar,
-          { backgroundColor: dark ? colors.card : colors.background, borderColor: colors.border },
-        ]}
-      >
+      <Box role="tablist" ground={dark ? 'card' : 'background'} edge="border" style={styles.bar}>
         {TABS.map(({ name, icon, feature }) => {
           const label = feature ? FEATURE_NAMES[feature] : name;
           const locked = feature !== undefined && !entitlements.includes(feature);
@@ -58,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Tappable>
           );
         })}
-      </View>
+      </Box>
     </View>
   );
 }

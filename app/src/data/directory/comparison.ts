@@ -1,4 +1,4 @@
-import type { Candidate, CollegeFacts, Course, Seat } from '@mcg/core';
+import { type Candidate, type CollegeFacts, type Course, type Seat, seatKey } from '@mcg/core';
 
 import type { Database } from '~/data/storage/Database';
 
@@ -50,7 +50,5 @@ export async function readComparison(
           wanted.value ->> 'collegeId')
         JOIN courses ON code = wanted.value ->> 'courseCode'`
   );
-  const keyOf = ({ collegeId, courseCode, quota }: Seat) =>
-    [collegeId, courseCode, quota].join('\n');
-  return [...new Map(found?.map((seat) => [keyOf(seat), seat])).values()];
+  return [...new Map(found?.map((seat) => [seatKey(seat), seat])).values()];
 }

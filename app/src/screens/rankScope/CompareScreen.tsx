@@ -7,9 +7,9 @@ import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { Disclaimer } from '~/components/Disclaimer';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
-import { Text } from '~/components/Text';
+import { Caption, Text } from '~/components/Text';
 import { TRACK_RECORD_TITLE, TrackRecordSheet } from '~/components/TrackRecordSheet';
-import { ErrorState, Skeleton } from '~/components/states';
+import { Loading } from '~/components/states';
 import { estimableQuotas } from '~/data/directory/closingRanks';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { useComparison } from '~/data/directory/useEstimate';
@@ -42,7 +42,7 @@ function Comparison({ search, seats, directory }: ComparisonProps) {
     return (
       <Screen title={TITLE}>
         <Disclaimer />
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+        <Loading error={error} onRetry={refetch} />
       </Screen>
     );
   }
@@ -72,12 +72,12 @@ function Comparison({ search, seats, directory }: ComparisonProps) {
             text={`Left out: ${formatCount(lost, 'ticked seat')} that the data does not have for this category.`}
           />
         )}
-        <Text size="tiny" color="quiet">
+        <Caption>
           <Text size="tiny" weight="bold">
             Rank {formatNumber(search.rank)}
           </Text>{' '}
           · {describeCoverage({ ...search, quotas }, directory)}
-        </Text>
+        </Caption>
       </CompareTable>
       {explaining && (
         <TrackRecordSheet

@@ -7,7 +7,7 @@ import type { SavedSearch } from '@mcg/core';
 import { Dialog } from '~/components/Dialog';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
-import { EmptyState, ErrorState, Skeleton } from '~/components/states';
+import { EmptyState, Loading } from '~/components/states';
 import { useSavedSearchChanges, useSavedSearches } from '~/data/savedSearches';
 import type { StackProps } from '~/navigation/types';
 import { ticksCleared } from '~/redux/ticksSlice';
@@ -49,7 +49,7 @@ export function SavedSearchesScreen({ navigation }: StackProps<'SavedSearches'>)
 
   return (
     <Screen title="Saved searches" onRefresh={refetch}>
-      {!searches && (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
+      {!searches && <Loading error={error} onRetry={refetch} />}
       {searches && error && <Notice tone="caution" text="Data may be out of date" />}
       {searches?.length === 0 && (
         <EmptyState

@@ -27,7 +27,7 @@ export const CollegeRow = memo(function CollegeRow({ college, courseCodes }: Col
       onPress={() => navigation.navigate('College', { id: college.id, course })}
       style={styles.row}
     >
-      <Card style={styles.card}>
+      <Card gap={4}>
         <Text weight="medium" maxScale={1.6}>
           {college.name}
         </Text>
@@ -41,7 +41,4 @@ export const CollegeRow = memo(function CollegeRow({ college, courseCodes }: Col
   );
 });
 
-const styles = StyleSheet.create({
-  row: { marginBottom: metrics.gap },
-  card: { gap: 4 },
-});
+const styles = StyleSheet.create({ row: { marginBottom: metrics.gap } });

@@ -3,7 +3,8 @@ import { Animated, ScrollView, StyleSheet, View, useWindowDimensions } from 'rea
 
 import type { Search } from '@mcg/core';
 
-import { Text } from '~/components/Text';
+import { Box } from '~/components/Box';
+import { Caption, Text } from '~/components/Text';
 import { TwinNote } from '~/components/TwinNote';
 import type { ComparedSeat } from '~/data/directory/comparison';
 import type { CachedDirectory } from '~/data/directory/directory';
@@ -71,7 +72,7 @@ export function CompareTable({ seats, search, directory, children }: CompareTabl
   const column = page / Math.min(fitting, seats.length);
   const cell = [styles.cell, { width: column }];
   return (
-    <View style={styles.frame}>
+    <Box fill>
       <ScrollView
         tabIndex={0}
         scrollEventThrottle={16}
@@ -117,9 +118,7 @@ export function CompareTable({ seats, search, directory, children }: CompareTabl
               >
                 {seats.map((seat) => (
                   <View key={seatParam(seat)} role="cell" style={cell}>
-                    <Text size="tiny" color="quiet">
-                      {label}
-                    </Text>
+                    <Caption>{label}</Caption>
                     {content(seat)}
                   </View>
                 ))}
@@ -127,17 +126,16 @@ export function CompareTable({ seats, search, directory, children }: CompareTabl
             ))}
           </View>
         </ScrollView>
-        <Text size="tiny" color="quiet" style={styles.footnote}>
+        <Caption style={styles.footnote}>
           Fees, stipends and bonds are as declared by each college. Confirm them with it.
-        </Text>
+        </Caption>
       </ScrollView>
       {pinned && <PinnedNames seats={seats} column={column} shift={shift} />}
-    </View>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1 },
   above: { gap: metrics.gap, paddingBottom: metrics.gap },
   footnote: { paddingTop: metrics.gap, paddingBottom: 16 },
   row: { flexDirection: 'row', borderRadius: metrics.cardRadius },

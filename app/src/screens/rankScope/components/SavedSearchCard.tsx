@@ -5,7 +5,7 @@ import { type SavedSearch, formatNumber } from '@mcg/core';
 import { IconButton } from '~/components/Button';
 import { Card } from '~/components/Card';
 import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
+import { Caption, Hint, Text } from '~/components/Text';
 import { formatDate } from '~/components/formatDate';
 import { categoryLabel } from '~/data/directory/labels';
 import { useDirectory } from '~/data/directory/useDirectory';
@@ -32,14 +32,12 @@ export function SavedSearchCard({ search, onOpen, onRename, onDelete }: SavedSea
         <Text size="small">
           Rank {formatNumber(search.rank)} · {categoryLabel(search)} · {search.year} data
         </Text>
-        <Text size="small" color="quiet">
+        <Hint>
           {[describeFilters(search, directory) || 'All courses and states', ...shown]
             .filter(Boolean)
             .join(' · ')}
-        </Text>
-        <Text size="tiny" color="quiet">
-          Saved {formatDate(search.createdAt)}
-        </Text>
+        </Hint>
+        <Caption>Saved {formatDate(search.createdAt)}</Caption>
       </Tappable>
       <View style={styles.actions}>
         <IconButton label={`Rename ${search.name}`} icon="edit-2" onPress={onRename} />

@@ -1,11 +1,9 @@
 import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 
-import { ChoiceField } from '~/components/ChoiceField';
 import { SwitchRow } from '~/components/SwitchRow';
-import { Text } from '~/components/Text';
-import { TextField } from '~/components/TextField';
-import { CATEGORY_OPTIONS } from '~/components/pickerOptions';
+import { Caption } from '~/components/Text';
+import { CategoryField, RankField } from '~/components/candidateFields';
 
 import type { SearchForm } from './useSearchForm';
 
@@ -18,29 +16,23 @@ interface CandidateFieldsProps {
 export function CandidateFields({ form, rankInput, onSubmit }: CandidateFieldsProps) {
   return (
     <>
-      <TextField
+      <RankField
         value={form.values.rank}
         onChangeText={(rank) => form.change({ rank })}
         error={form.errorOf('rank')}
         ref={rankInput}
-        label="Rank"
-        placeholder="All India Rank"
-        inputMode="numeric"
         returnKeyType="search"
-        autoComplete="off"
         onSubmitEditing={onSubmit}
       />
-      <ChoiceField
+      <CategoryField
         fill
-        label="Category"
-        options={CATEGORY_OPTIONS}
         value={form.values.category}
         onChange={(category) => form.change({ category })}
       />
       {form.values.category === 'OBC' && (
-        <Text size="tiny" color="quiet">
+        <Caption>
           OBC means the Central list, non-creamy layer. A state’s list does not count here.
-        </Text>
+        </Caption>
       )}
       <SwitchRow
         label="PwD"

@@ -9,7 +9,7 @@ import { PickerRow } from '~/components/PickerRow';
 import { PickerSheet } from '~/components/PickerSheet';
 import { SwitchRow } from '~/components/SwitchRow';
 import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
+import { Hint, Text } from '~/components/Text';
 import { quotaOptions } from '~/components/pickerOptions';
 import type { CachedDirectory } from '~/data/directory/directory';
 
@@ -24,21 +24,21 @@ export function MoreOptions({ form, directory }: { form: SearchForm; directory: 
     <>
       <View>
         <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.toggle}>
-          <Text weight="medium" style={styles.words}>
+          <Text weight="medium" flex="fill">
             More options
           </Text>
           <Icon name={open ? 'chevron-up' : 'chevron-down'} color="quiet" />
         </Tappable>
         {!open && (
-          <Text size="small" color="quiet" style={styles.summary}>
+          <Hint style={styles.summary}>
             {shortList(quotas.filter((quota) => !DEFAULT_QUOTAS.includes(quota))) ||
               'No other quota'}{' '}
             · {stray ? 'With' : 'No'} stray rounds
-          </Text>
+          </Hint>
         )}
       </View>
       {open && (
-        <Card style={styles.card}>
+        <Card gap={12}>
           <PickerRow
             label="Quotas"
             value={shortList(quotas)}
@@ -68,7 +68,5 @@ export function MoreOptions({ form, directory }: { form: SearchForm; directory: 
 
 const styles = StyleSheet.create({
   toggle: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1 },
   summary: { marginTop: -10, pointerEvents: 'none' },
-  card: { gap: 12 },
 });

@@ -33,7 +33,7 @@ function ScoreBar({ fit: { rank, specialty, score } }: { fit: Fit }) {
 export function Rankings({ fits }: { fits: readonly Fit[] }) {
   const { fontScale } = useAppearance();
   return (
-    <Card role="list" aria-label="Specialty rankings" style={styles.list}>
+    <Card role="list" aria-label="Specialty rankings" gap={14}>
       {fits.map((fit) => (
         <Row
           key={fit.rank}
@@ -54,7 +54,6 @@ export function Rankings({ fits }: { fits: readonly Fit[] }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 14 },
   item: { alignItems: 'flex-start' },
   track: { flexDirection: 'row', height: 6, borderRadius: metrics.pillRadius },
   bar: { borderRadius: metrics.pillRadius },

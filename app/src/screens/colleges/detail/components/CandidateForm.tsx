@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { type Candidate, candidateSchema, typedRankSchema, yearSchema } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { Button } from '~/components/Button';
 import { ChoiceField } from '~/components/ChoiceField';
 import { Notice } from '~/components/Notice';
 import { PickerRow } from '~/components/PickerRow';
 import { PickerSheet } from '~/components/PickerSheet';
 import { SwitchRow } from '~/components/SwitchRow';
-import { TextField } from '~/components/TextField';
-import { CATEGORY_OPTIONS, quotaOptions } from '~/components/pickerOptions';
+import { CategoryField, RankField } from '~/components/candidateFields';
+import { quotaOptions } from '~/components/pickerOptions';
 import { useCandidate, useEntitled } from '~/data/account/useStudent';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { useForm } from '~/hooks/useForm';
@@ -49,21 +49,9 @@ export function CandidateForm({ candidate, year, directory, onDone }: CandidateF
   const quotasError = form.errorOf('quotas');
 
   return (
-    <View style={styles.form}>
-      {estimates && (
-        <TextField
-          {...form.field('rank')}
-          label="Rank"
-          placeholder="All India Rank"
-          inputMode="numeric"
-          returnKeyType="done"
-          autoComplete="off"
-          onSubmitEditing={form.submit}
-        />
-      )}
-      <ChoiceField
-        label="Category"
-        options={CATEGORY_OPTIONS}
+    <Box gap={12}>
+      {estimates && <RankField {...form.field('rank')} onSubmitEditing={form.submit} />}
+      <CategoryField
         value={values.category}
         onChange={(category) => form.set('category', category)}
       />
@@ -100,8 +88,6 @@ export function CandidateForm({ candidate, year, directory, onDone }: CandidateF
           onClose={() => setPicking(false)}
         />
       )}
-    </View>
+    </Box>
   );
 }
-
-const styles = StyleSheet.create({ form: { gap: 12 } });
