@@ -1,4 +1,4 @@
-import { BUILT_IN_QUOTAS, DEFAULT_QUOTAS, STUDENT_CATEGORIES } from '@mcg/core';
+import { BUILT_IN_QUOTAS, DEFAULT_QUOTAS } from '@mcg/core';
 
 import { estimableQuotas } from '~/data/directory/closingRanks';
 import {
@@ -55,8 +55,6 @@ export function degreeOptions(
     detail: DEGREE_DETAILS[degree],
   }));
 }
-
-export const CATEGORY_OPTIONS = STUDENT_CATEGORIES.map((value) => ({ value, label: value }));
 
 /** Those with seats in the data, and any that is chosen, so that it can be taken off. */
 export function quotaOptions(inData: readonly string[], chosen: readonly string[]) {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { MAX_COMPARE_ROWS, MIN_COMPARE_ROWS, type Search } from '@mcg/core';
@@ -22,9 +21,9 @@ export function CompareBar({ search }: { search: Search }) {
   return (
     <>
       {refused && <Notice tone="accent" text={`Compare up to ${MAX_COMPARE_ROWS} rows`} />}
-      <Row style={styles.bar}>
+      <Row gap={4}>
         <IconButton label="Clear ticks" icon="x" onPress={() => dispatch(ticksCleared())} />
-        <LiveText size="small" maxScale={1.3} style={styles.count}>
+        <LiveText size="small" maxScale={1.3} flex="fill">
           {tooFew ? 'Tick one more' : `${keys.length} ticked`}
         </LiveText>
         <Button
@@ -37,5 +36,3 @@ export function CompareBar({ search }: { search: Search }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ bar: { gap: 4 }, count: { flex: 1 } });

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Heading } from '~/components/Text';
-import { ErrorState, Skeleton } from '~/components/states';
+import { Loading } from '~/components/states';
 import { ALL_COURSES, choosesCourses, groupLabel } from '~/data/directory/courses';
 import { useCourseCounts } from '~/data/directory/useEstimate';
 import { metrics } from '~/styles/theme';
@@ -47,7 +47,7 @@ export function CourseList({ estimate, header }: { estimate: Estimate; header: R
       )}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
-      ListEmptyComponent={error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton />}
+      ListEmptyComponent={<Loading error={error} onRetry={retry} />}
     />
   );
 }

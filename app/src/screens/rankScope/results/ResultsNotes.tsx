@@ -6,7 +6,7 @@ import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { Disclaimer } from '~/components/Disclaimer';
 import { Notice } from '~/components/Notice';
 import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
+import { Caption, Text } from '~/components/Text';
 import { choosesCourses, chosenCourses } from '~/data/directory/courses';
 import { courseLabel } from '~/data/directory/labels';
 import { useHiddenManagements } from '~/data/directory/useEstimate';
@@ -85,11 +85,11 @@ export function ResultsNotes({
     <View style={styles.notes}>
       <Disclaimer />
       <View style={styles.coverage}>
-        <Text size="tiny" color="quiet" style={styles.words}>
+        <Caption flex="fill">
           {filters !== '' && <Text size="tiny" weight="medium">{`${filters} · `}</Text>}
           {describeCoverage(search, directory)}
           {hasCourses && view.show !== 'courses' && describeMissingRounds(search, directory)}
-        </Text>
+        </Caption>
         <AddAll estimate={estimate} />
       </View>
       <DirectoryBanners />
@@ -106,6 +106,5 @@ export function ResultsNotes({
 const styles = StyleSheet.create({
   unmatched: { justifyContent: 'center', marginVertical: -6 },
   coverage: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1 },
   notes: { gap: 6, paddingBottom: metrics.gap },
 });

@@ -6,7 +6,7 @@ import { formatNumber } from '@mcg/core';
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
 import { Tappable } from '~/components/Tappable';
-import { Heading, Text } from '~/components/Text';
+import { Caption, Heading, Text } from '~/components/Text';
 import type { CourseCounts } from '~/data/directory/courseCounts';
 import { courseLabel, gapLabel } from '~/data/directory/labels';
 import { useAppearance } from '~/styles/appearance';
@@ -29,11 +29,7 @@ function paidLine({ matches, paid }: CourseCounts): string | null {
 }
 
 const Note = ({ children }: { children: ReactNode }) =>
-  children ? (
-    <Text size="tiny" color="quiet">
-      {children}
-    </Text>
-  ) : null;
+  children ? <Caption>{children}</Caption> : null;
 
 function Figures({ counts, rank }: { counts: CourseCounts | undefined; rank: number }) {
   if (!counts) return <Note>No seat in your categories and filters</Note>;

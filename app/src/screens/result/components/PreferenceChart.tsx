@@ -31,7 +31,7 @@ function Mark({ mean }: { mean: number }) {
 export function PreferenceChart({ preferences }: { preferences: readonly Preference[] }) {
   const summary = `Chart of your preferences. ${preferences.map(describePreference).join('. ')}.`;
   return (
-    <Card accessible role="img" aria-label={summary} style={styles.chart}>
+    <Card accessible role="img" aria-label={summary} gap={0}>
       <Row style={[styles.scale, styles.ends]}>
         {['Less', 'More'].map((end) => (
           <Caption key={end} maxScale={1.5}>
@@ -60,7 +60,6 @@ export function PreferenceChart({ preferences }: { preferences: readonly Prefere
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: 0 },
   ends: { alignSelf: 'flex-end', justifyContent: 'space-between' },
   label: { flex: 1, paddingVertical: 2 },
   scale: { width: '44%' },

@@ -1,12 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-
 import { candidateSchema, typedRankSchema } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { Button } from '~/components/Button';
-import { ChoiceField } from '~/components/ChoiceField';
 import { SwitchRow } from '~/components/SwitchRow';
-import { TextField } from '~/components/TextField';
-import { CATEGORY_OPTIONS } from '~/components/pickerOptions';
+import { CategoryField, RankField } from '~/components/candidateFields';
 import { useCandidate } from '~/data/account/useStudent';
 import { useForm } from '~/hooks/useForm';
 
@@ -26,26 +23,15 @@ export function RankForm({ onDone }: { onDone: () => void }) {
     },
   });
   return (
-    <View style={styles.form}>
-      <TextField
-        {...form.field('rank')}
-        label="Rank"
-        placeholder="All India Rank"
-        inputMode="numeric"
-        returnKeyType="done"
-        autoComplete="off"
-      />
-      <ChoiceField
+    <Box gap={12}>
+      <RankField {...form.field('rank')} />
+      <CategoryField
         fill
-        label="Category"
-        options={CATEGORY_OPTIONS}
         value={form.values.category}
         onChange={(chosen) => form.set('category', chosen)}
       />
       <SwitchRow label="PwD" value={form.values.pwd} onChange={(on) => form.set('pwd', on)} />
       <Button label="Show seats" variant="secondary" onPress={form.submit} />
-    </View>
+    </Box>
   );
 }
-
-const styles = StyleSheet.create({ form: { gap: 12 } });
