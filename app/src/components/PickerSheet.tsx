@@ -8,9 +8,9 @@ import { ChipChecks, type ValueSet } from './Chip';
 import { Notice } from './Notice';
 import { Option } from './Option';
 import { Row } from './Row';
+import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
 import { Heading, Text } from './Text';
-import { SearchBox } from './TextField';
 
 const SEARCHABLE_FROM = 12;
 

@@ -6,18 +6,16 @@ import { fonts, metrics, textSizes } from '~/styles/theme';
 
 import { AlertText } from './AlertText';
 import { Box } from './Box';
-import { IconButton } from './Button';
-import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
 
-interface InputProps extends Omit<TextInputProps, 'style'> {
+export interface InputProps extends Omit<TextInputProps, 'style'> {
   label: string;
   error?: string;
   ref?: Ref<TextInput>;
 }
 
-function InputBox(props: InputProps & { leading?: ReactNode; trailing?: ReactNode }) {
+export function InputBox(props: InputProps & { leading?: ReactNode; trailing?: ReactNode }) {
   const { label, error, leading, trailing, value, onChangeText, ...input } = props;
   // In a sheet or a dialog the new `value` comes one render late, which would move the caret.
   const [typed, setTyped] = useState({ text: value, over: value });
@@ -58,24 +56,6 @@ export function TextField(props: InputProps & { trailing?: ReactNode }) {
       <InputBox {...props} />
       {props.error && <AlertText>{props.error}</AlertText>}
     </Box>
-  );
-}
-
-export function SearchBox(props: InputProps & { onChangeText: (text: string) => void }) {
-  return (
-    <InputBox
-      {...props}
-      placeholder={props.label}
-      autoCapitalize="none"
-      autoCorrect={false}
-      returnKeyType="search"
-      leading={<Icon name="search" size={18} color="quiet" />}
-      trailing={
-        props.value !== '' && (
-          <IconButton label="Clear search" icon="x" onPress={() => props.onChangeText('')} />
-        )
-      }
-    />
   );
 }
 

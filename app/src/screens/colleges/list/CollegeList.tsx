@@ -6,7 +6,7 @@ import { formatCount } from '@mcg/core';
 
 import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { LiveText } from '~/components/LiveText';
-import { SearchBox } from '~/components/TextField';
+import { SearchBox } from '~/components/SearchBox';
 import { EmptyState, Loading } from '~/components/states';
 import type { IndexedCollege } from '~/data/directory/collegeIndex';
 import { type CollegeFilters, NO_FILTERS, filterColleges } from '~/data/directory/collegeSearch';

@@ -5,9 +5,9 @@ import { MAX_COLLEGE_SEARCH_LENGTH, formatCount, formatNumber } from '@mcg/core'
 
 import { IconButton } from '~/components/Button';
 import { LiveText } from '~/components/LiveText';
+import { SearchBox } from '~/components/SearchBox';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
-import { SearchBox } from '~/components/TextField';
 import { TRACK_RECORD_TITLE, TrackRecordSheet } from '~/components/TrackRecordSheet';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';

@@ -2,7 +2,7 @@ import { startTransition, useEffect, useState } from 'react';
 
 import { Box } from '~/components/Box';
 import { ChipChoice } from '~/components/Chip';
-import { SearchBox } from '~/components/TextField';
+import { SearchBox } from '~/components/SearchBox';
 import { EmptyState } from '~/components/states';
 import { courseWords } from '~/data/directory/courses';
 import { matchesWords } from '~/data/directory/matchesWords';
