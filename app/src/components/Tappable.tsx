@@ -1,17 +1,9 @@
-import {
-  Pressable,
-  type PressableProps,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, type PressableProps, StyleSheet, type ViewProps } from 'react-native';
 
 import { useSingleTap } from '~/hooks/useSingleTap';
 import { metrics } from '~/styles/theme';
 
-interface TappableProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
-}
+type TappableProps = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
 
 /** Anything that takes a tap: large enough for a thumb, and dimmed while pressed. */
 export function Tappable({ style, role = 'button', onPress, ...props }: TappableProps) {

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import type { ServerTimeListener } from '~/api/Api';
 import { type KeyValueStore, parseStored } from '~/data/storage/KeyValueStore';
 
 const KEY = 'serverClock';
@@ -18,16 +17,6 @@ const readingSchema = z.object({
   /** The server's time is at least this, whatever the device's says. */
   floor: z.number(),
 });
-
-export interface ServerClock {
-  /** The server's time, in epoch ms, as well as this device knows it. */
-  now: () => number;
-  correct: ServerTimeListener;
-  /** Calls `listener` after the device slept or its clock was changed. */
-  onJump: (listener: () => void) => () => void;
-  /** Calls `listener` after a reply's time was far from the estimate. Either clock may be wrong. */
-  onCorrection: (listener: () => void) => () => void;
-}
 
 /** A device's time of day, which can be set, and its elapsed time, which can stop in sleep. */
 export interface DeviceClocks {
@@ -54,10 +43,7 @@ function createSignal() {
  * floor that elapsed time pushes forward, which is right after the clock was set back. A clock set
  * forward looks just like sleep, so it is believed until the server says otherwise.
  */
-export async function loadServerClock(
-  settings: KeyValueStore,
-  clocks = SYSTEM_CLOCKS
-): Promise<ServerClock> {
+export async function loadServerClock(settings: KeyValueStore, clocks = SYSTEM_CLOCKS) {
   const jumps = createSignal();
   const corrections = createSignal();
   const stored = parseStored(readingSchema, await settings.getItem(KEY));
@@ -91,10 +77,11 @@ export async function loadServerClock(
   }
 
   return {
+    /** The server's time, in epoch ms, as well as this device knows it. */
     now,
     // The server's time now lies between `serverTime` and one round trip later. The estimate moves
     // only if it is outside that range, so a slow reply never spoils a good estimate.
-    correct(serverTime, sentAt) {
+    correct: (serverTime: number, sentAt: number) => {
       const estimate = now();
       const latest = serverTime + Math.max(0, wall - sentAt);
       floor = Math.min(Math.max(estimate, serverTime), latest);
@@ -102,7 +89,11 @@ export async function loadServerClock(
       store();
       if (Math.abs(floor - estimate) > JUMP_MS) corrections.send();
     },
+    /** Calls a listener after the device slept or its clock was changed. */
     onJump: jumps.listen,
+    /** Calls a listener after a reply's time was far from the estimate. Either clock may be wrong. */
     onCorrection: corrections.listen,
   };
 }
+
+export type ServerClock = Awaited<ReturnType<typeof loadServerClock>>;

@@ -1,11 +1,4 @@
-import {
-  BUILT_IN_QUOTAS,
-  type Candidate,
-  type CollegeFacts,
-  type Cost,
-  type Course,
-  SEPARATE_MERIT_QUOTA,
-} from '@mcg/core';
+import { BUILT_IN_QUOTAS, type Course, SEPARATE_MERIT_QUOTA } from '@mcg/core';
 
 import type { SeatCutoff } from '~/data/directory/closingRanks';
 import type { CollegeRecord } from '~/data/directory/college';
@@ -46,22 +39,7 @@ export interface PageCourse extends Course {
   mark: Mark | null;
 }
 
-export interface CollegePage {
-  college: CollegeFacts;
-  candidate: Candidate;
-  rank: number | null;
-  /** Oldest first. */
-  years: number[];
-  /** Null while the data has no cutoffs. */
-  year: number | null;
-  courses: PageCourse[];
-  costs: Cost[];
-  stepOf: StepOf;
-  /** The sum of the seat counts that are known, and how many courses have none. */
-  seats: { known: number; uncounted: number };
-  /** Courses by their mark. `well` is a part of `within`. */
-  tally: Record<Step | 'unmarked', number>;
-}
+export type CollegePage = ReturnType<typeof buildCollegePage>;
 
 /** What a course's sheet shows: one of its quotas, in one year. */
 export interface ShownSeat {
@@ -104,7 +82,7 @@ export function buildCollegePage(
   record: CollegeRecord,
   directory: CachedDirectory,
   options: PageOptions
-): CollegePage {
+) {
   const { college, candidate, costs } = record;
   const { estimates = true, stepOf = markOf } = options;
   const ownRank = estimates ? candidate.rank : null;
@@ -150,15 +128,19 @@ export function buildCollegePage(
     college,
     candidate,
     rank: ownRank,
+    /** Oldest first. */
     years: [...directory.years].reverse(),
+    /** Null while the data has no cutoffs. */
     year,
     courses,
     costs,
     stepOf,
+    /** The sum of the seat counts that are known, and how many courses have none. */
     seats: {
       known: courses.reduce((sum, { seats }) => sum + (seats ?? 0), 0),
       uncounted: courses.filter(({ seats }) => seats === null).length,
     },
+    /** Courses by their mark. `well` is a part of `within`. */
     tally,
   };
 }
