@@ -125,9 +125,11 @@ describe('a busy server', () => {
 
   it('is asked again until it lets the student in', async () => {
     const { server, account } = signedOutPhone('profile');
-    const tries = busyFor(server, 5);
+    busyFor(server, Infinity);
     await signIn(account.user.email, account.password);
     await screen.findByText(/the app will keep trying/);
+    server.calls.length = 0;
+    const tries = busyFor(server, 5);
     expect(await screen.findByText('Sign out')).toBeVisible();
     expect(tries()).toBe(6);
   });
