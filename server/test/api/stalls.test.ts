@@ -145,12 +145,15 @@ test('on SQLite, many writes that wait for an import cost a read no more than on
   });
   expect((await student.get('/health')).status).toBe(200);
 
-  const statements = vi.spyOn(Sqlite.prototype, 'prepare');
-  onTestFinished(() => statements.mockRestore());
+  // The server prepares a statement once, so its runs are counted.
+  const scratch = new Sqlite(':memory:');
+  const runs = vi.spyOn(Object.getPrototypeOf(scratch.prepare('select 1')), 'run');
+  scratch.close();
+  onTestFinished(() => runs.mockRestore());
   expect(await student.attempts()).toHaveLength(1);
-  expect(statements.mock.calls.filter(([query]) => query.startsWith('update')).length).toBeLessThan(
-    100
-  );
+  expect(
+    runs.mock.contexts.filter(({ source }) => source.startsWith('update')).length
+  ).toBeLessThan(100);
 
   await longImport.commit().execute();
   await expect.poll(() => written, { interval: 1 }).toBeGreaterThan(0);
