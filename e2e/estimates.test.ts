@@ -10,11 +10,11 @@ import { createHttpApi } from '~/api/httpApi';
 import { readCourseCounts } from '~/data/directory/courseCounts';
 import { readDirectory, yearBeside } from '~/data/directory/directory';
 import { createDownloader } from '~/data/directory/download';
-import { readEstimate } from '~/data/directory/estimate';
 import { countSteps, markOf, stepOf } from '~/data/directory/marks';
 import { readRankHistory, wellFrom } from '~/data/directory/trackRecord';
 
 import { emptyCache } from '../app/test/support/cache';
+import { readEstimate } from '../app/test/support/estimate';
 import { importPaths } from '../server/src/import/importPaths';
 import { needs, realDataDir } from '../server/test/support/needs';
 import { startTestServer } from '../server/test/support/testServer';

@@ -7,10 +7,10 @@ import { expect, it, onTestFinished } from 'vitest';
 import { savedSearchListSchema } from '@mcg/core';
 
 import { progressOf } from '~/data/assessment/progress';
-import { readEstimate } from '~/data/directory/estimate';
 import { openServices } from '~/data/services';
 import { candidateOf } from '~/redux/settingsSlice';
 
+import { readEstimate } from '../app/test/support/estimate';
 import { memoryStore, nodeDatabase } from '../app/test/support/nodeDevice';
 import { makeScratchDir } from '../server/test/support/machine';
 

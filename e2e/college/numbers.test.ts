@@ -11,7 +11,6 @@ import { indexColleges } from '~/data/directory/collegeIndex';
 import { searchColleges } from '~/data/directory/collegeSearch';
 import { readDirectory } from '~/data/directory/directory';
 import { createDownloader } from '~/data/directory/download';
-import { readEstimate } from '~/data/directory/estimate';
 import { markOf } from '~/data/directory/marks';
 import { placingOf } from '~/data/directory/placing';
 import { buildCollegePage, verdictOf } from '~/screens/colleges/detail/page';
@@ -20,6 +19,7 @@ import { isIncomplete } from '~/screens/colleges/detail/seatHistory';
 import * as wording from '~/screens/colleges/detail/wording';
 
 import { emptyCache } from '../../app/test/support/cache';
+import { readEstimate } from '../../app/test/support/estimate';
 import { importPaths } from '../../server/src/import/importPaths';
 import { needs, realDataDir } from '../../server/test/support/needs';
 import { startTestServer } from '../../server/test/support/testServer';

@@ -3,11 +3,14 @@ import fc from 'fast-check';
 import { SEAT_CATEGORIES, STUDENT_CATEGORIES, searchSchema } from '@mcg/core';
 
 import { readComparison } from '~/data/directory/comparison';
-import { readEstimate } from '~/data/directory/estimate';
+import { readRows } from '~/data/directory/estimate';
 import { markOf } from '~/data/directory/marks';
+import { readMatches } from '~/data/directory/matches';
+import { readRankHistory } from '~/data/directory/trackRecord';
 import { findWiderSearches } from '~/data/directory/widerSearches';
 
 import { filledCache } from '../support/cache';
+import { readEstimate } from '../support/estimate';
 import { contentWithRanks } from '../support/ranks';
 
 const QUOTAS = ['All India', 'Deemed', "St. Mary's, 50%", 'Armed Forces'];
@@ -122,6 +125,29 @@ it('lists, counts, marks and pages as a naive statement of the rule does', async
     { seed: 4, numRuns: 80 }
   );
   expect(Math.min(seen.within, seen.near)).toBeGreaterThan(30);
+});
+
+it('walks the index of ranks for a page, and never for one seat or for the counts', async () => {
+  const db = await filledCache(contentWithRanks([{ year: 2023 }, { year: 2024 }]));
+  async function walksOf(read) {
+    let steps;
+    async function getFirstAsync(text, params) {
+      steps = await db.getAllAsync(`EXPLAIN QUERY PLAN ${text}`, params);
+      return db.getFirstAsync(text, params);
+    }
+    await read({ ...db, getFirstAsync });
+    return steps.flatMap(({ detail }) => /cutoffs_by_rank \((.*)\)/.exec(detail)?.[1] ?? []);
+  }
+  const search = searchOf({ rank: 900 });
+  const page = { show: 'all', otherYear: 2023, after: null, limit: 12 };
+  const years = { years: [2024, 2023], partialYears: [] };
+
+  const [walk, ...lookups] = await walksOf((spied) => readRows(spied, search, page));
+  expect(walk).toBe('year=? AND closing_rank>?');
+  expect(lookups.filter((lookup) => !lookup.includes('quota=?'))).toEqual([]);
+  expect(await walksOf((spied) => readMatches(spied, search))).toEqual([]);
+  // Only for each year's last rank. A walk for each seat takes a thousand times as long.
+  expect(await walksOf((spied) => readRankHistory(spied, search, years))).toEqual(['year=?']);
 });
 
 it('marks by whole numbers at both boundaries', () => {

@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { searchSchema } from '@mcg/core';
 
 import { readDirectory } from '~/data/directory/directory';
-import { readEstimate } from '~/data/directory/estimate';
 import { bandOf, stepOf } from '~/data/directory/marks';
 import { readRankHistory, trackRecordOf, wellFrom } from '~/data/directory/trackRecord';
 
 import { filledCache } from '../support/cache';
+import { readEstimate } from '../support/estimate';
 import { contentWithRanks } from '../support/ranks';
 
 const SEEDED = { seed: 12, numRuns: 60 };

@@ -212,3 +212,33 @@ it('sets a picker aside while another screen is in front', async () => {
   await see('Sign out');
   expect(overlayInFront()).toBeNull();
 });
+
+it('shows rows while they are counted, and no empty list beside the counts of another', async () => {
+  const content = contentWithRanks([...'1234567'].map((digit) => ({ collegeId: `C${digit}` })));
+  const { device } = await signedInPhone({ content });
+  const db = await device.openDatabase('directory.db');
+  const read = db.getFirstAsync;
+  const waiting = [];
+  db.getFirstAsync = (text, params) =>
+    text.includes("'closingRanks'")
+      ? new Promise((resolve) => waiting.push(resolve)).then(() => read(text, params))
+      : read(text, params);
+  async function count() {
+    await waitFor(() => expect(waiting).toHaveLength(1));
+    await act(async () => waiting.pop()());
+  }
+
+  launch(device, 'rank-scope/results?rank=900');
+  await see('Invented College C7');
+  expect(screen.getAllByTestId('match')).toHaveLength(7);
+  await see('Counting…');
+  await count();
+  await see('7 matches · 7 within · 0 near');
+
+  await tap('Search by college');
+  await type('College or city', 'Nowhere');
+  await gone('Invented College C1');
+  expect(screen.queryByText(/^None of the matches/)).toBeNull();
+  await count();
+  await see('No match at “Nowhere”');
+});

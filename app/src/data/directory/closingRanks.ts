@@ -27,7 +27,7 @@ export const countedCutoffs = (candidate: Pick<Candidate, 'category' | 'pwd' | '
 });
 export type Counted = ReturnType<typeof countedCutoffs>;
 
-const counts = ({ categories, lastRound }: Counted) =>
+export const isCounted = ({ categories, lastRound }: Counted) =>
   sql`round <= ${lastRound} AND category IN ${categories}`;
 
 /**
@@ -36,15 +36,16 @@ const counts = ({ categories, lastRound }: Counted) =>
  */
 export const closingRanks = (counted: Counted, where: Sql): Sql => sql`(
   SELECT year, college_id, course_code, quota, max(closing_rank) AS closing_rank
-  FROM cutoffs WHERE ${where} AND ${counts(counted)}
+  FROM cutoffs WHERE ${where} AND ${isCounted(counted)}
   GROUP BY year, college_id, course_code, quota
 )`;
 
-/** For a row of `closingRanks` named `seat`, the same seat's closing rank in another year. */
-export const closingRankIn = (counted: Counted, year: number): Sql => sql`(
-  SELECT max(closing_rank) FROM cutoffs WHERE ${counts(counted)}
-    AND (year, college_id, course_code, quota) = (${year}, seat.college_id, seat.course_code, seat.quota)
-)`;
+/** For a row named `seat`, that seat's closing rank in `year`. */
+export function closingRankIn(counted: Counted, year: number): Sql {
+  const thisSeat = sql`(year, college_id, course_code, quota)
+    = (${year}, seat.college_id, seat.course_code, seat.quota)`;
+  return sql`(SELECT closing_rank FROM ${closingRanks(counted, thisSeat)})`;
+}
 
 export const EVERY_YEAR = sql`year IN (SELECT year FROM years)`;
 

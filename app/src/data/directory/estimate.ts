@@ -2,9 +2,15 @@ import type { CollegeFacts, Course, RowFilter } from '@mcg/core';
 
 import type { Database } from '~/data/storage/Database';
 
-import { type SeatClosing, closingRankIn, countedCutoffs, seatClosing } from './closingRanks';
-import { BAND_LIMITS, type WellFrom, countSteps } from './marks';
-import { type Scope, matchesOf } from './matches';
+import {
+  type SeatClosing,
+  closingRankIn,
+  countedCutoffs,
+  isCounted,
+  seatClosing,
+} from './closingRanks';
+import { BAND_LIMITS, type WellFrom, nearFrom } from './marks';
+import { type Scope, inSearch } from './matches';
 import { type Sql, readJson, sql } from './sql';
 
 export interface Match extends SeatClosing {
@@ -12,13 +18,6 @@ export interface Match extends SeatClosing {
   course: Pick<Course, 'name' | 'degree'>;
   /** In the page's `otherYear`. Null when the seat had none for the candidate. */
   otherClosingRank: number | null;
-}
-
-interface EstimatePage {
-  rows: Match[];
-  /** Of every match, shown or not. Only the first page has these two lists. */
-  closingRanks: number[];
-  courseCodes: string[];
 }
 
 export interface PageRequest {
@@ -45,34 +44,32 @@ function shownRows(rank: number, { show, wellFrom }: PageRequest): Sql {
 
 const ORDER = sql`closing_rank, college_id, course_code, quota`;
 
-/** One page of a search's rows. */
-export async function readEstimate(db: Database, scope: Scope, request: PageRequest) {
+/**
+ * One page of a search's rows. It walks the cutoffs in the order of their index, and keeps each
+ * that is its seat's closing rank, so a page costs the same however many rows follow it.
+ */
+export async function readRows(db: Database, scope: Scope, request: PageRequest) {
   const { after, limit, otherYear = 0 } = request;
   const counted = countedCutoffs(scope);
-  const isFirst = Number(after === null);
   const onward = after
     ? sql`(${ORDER}) > ${[after.closingRank, after.collegeId, after.courseCode, after.quota]}`
-    : sql`TRUE`;
-  const page = (await readJson<EstimatePage>(
+    : sql`closing_rank >= ${nearFrom(scope.rank)}`;
+  const rows = await readJson<Match[]>(
     db,
-    sql`WITH matches AS MATERIALIZED ${await matchesOf(db, scope)},
-        page AS (
-          SELECT * FROM matches WHERE ${shownRows(scope.rank, request)} AND ${onward}
+    sql`WITH page AS (
+          SELECT DISTINCT year, ${ORDER} FROM cutoffs AS seat
+          WHERE ${onward} AND ${shownRows(scope.rank, request)} AND ${await inSearch(db, scope)}
+            AND ${isCounted(counted)} AND closing_rank = ${closingRankIn(counted, scope.year)}
           ORDER BY ${ORDER} LIMIT ${limit})
-        SELECT json_object(
-          'closingRanks', (SELECT json_group_array(closing_rank) FROM matches WHERE ${isFirst}),
-          'courseCodes', (SELECT json_group_array(DISTINCT course_code) FROM matches WHERE ${isFirst}),
-          'rows', json_group_array(json_insert(${seatClosing(counted)},
-            '$.college', json_object('name', colleges.name, 'city', city, 'state', state),
-            '$.course', json_object('name', courses.name, 'degree', degree),
-            '$.otherClosingRank', ${closingRankIn(counted, otherYear)}
-          ) ORDER BY ${ORDER})
-        ) AS json
+        SELECT json_group_array(json_insert(${seatClosing(counted)},
+          '$.college', json_object('name', colleges.name, 'city', city, 'state', state),
+          '$.course', json_object('name', courses.name, 'degree', degree),
+          '$.otherClosingRank', ${closingRankIn(counted, otherYear)}
+        ) ORDER BY ${ORDER}) AS json
         FROM page AS seat
         JOIN colleges ON colleges.id = college_id
         JOIN courses ON courses.code = course_code`,
     request.signal
-  )) as EstimatePage;
-  const { matches, within, near } = countSteps(scope.rank, page.closingRanks, null);
-  return { ...page, counts: { matches, within, near } };
+  );
+  return rows ?? [];
 }

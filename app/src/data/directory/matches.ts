@@ -35,21 +35,28 @@ function inColleges({ states, managements, collegeIds }: Scope): Sql {
       AND ${collegeIds ? sql`id IN (SELECT value FROM json_each(${JSON.stringify(collegeIds)}))` : ANY})`;
 }
 
-/** The closing ranks, from `lowest` up, of the seats that pass a search's filters. */
-export async function seatsOf(db: Database, scope: Scope, lowest = 1): Promise<Sql> {
-  return closingRanks(
-    countedCutoffs(scope),
-    sql`year = ${scope.year} AND closing_rank >= ${lowest}
-        AND quota IN ${estimableQuotas(scope.quotas)}
-        AND ${await inCourses(db, scope)} AND ${inColleges(scope)}`
-  );
+/** True of the rows of `cutoffs` that pass a search's filters. */
+export const inSearch = async (db: Database, scope: Scope): Promise<Sql> =>
+  sql`year = ${scope.year} AND quota IN ${estimableQuotas(scope.quotas)}
+      AND ${await inCourses(db, scope)} AND ${inColleges(scope)}`;
+
+/** The closing ranks of the seats that pass a search's filters, be they in reach or not. */
+export const seatsOf = async (db: Database, scope: Scope): Promise<Sql> =>
+  closingRanks(countedCutoffs(scope), await inSearch(db, scope));
+
+/** What the counts need of the seats that a search lists: those within or near its rank. */
+interface Matches {
+  closingRanks: number[];
+  courseCodes: string[];
 }
 
-/** The closing ranks of the seats that a search lists: those within or near its rank. */
-export const matchesOf = (db: Database, scope: Scope): Promise<Sql> =>
-  seatsOf(db, scope, nearFrom(scope.rank));
-
-export async function countMatches(db: Database, scope: Scope): Promise<number> {
-  const query = sql`SELECT json_quote(count(*)) AS json FROM ${await matchesOf(db, scope)}`;
-  return (await readJson<number>(db, query)) ?? 0;
+export async function readMatches(db: Database, scope: Scope, signal?: AbortSignal) {
+  const query = sql`SELECT json_object(
+      'closingRanks', json_group_array(closing_rank),
+      'courseCodes', json_group_array(DISTINCT course_code)) AS json
+    FROM ${await seatsOf(db, scope)} WHERE closing_rank >= ${nearFrom(scope.rank)}`;
+  return (await readJson<Matches>(db, query, signal)) as Matches;
 }
+
+export const countMatches = async (db: Database, scope: Scope): Promise<number> =>
+  (await readMatches(db, scope)).closingRanks.length;

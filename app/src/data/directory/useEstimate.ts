@@ -1,6 +1,7 @@
 import {
   infiniteQueryOptions,
   keepPreviousData,
+  queryOptions,
   skipToken,
   useInfiniteQuery,
   useQuery,
@@ -13,9 +14,9 @@ import { useServices } from '~/data/useServices';
 import { readComparison } from './comparison';
 import { readCourseCounts } from './courseCounts';
 import { type CachedDirectory, yearBeside } from './directory';
-import { type Match, readEstimate } from './estimate';
+import { type Match, readRows } from './estimate';
 import type { WellFrom } from './marks';
-import type { Scope } from './matches';
+import { type Scope, readMatches } from './matches';
 import { cacheQuery } from './useDirectory';
 import { findHiddenManagements, findWiderSearches } from './widerSearches';
 
@@ -29,41 +30,58 @@ interface Shown {
   wellFrom?: WellFrom;
 }
 
-function useEstimateOptions(scope: Scope | null, directory: CachedDirectory, shown: Shown) {
+function useEstimateOptions(scope: Scope | null, directory: CachedDirectory, shown: Shown | null) {
   const { directoryDb } = useServices();
-  const request = { ...shown, otherYear: scope ? yearBeside(scope.year, directory) : undefined };
-  return infiniteQueryOptions({
-    ...cacheQuery('estimate', scope, request),
-    queryFn: scope
-      ? ({ pageParam: after, signal }) =>
-          readEstimate(directoryDb, scope, { ...request, after, limit: rowsAfter(after), signal })
-      : skipToken,
-    initialPageParam: null as Match | null,
-    getNextPageParam: ({ rows }, _, after) => rows[rowsAfter(after) - 1],
-    structuralSharing: false,
-    // A search is quick to run again, and its rows can be many.
-    gcTime: 0,
-  });
+  const otherYear = scope ? yearBeside(scope.year, directory) : undefined;
+  // A search is quick to run again, and its rows can be many.
+  const unkept = { structuralSharing: false, gcTime: 0 };
+  return {
+    rows: infiniteQueryOptions({
+      ...cacheQuery('rows', scope, shown, otherYear),
+      ...unkept,
+      queryFn:
+        scope && shown
+          ? ({ pageParam: after, signal }) =>
+              readRows(directoryDb, scope, {
+                ...shown,
+                otherYear,
+                after,
+                limit: rowsAfter(after),
+                signal,
+              })
+          : skipToken,
+      initialPageParam: null as Match | null,
+      getNextPageParam: (rows, _, after) => rows[rowsAfter(after) - 1],
+    }),
+    matches: queryOptions({
+      ...cacheQuery('matches', scope),
+      ...unkept,
+      queryFn: scope ? ({ signal }) => readMatches(directoryDb, scope, signal) : skipToken,
+    }),
+  };
 }
 
-/** The last rows stay until the next ones come, so mount this anew for each search. */
-export const useEstimate = (scope: Scope | null, directory: CachedDirectory, shown: Shown) =>
-  useInfiniteQuery({
-    ...useEstimateOptions(scope, directory, shown),
-    placeholderData: keepPreviousData,
-  });
+/** The last rows and counts stay until the next ones come, so mount this anew for each search. */
+export function useEstimate(scope: Scope | null, directory: CachedDirectory, shown: Shown | null) {
+  const options = useEstimateOptions(scope, directory, shown);
+  return {
+    rows: useInfiniteQuery({ ...options.rows, placeholderData: keepPreviousData }),
+    matches: useQuery({ ...options.matches, placeholderData: keepPreviousData }),
+  };
+}
 
-/** Reads a search's first rows while the student is still on the form, so the results open whole. */
+/** Reads a search while the student is still on the form, so the results open whole. */
 export function useEstimateAhead(search: Search | null, directory: CachedDirectory): void {
   const options = useEstimateOptions(search, directory, { show: 'all' });
-  useInfiniteQuery({ ...options, notifyOnChangeProps: [] });
+  useInfiniteQuery({ ...options.rows, notifyOnChangeProps: [] });
+  useQuery({ ...options.matches, notifyOnChangeProps: [] });
 }
 
 /** Reads a search's first rows on demand, without showing them. */
 export function useRowReader() {
   const { directoryDb } = useServices();
-  return async (scope: Scope, request: Shown & { limit: number }): Promise<Match[]> =>
-    (await readEstimate(directoryDb, scope, { ...request, after: null })).rows;
+  return (scope: Scope, request: Shown & { limit: number }) =>
+    readRows(directoryDb, scope, { ...request, after: null });
 }
 
 export function useCourseCounts(scope: Scope | null, wellFrom: WellFrom = null) {

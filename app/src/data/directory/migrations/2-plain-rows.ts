@@ -39,6 +39,7 @@ export const PLAIN_ROWS = `
   SELECT year, college_id, course_code, quota, value ->> 0, value ->> 1, value ->> 2
   FROM editions JOIN seats ON edition = editions.id, json_each(seats.cutoffs) WHERE live
   ORDER BY year, college_id, course_code, quota;
+  CREATE INDEX cutoffs_by_rank ON cutoffs (year, closing_rank);
   INSERT INTO course_rounds
   SELECT year, course_code, round, count(DISTINCT college_id) FROM cutoffs GROUP BY 1, 2, 3;
   -- Without an ETag the next check fetches the directory again, and with it the new fields.

@@ -58,6 +58,11 @@ function ViewTabs({ estimate }: { estimate: Estimate }) {
   );
 }
 
+const countsLine = ({ counts }: Estimate): string =>
+  counts
+    ? `${formatCount(counts.matches, 'match', 'matches')} · ${formatNumber(counts.within)} within · ${formatNumber(counts.near)} near`
+    : 'Counting…';
+
 function wellLine({ history, counts }: Estimate): string {
   if (!history || !counts) return ' ';
   return history.record ? `${formatNumber(counts.well)} well within` : 'No track record yet';
@@ -65,13 +70,13 @@ function wellLine({ history, counts }: Estimate): string {
 
 /** The counts and the filters, which stay at hand while the rows scroll. */
 export function ResultsBar({ estimate }: { estimate: Estimate }) {
-  const { search, view, counts } = estimate;
+  const { search, view, rows, counts } = estimate;
   const { changeView } = useResultsNavigation(estimate);
   const [asked, setAsked] = useState(false);
   const [explaining, setExplaining] = useState(false);
   const searching = asked || view.college !== '';
-  if (!counts) return null;
-  const hasRows = counts.matches > 0 || searching;
+  if (!counts && rows.length === 0) return null;
+  const hasRows = counts?.matches !== 0 || searching;
 
   function toggleSearch() {
     setAsked(!searching);
@@ -83,10 +88,10 @@ export function ResultsBar({ estimate }: { estimate: Estimate }) {
       <View style={styles.top}>
         <View style={styles.counts}>
           <LiveText role="heading" aria-level={2} size="small" weight="bold" maxScale={MAX_SCALE}>
-            {`${formatCount(counts.matches, 'match', 'matches')} · ${formatNumber(counts.within)} within · ${formatNumber(counts.near)} near`}
+            {countsLine(estimate)}
           </LiveText>
           {hasRows && (
-            <Text size="small" color={counts.well > 0 ? 'good' : 'quiet'} maxScale={MAX_SCALE}>
+            <Text size="small" color={counts?.well ? 'good' : 'quiet'} maxScale={MAX_SCALE}>
               {wellLine(estimate)}
             </Text>
           )}

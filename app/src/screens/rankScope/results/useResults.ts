@@ -25,20 +25,18 @@ function useScope(search: Search, text: string): Scope | null {
 /** All that the parts of the results screen show of one search. */
 export function useResults(search: Search, view: ResultsView, directory: CachedDirectory) {
   const scope = useScope(search, view.college);
-  const { data: history, error: historyError, refetch: rereadHistory } = useRankHistory(search);
+  const historyQuery = useRankHistory(search);
+  const history = historyQuery.data;
   const wellFrom = useMemo(() => findWellFrom(history, search), [history, search]);
   const show = view.show === 'courses' ? 'all' : view.show;
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useEstimate(
-    show === 'well' && !history ? null : scope,
-    directory,
-    // Only this filter needs the track record, so the others do not wait for it.
-    show === 'well' ? { show, wellFrom } : { show }
-  );
-  const first = data?.pages[0];
+  // Only this filter needs the track record, so the others do not wait for it.
+  const shown = show === 'well' ? (history ? { show, wellFrom } : null) : { show };
+  const { rows, matches } = useEstimate(scope, directory, shown);
+  const failed = [rows, matches, historyQuery].find(({ error }) => error);
 
   // The cached rows show at once, and are replaced if staff have imported since the last check.
   const refresh = useDirectoryRefresh();
-  const isShown = first !== undefined;
+  const isShown = rows.data !== undefined;
   useEffect(() => {
     if (isShown) void refresh();
   }, [isShown, refresh]);
@@ -50,16 +48,18 @@ export function useResults(search: Search, view: ResultsView, directory: CachedD
     scope: scope ?? search,
     history,
     wellFrom,
-    rows: useMemo(() => data?.pages.flatMap((page) => page.rows) ?? [], [data]),
+    rows: useMemo(() => rows.data?.pages.flat() ?? [], [rows.data]),
     counts: useMemo(
-      () => first && countSteps(search.rank, first.closingRanks, wellFrom),
-      [first, search.rank, wellFrom]
+      () => matches.data && countSteps(search.rank, matches.data.closingRanks, wellFrom),
+      [matches.data, search.rank, wellFrom]
     ),
-    matchedCourses: first?.courseCodes,
-    error: error ?? historyError,
-    retry: error ? refetch : rereadHistory,
+    matchedCourses: matches.data?.courseCodes,
+    /** Until both have been read, the rows and the counts may be of different filters. */
+    isRead: [rows, matches].every((query) => query.isSuccess && !query.isPlaceholderData),
+    error: failed?.error,
+    retry: () => failed?.refetch(),
     readMore: () => {
-      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+      if (rows.hasNextPage) void rows.fetchNextPage({ cancelRefetch: false });
     },
   };
 }
