@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
 import { useEntitled } from '~/data/account/useStudent';
@@ -19,14 +19,17 @@ import { useResultsNavigation } from './useResultsNavigation';
 /** Switching between All and Within must not chase a row that both lists hold. */
 const NO_ANCHOR = { disabled: true };
 
-/** FlashList otherwise draws and measures the first screen two rows at a time. */
-const FIRST_SCREEN_AT_ONCE = { initialDrawBatchSize: 6 };
+/**
+ * FlashList shows its rows only after several rounds of drawing and measuring, but its header at
+ * once. So the rows of the first screen are part of the header, and the others follow a frame later.
+ */
+const FIRST_SCREEN_ROWS = 4;
 
 function NoRows({ estimate }: { estimate: Estimate }) {
-  const { counts, view, error } = estimate;
+  const { counts, view, isRead, error } = estimate;
   const { changeView } = useResultsNavigation(estimate);
   if (error) return null;
-  if (!counts) return <Skeleton />;
+  if (!isRead || !counts) return <Skeleton />;
   if (counts.matches > 0) {
     return (
       <EmptyState
@@ -52,8 +55,12 @@ export function MatchList({ estimate, header }: { estimate: Estimate; header: Re
   const navigation = useNavigation();
   const canOpen = useEntitled('colleges');
   const list = useRef<FlashListRef<Match>>(null);
-  // The first rows show sooner when those below the screen are drawn after them.
-  const [drawAhead, setDrawAhead] = useState(false);
+  const hasRows = rows.length > 0;
+  const [painted, setPainted] = useState(false);
+  useEffect(() => {
+    if (hasRows) afterPaint(() => setPainted(true));
+  }, [hasRows]);
+  const laterRows = useMemo(() => (painted ? rows.slice(FIRST_SCREEN_ROWS) : []), [painted, rows]);
 
   // The filters can be changed from far down the list. The cleanup skips the first drawing.
   useEffect(() => {
@@ -74,29 +81,33 @@ export function MatchList({ estimate, header }: { estimate: Estimate; header: Re
     [navigation, search]
   );
 
+  const drawRow = (match: Match, key?: number) => (
+    <MatchRow
+      key={key}
+      match={match}
+      rank={search.rank}
+      step={stepOf(search.rank, match.closingRank, wellFrom)}
+      otherYear={yearBeside(search.year, directory)}
+      onOpen={canOpen ? open : undefined}
+    />
+  );
+
   return (
     <FlashList
       ref={list}
-      data={rows}
+      data={laterRows}
       keyExtractor={seatParam}
-      renderItem={({ item }) => (
-        <MatchRow
-          match={item}
-          rank={search.rank}
-          step={stepOf(search.rank, item.closingRank, wellFrom)}
-          otherYear={yearBeside(search.year, directory)}
-          onOpen={canOpen ? open : undefined}
-        />
-      )}
+      renderItem={({ item }) => drawRow(item)}
       onEndReached={readMore}
-      drawDistance={drawAhead ? 250 : 0}
-      onLoad={() => afterPaint(() => setDrawAhead(true))}
-      overrideProps={FIRST_SCREEN_AT_ONCE}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={header}
-      ListEmptyComponent={<NoRows estimate={estimate} />}
+      ListHeaderComponent={
+        <>
+          {header}
+          {hasRows ? rows.slice(0, FIRST_SCREEN_ROWS).map(drawRow) : <NoRows estimate={estimate} />}
+        </>
+      }
       ListFooterComponent={error && <ErrorState error={error} onRetry={retry} />}
     />
   );
