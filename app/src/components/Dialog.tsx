@@ -6,6 +6,7 @@ import { metrics } from '~/styles/theme';
 import { Box } from './Box';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { Scrim } from './Scrim';
 import { Heading, Text } from './Text';
 
 interface DialogProps {
@@ -21,7 +22,9 @@ interface DialogProps {
 export function Dialog(props: DialogProps) {
   const { title, message, children, confirm, cancelLabel = 'Cancel', onCancel } = props;
   return (
-    <Overlay label={title} onClose={onCancel} closesOnScrim={false}>
+    <Overlay label={title} onClose={onCancel}>
+      {/* A stray tap outside must not lose what the student typed. */}
+      <Scrim />
       <KeyboardAvoidingView behavior="padding" style={styles.center}>
         <Box ground="background" edge="border" style={styles.dialog}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

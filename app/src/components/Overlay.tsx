@@ -1,18 +1,13 @@
 import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
 import { type ReactNode, use, useId, useLayoutEffect } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
 
-import { useSingleTap } from '~/hooks/useSingleTap';
 import { releaseFocus } from '~/platform/overlays';
-import { useAppearance } from '~/styles/appearance';
 
 import { OverlayHostContext } from './OverlayHost';
 
 interface OverlayProps {
   label: string;
   onClose: () => void;
-  /** False where a stray tap outside would lose what the student typed. */
-  closesOnScrim?: boolean;
   children: ReactNode;
 }
 
@@ -20,22 +15,14 @@ interface OverlayProps {
  * The layer under a sheet or a dialog. It is drawn by `OverlayHost`, so of the contexts that lie
  * within a screen, its children see only the screen's navigation and route.
  */
-export function Overlay({ label, onClose, closesOnScrim = true, children }: OverlayProps) {
+export function Overlay({ label, onClose, children }: OverlayProps) {
   const host = use(OverlayHostContext);
   if (!host) throw new Error('A sheet or a dialog needs an OverlayHost above it');
   const id = useId();
   const shown = useIsFocused();
-  const { colors } = useAppearance();
-  const scrimTap = useSingleTap(closesOnScrim ? onClose : undefined);
   const content = (
     <NavigationContext value={use(NavigationContext)}>
       <NavigationRouteContext value={use(NavigationRouteContext)}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          {...scrimTap}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        />
         {children}
       </NavigationRouteContext>
     </NavigationContext>

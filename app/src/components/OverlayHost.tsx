@@ -8,7 +8,6 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { OUT_OF_SIGHT, coveredProps, moveFocusInto, onBack } from '~/platform/overlays';
 
@@ -49,7 +48,7 @@ function LayerView({ label, shown, onClose, content, inFront }: Layer & { inFron
       {...coveredProps(!inFront)}
       style={[StyleSheet.absoluteFill, styles.layer, !shown && OUT_OF_SIGHT]}
     >
-      <GestureHandlerRootView>{content}</GestureHandlerRootView>
+      {content}
     </View>
   );
 }
