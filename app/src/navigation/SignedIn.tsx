@@ -9,7 +9,7 @@ import { useInstitute } from '~/data/account/useInstitute';
 import { StudentContext } from '~/data/account/useStudent';
 import { useAttemptUpkeep } from '~/data/assessment/useAttemptUpkeep';
 import { useChoiceUpkeep } from '~/data/choices/useChoices';
-import { useDirectoryUpkeep } from '~/data/directory/useDirectory';
+import { DirectoryProvider, useDirectoryUpkeep } from '~/data/directory/useDirectory';
 import { useSavedSearchUpkeep } from '~/data/savedSearches';
 import { createQueryClient } from '~/data/storage/queryClient';
 import { onWakeUp } from '~/platform/wakeUps';
@@ -77,7 +77,9 @@ export function SignedIn({ student, user, children }: SignedInProps) {
     <StudentContext value={signedIn}>
       <QueryClientProvider client={queryClient}>
         <Upkeep />
-        <OverlayHost>{children}</OverlayHost>
+        <DirectoryProvider>
+          <OverlayHost>{children}</OverlayHost>
+        </DirectoryProvider>
       </QueryClientProvider>
     </StudentContext>
   );

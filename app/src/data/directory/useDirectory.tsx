@@ -1,11 +1,17 @@
-import { queryOptions, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import {
+  type UseQueryResult,
+  queryOptions,
+  skipToken,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { type ReactNode, createContext, use, useCallback, useEffect, useMemo } from 'react';
 
 import { useStudent, useUser } from '~/data/account/useStudent';
 import { useServices } from '~/data/useServices';
 import { onNetworkLoss } from '~/platform/wakeUps';
 
-import { readDirectory } from './directory';
+import { type CachedDirectory, readDirectory } from './directory';
 import type { DownloadProgress } from './download';
 
 const CACHE_KEY = 'directory';
@@ -18,10 +24,25 @@ export const cacheQuery = (...key: unknown[]) => ({
   staleTime: Infinity,
 });
 
-/** Its data is null until a first download has stored the colleges. */
-export function useDirectory() {
+type DirectoryQuery = Pick<UseQueryResult<CachedDirectory | null>, 'data' | 'error' | 'refetch'>;
+const DirectoryContext = createContext<DirectoryQuery | null>(null);
+
+/** Every row of a list reads the directory, and a query for each would slow its drawing. */
+export function DirectoryProvider({ children }: { children: ReactNode }) {
   const { directoryDb } = useServices();
-  return useQuery({ ...cacheQuery('summary'), queryFn: () => readDirectory(directoryDb) });
+  const { data, error, refetch } = useQuery({
+    ...cacheQuery('summary'),
+    queryFn: () => readDirectory(directoryDb),
+  });
+  const query = useMemo(() => ({ data, error, refetch }), [data, error, refetch]);
+  return <DirectoryContext value={query}>{children}</DirectoryContext>;
+}
+
+/** Its data is null until a first download has stored the colleges. */
+export function useDirectory(): DirectoryQuery {
+  const query = use(DirectoryContext);
+  if (!query) throw new Error('This screen needs a DirectoryProvider above it');
+  return query;
 }
 
 function useDownloadOptions() {
