@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import { useAppearance } from '~/styles/appearance';
@@ -14,6 +15,13 @@ interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
+/** Made once for each look. A browser applies a style sheet much faster than inline styles. */
+const lookOf = weakMapMemoize((fontSize: number, fontFamily: string, color: string) => {
+  const lineHeight = Math.round(fontSize * 1.35);
+  // On the web, a long word would otherwise widen its row instead of breaking.
+  return StyleSheet.create({ look: { minWidth: 0, fontSize, lineHeight, fontFamily, color } }).look;
+});
+
 export function Text(props: TextProps) {
   const { size = 'body', weight = 'regular', color = 'text', ...rest } = props;
   const { centered, flex, maxScale = Infinity, style, ...native } = rest;
@@ -24,15 +32,8 @@ export function Text(props: TextProps) {
       {...native}
       allowFontScaling={false}
       style={[
-        {
-          // On the web, a long word would otherwise widen its row instead of breaking.
-          minWidth: 0,
-          fontSize,
-          lineHeight: Math.round(fontSize * 1.35),
-          fontFamily: fonts[weight],
-          color: colors[color],
-          textAlign: centered ? 'center' : undefined,
-        },
+        lookOf(fontSize, fonts[weight], colors[color]),
+        centered && styles.centered,
         flex && styles[flex],
         style,
       ]}
@@ -52,6 +53,7 @@ export const Hint = (props: TextProps) => <Text size="small" color="quiet" {...p
 export const Caption = (props: TextProps) => <Text size="tiny" color="quiet" {...props} />;
 
 const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
   fill: { flex: 1 },
   grow: { flexGrow: 1, maxWidth: '100%' },
   shrink: { flexShrink: 1 },

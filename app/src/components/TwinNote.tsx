@@ -1,13 +1,11 @@
 import { isMccCode } from '@mcg/core';
 
-import type { ListedCollege } from '~/data/directory/college';
+import type { Twin } from '~/data/directory/collegeIndex';
 import { byDegreeAndName } from '~/data/directory/labels';
 import { useColleges } from '~/data/directory/useColleges';
 import { useDirectory } from '~/data/directory/useDirectory';
 
 import { Caption } from './Text';
-
-type Twin = Pick<ListedCollege, 'id' | 'courseCodes'>;
 
 /** What tells twins apart: `MCC code 700118 · MD, MS`. */
 export function CodeAndDegrees({ college }: { college: Twin }) {

@@ -13,31 +13,27 @@ import { DirectoryProvider, useDirectoryUpkeep } from '~/data/directory/useDirec
 import { useSavedSearchUpkeep } from '~/data/savedSearches';
 import { createQueryClient } from '~/data/storage/queryClient';
 import { onWakeUp } from '~/platform/wakeUps';
-import { PartScreen } from '~/screens/assessment/PartScreen';
-import { ChoicesScreen } from '~/screens/choices/ChoicesScreen';
-import { CollegeScreen } from '~/screens/colleges/CollegeScreen';
-import { CompareScreen } from '~/screens/rankScope/CompareScreen';
 import { EstimateScreen } from '~/screens/rankScope/EstimateScreen';
 import { SavedSearchesScreen } from '~/screens/rankScope/SavedSearchesScreen';
-import { ResultScreen } from '~/screens/result/ResultScreen';
 
 import { HomeTabs } from './HomeTabs';
 import { Stack } from './Stack';
 import { gates } from './gates';
+import * as later from './laterScreens';
 
 export const SCREENS = (
   <>
     <Stack.Screen name="Home" component={HomeTabs} options={{ headerShown: false }} />
-    <Stack.Screen name="College" component={CollegeScreen} layout={gates.colleges} />
+    <Stack.Screen name="College" getComponent={later.getCollegeScreen} layout={gates.colleges} />
     <Stack.Group screenLayout={gates.rankScope}>
       <Stack.Screen name="Estimate" component={EstimateScreen} />
-      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="Compare" getComponent={later.getCompareScreen} />
       <Stack.Screen name="SavedSearches" component={SavedSearchesScreen} />
-      <Stack.Screen name="Choices" component={ChoicesScreen} />
+      <Stack.Screen name="Choices" getComponent={later.getChoicesScreen} />
     </Stack.Group>
     <Stack.Group screenLayout={gates.assessment}>
-      <Stack.Screen name="Part" component={PartScreen} />
-      <Stack.Screen name="Result" component={ResultScreen} />
+      <Stack.Screen name="Part" getComponent={later.getPartScreen} />
+      <Stack.Screen name="Result" getComponent={later.getResultScreen} />
     </Stack.Group>
   </>
 );

@@ -4,6 +4,7 @@ import type { IndexedCollege } from './collegeIndex';
 import { initialsPatterns } from './initials';
 import { foldText, wordPattern } from './matchesWords';
 import { usualSpelling } from './otherSpellings';
+import { searchWordsOf } from './searchWords';
 
 const MIN_SEARCH_LENGTH = 2;
 /** Two letters alone are part of too many names' initials to mean any of them. */
@@ -49,8 +50,8 @@ function holdingAll(colleges: readonly IndexedCollege[], words: readonly string[
   const exact: IndexedCollege[] = [];
   const partial: IndexedCollege[] = [];
   const others: IndexedCollege[] = [];
-  for (const college of colleges) {
-    const { foldedName, letters, otherWords, initials, names } = college;
+  for (const { college, otherWords, initials, names } of searchWordsOf(colleges)) {
+    const { foldedName, letters } = college;
     const holdsAll = terms.every(
       ({ word, start, inName, part }) =>
         // Most names lack the letters, which is far quicker to see than that the pattern fails.

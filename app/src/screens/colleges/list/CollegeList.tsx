@@ -23,6 +23,9 @@ const NO_ANCHOR = { disabled: true };
 /** A keystroke can redraw every mounted row, so few are kept beyond the screen. */
 const DRAW_DISTANCE = 150;
 
+/** FlashList otherwise draws and measures the first screen two rows at a time. */
+const FIRST_SCREEN_AT_ONCE = { initialDrawBatchSize: 8 };
+
 const keyOf = ({ id }: IndexedCollege) => id;
 
 export function CollegeList({ directory }: { directory: CachedDirectory }) {
@@ -69,6 +72,7 @@ export function CollegeList({ directory }: { directory: CachedDirectory }) {
         data={shown}
         renderItem={renderItem}
         keyExtractor={keyOf}
+        overrideProps={FIRST_SCREEN_AT_ONCE}
         drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={NO_ANCHOR}
         keyboardShouldPersistTaps="handled"
