@@ -60,7 +60,7 @@ export default defineConfig(
         'error',
         {
           selector:
-            'JSXElement[openingElement.name.name=/(View|Tappable|Pressable|Card|Screen|Sheet|Dialog)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/^(Template)?Literal$/])',
+            'JSXElement[openingElement.name.name=/(View|Box|Row|Highlight|Tappable|Pressable|Card|Screen|Sheet|Dialog)$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/^(Template)?Literal$/])',
           message: 'A phone refuses text that stands outside a <Text>, though a browser draws it.',
         },
       ],

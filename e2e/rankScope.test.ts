@@ -94,11 +94,15 @@ describeInBrowser('Rank Scope', ({ site, newPhone }) => {
     await tick(phone, 0).click();
     expect(await phone.button('Compare').isDisabled()).toBe(true);
     await tick(phone, 0, 'MS Surgery').click();
+    // The first rows stay mounted, and this one is among those that the list reuses.
+    await tick(phone, 3).click();
     await scrollTo(phone, '5,200', 4000);
-    expect(await ticked.count()).toBe(0);
+    const inFirstRows = ticked.and(phone.page.getByLabel('Invented College C0,'));
+    expect([await ticked.count(), await inFirstRows.count()]).toEqual([2, 2]);
     expect(await phone.page.getByTestId('match').count()).toBeLessThan(60);
-    await scrollTo(phone, '5,001', -40_000);
-    await expect.poll(() => ticked.count()).toBe(2);
+    await scrollTo(phone, '5,007', -40_000);
+    await expect.poll(() => ticked.count()).toBe(3);
+    await tick(phone, 3).uncheck();
 
     await phone.button('Compare').click();
     const compared = async () => {
