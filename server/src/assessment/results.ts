@@ -12,7 +12,7 @@ import { loadQuestionSet } from './questionSets';
 import { scoreAssessment, withGuides } from './scoring';
 
 /** Few enough that requests never wait long behind the transaction. */
-const SCORE_AT_ONCE = 100;
+const SCORE_AT_ONCE = 50;
 
 const SCORER_FAULT: Findings = { ...NO_FINDINGS, failureReason: 'The server could not score it.' };
 
