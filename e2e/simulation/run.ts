@@ -2,8 +2,7 @@ import axios from 'axios';
 
 import { PART_IDS } from '@mcg/core';
 
-import { attemptOf } from '~/data/assessment/progress';
-import { runningAttempts } from '~/data/assessment/records';
+import { attemptOf, runningAttempts } from '~/data/assessment/records';
 
 import { createChance } from './chance';
 import { type Scene, newDiary, roundOf } from './diary';

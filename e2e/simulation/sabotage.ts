@@ -1,5 +1,5 @@
-import type { StudentApi } from '~/api/Api';
 import { ApiError, failedWith } from '~/api/ApiError';
+import type { StudentApi } from '~/api/httpApi';
 import type { Database } from '~/data/storage/Database';
 
 import type { Sabotage } from './handset';

@@ -2,6 +2,13 @@ import type { AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 
 import {
+  type Answer,
+  type ChoiceEdits,
+  type Credentials,
+  type NewSavedSearch,
+  type PartId,
+  type PasswordReset,
+  type StartTry,
   assessmentSchema,
   attemptListSchema,
   attemptReplySchema,
@@ -17,9 +24,14 @@ import {
   sessionSchema,
 } from '@mcg/core';
 
-import type { Api, ServerTimeListener, StudentApi } from './Api';
 import { ApiError, nullIfNotFound } from './ApiError';
 import { readBody, send } from './transport';
+
+export type Api = ReturnType<typeof createHttpApi>;
+export type StudentApi = ReturnType<typeof createStudentApi>;
+
+/** Hears the server's time, and the device's time when the request left. Both in epoch ms. */
+export type ServerTimeListener = (serverTime: number, sentAt: number) => void;
 
 const segment = encodeURIComponent;
 
@@ -45,12 +57,14 @@ function createCaller(baseURL: string, onServerTime: ServerTimeListener, token?:
 
 const post = (url: string, data: object = {}) => ({ method: 'POST', url, data });
 
-function createStudentApi({ raw, read, command }: ReturnType<typeof createCaller>): StudentApi {
+/** The calls of one signed-in student. Each rejects with an `ApiError`. */
+function createStudentApi({ raw, read, command }: ReturnType<typeof createCaller>) {
   return {
     refresh: () => read(sessionSchema, post('/auth/refresh')),
     signOut: () => command(post('/auth/logout')),
 
-    async directory(etag) {
+    /** Null when `etag` is still current. */
+    directory: async (etag: string | null) => {
       const response = await raw({ url: '/directory' }, etag ? { 'If-None-Match': etag } : {});
       if (response.status === 304) return null;
       const header: unknown = response.headers.etag;
@@ -59,49 +73,55 @@ function createStudentApi({ raw, read, command }: ReturnType<typeof createCaller
         directory: readBody(directorySchema, response),
       };
     },
-    cutoffs: (year) =>
+    cutoffs: (year: number) =>
       read(packedCutoffsSchema, { url: '/cutoffs', params: { year, format: 'packed' } }),
 
     savedSearches: async () =>
       (await read(savedSearchListSchema, { url: '/saved-searches' })).items,
-    saveSearch: (search) => read(savedSearchSchema, post('/saved-searches', search)),
-    renameSearch: (id, name) =>
+    saveSearch: (search: NewSavedSearch) =>
+      read(savedSearchSchema, post('/saved-searches', search)),
+    renameSearch: (id: string, name: string) =>
       read(savedSearchSchema, {
         method: 'PATCH',
         url: `/saved-searches/${segment(id)}`,
         data: { name },
       }),
-    deleteSearch: (id) => command({ method: 'DELETE', url: `/saved-searches/${segment(id)}` }),
+    deleteSearch: (id: string) =>
+      command({ method: 'DELETE', url: `/saved-searches/${segment(id)}` }),
 
-    editChoices: (request) => read(editedChoicesSchema, post('/choices/edits', request)),
+    /** With no edits it asks whether the list has changed. */
+    editChoices: (request: ChoiceEdits) =>
+      read(editedChoicesSchema, post('/choices/edits', request)),
 
     assessment: () => read(assessmentSchema, { url: '/assessment/parts' }),
     attempts: async () => (await read(attemptListSchema, { url: '/attempts' })).items,
-    attemptStatus: (attemptId) =>
+    attemptStatus: (attemptId: string) =>
       read(attemptStatusSchema, { url: `/attempts/${segment(attemptId)}` }),
-    startPart: async (partId, startTry) =>
+    startPart: async (partId: PartId, startTry?: StartTry) =>
       (await read(attemptReplySchema, post(`/assessment/${partId}/start`, { startTry }))).attempt,
-    async saveAnswer({ attemptId, questionId, optionKey, savedAt }) {
+    saveAnswer: async ({ attemptId, questionId, optionKey, savedAt }: Answer) => {
       await read(serverTimeSchema, {
         method: 'PUT',
         url: `/attempts/${segment(attemptId)}/answers/${segment(questionId)}`,
         data: { optionKey, savedAt },
       });
     },
-    async submitAttempt(attemptId, timesReopened) {
+    submitAttempt: async (attemptId: string, timesReopened?: number) => {
       const request = post(`/attempts/${segment(attemptId)}/submit`, { timesReopened });
       return (await read(attemptReplySchema, request)).attempt;
     },
+    /** Null until both parts are submitted. */
     result: () => read(resultSchema, { url: '/result' }).catch(nullIfNotFound),
   };
 }
 
-export function createHttpApi(baseUrl: string, onServerTime: ServerTimeListener): Api {
+export function createHttpApi(baseUrl: string, onServerTime: ServerTimeListener) {
   const { read, command } = createCaller(baseUrl, onServerTime);
   return {
     institute: () => read(instituteSchema, { url: '/institute' }),
-    signIn: (credentials) => read(sessionSchema, post('/auth/login', credentials)),
-    resetPassword: (reset) => command(post('/auth/reset-password', reset)),
-    withToken: (token) => createStudentApi(createCaller(baseUrl, onServerTime, token)),
+    signIn: (credentials: Credentials) => read(sessionSchema, post('/auth/login', credentials)),
+    resetPassword: (reset: PasswordReset) => command(post('/auth/reset-password', reset)),
+    /** The token is fixed, so work begun for one student can never go out as the next. */
+    withToken: (token: string) => createStudentApi(createCaller(baseUrl, onServerTime, token)),
   };
 }

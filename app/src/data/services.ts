@@ -1,4 +1,4 @@
-import type { Api, ServerTimeListener } from '~/api/Api';
+import type { Api, ServerTimeListener } from '~/api/httpApi';
 import { loadSessions } from '~/data/account/sessions';
 import { type DeviceClocks, loadServerClock } from '~/data/assessment/serverClock';
 import { createDownloader } from '~/data/directory/download';

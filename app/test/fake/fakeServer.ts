@@ -11,8 +11,8 @@ import {
   emailSchema,
 } from '@mcg/core';
 
-import type { Api, ServerTimeListener, StudentApi } from '~/api/Api';
 import { ApiError, type FailureCode } from '~/api/ApiError';
+import type { Api, ServerTimeListener, StudentApi } from '~/api/httpApi';
 
 import { createFakeAttempts } from './fakeAttempts';
 import { createFakeChoices } from './fakeChoices';

@@ -1,7 +1,7 @@
 import type { Session } from '@mcg/core';
 
-import type { StudentApi } from '~/api/Api';
 import { failedWith } from '~/api/ApiError';
+import type { StudentApi } from '~/api/httpApi';
 
 interface SessionEvents {
   onRenewed: (session: Session) => void;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type Credentials, type User, userSchema } from '@mcg/core';
 
-import type { Api, StudentApi } from '~/api/Api';
+import type { Api, StudentApi } from '~/api/httpApi';
 import { queueTables } from '~/data/assessment/queueTables';
 import { openAttemptOf } from '~/data/assessment/records';
 import type { ServerClock } from '~/data/assessment/serverClock';

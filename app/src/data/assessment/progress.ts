@@ -11,8 +11,6 @@ import {
   withAnswers,
 } from './records';
 
-export { attemptOf };
-
 export interface PartProgress {
   part: AssessmentPart;
   phase: Phase;

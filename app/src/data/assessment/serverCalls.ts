@@ -2,8 +2,8 @@ import pLimit from 'p-limit';
 
 import type { Attempt, PartId } from '@mcg/core';
 
-import type { StudentApi } from '~/api/Api';
 import { type ApiError, failedWith, nullIfNotFound } from '~/api/ApiError';
+import type { StudentApi } from '~/api/httpApi';
 
 import type { QueuedAnswer, QueuedSubmit } from './queueTables';
 import type { RecordStore } from './recordStore';

@@ -1,6 +1,6 @@
 import type { PartId } from '@mcg/core';
 
-import type { StudentApi } from '~/api/Api';
+import type { StudentApi } from '~/api/httpApi';
 import { createSender } from '~/data/storage/sender';
 
 import { loadPlace } from './place';

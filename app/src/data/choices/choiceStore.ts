@@ -9,7 +9,7 @@ import {
   choiceListSchema,
 } from '@mcg/core';
 
-import type { StudentApi } from '~/api/Api';
+import type { StudentApi } from '~/api/httpApi';
 import { createSender } from '~/data/storage/sender';
 import type { Snapshots } from '~/data/storage/snapshots';
 

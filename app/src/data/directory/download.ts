@@ -1,7 +1,9 @@
+import pLimit from 'p-limit';
+
 import type { Directory, PackedCutoffs } from '@mcg/core';
 
-import type { StudentApi } from '~/api/Api';
-import { ApiError, failedWith } from '~/api/ApiError';
+import { ApiError, nullIfNotFound } from '~/api/ApiError';
+import type { StudentApi } from '~/api/httpApi';
 import type { Database } from '~/data/storage/Database';
 
 import { type Sql, readJson, sql, transact } from './sql';
@@ -52,7 +54,7 @@ function checkAgainst({ colleges, courses }: Directory, { seats }: PackedCutoffs
 export function createDownloader(db: Database) {
   /** Kept until they are saved, so that a try after a lost connection fetches only the rest. */
   const fetched = new Map<number, PackedCutoffs>();
-  let last: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
 
   /** Null when staff have changed a year since `directory` was sent. */
   async function fetchYears(
@@ -64,13 +66,10 @@ export function createDownloader(db: Database) {
     const changed: PackedCutoffs[] = [];
     for (const [index, { year, version }] of directory.years.entries()) {
       if (heldVersions[year] === version) continue;
-      let cutoffs = fetched.get(year);
+      let cutoffs = fetched.get(year) ?? null;
       if (cutoffs?.version !== version) {
         onProgress?.({ year, done: index + 1, total: directory.years.length + 1 });
-        cutoffs = await api.cutoffs(year).catch((error: unknown) => {
-          if (failedWith(error, 'not_found')) return undefined;
-          throw error;
-        });
+        cutoffs = await api.cutoffs(year).catch(nullIfNotFound);
       }
       if (cutoffs?.year !== year || cutoffs.version !== version) return null;
       checkAgainst(directory, cutoffs);
@@ -99,9 +98,5 @@ export function createDownloader(db: Database) {
     throw new Error('The college data is being updated. Try again in a minute.');
   }
 
-  return (api: Source, listeners: Listeners = {}) => {
-    const outcome = last.then(() => download(api, listeners));
-    last = outcome.catch(() => undefined);
-    return outcome;
-  };
+  return (api: Source, listeners: Listeners = {}) => inTurn(download, api, listeners);
 }

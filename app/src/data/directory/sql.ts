@@ -1,4 +1,7 @@
-import type { Database, SqlValue } from '~/data/storage/Database';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
+
+import { type Database, type SqlValue, inTransaction } from '~/data/storage/Database';
 
 /** A piece of SQL with the values of its placeholders, in order. */
 export interface Sql {
@@ -22,14 +25,8 @@ export function sql(texts: TemplateStringsArray, ...parts: Part[]): Sql {
   };
 }
 
-const lastUse = new WeakMap<Database, Promise<unknown>>();
-
 /** Reads and downloads share one connection. They take turns, so no read sees half a download. */
-function inTurn<T>(db: Database, work: () => Promise<T>): Promise<T> {
-  const outcome = (lastUse.get(db) ?? Promise.resolve()).then(work, work);
-  lastUse.set(db, outcome);
-  return outcome;
-}
+const turnsOn = weakMapMemoize((_db: Database) => pLimit(1));
 
 /**
  * Runs a query whose one row has one column, `json`. Null when there is no row.
@@ -40,7 +37,7 @@ export async function readJson<T>(
   query: Sql,
   signal?: AbortSignal
 ): Promise<T | null> {
-  const row = await inTurn(db, () => {
+  const row = await turnsOn(db)(() => {
     if (signal?.aborted) throw new Error('The read was no longer needed when its turn came');
     return db.getFirstAsync<{ json: string }>(query.text, query.params);
   });
@@ -49,14 +46,6 @@ export async function readJson<T>(
 
 /** Runs all of the statements, or none. */
 export const transact = (db: Database, statements: readonly Sql[]): Promise<void> =>
-  inTurn(db, async () => {
-    await db.execAsync('BEGIN');
-    try {
-      for (const { text, params } of statements) await db.runAsync(text, params);
-      await db.execAsync('COMMIT');
-    } catch (error) {
-      // SQLite has already rolled back after some failures, and then refuses a second rollback.
-      await db.execAsync('ROLLBACK').catch(() => undefined);
-      throw error;
-    }
+  turnsOn(db)(inTransaction, db, async () => {
+    for (const { text, params } of statements) await db.runAsync(text, params);
   });

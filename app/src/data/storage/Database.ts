@@ -11,6 +11,18 @@ export interface Database {
   getAllAsync: <Row>(sql: string, params: SqlValue[]) => Promise<Row[]>;
 }
 
+export async function inTransaction(db: Database, work: () => Promise<void>): Promise<void> {
+  await db.execAsync('BEGIN');
+  try {
+    await work();
+    await db.execAsync('COMMIT');
+  } catch (error) {
+    // SQLite has already rolled back after some failures, and then refuses a second rollback.
+    await db.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
 /** Runs the steps that this database has not had yet, each whole or not at all. */
 export async function migrate(db: Database, steps: readonly string[]): Promise<void> {
   const [row] = await db.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
@@ -20,12 +32,6 @@ export async function migrate(db: Database, steps: readonly string[]): Promise<v
   }
   for (const [index, step] of steps.entries()) {
     if (index < version) continue;
-    try {
-      await db.execAsync(`BEGIN; ${step}; PRAGMA user_version = ${index + 1}; COMMIT;`);
-    } catch (error) {
-      // SQLite has already rolled back after some failures, and then refuses a second rollback.
-      await db.execAsync('ROLLBACK').catch(() => undefined);
-      throw error;
-    }
+    await inTransaction(db, () => db.execAsync(`${step}; PRAGMA user_version = ${index + 1}`));
   }
 }
