@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CandidateToggle } from '~/components/CandidateToggle';
 import { Card } from '~/components/Card';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { DirectoryGate } from '~/components/DirectoryGate';
 import { Disclaimer } from '~/components/Disclaimer';
 import { Notice } from '~/components/Notice';
 import { Row } from '~/components/Row';
-import { Tappable } from '~/components/Tappable';
 import { Caption, Text } from '~/components/Text';
 import { ErrorState } from '~/components/states';
 import { useCandidate } from '~/data/account/useStudent';
@@ -74,21 +74,12 @@ function SeatsOrForm({ reach, groups, error, onRetry }: ReachCardProps) {
   return (
     <>
       <Card>
-        <Tappable
-          aria-expanded={editing}
-          onPress={() => setEditing(!editing)}
-          style={styles.toggle}
-        >
-          <Row wrap rowGap={0}>
-            <Text weight="medium" flex="grow">
-              {reach.candidate}
-            </Text>
-            <Text size="small" weight="medium" color="accent">
-              {editing ? 'Cancel' : 'Change'}
-            </Text>
-          </Row>
-          <Caption>{reach.coverage}</Caption>
-        </Tappable>
+        <CandidateToggle
+          candidate={reach.candidate}
+          coverage={reach.coverage}
+          editing={editing}
+          onChange={setEditing}
+        />
         {editing ? form : <BestFits groups={groups} />}
       </Card>
       <Disclaimer />
@@ -111,7 +102,6 @@ export const ReachCard = (props: ReachCardProps) => (
 );
 
 const styles = StyleSheet.create({
-  toggle: { justifyContent: 'center', gap: 2 },
   groupTitle: { paddingBottom: metrics.gap },
   fit: { paddingVertical: metrics.gap, borderTopWidth: 1 },
 });

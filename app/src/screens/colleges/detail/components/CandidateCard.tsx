@@ -1,12 +1,9 @@
 import { useRef, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
+import { CandidateToggle } from '~/components/CandidateToggle';
 import { Card } from '~/components/Card';
 import { Disclaimer } from '~/components/Disclaimer';
-import { Icon } from '~/components/Icon';
-import { Row } from '~/components/Row';
-import { Tappable } from '~/components/Tappable';
-import { Caption, Text } from '~/components/Text';
 import { useEntitled } from '~/data/account/useStudent';
 import type { CachedDirectory } from '~/data/directory/directory';
 import { candidateLabel } from '~/data/directory/labels';
@@ -32,7 +29,6 @@ export function CandidateCard({ page, year, directory, onScrollTo }: CandidateCa
   const { showOwnCandidate } = useCollegeNavigation();
   const [editing, setEditing] = useState(false);
   const lacksRank = useEntitled('rankScope') && rank === null;
-  const action = lacksRank ? 'Add your rank' : 'Change';
   const firstScreen = useWindowDimensions().height - HEADER_ROOM;
   const applied = useRef(false);
 
@@ -46,24 +42,13 @@ export function CandidateCard({ page, year, directory, onScrollTo }: CandidateCa
     <>
       <Card onLayout={showOutcome}>
         {rank !== null && courses.length > 0 && <ReachSummary page={page} year={year} />}
-        <Tappable
-          aria-expanded={editing}
-          onPress={() => setEditing(!editing)}
-          style={styles.toggle}
-        >
-          <Row wrap rowGap={0}>
-            <Text weight="medium" flex="grow">
-              {candidateLabel({ ...candidate, rank })}
-            </Text>
-            <Row gap={2}>
-              <Text size="small" weight="medium" color="accent">
-                {editing ? 'Cancel' : action}
-              </Text>
-              <Icon name={editing ? 'chevron-up' : 'chevron-down'} size={16} color="accent" />
-            </Row>
-          </Row>
-          <Caption>{coverageLabel(candidate, directory.rounds[year] ?? [])}</Caption>
-        </Tappable>
+        <CandidateToggle
+          candidate={candidateLabel({ ...candidate, rank })}
+          coverage={coverageLabel(candidate, directory.rounds[year] ?? [])}
+          action={lacksRank ? 'Add your rank' : undefined}
+          editing={editing}
+          onChange={setEditing}
+        />
         {editing && (
           <CandidateForm
             candidate={candidate}
@@ -81,5 +66,3 @@ export function CandidateCard({ page, year, directory, onScrollTo }: CandidateCa
     </>
   );
 }
-
-const styles = StyleSheet.create({ toggle: { justifyContent: 'center', gap: 2 } });
