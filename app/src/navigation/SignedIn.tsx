@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 
 import type { User } from '@mcg/core';
 
@@ -11,7 +11,6 @@ import { useAttemptUpkeep } from '~/data/assessment/useAttemptUpkeep';
 import { useChoiceUpkeep } from '~/data/choices/useChoices';
 import { DirectoryProvider, useDirectoryUpkeep } from '~/data/directory/useDirectory';
 import { useSavedSearchUpkeep } from '~/data/savedSearches';
-import { createQueryClient } from '~/data/storage/queryClient';
 import { onWakeUp } from '~/platform/wakeUps';
 import { EstimateScreen } from '~/screens/rankScope/EstimateScreen';
 import { SavedSearchesScreen } from '~/screens/rankScope/SavedSearchesScreen';
@@ -56,7 +55,6 @@ function Upkeep() {
 
 /** What runs for as long as one student is signed in. Their queries are dropped at sign-out. */
 export function SignedIn({ student, user, children }: SignedInProps) {
-  const [queryClient] = useState(createQueryClient);
   const signedIn = useMemo(() => ({ student, user }), [student, user]);
 
   useEffect(() => {
@@ -71,7 +69,7 @@ export function SignedIn({ student, user, children }: SignedInProps) {
 
   return (
     <StudentContext value={signedIn}>
-      <QueryClientProvider client={queryClient}>
+      <QueryClientProvider client={student.queries}>
         <Upkeep />
         <DirectoryProvider>
           <OverlayHost>{children}</OverlayHost>

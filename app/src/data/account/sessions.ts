@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { type Credentials, type User, userSchema } from '@mcg/core';
@@ -28,6 +29,7 @@ export interface Student {
   snapshots: Snapshots;
   sitting: Sitting;
   choices: ChoiceStore;
+  queries: QueryClient;
 }
 
 interface Dependencies {
@@ -38,11 +40,12 @@ interface Dependencies {
   secrets: KeyValueStore;
   studentDb: Database;
   prepare: () => Promise<unknown>;
+  openQueries: () => QueryClient;
 }
 
 /** Resumes the stored session, with no network. */
 export async function loadSessions(dependencies: Dependencies) {
-  const { api, clock, store, settings, secrets, studentDb, prepare } = dependencies;
+  const { api, clock, store, settings, secrets, studentDb, prepare, openQueries } = dependencies;
   let current: Student | null = null;
 
   async function end(notice: string | null): Promise<void> {
@@ -53,6 +56,7 @@ export async function loadSessions(dependencies: Dependencies) {
 
   async function begin(user: User, token: string): Promise<void> {
     await prepare();
+    const queries = openQueries();
     const isSignedIn = () => current?.api === studentApi;
     const studentApi: StudentApi = guardSession(api.withToken(token), {
       onRenewed(session) {
@@ -71,7 +75,7 @@ export async function loadSessions(dependencies: Dependencies) {
     const sitting = await openSitting(studentApi, { tables, snapshots, clock, isSignedIn });
     const queue = editQueue(studentDb, user.id);
     const choices = await openChoices(studentApi, { queue, snapshots, isSignedIn });
-    current = { id: user.id, api: studentApi, snapshots, sitting, choices };
+    current = { id: user.id, api: studentApi, snapshots, sitting, choices, queries };
     store.dispatch(userConfirmed(user));
   }
 

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { type Candidate, type Choice, seatKey } from '@mcg/core';
 
 import type { CachedDirectory } from '~/data/directory/directory';
-import { cacheQuery } from '~/data/directory/useDirectory';
+import { cacheQuery } from '~/data/directory/cacheQueries';
 import { useServices } from '~/data/useServices';
 
 import { readSeatFacts } from './seatFacts';

@@ -4,20 +4,12 @@ import type { Candidate, Seat } from '@mcg/core';
 
 import { useServices } from '~/data/useServices';
 
-import { readCollege, readColleges, readRankedColleges } from './college';
-import { indexColleges } from './collegeIndex';
+import { cacheQuery, collegesQuery } from './cacheQueries';
+import { readCollege, readRankedColleges } from './college';
 import { readCosts } from './costs';
 import { placingOf } from './placing';
-import { cacheQuery } from './useDirectory';
 
-export function useColleges() {
-  const { directoryDb } = useServices();
-  return useQuery({
-    ...cacheQuery('colleges'),
-    queryFn: async () => indexColleges(await readColleges(directoryDb)),
-    structuralSharing: false,
-  });
-}
+export const useColleges = () => useQuery(collegesQuery(useServices().directoryDb));
 
 /** The colleges that look the same as this one. None until the list has been read. */
 export const useTwins = (id: string) =>

@@ -11,18 +11,12 @@ import { useStudent, useUser } from '~/data/account/useStudent';
 import { useServices } from '~/data/useServices';
 import { onNetworkLoss } from '~/platform/wakeUps';
 
-import { type CachedDirectory, readDirectory } from './directory';
+import { CACHE_KEY, directoryQuery } from './cacheQueries';
+import type { CachedDirectory } from './directory';
 import type { DownloadProgress } from './download';
 
-const CACHE_KEY = 'directory';
 const OUTCOME_KEY = ['download', 'outcome'];
 const PROGRESS_KEY = ['download', 'progress'];
-
-/** The options of a query that reads the cache: it runs again only when the cache is replaced. */
-export const cacheQuery = (...key: unknown[]) => ({
-  queryKey: [CACHE_KEY, ...key],
-  staleTime: Infinity,
-});
 
 type DirectoryQuery = Pick<UseQueryResult<CachedDirectory | null>, 'data' | 'error' | 'refetch'>;
 const DirectoryContext = createContext<DirectoryQuery | null>(null);
@@ -30,10 +24,7 @@ const DirectoryContext = createContext<DirectoryQuery | null>(null);
 /** Every row of a list reads the directory, and a query for each would slow its drawing. */
 export function DirectoryProvider({ children }: { children: ReactNode }) {
   const { directoryDb } = useServices();
-  const { data, error, refetch } = useQuery({
-    ...cacheQuery('summary'),
-    queryFn: () => readDirectory(directoryDb),
-  });
+  const { data, error, refetch } = useQuery(directoryQuery(directoryDb));
   const query = useMemo(() => ({ data, error, refetch }), [data, error, refetch]);
   return <DirectoryContext value={query}>{children}</DirectoryContext>;
 }

@@ -11,13 +11,13 @@ import type { Candidate, RowFilter, Search, Seat } from '@mcg/core';
 
 import { useServices } from '~/data/useServices';
 
+import { cacheQuery } from './cacheQueries';
 import { readComparison } from './comparison';
 import { readCourseCounts } from './courseCounts';
 import { type CachedDirectory, yearBeside } from './directory';
 import { type Match, readRows } from './estimate';
 import type { WellFrom } from './marks';
 import { type Scope, readMatches } from './matches';
-import { cacheQuery } from './useDirectory';
 import { findHiddenManagements, findWiderSearches } from './widerSearches';
 
 /** More than the tallest phone shows at once. */

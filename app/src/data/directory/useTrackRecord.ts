@@ -5,9 +5,10 @@ import type { Candidate } from '@mcg/core';
 
 import { useServices } from '~/data/useServices';
 
+import { cacheQuery } from './cacheQueries';
 import { type Step, stepOf } from './marks';
 import { readRankHistory, wellFrom } from './trackRecord';
-import { cacheQuery, useDirectory } from './useDirectory';
+import { useDirectory } from './useDirectory';
 
 export function useRankHistory({ category, pwd }: Pick<Candidate, 'category' | 'pwd'>) {
   const { directoryDb } = useServices();
