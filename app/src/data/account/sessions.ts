@@ -72,9 +72,11 @@ export async function loadSessions(dependencies: Dependencies) {
     });
     const snapshots = createSnapshots(studentDb, user.id);
     const tables = queueTables(studentDb, user.id);
-    const sitting = await openSitting(studentApi, { tables, snapshots, clock, isSignedIn });
     const queue = editQueue(studentDb, user.id);
-    const choices = await openChoices(studentApi, { queue, snapshots, isSignedIn });
+    const [sitting, choices] = await Promise.all([
+      openSitting(studentApi, { tables, snapshots, clock, isSignedIn }),
+      openChoices(studentApi, { queue, snapshots, isSignedIn }),
+    ]);
     current = { id: user.id, api: studentApi, snapshots, sitting, choices, queries };
     store.dispatch(userConfirmed(user));
   }
