@@ -9,9 +9,9 @@ export function parseWholeNumber(text: string): number | null {
   return readable ? Number(trimmed.replace(/\D/g, '')) : null;
 }
 
-const indianDigits = new Intl.NumberFormat('en-IN');
-
-export const formatNumber = (value: number): string => indianDigits.format(value);
+/** A whole number as `1,23,456`. `Intl` would load its locales at every launch for this alone. */
+export const formatNumber = (value: number): string =>
+  value.toFixed(0).replace(/\B(?=(\d\d)*\d{3}$)/g, ',');
 
 /** `1 match`, `4,776 matches`. */
 export const formatCount = (count: number, one: string, many = `${one}s`): string =>

@@ -29,6 +29,12 @@ describe('a typed rank', () => {
 
 it('groups digits the Indian way', () => {
   expect(formatNumber(123456)).toBe('1,23,456');
+  fc.assert(
+    fc.property(fc.oneof(fc.integer(), fc.nat(200_000)), (value) => {
+      expect(formatNumber(value)).toBe(value.toLocaleString('en-IN'));
+    }),
+    { seed: 1, numRuns: 1000, examples: [[0], [999], [1000], [100_000]] }
+  );
 });
 
 it('counts a search name in characters, not in UTF-16 units', () => {

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useMemo } from 'react';
 
 import type { User } from '@mcg/core';
 
@@ -56,6 +56,8 @@ function Upkeep() {
 /** What runs for as long as one student is signed in. Their queries are dropped at sign-out. */
 export function SignedIn({ student, user, children }: SignedInProps) {
   const signedIn = useMemo(() => ({ student, user }), [student, user]);
+  // The first screen does not wait for the upkeep's requests to leave.
+  const isDrawn = useDeferredValue(true, false);
 
   useEffect(() => {
     // A refusal signs the student out; any other failure leaves the stored account in force.
@@ -70,7 +72,7 @@ export function SignedIn({ student, user, children }: SignedInProps) {
   return (
     <StudentContext value={signedIn}>
       <QueryClientProvider client={student.queries}>
-        <Upkeep />
+        {isDrawn && <Upkeep />}
         <DirectoryProvider>
           <OverlayHost>{children}</OverlayHost>
         </DirectoryProvider>

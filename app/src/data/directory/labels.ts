@@ -80,7 +80,9 @@ export function gapLabel(rank: number, closingRank: number): string {
 const DEGREE_ORDER = ['MD', 'MS', 'MD/MS', 'DNB', 'Diploma', 'DNB-Diploma'];
 const degreePlace = (degree: string) =>
   DEGREE_ORDER.includes(degree) ? DEGREE_ORDER.indexOf(degree) : DEGREE_ORDER.length;
-const { compare } = new Intl.Collator('en');
+let collator: Intl.Collator | undefined;
+// The first collator loads the locales, which a launch need not wait for.
+const compare = (a: string, b: string) => (collator ??= new Intl.Collator('en')).compare(a, b);
 
 /** The common degrees first, and by name within a degree. */
 export const byDegreeAndName = (a: Course, b: Course): number =>
