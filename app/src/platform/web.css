@@ -5,7 +5,6 @@
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
-  content-visibility: hidden;
 }
 
 /* A browser scrolls even a box that hides its overflow, to reach a field in a sheet that is rising. */

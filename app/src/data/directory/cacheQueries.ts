@@ -26,6 +26,6 @@ export const collegesQuery = (db: Database) =>
 
 /** Reads what the first screen shows before it is drawn. After a failure the screen reads again. */
 export async function readFirstScreen(client: QueryClient, db: Database): Promise<void> {
-  const directory = await client.fetchQuery(directoryQuery(db)).catch(() => null);
-  if (directory) await client.prefetchQuery(collegesQuery(db));
+  const directory = await client.query(directoryQuery(db)).catch(() => null);
+  if (directory) await client.query(collegesQuery(db)).catch(() => null);
 }
