@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import { type Candidate, type Choice, seatKey } from '@mcg/core';
 
-import type { CachedDirectory } from '~/data/directory/directory';
 import { cacheQuery } from '~/data/directory/cacheQueries';
+import type { CachedDirectory } from '~/data/directory/directory';
 import { useServices } from '~/data/useServices';
 
 import { readSeatFacts } from './seatFacts';
