@@ -17,6 +17,8 @@ export const SEAT_CATEGORIES = [
 export type SeatCategory = (typeof SEAT_CATEGORIES)[number];
 
 export const PAID_QUOTA = 'Deemed';
+/** Deemed universities fill all of these, and none of them is a government seat. */
+export const PAID_QUOTAS = [PAID_QUOTA, 'Jain Minority', 'Muslim Minority', 'NRI'];
 export const DEFAULT_QUOTAS: readonly string[] = ['All India', 'DNB', PAID_QUOTA];
 /** These seats follow a separate merit list, so their closing rank is no threshold. */
 export const SEPARATE_MERIT_QUOTA = 'Armed Forces';

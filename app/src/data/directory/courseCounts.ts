@@ -1,13 +1,10 @@
-import { PAID_QUOTA } from '@mcg/core';
+import { PAID_QUOTAS } from '@mcg/core';
 
 import type { Database } from '~/data/storage/Database';
 
 import { type StepCounts, type WellFrom, countSteps } from './marks';
 import { type Scope, seatsOf } from './matches';
 import { readJson, sql } from './sql';
-
-/** Deemed universities also fill these other quotas, and none of them is a government seat. */
-const PAID_QUOTAS = [PAID_QUOTA, 'Jain Minority', 'Muslim Minority', 'NRI'];
 
 /** The counts include the paid seats, which `paid` counts again on their own. */
 export interface CourseCounts extends StepCounts {

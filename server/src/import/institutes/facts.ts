@@ -1,4 +1,4 @@
-import { MAX_KEY_LENGTH, type Management, PAID_QUOTA, SEPARATE_MERIT_QUOTA } from '@mcg/core';
+import { MAX_KEY_LENGTH, type Management, PAID_QUOTAS, SEPARATE_MERIT_QUOTA } from '@mcg/core';
 
 import { groupBy } from '../../database/rows';
 import type { Tables } from '../../database/tables';
@@ -12,7 +12,7 @@ export const STATE_NOT_KNOWN = 'Not known';
 
 /** The first that fits counts. It follows counselling: a Delhi University college is central. */
 const MANAGEMENT_SIGNS: [Management, quotas: string[], name?: RegExp][] = [
-  ['deemed', [PAID_QUOTA, 'NRI', 'Jain Minority', 'Muslim Minority'], /\bdeemed\b/i],
+  ['deemed', PAID_QUOTAS, /\bdeemed\b/i],
   [
     'central',
     ['Delhi University', 'IP University', 'AMU', 'BHU', SEPARATE_MERIT_QUOTA],
