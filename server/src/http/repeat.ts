@@ -16,7 +16,7 @@ export function repeat(
   let wanted = false;
 
   async function runWhileWanted() {
-    while (wanted && timer) {
+    while (wanted && !stop.signal.aborted) {
       wanted = false;
       try {
         await work(stop.signal);
@@ -41,7 +41,6 @@ export function repeat(
   });
   app.addHook('onClose', async () => {
     clearInterval(timer);
-    timer = undefined;
     stop.abort();
     await running;
   });
