@@ -1,6 +1,6 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, type Ref, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { IconButton } from './Button';
+import { useHeaderSlot } from './HeaderSlot';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
@@ -51,11 +52,9 @@ export function Screen(props: ScreenProps) {
   const { scrollRef } = props;
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
   const [refreshing, setRefreshing] = useState(false);
   const [failure, setFailure] = useState<Error | null>(null);
-  const isTab = navigation.getState()?.type === 'tab';
-  const canRefresh = onRefresh !== undefined;
+  const isTab = useNavigation().getState()?.type === 'tab';
 
   function refresh() {
     setRefreshing(true);
@@ -65,19 +64,11 @@ export function Screen(props: ScreenProps) {
       .finally(() => setRefreshing(false));
   }
 
-  const refreshLatest = useEffectEvent(refresh);
-  useLayoutEffect(() => {
-    const corner =
-      headerRight ??
-      (canRefresh && (
-        <IconButton label="Refresh" icon="refresh-cw" onPress={() => refreshLatest()} />
-      ));
-    navigation.setOptions({
-      title,
-      headerTitle: () => <HeaderTitle title={title} headline={headline} />,
-      headerRight: corner ? () => corner : undefined,
-    });
-  }, [navigation, title, headline, headerRight, canRefresh]);
+  const refreshButton = onRefresh && (
+    <IconButton label="Refresh" icon="refresh-cw" onPress={refresh} />
+  );
+  useHeaderSlot('title', <HeaderTitle title={title} headline={headline} />);
+  useHeaderSlot('corner', headerRight ?? refreshButton);
 
   return (
     <KeyboardAvoidingView

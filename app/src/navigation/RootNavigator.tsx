@@ -54,7 +54,12 @@ export function RootNavigator() {
           signedIn.SCREENS
         ) : (
           <>
-            <Stack.Screen name="SignIn" component={SignInScreen} />
+            {/* Its title needs the corner's room. */}
+            <Stack.Screen
+              name="SignIn"
+              component={SignInScreen}
+              options={{ headerRight: undefined }}
+            />
             <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
           </>
         )}
