@@ -32,8 +32,8 @@ async function start() {
 }
 
 function BarePage({ children }: { children?: ReactNode }) {
-  const { colors } = useAppearance();
-  return <View style={[styles.page, { backgroundColor: colors.background }]}>{children}</View>;
+  const { grounds } = useAppearance();
+  return <View style={[styles.page, grounds.background]}>{children}</View>;
 }
 
 function Startup() {

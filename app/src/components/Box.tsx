@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useAppearance } from '~/styles/appearance';
 import type { Colors } from '~/styles/theme';
@@ -14,7 +14,14 @@ interface BoxProps extends ViewProps {
 
 /** Children one below another, in the theme's colours. */
 export function Box({ gap, fill, ground, edge, style, ...props }: BoxProps) {
-  const { colors } = useAppearance();
-  const paint = { backgroundColor: ground && colors[ground], borderColor: edge && colors[edge] };
-  return <View {...props} style={[{ gap, flex: fill ? 1 : undefined, ...paint }, style]} />;
+  const { grounds, edges } = useAppearance();
+  const look = [
+    gap !== undefined && { gap },
+    fill && styles.fill,
+    ground && grounds[ground],
+    edge && edges[edge],
+  ];
+  return <View {...props} style={[look, style]} />;
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

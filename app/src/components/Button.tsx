@@ -22,18 +22,18 @@ interface ButtonProps {
 
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, busy = false, disabled = false } = props;
-  const { colors } = useAppearance();
-  const grounds = { primary: colors.primary, secondary: colors.accentTint, plain: undefined };
+  const { colors, grounds } = useAppearance();
+  const fills = { primary: grounds.primary, secondary: grounds.accentTint, plain: undefined };
   const enabledColor = variant === 'primary' ? 'onPrimary' : 'accent';
   const color = disabled ? 'quiet' : enabledColor;
-  const backgroundColor = disabled && variant !== 'plain' ? colors.quietTint : grounds[variant];
+  const fill = disabled && variant !== 'plain' ? grounds.quietTint : fills[variant];
   return (
     <TappableRow
       onPress={onPress}
       disabled={disabled || busy}
       aria-label={label}
       aria-busy={busy}
-      style={[styles.button, { backgroundColor }, props.style]}
+      style={[styles.button, fill, props.style]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!busy && icon && <Icon name={icon} size={18} color={color} />}

@@ -18,7 +18,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, active, onPress, role = 'button', fill }: ChipProps) {
-  const { colors } = useAppearance();
+  const { grounds, edges } = useAppearance();
   const opensPicker = role === 'button';
   const color = active ? 'accent' : 'text';
   return (
@@ -29,9 +29,7 @@ export function Chip({ label, active, onPress, role = 'button', fill }: ChipProp
       style={[
         styles.chip,
         fill && styles.fill,
-        active
-          ? { borderColor: colors.primary, backgroundColor: colors.accentTint }
-          : { borderColor: colors.border },
+        active ? [edges.primary, grounds.accentTint] : edges.border,
       ]}
     >
       {active && !opensPicker && <Icon name="check" size={14} color={color} />}

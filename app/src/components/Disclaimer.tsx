@@ -17,13 +17,13 @@ export const DISCLAIMER = WORDS.join('');
 
 /** Stands wherever a mark does. The whole banner opens the official notices. */
 export function Disclaimer() {
-  const { colors } = useAppearance();
+  const { grounds } = useAppearance();
   const { noticesUrl } = useInstitute();
   return (
     <Tappable
       role="link"
       onPress={() => void Linking.openURL(noticesUrl)}
-      style={[styles.banner, { backgroundColor: colors.infoTint }]}
+      style={[styles.banner, grounds.infoTint]}
     >
       <Text size="tiny" color="info">
         {WORDS[0]}

@@ -1,4 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
+import { StyleSheet, Text } from 'react-native';
 
 import { useAppearance } from '~/styles/appearance';
 import type { Colors } from '~/styles/theme';
@@ -13,6 +14,18 @@ interface IconProps {
 
 /** Decoration only: the text or the control beside it carries the name. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps) {
-  const { colors } = useAppearance();
-  return <Feather aria-hidden name={name} size={size} color={colors[color]} />;
+  const { inks } = useAppearance();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, inks[color], { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(Feather.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { position: 'static', fontFamily: Feather.getFontFamily(), userSelect: 'none' },
+});

@@ -18,10 +18,10 @@ export const briefMark = (step: Step): string =>
 
 /** The only solid tag, so that it stands out from Within in a long list. */
 function WellTag() {
-  const { colors } = useAppearance();
+  const { grounds } = useAppearance();
   return (
-    <View style={[styles.well, { backgroundColor: colors.good }]}>
-      <Text size="tiny" weight="bold" style={{ color: colors.background }}>
+    <View style={[styles.well, grounds.good]}>
+      <Text size="tiny" weight="bold" color="background">
         {briefMark('well')}
       </Text>
     </View>

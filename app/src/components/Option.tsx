@@ -30,14 +30,13 @@ export function Tick({ role, checked }: Pick<OptionProps, 'role' | 'checked'>) {
 
 /** One choice among several. The chosen one has a primary border and a check mark. */
 export function Option({ role, label, detail, checked, onPress, style }: OptionProps) {
-  const { colors } = useAppearance();
-  const borderColor = checked ? colors.primary : colors.card;
+  const { grounds, edges } = useAppearance();
   return (
     <TappableRow
       role={role}
       aria-checked={checked}
       onPress={onPress}
-      style={[styles.option, { backgroundColor: colors.card, borderColor }, style]}
+      style={[styles.option, grounds.card, checked ? edges.primary : edges.card, style]}
     >
       <ControlLabel label={label} detail={detail} />
       <Tick role={role} checked={checked} />

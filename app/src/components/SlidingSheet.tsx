@@ -33,10 +33,10 @@ export interface SheetProps {
 }
 
 const Handle = () => {
-  const { colors } = useAppearance();
+  const { grounds } = useAppearance();
   return (
     <View style={styles.handle}>
-      <View style={[styles.grip, { backgroundColor: colors.outline }]} />
+      <View style={[styles.grip, grounds.outline]} />
     </View>
   );
 };
@@ -60,7 +60,7 @@ function useMountUntilAlive() {
 /** What a `Sheet` draws in its overlay. */
 export function SlidingSheet(props: SheetProps) {
   const { title, onClose, header, footer, tall = false, scrollTo = 0, children } = props;
-  const { colors } = useAppearance();
+  const { grounds } = useAppearance();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const tallest = (windowHeight - insets.top) * TALLEST_SHARE;
@@ -100,7 +100,7 @@ export function SlidingSheet(props: SheetProps) {
         accessibilityLabel={null}
         handleComponent={Handle}
         backgroundComponent={null}
-        style={[styles.sheet, { backgroundColor: colors.background }]}
+        style={[styles.sheet, grounds.background]}
       >
         {/* No phone resizes the sheet for the keyboard, which may cover only the footer's inset. */}
         <KeyboardAvoidingView

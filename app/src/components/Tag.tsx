@@ -13,9 +13,9 @@ interface TagProps {
 }
 
 export function Tag({ label, tone = 'quiet', icon }: TagProps) {
-  const { colors } = useAppearance();
+  const { grounds } = useAppearance();
   return (
-    <View style={[styles.tag, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <View style={[styles.tag, grounds[`${tone}Tint`]]}>
       {icon && <Icon name={icon} size={13} color={tone} />}
       <Text size="tiny" weight="medium" color={tone} flex="shrink">
         {label}

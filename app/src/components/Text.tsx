@@ -7,7 +7,7 @@ import { type Tone, fonts, textSizes } from '~/styles/theme';
 interface TextProps extends NativeTextProps {
   size?: keyof typeof textSizes;
   weight?: keyof typeof fonts;
-  color?: Tone | 'text' | 'onPrimary';
+  color?: Tone | 'text' | 'onPrimary' | 'background';
   centered?: boolean;
   /** In a row: takes the room that is left, does so or moves to the next line, or only gives way. */
   flex?: 'fill' | 'grow' | 'shrink';
@@ -15,24 +15,25 @@ interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
-/** Made once for each look. A browser applies a style sheet much faster than inline styles. */
-const lookOf = weakMapMemoize((fontSize: number, fontFamily: string, color: string) => {
+/** A style sheet, like the colours', made once for each size and weight. */
+const lookOf = weakMapMemoize((fontSize: number, fontFamily: string) => {
   const lineHeight = Math.round(fontSize * 1.35);
-  // On the web, a long word would otherwise widen its row instead of breaking.
-  return StyleSheet.create({ look: { minWidth: 0, fontSize, lineHeight, fontFamily, color } }).look;
+  return StyleSheet.create({ look: { fontSize, lineHeight, fontFamily } }).look;
 });
 
 export function Text(props: TextProps) {
   const { size = 'body', weight = 'regular', color = 'text', ...rest } = props;
   const { centered, flex, maxScale = Infinity, style, ...native } = rest;
-  const { colors, fontScale } = useAppearance();
+  const { inks, fontScale } = useAppearance();
   const fontSize = textSizes[size] * Math.min(fontScale, maxScale);
   return (
     <NativeText
       {...native}
       allowFontScaling={false}
       style={[
-        lookOf(fontSize, fonts[weight], colors[color]),
+        styles.text,
+        lookOf(fontSize, fonts[weight]),
+        inks[color],
         centered && styles.centered,
         flex && styles[flex],
         style,
@@ -53,6 +54,8 @@ export const Hint = (props: TextProps) => <Text size="small" color="quiet" {...p
 export const Caption = (props: TextProps) => <Text size="tiny" color="quiet" {...props} />;
 
 const styles = StyleSheet.create({
+  // On the web, each text would otherwise be a layer, and a long word would widen its row.
+  text: { position: 'static', minWidth: 0 },
   centered: { textAlign: 'center' },
   fill: { flex: 1 },
   grow: { flexGrow: 1, maxWidth: '100%' },

@@ -1,8 +1,8 @@
 import { isMccCode } from '@mcg/core';
 
 import type { Twin } from '~/data/directory/collegeIndex';
-import { byDegreeAndName } from '~/data/directory/labels';
-import { useColleges } from '~/data/directory/useColleges';
+import { byDegree } from '~/data/directory/labels';
+import { useListedCollege } from '~/data/directory/useColleges';
 import { useDirectory } from '~/data/directory/useDirectory';
 
 import { Caption } from './Text';
@@ -11,7 +11,7 @@ import { Caption } from './Text';
 export function CodeAndDegrees({ college }: { college: Twin }) {
   const courses = useDirectory().data?.courses ?? [];
   const offered = courses.filter(({ code }) => college.courseCodes.includes(code));
-  const degrees = [...new Set(offered.sort(byDegreeAndName).map(({ degree }) => degree))];
+  const degrees = [...new Set(offered.map(({ degree }) => degree))].sort(byDegree);
   const code = `${isMccCode(college.id) ? 'MCC code' : 'ID'} ${college.id}`;
   return (
     <Caption weight="medium">
@@ -22,6 +22,6 @@ export function CodeAndDegrees({ college }: { college: Twin }) {
 
 /** Goes under a college's name, and shows only if another college looks the same. */
 export function TwinNote({ collegeId }: { collegeId: string }) {
-  const college = useColleges().data?.find(({ id }) => id === collegeId);
+  const college = useListedCollege(collegeId);
   return college?.twins.length ? <CodeAndDegrees college={college} /> : null;
 }

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useDeferredValue, useEffect, useMemo } from 'react';
+import { type ReactNode, memo, useDeferredValue, useEffect, useMemo } from 'react';
 
 import type { User } from '@mcg/core';
 
@@ -44,14 +44,14 @@ interface SignedInProps {
 }
 
 /** Keeps current what screens read offline, so that opening one makes no request. */
-function Upkeep() {
+const Upkeep = memo(function Upkeep() {
   useDirectoryUpkeep();
   useAttemptUpkeep();
   useInstitute();
   useSavedSearchUpkeep();
   useChoiceUpkeep();
   return null;
-}
+});
 
 /** What runs for as long as one student is signed in. Their queries are dropped at sign-out. */
 export function SignedIn({ student, user, children }: SignedInProps) {

@@ -1,19 +1,36 @@
-import { type ReactNode, createContext, use, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { type ReactNode, createContext, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
 
 import { useSystemFontScale } from '~/platform/useSystemFontScale';
 
-import { type Theme, darkTheme, lightTheme } from './theme';
+import { type Colors, type Theme, darkTheme, lightTheme } from './theme';
 
 const MAX_FONT_SCALE = 2;
 
-const AppearanceContext = createContext({ ...lightTheme, fontScale: 1 });
+/** A style for each colour. A browser applies a style sheet much faster than inline styles. */
+function stylesOf<Property extends string>(property: Property, colors: Colors) {
+  const styles = Object.entries(colors).map(([name, color]) => [name, { [property]: color }]);
+  return StyleSheet.create(Object.fromEntries(styles)) as Record<
+    keyof Colors,
+    Record<Property, string>
+  >;
+}
+
+const appearanceOf = weakMapMemoize((theme: Theme, fontScale: number) => ({
+  ...theme,
+  fontScale,
+  inks: stylesOf('color', theme.colors),
+  grounds: stylesOf('backgroundColor', theme.colors),
+  edges: stylesOf('borderColor', theme.colors),
+}));
+
+const AppearanceContext = createContext(appearanceOf(lightTheme, 1));
 
 export function AppearanceProvider({ children }: { children: ReactNode }) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const fontScale = Math.min(useSystemFontScale(), MAX_FONT_SCALE);
-  const appearance = useMemo(() => ({ ...theme, fontScale }), [theme, fontScale]);
-  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+  return <AppearanceContext value={appearanceOf(theme, fontScale)}>{children}</AppearanceContext>;
 }
 
-export const useAppearance = (): Theme & { fontScale: number } => use(AppearanceContext);
+export const useAppearance = () => use(AppearanceContext);

@@ -15,9 +15,6 @@ import {
 } from '../support/launch';
 import { contentWithRanks } from '../support/ranks';
 
-// Nothing is painted here, and a timer's update would fall outside `act`.
-jest.mock('~/screens/rankScope/afterPaint', () => ({ afterPaint: (work) => work() }));
-
 const twoCategories = (version?) =>
   contentWithRanks([{ closingRank: 1000 }, { category: 'SC', closingRank: 9000 }], version);
 const see = async (text) => expect(await screen.findByText(text)).toBeVisible();

@@ -7,9 +7,6 @@ import { ApiError } from '~/api/ApiError';
 import { launch, returnToForeground, signedInPhone, tap, type } from '../support/launch';
 import { contentWithRanks } from '../support/ranks';
 
-// Nothing is painted here, and a timer's update would fall outside `act`.
-jest.mock('~/screens/rankScope/afterPaint', () => ({ afterPaint: (work) => work() }));
-
 const see = async (text) => expect(await screen.findByText(text)).toBeVisible();
 const saved = (fields) => newSavedSearchSchema.parse({ name: 'Plan A', year: 2024, ...fields });
 

@@ -10,13 +10,7 @@ Error.stackTraceLimit = 8;
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 // These components redraw on timers of their own, which a test cannot wrap in act().
-const SELF_TIMED = [
-  'Form',
-  'MatchList',
-  'BottomTabView',
-  'ForwardRef(FlashList)',
-  'ViewHolderCollection',
-];
+const SELF_TIMED = ['BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
 const logError = console.error;
 console.error = (message, ...values) => {
   const expected = String(message).includes('not wrapped in act') && SELF_TIMED.includes(values[0]);
@@ -40,6 +34,11 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
 );
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
 jest.mock('~/platform/device', () => ({ thisDevice: jest.fn() }));
+// Nothing is painted here, and a timer's update would fall outside `act`.
+jest.mock('~/hooks/afterPaint', () => ({
+  afterPaint: (work) => work(),
+  useIsPainted: (isReady = true) => isReady,
+}));
 // FlashList lays out nothing until it has measured its window.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -84,8 +84,9 @@ let collator: Intl.Collator | undefined;
 // The first collator loads the locales, which a launch need not wait for.
 const compare = (a: string, b: string) => (collator ??= new Intl.Collator('en')).compare(a, b);
 
-/** The common degrees first, and by name within a degree. */
+/** The common degrees first. */
+export const byDegree = (a: string, b: string): number =>
+  degreePlace(a) - degreePlace(b) || compare(a, b);
+
 export const byDegreeAndName = (a: Course, b: Course): number =>
-  degreePlace(a.degree) - degreePlace(b.degree) ||
-  compare(a.degree, b.degree) ||
-  compare(a.name, b.name);
+  byDegree(a.degree, b.degree) || compare(a.name, b.name);

@@ -4,16 +4,15 @@ import type { Candidate, Seat } from '@mcg/core';
 
 import { useServices } from '~/data/useServices';
 
-import { cacheQuery, collegesQuery } from './cacheQueries';
+import { cacheQuery } from './cacheQueries';
 import { readCollege, readRankedColleges } from './college';
 import { readCosts } from './costs';
 import { placingOf } from './placing';
+import { useColleges } from './useDirectory';
 
-export const useColleges = () => useQuery(collegesQuery(useServices().directoryDb));
-
-/** The colleges that look the same as this one. None until the list has been read. */
-export const useTwins = (id: string) =>
-  useColleges().data?.find((college) => college.id === id)?.twins ?? [];
+/** Undefined until the list has been read. */
+export const useListedCollege = (id: string) =>
+  useColleges().data?.find((college) => college.id === id);
 
 export function useCosts(collegeId: string) {
   const { directoryDb } = useServices();

@@ -11,30 +11,42 @@ import { useStudent, useUser } from '~/data/account/useStudent';
 import { useServices } from '~/data/useServices';
 import { onNetworkLoss } from '~/platform/wakeUps';
 
-import { CACHE_KEY, directoryQuery } from './cacheQueries';
+import { CACHE_KEY, collegesQuery, directoryQuery } from './cacheQueries';
+import type { IndexedCollege } from './collegeIndex';
 import type { CachedDirectory } from './directory';
 import type { DownloadProgress } from './download';
 
 const OUTCOME_KEY = ['download', 'outcome'];
 const PROGRESS_KEY = ['download', 'progress'];
 
-type DirectoryQuery = Pick<UseQueryResult<CachedDirectory | null>, 'data' | 'error' | 'refetch'>;
-const DirectoryContext = createContext<DirectoryQuery | null>(null);
+type Read<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+const DirectoryContext = createContext<Read<CachedDirectory | null> | null>(null);
+const CollegesContext = createContext<Read<IndexedCollege[]> | null>(null);
+
+const useRead = <Data,>({ data, error, refetch }: Read<Data>): Read<Data> =>
+  useMemo(() => ({ data, error, refetch }), [data, error, refetch]);
 
 /** Every row of a list reads the directory, and a query for each would slow its drawing. */
 export function DirectoryProvider({ children }: { children: ReactNode }) {
   const { directoryDb } = useServices();
-  const { data, error, refetch } = useQuery(directoryQuery(directoryDb));
-  const query = useMemo(() => ({ data, error, refetch }), [data, error, refetch]);
-  return <DirectoryContext value={query}>{children}</DirectoryContext>;
+  const directory = useRead(useQuery(directoryQuery(directoryDb)));
+  const enabled = Boolean(directory.data);
+  const colleges = useRead(useQuery({ ...collegesQuery(directoryDb), enabled }));
+  return (
+    <DirectoryContext value={directory}>
+      <CollegesContext value={colleges}>{children}</CollegesContext>
+    </DirectoryContext>
+  );
+}
+
+function provided<T>(value: T | null): T {
+  if (!value) throw new Error('This screen needs a DirectoryProvider above it');
+  return value;
 }
 
 /** Its data is null until a first download has stored the colleges. */
-export function useDirectory(): DirectoryQuery {
-  const query = use(DirectoryContext);
-  if (!query) throw new Error('This screen needs a DirectoryProvider above it');
-  return query;
-}
+export const useDirectory = () => provided(use(DirectoryContext));
+export const useColleges = () => provided(use(CollegesContext));
 
 function useDownloadOptions() {
   const { downloadDirectory } = useServices();

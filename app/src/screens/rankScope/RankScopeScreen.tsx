@@ -12,14 +12,13 @@ import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import { Heading, Text } from '~/components/Text';
 import type { CachedDirectory } from '~/data/directory/directory';
-import { useColleges } from '~/data/directory/useColleges';
 import { useDirectoryRefresh } from '~/data/directory/useDirectory';
 import { useEstimateAhead } from '~/data/directory/useEstimate';
+import { afterPaint } from '~/hooks/afterPaint';
 import type { TabProps } from '~/navigation/types';
 import { ticksCleared } from '~/redux/ticksSlice';
 
 import { addressOf } from './address';
-import { afterPaint } from './afterPaint';
 import { CutoffsGate } from './components/CutoffsGate';
 import { CandidateFields } from './form/CandidateFields';
 import { FilterFields } from './form/FilterFields';
@@ -34,7 +33,6 @@ const TITLE = 'Rank Scope';
 /** Reads what the results need while the student fills in the form. */
 function ReadAhead({ search, directory }: { search: Search | null; directory: CachedDirectory }) {
   useEstimateAhead(search, directory);
-  useColleges();
   return null;
 }
 

@@ -14,7 +14,7 @@ const LAST_MINUTE_SEC = 60;
 
 /** The only part of a screen that a tick redraws. */
 export function Countdown({ endsAt }: { endsAt: string }) {
-  const { colors } = useAppearance();
+  const { grounds } = useAppearance();
   const seconds = useSecondsLeft(endsAt);
   const isLastMinute = seconds <= LAST_MINUTE_SEC;
   const color = isLastMinute ? 'onPrimary' : 'text';
@@ -30,7 +30,7 @@ export function Countdown({ endsAt }: { endsAt: string }) {
       gap={5}
       role="timer"
       aria-label={`${isLastMinute ? 'Last minute, ' : ''}${time} left`}
-      style={[styles.pill, isLastMinute && { backgroundColor: colors.primary }]}
+      style={[styles.pill, isLastMinute && grounds.primary]}
     >
       <Icon name={isLastMinute ? 'alert-circle' : 'clock'} size={16} color={color} />
       <Text size="title" weight="bold" color={color} maxScale={1.2} style={styles.digits}>

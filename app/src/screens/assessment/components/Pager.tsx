@@ -18,7 +18,7 @@ interface PagerProps {
 }
 
 export function Pager({ onPrev, onNext, onPalette }: PagerProps) {
-  const { colors } = useAppearance();
+  const { edges } = useAppearance();
   return (
     <Row>
       <Button
@@ -32,7 +32,7 @@ export function Pager({ onPrev, onNext, onPalette }: PagerProps) {
       <Tappable
         aria-label="Question palette"
         onPress={onPalette}
-        style={[styles.palette, { borderColor: colors.border }]}
+        style={[styles.palette, edges.border]}
       >
         <Icon name="grid" />
       </Tappable>

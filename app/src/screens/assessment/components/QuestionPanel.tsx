@@ -42,7 +42,7 @@ interface QuestionPanelProps {
  */
 export function QuestionPanel(props: QuestionPanelProps) {
   const { question, total, chosenKey, notices, onPick } = props;
-  const { colors, fontScale } = useAppearance();
+  const { fontScale, grounds } = useAppearance();
   const insets = useSafeAreaInsets();
   const room = (useWindowDimensions().height - insets.top - insets.bottom) / fontScale;
   const roomy = room >= ROOMY_HEIGHT;
@@ -91,7 +91,7 @@ export function QuestionPanel(props: QuestionPanelProps) {
           key={question.id}
           tabIndex={0}
           persistentScrollbar
-          style={roomy && [styles.card, { backgroundColor: colors.accentTint }]}
+          style={roomy && [styles.card, grounds.accentTint]}
           contentContainerStyle={[styles.content, roomy && styles.cardContent]}
         >
           {wording}

@@ -19,13 +19,10 @@ interface RunningTimerProps {
 }
 
 function Bar({ attempt: { partId, endsAt }, onResume }: RunningTimerProps & { attempt: Attempt }) {
-  const { colors } = useAppearance();
+  const { grounds } = useAppearance();
   const time = formatSeconds(useSecondsLeft(endsAt));
   return (
-    <TappableRow
-      onPress={() => onResume(partId)}
-      style={[styles.bar, { backgroundColor: colors.infoTint }]}
-    >
+    <TappableRow onPress={() => onResume(partId)} style={[styles.bar, grounds.infoTint]}>
       <Icon name="clock" size={16} color="info" />
       <Text size="small" weight="medium" color="info" maxScale={1.3} style={styles.text}>
         {`${PART_NAMES[partId]} is running · ${time} left`}

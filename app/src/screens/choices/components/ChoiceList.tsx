@@ -8,6 +8,7 @@ import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { Disclaimer } from '~/components/Disclaimer';
 import { LiveText } from '~/components/LiveText';
 import { Caption } from '~/components/Text';
+import { LIST_PROPS } from '~/components/list';
 import { SharePdfButton } from '~/components/pdf/SharePdfButton';
 import { useUser } from '~/data/account/useStudent';
 import { useChoiceEdits } from '~/data/choices/useChoices';
@@ -18,9 +19,6 @@ import { choicesDocument } from '../choicesDocument';
 import { type MarkedList, lineOf, summaryOf } from '../lines';
 import { ChoiceRow } from './ChoiceRow';
 import { PositionDialog } from './PositionDialog';
-
-/** The list stays where it is when a choice moves far away. */
-const NO_ANCHOR = { disabled: true };
 
 export function ChoiceList({ list }: { list: MarkedList }) {
   const { choices } = list;
@@ -43,6 +41,7 @@ export function ChoiceList({ list }: { list: MarkedList }) {
   return (
     <>
       <FlashList
+        {...LIST_PROPS}
         data={choices}
         keyExtractor={seatKey}
         renderItem={({ item, index }) => (
@@ -56,7 +55,6 @@ export function ChoiceList({ list }: { list: MarkedList }) {
             onRemove={() => remove(item)}
           />
         )}
-        maintainVisibleContentPosition={NO_ANCHOR}
         ListHeaderComponent={header}
       />
       {moving && (

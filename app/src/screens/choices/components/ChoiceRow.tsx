@@ -26,16 +26,16 @@ interface ChoiceRowProps {
 
 export function ChoiceRow(props: ChoiceRowProps) {
   const { line, index, isLast, year, onMove, onAskPosition, onRemove } = props;
-  const { colors } = useAppearance();
+  const { grounds } = useAppearance();
   const number = formatNumber(index + 1);
   const where = [line.code && `MCC code ${line.code}`, line.place].filter(Boolean).join(' · ');
   return (
-    <View testID="choice" style={[styles.card, { backgroundColor: colors.card }]}>
+    <View testID="choice" style={[styles.card, grounds.card]}>
       <View style={styles.controls}>
         <Tappable
           aria-label={`Move no. ${number} to a position`}
           onPress={onAskPosition}
-          style={[styles.number, { backgroundColor: colors.accentTint }]}
+          style={[styles.number, grounds.accentTint]}
         >
           <Text size="small" weight="bold" color="accent" maxScale={1.3}>
             {number}

@@ -7,19 +7,17 @@ import { formatCount } from '@mcg/core';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { LiveText } from '~/components/LiveText';
 import { SearchBox } from '~/components/SearchBox';
+import { LIST_PROPS } from '~/components/list';
 import { EmptyState, Loading } from '~/components/states';
 import type { IndexedCollege } from '~/data/directory/collegeIndex';
 import { type CollegeFilters, NO_FILTERS, filterColleges } from '~/data/directory/collegeSearch';
 import type { CachedDirectory } from '~/data/directory/directory';
-import { useColleges } from '~/data/directory/useColleges';
-import { useDirectorySync } from '~/data/directory/useDirectory';
+import { useColleges, useDirectorySync } from '~/data/directory/useDirectory';
 import { metrics } from '~/styles/theme';
 
 import { CollegeRow } from './CollegeRow';
 import { FilterChips } from './FilterChips';
 
-/** A new filter starts at the top, where FlashList would follow the row that was in view. */
-const NO_ANCHOR = { disabled: true };
 /** A keystroke can redraw every mounted row, so few are kept beyond the screen. */
 const DRAW_DISTANCE = 150;
 
@@ -68,14 +66,13 @@ export function CollegeList({ directory }: { directory: CachedDirectory }) {
         onChangeText={(search) => change({ search })}
       />
       <FlashList
+        {...LIST_PROPS}
         ref={list}
         data={shown}
         renderItem={renderItem}
         keyExtractor={keyOf}
         overrideProps={FIRST_SCREEN_AT_ONCE}
         drawDistance={DRAW_DISTANCE}
-        maintainVisibleContentPosition={NO_ANCHOR}
-        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View style={styles.header}>
             <FilterChips directory={directory} filters={filters} onChange={change} />

@@ -28,13 +28,9 @@ interface PinnedNamesProps {
 
 /** A short copy of the table's head, which stays above the figures once the head scrolls away. */
 function PinnedNames({ seats, column, shift }: PinnedNamesProps) {
-  const { colors } = useAppearance();
+  const { grounds } = useAppearance();
   return (
-    <View
-      aria-hidden
-      testID="pinned-names"
-      style={[styles.pinned, { backgroundColor: colors.accentTint }]}
-    >
+    <View aria-hidden testID="pinned-names" style={[styles.pinned, grounds.accentTint]}>
       <Animated.View style={[styles.row, { transform: [{ translateX: shift }] }]}>
         {seats.map((seat) => (
           <View key={seatParam(seat)} style={[styles.cell, { width: column }]}>
@@ -61,7 +57,7 @@ interface CompareTableProps {
 
 /** Each cell carries its own label, since a column of labels would leave no room for two seats. */
 export function CompareTable({ seats, search, directory, children }: CompareTableProps) {
-  const { colors, fontScale } = useAppearance();
+  const { fontScale, grounds } = useAppearance();
   const lines = useCompareLines(search, directory);
   const [tableTop, setTableTop] = useState(0);
   const [pinned, setPinned] = useState(false);
@@ -97,7 +93,7 @@ export function CompareTable({ seats, search, directory, children }: CompareTabl
           onScroll={({ nativeEvent }) => shift.setValue(-nativeEvent.contentOffset.x)}
         >
           <View role="table" aria-label="Comparison">
-            <View role="row" style={[styles.row, { backgroundColor: colors.accentTint }]}>
+            <View role="row" style={[styles.row, grounds.accentTint]}>
               {seats.map(({ college, ...seat }) => (
                 <View key={seatParam(seat)} role="columnheader" style={cell}>
                   <Text size="small" weight="bold">
@@ -111,11 +107,7 @@ export function CompareTable({ seats, search, directory, children }: CompareTabl
               ))}
             </View>
             {lines.map(([label, content], index) => (
-              <View
-                key={label}
-                role="row"
-                style={[styles.row, index % 2 === 1 && { backgroundColor: colors.card }]}
-              >
+              <View key={label} role="row" style={[styles.row, index % 2 === 1 && grounds.card]}>
                 {seats.map((seat) => (
                   <View key={seatParam(seat)} role="cell" style={cell}>
                     <Caption>{label}</Caption>

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Heading } from '~/components/Text';
+import { LIST_PROPS } from '~/components/list';
 import { Loading } from '~/components/states';
 import { ALL_COURSES, choosesCourses, groupLabel } from '~/data/directory/courses';
 import { useCourseCounts } from '~/data/directory/useEstimate';
@@ -33,6 +34,7 @@ export function CourseList({ estimate, header }: { estimate: Estimate; header: R
   const { cards, error, retry } = useSpecialtyCards(estimate);
   return (
     <FlashList
+      {...LIST_PROPS}
       data={cards}
       keyExtractor={({ specialty }) => specialty.name}
       renderItem={({ item, index }) => (
@@ -45,7 +47,6 @@ export function CourseList({ estimate, header }: { estimate: Estimate; header: R
           <SpecialtyCard card={item} estimate={estimate} />
         </>
       )}
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={<Loading error={error} onRetry={retry} />}
     />

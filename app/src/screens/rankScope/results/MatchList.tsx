@@ -1,23 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
 
+import { LIST_PROPS } from '~/components/list';
 import { EmptyState, ErrorState, Skeleton } from '~/components/states';
 import { useEntitled } from '~/data/account/useStudent';
 import { yearBeside } from '~/data/directory/directory';
 import type { Match } from '~/data/directory/estimate';
 import { stepOf } from '~/data/directory/marks';
+import { useIsPainted } from '~/hooks/afterPaint';
 
 import { candidateParams, seatParam } from '../address';
-import { afterPaint } from '../afterPaint';
 import { VIEW_LABELS } from '../wording';
 import { MatchRow } from './MatchRow';
 import { NoMatches } from './NoMatches';
 import type { Estimate } from './useResults';
 import { useResultsNavigation } from './useResultsNavigation';
-
-/** Switching between All and Within must not chase a row that both lists hold. */
-const NO_ANCHOR = { disabled: true };
 
 /**
  * FlashList shows its rows only after several rounds of drawing and measuring, but its header at
@@ -56,10 +54,7 @@ export function MatchList({ estimate, header }: { estimate: Estimate; header: Re
   const canOpen = useEntitled('colleges');
   const list = useRef<FlashListRef<Match>>(null);
   const hasRows = rows.length > 0;
-  const [painted, setPainted] = useState(false);
-  useEffect(() => {
-    if (hasRows) afterPaint(() => setPainted(true));
-  }, [hasRows]);
+  const painted = useIsPainted(hasRows);
   const laterRows = useMemo(() => (painted ? rows.slice(FIRST_SCREEN_ROWS) : []), [painted, rows]);
 
   // The filters can be changed from far down the list. The cleanup skips the first drawing.
@@ -94,14 +89,13 @@ export function MatchList({ estimate, header }: { estimate: Estimate; header: Re
 
   return (
     <FlashList
+      {...LIST_PROPS}
       ref={list}
       data={laterRows}
       keyExtractor={seatParam}
       renderItem={({ item }) => drawRow(item)}
       onEndReached={readMore}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={NO_ANCHOR}
-      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <>
           {header}

@@ -83,19 +83,13 @@ function Facts({ match, rank, step, otherYear }: MatchRowProps) {
 
 export const MatchRow = memo(function MatchRow(props: MatchRowProps) {
   const { match, onOpen } = props;
-  const { colors } = useAppearance();
+  const { grounds, edges } = useAppearance();
   const dispatch = useDispatch();
   // A tick belongs to its seat, since the list reuses its rows.
   const key = seatParam(match);
   const ticked = useAppSelector(({ ticks }) => ticks.keys.includes(key));
   return (
-    <View
-      testID="match"
-      style={[
-        styles.card,
-        { backgroundColor: colors.card, borderColor: ticked ? colors.primary : colors.card },
-      ]}
-    >
+    <View testID="match" style={[styles.card, grounds.card, ticked ? edges.primary : edges.card]}>
       {onOpen ? (
         <Tappable onPress={() => onOpen(match)} style={styles.facts}>
           <Facts {...props} />

@@ -20,7 +20,7 @@ import { useResultsNavigation } from './useResultsNavigation';
 const MAX_SCALE = 1.25;
 
 function ViewTabs({ estimate }: { estimate: Estimate }) {
-  const { colors } = useAppearance();
+  const { edges } = useAppearance();
   const { changeView } = useResultsNavigation(estimate);
   const { view, history } = estimate;
   const views = (['all', 'well', 'within', 'near', 'courses'] as const).filter(
@@ -39,7 +39,7 @@ function ViewTabs({ estimate }: { estimate: Estimate }) {
             style={[
               styles.tab,
               VIEW_LABELS[show].includes(' ') && styles.mayWrap,
-              { borderColor: active ? colors.primary : colors.border },
+              active ? edges.primary : edges.border,
             ]}
           >
             <Text

@@ -61,9 +61,9 @@ interface LineProps extends CourseLine {
 }
 
 function Line({ course, counts, specialty, estimate: { search, directory }, onOpen }: LineProps) {
-  const { colors, fontScale } = useAppearance();
+  const { fontScale, edges } = useAppearance();
   const missing = missingCourseRounds(directory, search.year, course.code);
-  const style = [styles.line, { borderColor: colors.border }];
+  const style = [styles.line, edges.border];
   const words = (
     <View style={styles.words}>
       <Text

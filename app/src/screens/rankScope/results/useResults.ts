@@ -7,10 +7,10 @@ import type { CachedDirectory } from '~/data/directory/directory';
 import { countSteps } from '~/data/directory/marks';
 import type { Scope } from '~/data/directory/matches';
 import { wellFrom as findWellFrom } from '~/data/directory/trackRecord';
-import { useColleges } from '~/data/directory/useColleges';
-import { useDirectoryRefresh } from '~/data/directory/useDirectory';
+import { useColleges, useDirectoryRefresh } from '~/data/directory/useDirectory';
 import { useEstimate } from '~/data/directory/useEstimate';
 import { useRankHistory } from '~/data/directory/useTrackRecord';
+import { afterPaint } from '~/hooks/afterPaint';
 
 /** The search within the colleges that `text` finds. Null until the colleges have been read. */
 function useScope(search: Search, text: string): Scope | null {
@@ -28,6 +28,7 @@ export function useResults(search: Search, view: ResultsView, directory: CachedD
   const historyQuery = useRankHistory(search);
   const history = historyQuery.data;
   const wellFrom = useMemo(() => findWellFrom(history, search), [history, search]);
+  // By course keeps the first rows of All, which are quick to read.
   const show = view.show === 'courses' ? 'all' : view.show;
   // Only this filter needs the track record, so the others do not wait for it.
   const shown = show === 'well' ? (history ? { show, wellFrom } : null) : { show };
@@ -38,7 +39,7 @@ export function useResults(search: Search, view: ResultsView, directory: CachedD
   const refresh = useDirectoryRefresh();
   const isShown = rows.data !== undefined;
   useEffect(() => {
-    if (isShown) void refresh();
+    if (isShown) afterPaint(() => void refresh());
   }, [isShown, refresh]);
 
   return {

@@ -12,7 +12,7 @@ import { Bullets } from './Bullets';
 import { SeatsLink } from './SeatsLink';
 
 export function LeaderCard({ leader }: { leader: Fit }) {
-  const { colors, fontScale } = useAppearance();
+  const { colors, fontScale, edges } = useAppearance();
   const badge = { width: 28 * fontScale, height: 28 * fontScale, backgroundColor: colors.primary };
   return (
     <Card>
@@ -30,11 +30,7 @@ export function LeaderCard({ leader }: { leader: Fit }) {
         </View>
       </Row>
       <Bullets items={leader.reasons} />
-      <SeatsLink
-        fit={leader}
-        name={leader.specialty}
-        style={[styles.seats, { borderColor: colors.border }]}
-      />
+      <SeatsLink fit={leader} name={leader.specialty} style={[styles.seats, edges.border]} />
     </Card>
   );
 }

@@ -27,7 +27,7 @@ interface ReachCardProps {
 }
 
 function BestFits({ groups }: Pick<ReachCardProps, 'groups'>) {
-  const { colors } = useAppearance();
+  const { edges } = useAppearance();
   if (groups.length === 0) return <Text size="small">{NONE_IN_REACH}</Text>;
   return groups.map(({ title, fits }) => (
     <View key={title}>
@@ -37,7 +37,7 @@ function BestFits({ groups }: Pick<ReachCardProps, 'groups'>) {
         </Text>
       )}
       {fits.map((fit) => (
-        <SeatsLink key={fit.rank} fit={fit} style={[styles.fit, { borderColor: colors.border }]}>
+        <SeatsLink key={fit.rank} fit={fit} style={[styles.fit, edges.border]}>
           <Row wrap rowGap={0}>
             <Text weight="bold" flex="grow">
               {fit.specialty}

@@ -10,7 +10,7 @@ import { Tag } from '~/components/Tag';
 import { Caption, Heading, Text } from '~/components/Text';
 import { CodeAndDegrees } from '~/components/TwinNote';
 import { managementLabel, placeLabel } from '~/data/directory/labels';
-import { useTwins } from '~/data/directory/useColleges';
+import { useListedCollege } from '~/data/directory/useColleges';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
@@ -36,8 +36,8 @@ export function CollegeTitle({ college }: { college: Facts }) {
 
 export function CollegeFacts({ page }: { page: CollegePage }) {
   const { college, courses, seats } = page;
-  const { colors } = useAppearance();
-  const twins = useTwins(college.id);
+  const { edges } = useAppearance();
+  const twins = useListedCollege(college.id)?.twins ?? [];
   const { open } = useCollegeNavigation();
   const degrees = [...new Set(courses.map(({ degree }) => degree))];
   const code = isMccCode(college.id) ? `MCC code ${college.id}` : null;
@@ -72,7 +72,7 @@ export function CollegeFacts({ page }: { page: CollegePage }) {
           key={twin.id}
           role="link"
           onPress={() => open({ id: twin.id })}
-          style={[styles.twin, { borderColor: colors.border }]}
+          style={[styles.twin, edges.border]}
         >
           <Box fill>
             <Text size="small" weight="medium">

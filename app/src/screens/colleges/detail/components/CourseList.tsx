@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { Box } from '~/components/Box';
 import { ChipChoice } from '~/components/Chip';
@@ -6,6 +6,7 @@ import { SearchBox } from '~/components/SearchBox';
 import { EmptyState } from '~/components/states';
 import { courseWords } from '~/data/directory/courses';
 import { matchesWords } from '~/data/directory/matchesWords';
+import { useIsPainted } from '~/hooks/afterPaint';
 
 import type { CollegePage, PageCourse } from '../page';
 import { CourseGroup } from './CourseGroup';
@@ -24,12 +25,7 @@ export function CourseList({ page, leadCourses }: CourseListProps) {
   const { courses, tally } = page;
   const [search, setSearch] = useState('');
   const [chosenMark, setMark] = useState<string | null>(null);
-  const [limit, setLimit] = useState(FIRST_SCREEN_COURSES);
-
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setLimit(Infinity)));
-    return () => cancelAnimationFrame(frame);
-  }, []);
+  const limit = useIsPainted() ? Infinity : FIRST_SCREEN_COURSES;
 
   const marks = (['within', 'near'] as const).filter(
     (each) => tally[each] > 0 && tally[each] < courses.length

@@ -1,0 +1,15 @@
+import { startTransition, useEffect, useState } from 'react';
+
+/** Runs work that the student does not wait for once the next frame is on the screen. */
+export function afterPaint(work: () => void): void {
+  requestAnimationFrame(() => setTimeout(work));
+}
+
+/** Turns true once a frame has been shown with `isReady`, when what lies below it can follow. */
+export function useIsPainted(isReady = true): boolean {
+  const [isPainted, setPainted] = useState(false);
+  useEffect(() => {
+    if (isReady) afterPaint(() => startTransition(() => setPainted(true)));
+  }, [isReady]);
+  return isPainted;
+}
