@@ -2,10 +2,11 @@ import { QueryClientProvider, focusManager, useQuery } from '@tanstack/react-que
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { Box } from '~/components/Box';
 import { ErrorBoundary } from '~/components/ErrorBoundary';
 import { ErrorState } from '~/components/states';
 import { openServices } from '~/data/services';
@@ -16,7 +17,7 @@ import { loadStudentScreens } from '~/navigation/studentScreens';
 import { thisDevice } from '~/platform/device';
 import { loadFonts } from '~/platform/fonts';
 import { onWakeUp } from '~/platform/wakeUps';
-import { AppearanceProvider, useAppearance } from '~/styles/appearance';
+import { AppearanceProvider } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -31,10 +32,11 @@ async function start() {
   return services;
 }
 
-function BarePage({ children }: { children?: ReactNode }) {
-  const { grounds } = useAppearance();
-  return <View style={[styles.page, grounds.background]}>{children}</View>;
-}
+const BarePage = ({ children }: { children?: ReactNode }) => (
+  <Box fill ground="background" style={styles.page}>
+    {children}
+  </Box>
+);
 
 function Startup() {
   const opening = useQuery({
@@ -83,4 +85,4 @@ export function App() {
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1, paddingHorizontal: metrics.margin } });
+const styles = StyleSheet.create({ page: { paddingHorizontal: metrics.margin } });

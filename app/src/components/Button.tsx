@@ -8,6 +8,8 @@ import { TappableRow } from './Row';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+const GROUNDS = { primary: 'primary', secondary: 'accentTint' } as const;
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -22,18 +24,17 @@ interface ButtonProps {
 
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, busy = false, disabled = false } = props;
-  const { colors, grounds } = useAppearance();
-  const fills = { primary: grounds.primary, secondary: grounds.accentTint, plain: undefined };
+  const { colors } = useAppearance();
   const enabledColor = variant === 'primary' ? 'onPrimary' : 'accent';
   const color = disabled ? 'quiet' : enabledColor;
-  const fill = disabled && variant !== 'plain' ? grounds.quietTint : fills[variant];
   return (
     <TappableRow
       onPress={onPress}
       disabled={disabled || busy}
       aria-label={label}
       aria-busy={busy}
-      style={[styles.button, fill, props.style]}
+      ground={variant !== 'plain' && (disabled ? 'quietTint' : GROUNDS[variant])}
+      style={[styles.button, props.style]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!busy && icon && <Icon name={icon} size={18} color={color} />}

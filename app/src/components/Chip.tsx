@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { Icon } from './Icon';
@@ -18,7 +17,6 @@ interface ChipProps {
 }
 
 export function Chip({ label, active, onPress, role = 'button', fill }: ChipProps) {
-  const { grounds, edges } = useAppearance();
   const opensPicker = role === 'button';
   const color = active ? 'accent' : 'text';
   return (
@@ -26,11 +24,9 @@ export function Chip({ label, active, onPress, role = 'button', fill }: ChipProp
       role={role}
       aria-checked={opensPicker ? undefined : active}
       onPress={onPress}
-      style={[
-        styles.chip,
-        fill && styles.fill,
-        active ? [edges.primary, grounds.accentTint] : edges.border,
-      ]}
+      ground={active && 'accentTint'}
+      edge={active ? 'primary' : 'border'}
+      style={[styles.chip, fill && styles.fill]}
     >
       {active && !opensPicker && <Icon name="check" size={14} color={color} />}
       <Text size="small" weight="medium" color={color} flex="shrink">

@@ -1,7 +1,6 @@
 import { Linking, StyleSheet } from 'react-native';
 
 import { useInstitute } from '~/data/account/useInstitute';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { Tappable } from './Tappable';
@@ -17,13 +16,13 @@ export const DISCLAIMER = WORDS.join('');
 
 /** Stands wherever a mark does. The whole banner opens the official notices. */
 export function Disclaimer() {
-  const { grounds } = useAppearance();
   const { noticesUrl } = useInstitute();
   return (
     <Tappable
       role="link"
       onPress={() => void Linking.openURL(noticesUrl)}
-      style={[styles.banner, grounds.infoTint]}
+      ground="infoTint"
+      style={styles.banner}
     >
       <Text size="tiny" color="info">
         {WORDS[0]}

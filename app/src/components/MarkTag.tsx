@@ -1,9 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Step } from '~/data/directory/marks';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
+import { Box } from './Box';
 import { Tag } from './Tag';
 import { Text } from './Text';
 
@@ -17,16 +17,13 @@ export const briefMark = (step: Step): string =>
   step === 'well' ? 'Well within' : TAGS[step].brief;
 
 /** The only solid tag, so that it stands out from Within in a long list. */
-function WellTag() {
-  const { grounds } = useAppearance();
-  return (
-    <View style={[styles.well, grounds.good]}>
-      <Text size="tiny" weight="bold" color="background">
-        {briefMark('well')}
-      </Text>
-    </View>
-  );
-}
+const WellTag = () => (
+  <Box ground="good" style={styles.well}>
+    <Text size="tiny" weight="bold" color="background">
+      {briefMark('well')}
+    </Text>
+  </Box>
+);
 
 /** `brief` is for a table cell or a crowded row. In full, Well within is a second tag. */
 export function MarkTag({ mark, brief = false }: { mark: Step; brief?: boolean }) {

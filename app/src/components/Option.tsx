@@ -1,6 +1,5 @@
 import { type GestureResponderEvent, StyleSheet, type ViewProps } from 'react-native';
 
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { Box } from './Box';
@@ -19,7 +18,7 @@ interface OptionProps extends Pick<ViewProps, 'style'> {
 export function Tick({ role, checked }: Pick<OptionProps, 'role' | 'checked'>) {
   return (
     <Box
-      ground={checked ? 'primary' : undefined}
+      ground={checked && 'primary'}
       edge={checked ? 'primary' : 'outline'}
       style={[styles.tick, role === 'radio' && styles.round]}
     >
@@ -30,13 +29,14 @@ export function Tick({ role, checked }: Pick<OptionProps, 'role' | 'checked'>) {
 
 /** One choice among several. The chosen one has a primary border and a check mark. */
 export function Option({ role, label, detail, checked, onPress, style }: OptionProps) {
-  const { grounds, edges } = useAppearance();
   return (
     <TappableRow
       role={role}
       aria-checked={checked}
       onPress={onPress}
-      style={[styles.option, grounds.card, checked ? edges.primary : edges.card, style]}
+      ground="card"
+      edge={checked ? 'primary' : 'card'}
+      style={[styles.option, style]}
     >
       <ControlLabel label={label} detail={detail} />
       <Tick role={role} checked={checked} />

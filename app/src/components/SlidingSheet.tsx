@@ -10,7 +10,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
+import { Box } from './Box';
 import { IconButton } from './Button';
+import { Row } from './Row';
 import { Scrim } from './Scrim';
 import { Heading } from './Text';
 
@@ -32,14 +34,11 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-const Handle = () => {
-  const { grounds } = useAppearance();
-  return (
-    <View style={styles.handle}>
-      <View style={[styles.grip, grounds.outline]} />
-    </View>
-  );
-};
+const Handle = () => (
+  <View style={styles.handle}>
+    <Box ground="outline" style={styles.grip} />
+  </View>
+);
 
 /**
  * A sheet that mounts while the phone is busy can miss all its animated reactions, and then stays
@@ -112,12 +111,12 @@ export function SlidingSheet(props: SheetProps) {
             style={styles.header}
             onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
           >
-            <View style={styles.titleRow}>
-              <Heading maxScale={1.4} style={styles.title}>
+            <Row gap={0}>
+              <Heading maxScale={1.4} flex="fill">
                 {title}
               </Heading>
               <IconButton label="Close" icon="x" onPress={onClose} />
-            </View>
+            </Row>
             {header}
           </View>
           <BottomSheetScrollView ref={content} tabIndex={0} keyboardShouldPersistTaps="handled">
@@ -157,8 +156,6 @@ const styles = StyleSheet.create({
   grip: { width: 36, height: 4, borderRadius: 2 },
   body: { flex: 1 },
   header: { ...column, paddingBottom: metrics.gap },
-  titleRow: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
   content: column,
   footer: { ...column, paddingTop: metrics.gap },
 });

@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useAppearance } from '~/styles/appearance';
 import { type Tone, metrics } from '~/styles/theme';
 
+import { Box } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -13,14 +13,13 @@ interface TagProps {
 }
 
 export function Tag({ label, tone = 'quiet', icon }: TagProps) {
-  const { grounds } = useAppearance();
   return (
-    <View style={[styles.tag, grounds[`${tone}Tint`]]}>
+    <Box ground={`${tone}Tint`} style={styles.tag}>
       {icon && <Icon name={icon} size={13} color={tone} />}
       <Text size="tiny" weight="medium" color={tone} flex="shrink">
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

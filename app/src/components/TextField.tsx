@@ -5,9 +5,8 @@ import { useAppearance } from '~/styles/appearance';
 import { fonts, metrics, textSizes } from '~/styles/theme';
 
 import { AlertText } from './AlertText';
-import { Box } from './Box';
+import { LabelledField } from './ChoiceField';
 import { Row } from './Row';
-import { Text } from './Text';
 
 export interface InputProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -22,10 +21,9 @@ export function InputBox(props: InputProps & { leading?: ReactNode; trailing?: R
   if (typed.over !== value) setTyped({ text: value, over: value });
   const { colors, fontScale } = useAppearance();
   const [focused, setFocused] = useState(false);
-  const restingBorder = focused ? colors.text : colors.border;
-  const borderColor = error ? colors.accent : restingBorder;
+  const restingBorder = focused ? 'text' : 'border';
   return (
-    <Row style={[styles.box, { backgroundColor: colors.card, borderColor }]}>
+    <Row ground="card" edge={error ? 'accent' : restingBorder} style={styles.box}>
       {leading}
       <TextInput
         {...input}
@@ -49,13 +47,10 @@ export function InputBox(props: InputProps & { leading?: ReactNode; trailing?: R
 
 export function TextField(props: InputProps & { trailing?: ReactNode }) {
   return (
-    <Box gap={4}>
-      <Text size="small" weight="medium" aria-hidden>
-        {props.label}
-      </Text>
+    <LabelledField label={props.label}>
       <InputBox {...props} />
       {props.error && <AlertText>{props.error}</AlertText>}
-    </Box>
+    </LabelledField>
   );
 }
 

@@ -34,3 +34,14 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
 }
 
 export const useAppearance = () => use(AppearanceContext);
+
+export interface Paint {
+  ground?: keyof Colors | false;
+  /** The colour of whichever borders the style draws. */
+  edge?: keyof Colors;
+}
+
+export function usePaint(ground: Paint['ground'], edge: Paint['edge']) {
+  const { grounds, edges } = useAppearance();
+  return [ground && grounds[ground], edge && edges[edge]];
+}

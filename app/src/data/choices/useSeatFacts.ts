@@ -1,11 +1,10 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { type Candidate, type Choice, seatKey } from '@mcg/core';
 
-import { cacheQuery } from '~/data/directory/cacheQueries';
 import type { CachedDirectory } from '~/data/directory/directory';
-import { useServices } from '~/data/useServices';
+import { useCacheRead } from '~/data/directory/useCacheRead';
 
 import { readSeatFacts } from './seatFacts';
 import { presentSeat } from './useChoices';
@@ -17,17 +16,15 @@ export function useSeatFacts(
   year: number,
   mergedColleges: CachedDirectory['mergedColleges']
 ) {
-  const { directoryDb } = useServices();
   const candidate = { category, pwd, stray };
   const seats = useMemo(
     () => choices.map((choice) => presentSeat(choice, mergedColleges)),
     [choices, mergedColleges]
   );
   const chosen = useMemo(() => seats.map(seatKey).sort().join(), [seats]);
-  return useQuery({
-    ...cacheQuery('seatFacts', chosen, candidate, year),
-    queryFn: () => readSeatFacts(directoryDb, seats, candidate, year),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
+  return useCacheRead(
+    ['seatFacts', chosen, candidate, year],
+    (db) => readSeatFacts(db, seats, candidate, year),
+    { placeholderData: keepPreviousData, gcTime: 0 }
+  );
 }

@@ -1,43 +1,28 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
 import type { Candidate, Seat } from '@mcg/core';
 
-import { useServices } from '~/data/useServices';
-
-import { cacheQuery } from './cacheQueries';
 import { readCollege, readRankedColleges } from './college';
 import { readCosts } from './costs';
 import { placingOf } from './placing';
+import { useCacheRead } from './useCacheRead';
 import { useColleges } from './useDirectory';
 
 /** Undefined until the list has been read. */
 export const useListedCollege = (id: string) =>
   useColleges().data?.find((college) => college.id === id);
 
-export function useCosts(collegeId: string) {
-  const { directoryDb } = useServices();
-  return useQuery({
-    ...cacheQuery('costs', collegeId),
-    queryFn: () => readCosts(directoryDb, collegeId),
-  });
-}
+export const useCosts = (collegeId: string) =>
+  useCacheRead(['costs', collegeId], (db) => readCosts(db, collegeId));
 
 /** Its data is null for an unknown id. While a new category loads, the last record stays. */
-export function useCollege(id: string, candidate: Candidate) {
-  const { directoryDb } = useServices();
-  return useQuery({
-    ...cacheQuery('college', id, candidate),
-    queryFn: () => readCollege(directoryDb, id, candidate),
+export const useCollege = (id: string, candidate: Candidate) =>
+  useCacheRead(['college', id, candidate], (db) => readCollege(db, id, candidate), {
     placeholderData: keepPreviousData,
     structuralSharing: false,
   });
-}
 
-export function usePlacing(seat: Seat & { year: number }, candidate: Candidate) {
-  const { directoryDb } = useServices();
-  return useQuery({
-    ...cacheQuery('placing', seat, candidate),
-    queryFn: async () =>
-      placingOf(await readRankedColleges(directoryDb, seat, candidate), seat.collegeId),
-  });
-}
+export const usePlacing = (seat: Seat & { year: number }, candidate: Candidate) =>
+  useCacheRead(['placing', seat, candidate], async (db) =>
+    placingOf(await readRankedColleges(db, seat, candidate), seat.collegeId)
+  );

@@ -18,6 +18,7 @@ import { type CachedDirectory, yearBeside } from './directory';
 import { type Match, readRows } from './estimate';
 import type { WellFrom } from './marks';
 import { type Scope, readMatches } from './matches';
+import { useCacheRead } from './useCacheRead';
 import { findHiddenManagements, findWiderSearches } from './widerSearches';
 
 /** More than the tallest phone shows at once. */
@@ -84,35 +85,17 @@ export function useRowReader() {
     readRows(directoryDb, scope, { ...request, after: null });
 }
 
-export function useCourseCounts(scope: Scope | null, wellFrom: WellFrom = null) {
-  const { directoryDb } = useServices();
-  return useQuery({
-    ...cacheQuery('courseCounts', scope, wellFrom),
-    queryFn: scope ? () => readCourseCounts(directoryDb, scope, wellFrom) : skipToken,
-  });
-}
+export const useCourseCounts = (scope: Scope | null, wellFrom: WellFrom = null) =>
+  useCacheRead(
+    ['courseCounts', scope, wellFrom],
+    scope && ((db) => readCourseCounts(db, scope, wellFrom))
+  );
 
-export function useWiderSearches(search: Search, years: readonly number[]) {
-  const { directoryDb } = useServices();
-  return useQuery({
-    ...cacheQuery('wider', search, years),
-    queryFn: () => findWiderSearches(directoryDb, search, years),
-  });
-}
+export const useWiderSearches = (search: Search, years: readonly number[]) =>
+  useCacheRead(['wider', search, years], (db) => findWiderSearches(db, search, years));
 
-export function useHiddenManagements(scope: Scope) {
-  const { directoryDb } = useServices();
-  return useQuery({
-    ...cacheQuery('hidden', scope),
-    queryFn: () => findHiddenManagements(directoryDb, scope),
-    enabled: scope.managements.length > 0,
-  });
-}
+export const useHiddenManagements = (scope: Scope) =>
+  useCacheRead(['hidden', scope], (db) => findHiddenManagements(db, scope));
 
-export function useComparison(candidate: Candidate, seats: readonly Seat[]) {
-  const { directoryDb } = useServices();
-  return useQuery({
-    ...cacheQuery('comparison', candidate, seats),
-    queryFn: () => readComparison(directoryDb, candidate, seats),
-  });
-}
+export const useComparison = (candidate: Candidate, seats: readonly Seat[]) =>
+  useCacheRead(['comparison', candidate, seats], (db) => readComparison(db, candidate, seats));

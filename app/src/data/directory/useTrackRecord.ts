@@ -1,25 +1,19 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import type { Candidate } from '@mcg/core';
 
-import { useServices } from '~/data/useServices';
-
-import { cacheQuery } from './cacheQueries';
 import { type Step, stepOf } from './marks';
 import { readRankHistory, wellFrom } from './trackRecord';
+import { useCacheRead } from './useCacheRead';
 import { useDirectory } from './useDirectory';
 
 export function useRankHistory({ category, pwd }: Pick<Candidate, 'category' | 'pwd'>) {
-  const { directoryDb } = useServices();
   const { data: directory } = useDirectory();
-  return useQuery({
-    ...cacheQuery('history', category, pwd, directory?.years, directory?.partialYears),
-    queryFn: directory
-      ? () => readRankHistory(directoryDb, { category, pwd }, directory)
-      : skipToken,
-    gcTime: Infinity,
-  });
+  return useCacheRead(
+    ['history', category, pwd, directory?.years, directory?.partialYears],
+    directory && ((db) => readRankHistory(db, { category, pwd }, directory)),
+    { gcTime: Infinity }
+  );
 }
 
 /** Gives the step of a rank against a year's closing rank. `well` is `within` while it loads. */

@@ -4,7 +4,6 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Icon } from '~/components/Icon';
 import { Row } from '~/components/Row';
 import { Text } from '~/components/Text';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { useSecondsLeft } from '../useSecondsLeft';
@@ -14,7 +13,6 @@ const LAST_MINUTE_SEC = 60;
 
 /** The only part of a screen that a tick redraws. */
 export function Countdown({ endsAt }: { endsAt: string }) {
-  const { grounds } = useAppearance();
   const seconds = useSecondsLeft(endsAt);
   const isLastMinute = seconds <= LAST_MINUTE_SEC;
   const color = isLastMinute ? 'onPrimary' : 'text';
@@ -30,7 +28,8 @@ export function Countdown({ endsAt }: { endsAt: string }) {
       gap={5}
       role="timer"
       aria-label={`${isLastMinute ? 'Last minute, ' : ''}${time} left`}
-      style={[styles.pill, isLastMinute && grounds.primary]}
+      ground={isLastMinute && 'primary'}
+      style={styles.pill}
     >
       <Icon name={isLastMinute ? 'alert-circle' : 'clock'} size={16} color={color} />
       <Text size="title" weight="bold" color={color} maxScale={1.2} style={styles.digits}>

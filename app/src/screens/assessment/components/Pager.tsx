@@ -4,7 +4,6 @@ import { Button } from '~/components/Button';
 import { Icon } from '~/components/Icon';
 import { Row } from '~/components/Row';
 import { Tappable } from '~/components/Tappable';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 const MAX_SCALE = 1.5;
@@ -18,7 +17,6 @@ interface PagerProps {
 }
 
 export function Pager({ onPrev, onNext, onPalette }: PagerProps) {
-  const { edges } = useAppearance();
   return (
     <Row>
       <Button
@@ -32,7 +30,8 @@ export function Pager({ onPrev, onNext, onPalette }: PagerProps) {
       <Tappable
         aria-label="Question palette"
         onPress={onPalette}
-        style={[styles.palette, edges.border]}
+        edge="border"
+        style={styles.palette}
       >
         <Icon name="grid" />
       </Tappable>

@@ -8,7 +8,6 @@ import { TappableRow } from '~/components/Row';
 import { Text } from '~/components/Text';
 import { useStudent } from '~/data/account/useStudent';
 import { openAttemptOf } from '~/data/assessment/records';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { useSecondsLeft } from '../useSecondsLeft';
@@ -19,10 +18,9 @@ interface RunningTimerProps {
 }
 
 function Bar({ attempt: { partId, endsAt }, onResume }: RunningTimerProps & { attempt: Attempt }) {
-  const { grounds } = useAppearance();
   const time = formatSeconds(useSecondsLeft(endsAt));
   return (
-    <TappableRow onPress={() => onResume(partId)} style={[styles.bar, grounds.infoTint]}>
+    <TappableRow onPress={() => onResume(partId)} ground="infoTint" style={styles.bar}>
       <Icon name="clock" size={16} color="info" />
       <Text size="small" weight="medium" color="info" maxScale={1.3} style={styles.text}>
         {`${PART_NAMES[partId]} is running · ${time} left`}

@@ -27,7 +27,7 @@ function rangeOf({ questions }: AssessmentPart, id: string): string {
 
 /** The tabs share the width, so that all are in view. Only many sections make the strip scroll. */
 export function SectionTabs({ part, currentId, onChoose }: SectionTabsProps) {
-  const { fontScale, edges } = useAppearance();
+  const { fontScale } = useAppearance();
   const minWidth = MIN_TAB_WIDTH * Math.min(fontScale, MAX_SCALE) * part.sections.length;
   const strip = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Record<string, number>>({});
@@ -59,7 +59,8 @@ export function SectionTabs({ part, currentId, onChoose }: SectionTabsProps) {
                 onLayout={({ nativeEvent: { layout } }) =>
                   setOffsets((known) => ({ ...known, [id]: layout.x }))
                 }
-                style={[styles.tab, active ? edges.primary : edges.border]}
+                edge={active ? 'primary' : 'border'}
+                style={styles.tab}
               >
                 <Text {...text} weight="medium" centered numberOfLines={2}>
                   {title}

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { IconButton } from '~/components/Button';
 import { MarkTag } from '~/components/MarkTag';
 import { Tappable } from '~/components/Tappable';
 import { Caption, Text } from '~/components/Text';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import type { ChoiceLine } from '../lines';
@@ -26,16 +26,16 @@ interface ChoiceRowProps {
 
 export function ChoiceRow(props: ChoiceRowProps) {
   const { line, index, isLast, year, onMove, onAskPosition, onRemove } = props;
-  const { grounds } = useAppearance();
   const number = formatNumber(index + 1);
   const where = [line.code && `MCC code ${line.code}`, line.place].filter(Boolean).join(' · ');
   return (
-    <View testID="choice" style={[styles.card, grounds.card]}>
+    <Box testID="choice" ground="card" style={styles.card}>
       <View style={styles.controls}>
         <Tappable
           aria-label={`Move no. ${number} to a position`}
           onPress={onAskPosition}
-          style={[styles.number, grounds.accentTint]}
+          ground="accentTint"
+          style={styles.number}
         >
           <Text size="small" weight="bold" color="accent" maxScale={1.3}>
             {number}
@@ -82,7 +82,7 @@ export function ChoiceRow(props: ChoiceRowProps) {
           onPress={() => onMove(index + 1)}
         />
       </View>
-    </View>
+    </Box>
   );
 }
 

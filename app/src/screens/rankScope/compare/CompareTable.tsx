@@ -28,9 +28,8 @@ interface PinnedNamesProps {
 
 /** A short copy of the table's head, which stays above the figures once the head scrolls away. */
 function PinnedNames({ seats, column, shift }: PinnedNamesProps) {
-  const { grounds } = useAppearance();
   return (
-    <View aria-hidden testID="pinned-names" style={[styles.pinned, grounds.accentTint]}>
+    <Box aria-hidden testID="pinned-names" ground="accentTint" style={styles.pinned}>
       <Animated.View style={[styles.row, { transform: [{ translateX: shift }] }]}>
         {seats.map((seat) => (
           <View key={seatParam(seat)} style={[styles.cell, { width: column }]}>
@@ -43,7 +42,7 @@ function PinnedNames({ seats, column, shift }: PinnedNamesProps) {
           </View>
         ))}
       </Animated.View>
-    </View>
+    </Box>
   );
 }
 
@@ -57,7 +56,7 @@ interface CompareTableProps {
 
 /** Each cell carries its own label, since a column of labels would leave no room for two seats. */
 export function CompareTable({ seats, search, directory, children }: CompareTableProps) {
-  const { fontScale, grounds } = useAppearance();
+  const { fontScale } = useAppearance();
   const lines = useCompareLines(search, directory);
   const [tableTop, setTableTop] = useState(0);
   const [pinned, setPinned] = useState(false);
@@ -93,7 +92,7 @@ export function CompareTable({ seats, search, directory, children }: CompareTabl
           onScroll={({ nativeEvent }) => shift.setValue(-nativeEvent.contentOffset.x)}
         >
           <View role="table" aria-label="Comparison">
-            <View role="row" style={[styles.row, grounds.accentTint]}>
+            <Box role="row" ground="accentTint" style={styles.row}>
               {seats.map(({ college, ...seat }) => (
                 <View key={seatParam(seat)} role="columnheader" style={cell}>
                   <Text size="small" weight="bold">
@@ -105,16 +104,16 @@ export function CompareTable({ seats, search, directory, children }: CompareTabl
                   <TwinNote collegeId={seat.collegeId} />
                 </View>
               ))}
-            </View>
+            </Box>
             {lines.map(([label, content], index) => (
-              <View key={label} role="row" style={[styles.row, index % 2 === 1 && grounds.card]}>
+              <Box key={label} role="row" ground={index % 2 === 1 && 'card'} style={styles.row}>
                 {seats.map((seat) => (
                   <View key={seatParam(seat)} role="cell" style={cell}>
                     <Caption>{label}</Caption>
                     {content(seat)}
                   </View>
                 ))}
-              </View>
+              </Box>
             ))}
           </View>
         </ScrollView>

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { formatNumber } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { MarkTag } from '~/components/MarkTag';
 import { Tick } from '~/components/Option';
 import { Tappable } from '~/components/Tappable';
@@ -22,7 +23,6 @@ import {
 } from '~/data/directory/labels';
 import type { Step } from '~/data/directory/marks';
 import { seatTicked } from '~/redux/ticksSlice';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { seatParam } from '../address';
@@ -83,13 +83,12 @@ function Facts({ match, rank, step, otherYear }: MatchRowProps) {
 
 export const MatchRow = memo(function MatchRow(props: MatchRowProps) {
   const { match, onOpen } = props;
-  const { grounds, edges } = useAppearance();
   const dispatch = useDispatch();
   // A tick belongs to its seat, since the list reuses its rows.
   const key = seatParam(match);
   const ticked = useAppSelector(({ ticks }) => ticks.keys.includes(key));
   return (
-    <View testID="match" style={[styles.card, grounds.card, ticked ? edges.primary : edges.card]}>
+    <Box testID="match" ground="card" edge={ticked ? 'primary' : 'card'} style={styles.card}>
       {onOpen ? (
         <Tappable onPress={() => onOpen(match)} style={styles.facts}>
           <Facts {...props} />
@@ -114,7 +113,7 @@ export const MatchRow = memo(function MatchRow(props: MatchRowProps) {
         </Tappable>
         <RowChoiceControl seat={namedSeat(match)} />
       </View>
-    </View>
+    </Box>
   );
 });
 
@@ -127,12 +126,7 @@ const styles = StyleSheet.create({
   },
   facts: { flex: 1, gap: 2, paddingLeft: 10, paddingVertical: metrics.gap },
   words: { maxWidth: '100%' },
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   controls: { width: CONTROLS_WIDTH, justifyContent: 'space-between' },
   control: { alignItems: 'center', gap: 2, paddingTop: metrics.gap },
 });

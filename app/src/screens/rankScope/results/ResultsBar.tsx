@@ -9,7 +9,6 @@ import { SearchBox } from '~/components/SearchBox';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
 import { TRACK_RECORD_TITLE, TrackRecordSheet } from '~/components/TrackRecordSheet';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { VIEW_LABELS } from '../wording';
@@ -20,7 +19,6 @@ import { useResultsNavigation } from './useResultsNavigation';
 const MAX_SCALE = 1.25;
 
 function ViewTabs({ estimate }: { estimate: Estimate }) {
-  const { edges } = useAppearance();
   const { changeView } = useResultsNavigation(estimate);
   const { view, history } = estimate;
   const views = (['all', 'well', 'within', 'near', 'courses'] as const).filter(
@@ -36,11 +34,8 @@ function ViewTabs({ estimate }: { estimate: Estimate }) {
             role="radio"
             aria-checked={active}
             onPress={() => changeView({ show })}
-            style={[
-              styles.tab,
-              VIEW_LABELS[show].includes(' ') && styles.mayWrap,
-              active ? edges.primary : edges.border,
-            ]}
+            edge={active ? 'primary' : 'border'}
+            style={[styles.tab, VIEW_LABELS[show].includes(' ') && styles.mayWrap]}
           >
             <Text
               size="small"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '@mcg/core';
 
+import { Box } from '~/components/Box';
 import { Card } from '~/components/Card';
 import { Icon } from '~/components/Icon';
 import { Tappable } from '~/components/Tappable';
@@ -61,9 +62,8 @@ interface LineProps extends CourseLine {
 }
 
 function Line({ course, counts, specialty, estimate: { search, directory }, onOpen }: LineProps) {
-  const { fontScale, edges } = useAppearance();
+  const { fontScale } = useAppearance();
   const missing = missingCourseRounds(directory, search.year, course.code);
-  const style = [styles.line, edges.border];
   const words = (
     <View style={styles.words}>
       <Text
@@ -80,9 +80,14 @@ function Line({ course, counts, specialty, estimate: { search, directory }, onOp
       </View>
     </View>
   );
-  if (!counts?.matches) return <View style={style}>{words}</View>;
+  if (!counts?.matches)
+    return (
+      <Box edge="border" style={styles.line}>
+        {words}
+      </Box>
+    );
   return (
-    <Tappable onPress={onOpen} style={style}>
+    <Tappable onPress={onOpen} edge="border" style={styles.line}>
       {words}
       <Icon name="chevron-right" size={18} color="quiet" />
     </Tappable>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Box } from '~/components/Box';
 import { Card } from '~/components/Card';
 import { Row } from '~/components/Row';
 import { Tag } from '~/components/Tag';
@@ -12,16 +13,16 @@ import { Bullets } from './Bullets';
 import { SeatsLink } from './SeatsLink';
 
 export function LeaderCard({ leader }: { leader: Fit }) {
-  const { colors, fontScale, edges } = useAppearance();
-  const badge = { width: 28 * fontScale, height: 28 * fontScale, backgroundColor: colors.primary };
+  const { fontScale } = useAppearance();
+  const badge = { width: 28 * fontScale, height: 28 * fontScale };
   return (
     <Card>
       <Row wrap>
-        <View style={[styles.badge, badge]}>
+        <Box ground="primary" style={[styles.badge, badge]}>
           <Text size="small" weight="bold" color="onPrimary">
             {leader.rank}
           </Text>
-        </View>
+        </Box>
         <Heading aria-level={3} style={[styles.name, { flexBasis: 140 * fontScale }]}>
           {leader.specialty}
         </Heading>
@@ -30,7 +31,7 @@ export function LeaderCard({ leader }: { leader: Fit }) {
         </View>
       </Row>
       <Bullets items={leader.reasons} />
-      <SeatsLink fit={leader} name={leader.specialty} style={[styles.seats, edges.border]} />
+      <SeatsLink fit={leader} name={leader.specialty} style={styles.seats} />
     </Card>
   );
 }

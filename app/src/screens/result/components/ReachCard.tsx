@@ -11,7 +11,6 @@ import { Row } from '~/components/Row';
 import { Caption, Text } from '~/components/Text';
 import { ErrorState } from '~/components/states';
 import { useCandidate } from '~/data/account/useStudent';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import { type Arranged, NONE_IN_REACH, placeLabel } from '../presentation';
@@ -27,7 +26,6 @@ interface ReachCardProps {
 }
 
 function BestFits({ groups }: Pick<ReachCardProps, 'groups'>) {
-  const { edges } = useAppearance();
   if (groups.length === 0) return <Text size="small">{NONE_IN_REACH}</Text>;
   return groups.map(({ title, fits }) => (
     <View key={title}>
@@ -37,7 +35,7 @@ function BestFits({ groups }: Pick<ReachCardProps, 'groups'>) {
         </Text>
       )}
       {fits.map((fit) => (
-        <SeatsLink key={fit.rank} fit={fit} style={[styles.fit, edges.border]}>
+        <SeatsLink key={fit.rank} fit={fit} style={styles.fit}>
           <Row wrap rowGap={0}>
             <Text weight="bold" flex="grow">
               {fit.specialty}

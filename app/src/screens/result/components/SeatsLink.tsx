@@ -42,7 +42,12 @@ export function SeatsLink({ fit, name, children, style }: SeatsLinkProps) {
       </Hint>
     </Box>
   );
-  if (!search) return <Row style={style}>{content}</Row>;
+  if (!search)
+    return (
+      <Row edge="border" style={style}>
+        {content}
+      </Row>
+    );
 
   // With none within, Rank Scope has the near seats to show, or how far off the nearest was.
   const params = { ...toParams(search), show: within > 0 ? 'within' : 'all' };
@@ -50,6 +55,7 @@ export function SeatsLink({ fit, name, children, style }: SeatsLinkProps) {
     <TappableRow
       aria-label={name && [`${name}: ${withinLabel(seats)}`, ...notes].join(', ')}
       onPress={() => navigation.navigate('Estimate', params)}
+      edge="border"
       style={style}
     >
       {content}

@@ -11,7 +11,6 @@ import { Caption, Heading, Text } from '~/components/Text';
 import { CodeAndDegrees } from '~/components/TwinNote';
 import { managementLabel, placeLabel } from '~/data/directory/labels';
 import { useListedCollege } from '~/data/directory/useColleges';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import type { CollegePage } from '../page';
@@ -36,7 +35,6 @@ export function CollegeTitle({ college }: { college: Facts }) {
 
 export function CollegeFacts({ page }: { page: CollegePage }) {
   const { college, courses, seats } = page;
-  const { edges } = useAppearance();
   const twins = useListedCollege(college.id)?.twins ?? [];
   const { open } = useCollegeNavigation();
   const degrees = [...new Set(courses.map(({ degree }) => degree))];
@@ -72,7 +70,8 @@ export function CollegeFacts({ page }: { page: CollegePage }) {
           key={twin.id}
           role="link"
           onPress={() => open({ id: twin.id })}
-          style={[styles.twin, edges.border]}
+          edge="border"
+          style={styles.twin}
         >
           <Box fill>
             <Text size="small" weight="medium">

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '~/components/Card';
 import { Row } from '~/components/Row';
 import { Caption, Heading } from '~/components/Text';
-import { useAppearance } from '~/styles/appearance';
 import { metrics } from '~/styles/theme';
 
 import type { CollegePage, PageCourse } from '../page';
@@ -18,7 +17,6 @@ interface CourseGroupProps {
 }
 
 export function CourseGroup({ title, page, courses, lead }: CourseGroupProps) {
-  const { colors } = useAppearance();
   return (
     <View style={styles.group}>
       <Row wrap style={styles.head}>
@@ -27,9 +25,7 @@ export function CourseGroup({ title, page, courses, lead }: CourseGroupProps) {
         </Heading>
         <Caption maxScale={1.3}>Closing rank by year</Caption>
       </Row>
-      <Card
-        style={[styles.card, lead && { borderWidth: metrics.border, borderColor: colors.primary }]}
-      >
+      <Card edge="primary" style={[styles.card, lead && { borderWidth: metrics.border }]}>
         {courses.map((course, index) => (
           <CourseRow
             key={course.code}

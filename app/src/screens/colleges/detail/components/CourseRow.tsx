@@ -6,7 +6,6 @@ import { Row } from '~/components/Row';
 import { Tappable } from '~/components/Tappable';
 import { Caption, Hint, Text } from '~/components/Text';
 import { courseLabel, listOf } from '~/data/directory/labels';
-import { useAppearance } from '~/styles/appearance';
 
 import type { CollegePage, PageCourse } from '../page';
 import { seatsLabel } from '../wording';
@@ -24,7 +23,6 @@ interface CourseRowProps {
 export const CourseRow = memo(function CourseRow(props: CourseRowProps) {
   const { page, course, leadQuota, first } = props;
   const [open, setOpen] = useState(false);
-  const { colors } = useAppearance();
   const own = course.quotas.filter(({ access }) => access === 'own');
   const lead = course.quotas.filter(({ quota }) => quota === leadQuota);
   const shown = [...new Set([...lead, ...(own.length > 0 ? own : course.quotas)])];
@@ -32,7 +30,8 @@ export const CourseRow = memo(function CourseRow(props: CourseRowProps) {
   return (
     <Tappable
       onPress={() => setOpen(true)}
-      style={[styles.row, !first && { borderTopWidth: 1, borderColor: colors.border }]}
+      edge="border"
+      style={[styles.row, !first && styles.later]}
     >
       <Row gap={2} style={styles.title}>
         <Row wrap rowGap={0} style={styles.words}>
@@ -64,6 +63,7 @@ export const CourseRow = memo(function CourseRow(props: CourseRowProps) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 12, gap: 8 },
+  later: { borderTopWidth: 1 },
   title: { marginRight: -4 },
   words: { flex: 1, alignItems: 'baseline' },
 });
