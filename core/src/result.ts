@@ -90,7 +90,6 @@ const specialtyGuideSchema = z.object({
   courseNames: z.array(z.string()),
   career: careerSchema.nullable(),
 });
-export type SpecialtyGuide = z.infer<typeof specialtyGuideSchema>;
 
 export const resultSchema = findingsSchema.extend({
   userId: z.string(),

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type Candidate, formatCount, formatNumber } from '@mcg/core';
+import { type Candidate, type Search, formatCount, formatNumber } from '@mcg/core';
 
 import { categoryLabel } from '~/data/directory/labels';
 import { BAND_LIMITS, type Step } from '~/data/directory/marks';
@@ -13,6 +13,7 @@ import {
 import { useRankHistory } from '~/data/directory/useTrackRecord';
 
 import { Box } from './Box';
+import { IconButton } from './Button';
 import { Card } from './Card';
 import { MarkTag } from './MarkTag';
 import { Notice } from './Notice';
@@ -102,6 +103,18 @@ export function TrackRecordSheet({ candidate, year, onClose }: TrackRecordSheetP
         </>
       )}
     </Sheet>
+  );
+}
+
+export function TrackRecordButton({ search }: { search: Search }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton label={TRACK_RECORD_TITLE} icon="help-circle" onPress={() => setOpen(true)} />
+      {open && (
+        <TrackRecordSheet candidate={search} year={search.year} onClose={() => setOpen(false)} />
+      )}
+    </>
   );
 }
 

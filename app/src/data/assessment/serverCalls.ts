@@ -147,5 +147,3 @@ export function createServerCalls(api: StudentApi, store: RecordStore) {
     },
   };
 }
-
-export type ServerCalls = ReturnType<typeof createServerCalls>;

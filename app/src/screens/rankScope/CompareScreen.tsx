@@ -1,14 +1,11 @@
-import { useState } from 'react';
-
 import { MIN_COMPARE_ROWS, type Search, type Seat, formatCount, formatNumber } from '@mcg/core';
 
-import { IconButton } from '~/components/Button';
 import { DirectoryBanners } from '~/components/DirectoryBanners';
 import { Disclaimer } from '~/components/Disclaimer';
 import { Notice } from '~/components/Notice';
 import { Screen } from '~/components/Screen';
 import { Caption, Text } from '~/components/Text';
-import { TRACK_RECORD_TITLE, TrackRecordSheet } from '~/components/TrackRecordSheet';
+import { TrackRecordButton } from '~/components/TrackRecordSheet';
 import { Loading } from '~/components/states';
 import { estimableQuotas } from '~/data/directory/closingRanks';
 import type { CachedDirectory } from '~/data/directory/directory';
@@ -30,7 +27,6 @@ interface ComparisonProps {
 }
 
 function Comparison({ search, seats, directory }: ComparisonProps) {
-  const [explaining, setExplaining] = useState(false);
   const { data, error, refetch } = useComparison(search, seats);
   // A seat that was ticked before an edit may be on a quota that the search no longer has.
   const quotas = estimableQuotas([...new Set(data?.map(({ quota }) => quota))]);
@@ -52,17 +48,7 @@ function Comparison({ search, seats, directory }: ComparisonProps) {
   }
   const lost = seats.length - usable.length;
   return (
-    <Screen
-      title={TITLE}
-      scroll={false}
-      headerRight={
-        <IconButton
-          label={TRACK_RECORD_TITLE}
-          icon="help-circle"
-          onPress={() => setExplaining(true)}
-        />
-      }
-    >
+    <Screen title={TITLE} scroll={false} headerRight={<TrackRecordButton search={search} />}>
       <CompareTable seats={usable} search={search} directory={directory}>
         <Disclaimer />
         <DirectoryBanners />
@@ -79,13 +65,6 @@ function Comparison({ search, seats, directory }: ComparisonProps) {
           · {describeCoverage({ ...search, quotas }, directory)}
         </Caption>
       </CompareTable>
-      {explaining && (
-        <TrackRecordSheet
-          candidate={search}
-          year={search.year}
-          onClose={() => setExplaining(false)}
-        />
-      )}
     </Screen>
   );
 }

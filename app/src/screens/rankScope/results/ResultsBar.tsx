@@ -8,7 +8,7 @@ import { LiveText } from '~/components/LiveText';
 import { SearchBox } from '~/components/SearchBox';
 import { Tappable } from '~/components/Tappable';
 import { Text } from '~/components/Text';
-import { TRACK_RECORD_TITLE, TrackRecordSheet } from '~/components/TrackRecordSheet';
+import { TrackRecordButton } from '~/components/TrackRecordSheet';
 import { metrics } from '~/styles/theme';
 
 import { VIEW_LABELS } from '../wording';
@@ -68,7 +68,6 @@ export function ResultsBar({ estimate }: { estimate: Estimate }) {
   const { search, view, rows, counts } = estimate;
   const { changeView } = useResultsNavigation(estimate);
   const [asked, setAsked] = useState(false);
-  const [explaining, setExplaining] = useState(false);
   const searching = asked || view.college !== '';
   if (!counts && rows.length === 0) return null;
   const hasRows = counts?.matches !== 0 || searching;
@@ -93,11 +92,7 @@ export function ResultsBar({ estimate }: { estimate: Estimate }) {
         </View>
         {hasRows && (
           <>
-            <IconButton
-              label={TRACK_RECORD_TITLE}
-              icon="help-circle"
-              onPress={() => setExplaining(true)}
-            />
+            <TrackRecordButton search={search} />
             <IconButton
               label={searching ? 'Close the college search' : 'Search by college'}
               icon={searching ? 'chevron-up' : 'search'}
@@ -119,13 +114,6 @@ export function ResultsBar({ estimate }: { estimate: Estimate }) {
         />
       )}
       {hasRows && <ViewTabs estimate={estimate} />}
-      {explaining && (
-        <TrackRecordSheet
-          candidate={search}
-          year={search.year}
-          onClose={() => setExplaining(false)}
-        />
-      )}
     </View>
   );
 }
