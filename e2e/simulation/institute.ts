@@ -1,12 +1,12 @@
 import type { Attempt } from '@mcg/core';
 
-import { readAttempts } from '../../server/src/assessment/attempts';
+import { readAttempt, readAttempts } from '../../server/src/assessment/attempts';
 import { reopenPart } from '../../server/src/assessment/reopen';
 import { type Scene, roundOf } from './diary';
 import { PART_MS, sleep } from './world';
 
 const attemptsNow = ({ world, account }: Scene): Promise<Attempt[]> =>
-  world.atOnce(() => readAttempts(world.services, account.id));
+  world.atOnce(async () => (await readAttempts(world.services, [account.id]))[0]);
 
 /** The server's clock is wrong for a moment, and the server closes and scores meanwhile. */
 async function stepClock(scene: Scene) {
@@ -38,8 +38,8 @@ async function reopenOne(scene: Scene) {
   const extraMs = Math.max(PART_MS / 2, unused + 1000);
   await world.atOnce(async () => {
     await reopenPart(world.services, account.id, partId, extraMs);
-    const reopened = (await readAttempts(world.services, account.id)).find((one) => one.id === id);
-    diary.reopenings.push({ id, endsAt: reopened?.endsAt });
+    const reopened = await readAttempt(world.services, account.id, id);
+    diary.reopenings.push({ id, endsAt: reopened.endsAt });
   });
 }
 

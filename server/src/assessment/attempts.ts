@@ -34,14 +34,13 @@ export const toAttempt = (row: AttemptRow, answers: Tables['answers'][], now: nu
   answers: answers.map((answer) => ({ ...answer, savedAt: toTimestamp(answer.savedAt) })),
 });
 
-/** The student's attempts, Part 1 first, or `only` the one with that id. */
+/** Each student's attempts, Part 1 first. */
 export async function readAttempts(
   { db, now }: Services,
-  studentId: string,
-  only?: { id: string }
-): Promise<Attempt[]> {
+  studentIds: string[]
+): Promise<Attempt[][]> {
   const time = now();
-  const attempts = db.selectFrom('attempts').where((eb) => eb.and({ studentId, ...only }));
+  const attempts = db.selectFrom('attempts').where('studentId', 'in', studentIds);
   const rows = await attempts.selectAll().orderBy('partId').execute();
   const answers = await db
     .selectFrom('answers')
@@ -49,35 +48,36 @@ export async function readAttempts(
     .where('attemptId', 'in', attempts.select('id'))
     .execute();
   const byAttempt = groupBy(answers, ({ attemptId }) => attemptId);
-  return rows.map((row) => toAttempt(row, byAttempt.get(row.id) ?? [], time));
+  const byStudent = groupBy(rows, ({ studentId }) => studentId);
+  return studentIds.map((id) =>
+    (byStudent.get(id) ?? []).map((row) => toAttempt(row, byAttempt.get(row.id) ?? [], time))
+  );
 }
 
-export async function readAttempt(
-  services: Services,
-  studentId: string,
-  id: string
-): Promise<Attempt> {
-  const [attempt] = await readAttempts(services, studentId, { id });
+export async function readAttempt(services: Services, studentId: string, id: string) {
+  const [attempts] = await readAttempts(services, [studentId]);
+  const attempt = attempts?.find((one) => one.id === id);
   if (!attempt) throw new Refusal('not_found');
   return attempt;
 }
 
-export async function readStatus(
+/** The state of each attempt, or a refusal if it is not that student's. */
+export async function readStatuses(
   { db, now }: Services,
-  studentId: string,
-  id: string
-): Promise<AttemptStatus> {
+  wanted: Pick<AttemptRow, 'id' | 'studentId'>[]
+): Promise<(AttemptStatus | Error)[]> {
   const time = now();
-  const row = await db
+  const ids = wanted.map(({ id }) => id);
+  const rows = await db
     .selectFrom('attempts')
     .selectAll()
     .select(ANSWERED_COUNT)
-    .where((eb) => eb.and({ id, studentId }))
-    .executeTakeFirst();
-  if (!row) throw new Refusal('not_found');
-  return {
-    ...stateOf(row, time),
-    answeredCount: row.answeredCount,
-    serverTime: toTimestamp(now()),
-  };
+    .where('id', 'in', ids)
+    .execute();
+  const serverTime = toTimestamp(now());
+  return wanted.map(({ id, studentId }) => {
+    const row = rows.find((one) => one.id === id && one.studentId === studentId);
+    if (!row) return new Refusal('not_found');
+    return { ...stateOf(row, time), answeredCount: row.answeredCount, serverTime };
+  });
 }

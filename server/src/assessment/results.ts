@@ -11,32 +11,42 @@ import { type AttemptRow, attemptsForUpdate } from './locks';
 import { loadQuestionSet } from './questionSets';
 import { scoreAssessment, withGuides } from './scoring';
 
-/** Few enough that requests never wait long behind the transaction. */
-const SCORE_AT_ONCE = 50;
+/** With fewer, scoring falls behind a class that asks for its results. With more, requests wait. */
+const SCORE_AT_ONCE = 200;
 
 const SCORER_FAULT: Findings = { ...NO_FINDINGS, failureReason: 'The server could not score it.' };
 
-/** The student's result, or null until both parts are closed. */
-export async function readResult({ db, now }: Services, userId: string): Promise<Result | null> {
+/** Each student's result, or null until both parts are closed. */
+export async function readResults(
+  { db, now }: Services,
+  studentIds: string[]
+): Promise<(Result | null)[]> {
   const time = now();
   const rows = await db
     .selectFrom('attempts')
     .leftJoin('results', 'results.studentId', 'attempts.studentId')
-    .select(['endsAt', 'submittedAt', 'state', 'questionSetId', 'findings', 'readyAt'])
-    .where('attempts.studentId', '=', userId)
+    .select(['attempts.studentId', 'endsAt', 'submittedAt', 'questionSetId'])
+    .select(['state', 'findings', 'readyAt'])
+    .where('attempts.studentId', 'in', studentIds)
     .execute();
   const closed = rows.filter((attempt) => closedAt(attempt, time) !== null);
-  const [row] = closed;
-  if (!row || closed.length < PART_IDS.length) return null;
-  const { set } = await loadQuestionSet(db, row.questionSetId);
-  const findings = row.findings === null ? NO_FINDINGS : (JSON.parse(row.findings) as Findings);
-  return {
-    ...withGuides(set, findings),
-    userId,
-    state: row.state ?? 'pending',
-    // A clock that had jumped forward must not leave the result dated in the future.
-    readyAt: row.readyAt === null ? null : toTimestamp(Math.min(row.readyAt, now())),
-  };
+  const byStudent = groupBy(closed, ({ studentId }) => studentId);
+
+  async function resultOf(userId: string): Promise<Result | null> {
+    // Only a student who has closed every part has a row for the last one.
+    const row = byStudent.get(userId)?.[PART_IDS.length - 1];
+    if (!row) return null;
+    const { set } = await loadQuestionSet(db, row.questionSetId);
+    const findings = row.findings === null ? NO_FINDINGS : (JSON.parse(row.findings) as Findings);
+    return {
+      ...withGuides(set, findings),
+      userId,
+      state: row.state ?? 'pending',
+      // A clock that had jumped forward must not leave the result dated in the future.
+      readyAt: row.readyAt === null ? null : toTimestamp(Math.min(row.readyAt, now())),
+    };
+  }
+  return Promise.all(studentIds.map(resultOf));
 }
 
 /** Has those students' results, if they have any, scored again. Their attempts must be locked. */

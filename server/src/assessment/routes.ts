@@ -18,17 +18,17 @@ import {
 } from '@mcg/core';
 
 import { studentIdOf } from '../auth/access';
-import { batchedWrites } from '../database/batch';
+import { batched, batchedWrites } from '../database/batch';
 import { onOneConnection } from '../database/postgres';
 import { type PreparedReply, prepareReply, sendPrepared } from '../http/preparedReply';
 import { Refusal } from '../http/refusal';
 import { repeat } from '../http/repeat';
 import { type Routes, toTimestamp } from '../http/services';
 import { saveAnswers } from './answers';
-import { readAttempt, readAttempts, readStatus } from './attempts';
+import { readAttempt, readAttempts, readStatuses } from './attempts';
 import { closeOverdue, submitAttempt } from './closing';
 import { loadQuestionSet, questionSetIdFor } from './questionSets';
-import { readResult, scorePending } from './results';
+import { readResults, scorePending } from './results';
 import { type StartRequest, startParts } from './start';
 
 const config = { access: ['assessment'] } as const;
@@ -45,6 +45,10 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
   const startPart = batchedWrites<StartRequest, Attempt>(db, (trx, requests) =>
     startParts(trx, requests, now)
   );
+  // When its timers end, a whole class asks for these three within seconds.
+  const attemptsOf = batched(readAttempts.bind(null, services));
+  const statusOf = batched(readStatuses.bind(null, services));
+  const resultOf = batched(readResults.bind(null, services));
   const preparedSets = new Map<string, PreparedReply>();
 
   // A class that asks for its results must not keep the scoring of them from the database.
@@ -96,7 +100,7 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
       response: { 200: attemptListSchema },
     },
     handler: async (request) => ({
-      items: await readAttempts(services, studentIdOf(request)),
+      items: await attemptsOf(studentIdOf(request)),
       serverTime: serverTime(),
     }),
   });
@@ -109,7 +113,7 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
       params: z.object({ id: keySchema }),
       response: { 200: attemptStatusSchema },
     },
-    handler: (request) => readStatus(services, studentIdOf(request), request.params.id),
+    handler: (request) => statusOf({ id: request.params.id, studentId: studentIdOf(request) }),
   });
 
   app.put('/attempts/:id/answers/:questionId', {
@@ -153,7 +157,7 @@ export const assessmentRoutes: Routes<{ isScoringHeld: () => boolean }> = (app, 
     config,
     schema: { summary: "The student's result", response: { 200: resultSchema } },
     handler: async (request) => {
-      const result = await readResult(services, studentIdOf(request));
+      const result = await resultOf(studentIdOf(request));
       if (!result) throw new Refusal('not_found', { message: 'Part 2 is not submitted yet' });
       if (result.state === 'pending') closeAndScoreSoon();
       return result;

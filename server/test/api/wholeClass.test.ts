@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { scorePending } from '../../src/assessment/results';
+import { readAttempts, readStatuses } from '../../src/assessment/attempts';
+import { readResults, scorePending } from '../../src/assessment/results';
 import { startParts } from '../../src/assessment/start';
 import { describeOnBothDatabases } from '../support/databases';
 import { answerAll, expectedFindings } from './assessment';
@@ -75,5 +76,41 @@ describeOnBothDatabases('a whole class', (database) => {
     expect(results).toMatchObject(await Promise.all(students.map(expectedFindings)));
     expect(results.map(({ state }) => state)).toEqual(['ready', 'ready', 'failed']);
     expect(results[0].specialtyRanks).not.toEqual(results[1].specialtyRanks);
+  });
+
+  test('reads its attempts, states and results at once, and each gets only their own', async () => {
+    const server = await startServer({ database });
+    const services = { db: server.db, now: Date.now };
+    const finished = await Promise.all([0, 1].map((shift) => finisher(server, shift)));
+    const results = await Promise.all(finished.map((student) => student.scoredResult()));
+    const [midway, absent] = await times(2, () => signedIn(server));
+    const first = await midway.start('P1');
+    await midway.submit(first);
+    const second = await midway.start('P2');
+    // The first student asks from two phones.
+    const students = [finished[0], midway, absent, finished[1], finished[0]];
+    const ids = students.map(({ id }) => id);
+
+    const attempts = [];
+    for (const student of students) attempts.push(await student.attempts());
+    expect(attempts.map(({ length }) => length)).toEqual([2, 2, 0, 2, 2]);
+    expect(await readAttempts(services, ids)).toEqual(attempts);
+    expect(await readResults(services, ids)).toEqual([
+      results[0],
+      null,
+      null,
+      results[1],
+      results[0],
+    ]);
+    const wanted = [
+      { id: second.id, studentId: midway.id },
+      { id: second.id, studentId: absent.id },
+      { id: first.id, studentId: midway.id },
+    ];
+    expect(await readStatuses(services, wanted)).toMatchObject([
+      { state: 'in_progress' },
+      { code: 'not_found' },
+      { state: 'submitted' },
+    ]);
   });
 });
