@@ -42,13 +42,14 @@ interface MatchRowProps {
 const seatLine = ({ course, quota, category, round }: Match): string =>
   [...quotaAfterCourse(quota, course.degree), category, roundLabel(round)].join(' · ');
 
+/** The facts wrap as one row, broken by its whole lines. A view for each line is slower to draw. */
 function Facts({ match, rank, step, otherYear }: MatchRowProps) {
   const { college, course, year, closingRank, otherClosingRank } = match;
   const place = placeAfterName(college);
   const other = otherClosingRank === null ? 'none' : formatNumber(otherClosingRank);
   return (
     <>
-      <View style={styles.line}>
+      <View style={[styles.wrapping, styles.wholeLine]}>
         <Text size="small" weight="bold" style={styles.words}>
           {college.name}
         </Text>
@@ -57,26 +58,22 @@ function Facts({ match, rank, step, otherYear }: MatchRowProps) {
             {place}
           </Text>
         )}
+        <TwinNote collegeId={match.collegeId} />
       </View>
-      <TwinNote collegeId={match.collegeId} />
-      <View style={styles.line}>
-        <Text size="small" style={styles.words}>
-          {courseLabel(course)}
-        </Text>
-        <Text size="tiny" color="quiet" style={styles.words}>
-          {seatLine(match)}
-        </Text>
-      </View>
-      <Text size="tiny" color="quiet">
+      <Text size="small" style={styles.words}>
+        {courseLabel(course)}
+      </Text>
+      <Text size="tiny" color="quiet" style={styles.words}>
+        {seatLine(match)}
+      </Text>
+      <Text size="tiny" color="quiet" style={styles.wholeLine}>
         <Text weight="bold">{formatNumber(closingRank)}</Text>
         {` closing rank, ${year}${otherYear ? ` · ${other} in ${otherYear}` : ''}`}
       </Text>
-      <View style={styles.line}>
-        <MarkTag mark={step} />
-        <Text size="tiny" style={styles.words}>
-          {gapLabel(rank, closingRank)}
-        </Text>
-      </View>
+      <MarkTag mark={step} />
+      <Text size="tiny" style={styles.words}>
+        {gapLabel(rank, closingRank)}
+      </Text>
     </>
   );
 }
@@ -90,11 +87,11 @@ export const MatchRow = memo(function MatchRow(props: MatchRowProps) {
   return (
     <Box testID="match" ground="card" edge={ticked ? 'primary' : 'card'} style={styles.card}>
       {onOpen ? (
-        <Tappable onPress={() => onOpen(match)} style={styles.facts}>
+        <Tappable onPress={() => onOpen(match)} style={[styles.wrapping, styles.facts]}>
           <Facts {...props} />
         </Tappable>
       ) : (
-        <View style={styles.facts}>
+        <View style={[styles.wrapping, styles.facts]}>
           <Facts {...props} />
         </View>
       )}
@@ -124,9 +121,10 @@ const styles = StyleSheet.create({
     borderWidth: metrics.border,
     borderRadius: metrics.cardRadius,
   },
-  facts: { flex: 1, gap: 2, paddingLeft: 10, paddingVertical: metrics.gap },
+  facts: { flex: 1, rowGap: 2, paddingLeft: 10, paddingVertical: metrics.gap },
   words: { maxWidth: '100%' },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  wholeLine: { width: '100%' },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   controls: { width: CONTROLS_WIDTH, justifyContent: 'space-between' },
   control: { alignItems: 'center', gap: 2, paddingTop: metrics.gap },
 });
