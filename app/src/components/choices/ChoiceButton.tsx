@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { type NamedSeat, formatNumber } from '@mcg/core';
 
@@ -40,7 +40,7 @@ export function ChoiceButton({ seat }: { seat: NamedSeat }) {
   );
 }
 
-interface ControlProps {
+interface ControlProps extends Pick<ViewProps, 'style'> {
   label: string;
   caption: string;
   icon: IconName;
@@ -48,9 +48,9 @@ interface ControlProps {
 }
 
 /** An icon over a word, for the narrow column beside a result row. */
-export function ChoiceControl({ label, caption, icon, onPress }: ControlProps) {
+export function ChoiceControl({ label, caption, icon, onPress, style }: ControlProps) {
   return (
-    <Tappable aria-label={label} onPress={onPress} style={styles.control}>
+    <Tappable aria-label={label} onPress={onPress} style={[styles.control, style]}>
       <Icon name={icon} size={22} color="accent" />
       <Text size="tiny" weight="bold" color="accent" maxScale={1}>
         {caption}
@@ -59,10 +59,10 @@ export function ChoiceControl({ label, caption, icon, onPress }: ControlProps) {
   );
 }
 
-export function RowChoiceControl({ seat }: { seat: NamedSeat }) {
+export function RowChoiceControl({ seat, style }: { seat: NamedSeat } & Pick<ViewProps, 'style'>) {
   const toggle = useToggle(seat);
   const label = `${toggle.label}: ${seat.collegeName}, ${seat.courseName}, ${seat.quota}`;
-  return <ChoiceControl {...toggle} label={label} />;
+  return <ChoiceControl {...toggle} label={label} style={style} />;
 }
 
 const styles = StyleSheet.create({

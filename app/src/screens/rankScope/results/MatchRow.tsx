@@ -8,7 +8,7 @@ import { Box } from '~/components/Box';
 import { MarkTag } from '~/components/MarkTag';
 import { Tick } from '~/components/Option';
 import { Tappable } from '~/components/Tappable';
-import { Text } from '~/components/Text';
+import { Caption, Text } from '~/components/Text';
 import { TwinNote } from '~/components/TwinNote';
 import { RowChoiceControl } from '~/components/choices/ChoiceButton';
 import { useAppSelector } from '~/data/account/useStudent';
@@ -49,17 +49,11 @@ function Facts({ match, rank, step, otherYear }: MatchRowProps) {
   const other = otherClosingRank === null ? 'none' : formatNumber(otherClosingRank);
   return (
     <>
-      <View style={[styles.wrapping, styles.wholeLine]}>
-        <Text size="small" weight="bold" style={styles.words}>
-          {college.name}
-        </Text>
-        {place !== '' && (
-          <Text size="tiny" color="quiet" style={styles.words}>
-            {place}
-          </Text>
-        )}
-        <TwinNote collegeId={match.collegeId} />
-      </View>
+      <Text size="small" weight="bold" style={styles.wholeLine}>
+        {college.name}
+      </Text>
+      {place !== '' && <Caption style={styles.wholeLine}>{place}</Caption>}
+      <TwinNote collegeId={match.collegeId} style={styles.wholeLine} />
       <Text size="small" style={styles.words}>
         {courseLabel(course)}
       </Text>
@@ -87,44 +81,50 @@ export const MatchRow = memo(function MatchRow(props: MatchRowProps) {
   return (
     <Box testID="match" ground="card" edge={ticked ? 'primary' : 'card'} style={styles.card}>
       {onOpen ? (
-        <Tappable onPress={() => onOpen(match)} style={[styles.wrapping, styles.facts]}>
+        <Tappable onPress={() => onOpen(match)} style={styles.facts}>
           <Facts {...props} />
         </Tappable>
       ) : (
-        <View style={[styles.wrapping, styles.facts]}>
+        <View style={styles.facts}>
           <Facts {...props} />
         </View>
       )}
-      <View style={styles.controls}>
-        <Tappable
-          role="checkbox"
-          aria-label={`Compare ${match.college.name}, ${courseLabel(match.course)}, ${match.quota}`}
-          aria-checked={ticked}
-          onPress={() => dispatch(seatTicked(key))}
-          style={styles.control}
-        >
-          <Tick role="checkbox" checked={ticked} />
-          <Text size="tiny" color="quiet" maxScale={1}>
-            Compare
-          </Text>
-        </Tappable>
-        <RowChoiceControl seat={namedSeat(match)} />
-      </View>
+      <Tappable
+        role="checkbox"
+        aria-label={`Compare ${match.college.name}, ${courseLabel(match.course)}, ${match.quota}`}
+        aria-checked={ticked}
+        onPress={() => dispatch(seatTicked(key))}
+        style={[styles.control, styles.compare]}
+      >
+        <Tick role="checkbox" checked={ticked} />
+        <Text size="tiny" color="quiet" maxScale={1}>
+          Compare
+        </Text>
+      </Tappable>
+      <RowChoiceControl seat={namedSeat(match)} style={[styles.control, styles.add]} />
     </Box>
   );
 });
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
     marginBottom: metrics.gap,
     borderWidth: metrics.border,
     borderRadius: metrics.cardRadius,
   },
-  facts: { flex: 1, rowGap: 2, paddingLeft: 10, paddingVertical: metrics.gap },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+    marginRight: CONTROLS_WIDTH,
+    paddingLeft: 10,
+    paddingVertical: metrics.gap,
+  },
   words: { maxWidth: '100%' },
   wholeLine: { width: '100%' },
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  controls: { width: CONTROLS_WIDTH, justifyContent: 'space-between' },
-  control: { alignItems: 'center', gap: 2, paddingTop: metrics.gap },
+  control: { position: 'absolute', right: 0, width: CONTROLS_WIDTH, alignItems: 'center' },
+  compare: { top: 0, gap: 2, paddingTop: metrics.gap },
+  add: { bottom: 0 },
 });
