@@ -118,6 +118,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
     rowGap: 2,
+    minHeight: 2 * metrics.target,
     marginRight: CONTROLS_WIDTH,
     paddingLeft: 10,
     paddingVertical: metrics.gap,
