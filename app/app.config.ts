@@ -7,7 +7,7 @@ const PRIMARY = '#C62E3E';
 const config: ExpoConfig = {
   name: `Medical College Guide${isDevelopment ? ' (dev)' : ''}`,
   slug: 'medical-college-guide',
-  version: '2.0.0',
+  version: '2.0.1',
   scheme: 'medicalcollegeguide',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
