@@ -137,6 +137,8 @@ describeInBrowser('the result', ({ site, newPhone }) => {
     const rows = paper.locator('.rankings').getByRole('row');
     expect(await rows.count()).toBe(30);
     expect(await rows.first().innerText()).toContain(`${count} within your rank`);
+    // The pages take the device's font, which can be a wide one.
+    await paper.addStyleTag({ content: "body { font-family: 'DejaVu Sans', Verdana; }" });
     const pdf = await paper.pdf({ preferCSSPageSize: true });
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g).length).toBeLessThanOrEqual(3);
   });

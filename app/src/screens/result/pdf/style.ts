@@ -19,7 +19,7 @@ export const STYLE = `
 .bar div { border-top: 5pt solid ${outline}; }
 .leading .bar div { border-color: ${primary}; }
 .score { width: 22pt; text-align: right; }
-.seats { width: 190pt; padding-left: 22pt; }
+.seats { width: 250pt; padding-left: 12pt; }
 .rankings table { margin-top: 4pt; table-layout: fixed; }
 .rankings th, .rankings td { padding-top: 3pt; padding-bottom: 3pt; }
 .scale { width: 110pt; padding: 0; }
