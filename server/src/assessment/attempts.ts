@@ -34,13 +34,15 @@ export const toAttempt = (row: AttemptRow, answers: Tables['answers'][], now: nu
   answers: answers.map((answer) => ({ ...answer, savedAt: toTimestamp(answer.savedAt) })),
 });
 
-/** Each student's attempts, Part 1 first. */
+/** Each student's attempts, Part 1 first, or `only` the one with that id. */
 export async function readAttempts(
   { db, now }: Services,
-  studentIds: string[]
+  studentIds: string[],
+  only?: { id: string }
 ): Promise<Attempt[][]> {
   const time = now();
-  const attempts = db.selectFrom('attempts').where('studentId', 'in', studentIds);
+  const all = db.selectFrom('attempts').where('studentId', 'in', studentIds);
+  const attempts = only ? all.where('id', '=', only.id) : all;
   const rows = await attempts.selectAll().orderBy('partId').execute();
   const answers = await db
     .selectFrom('answers')
@@ -55,8 +57,7 @@ export async function readAttempts(
 }
 
 export async function readAttempt(services: Services, studentId: string, id: string) {
-  const [attempts] = await readAttempts(services, [studentId]);
-  const attempt = attempts?.find((one) => one.id === id);
+  const [attempt] = (await readAttempts(services, [studentId], { id })).flat();
   if (!attempt) throw new Refusal('not_found');
   return attempt;
 }
