@@ -1,7 +1,7 @@
 import type { Seat } from '@mcg/core';
 
 import { type CostLine, type CostTopic, costLine } from '~/data/directory/costLines';
-import { useCosts } from '~/data/directory/useColleges';
+import { useCosts } from '~/data/directory/useCollege';
 
 import { Caption, Text } from './Text';
 

@@ -15,6 +15,7 @@ interface IconProps {
 /** Decoration only: the text or the control beside it carries the name. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps) {
   const { inks } = useAppearance();
+  // `<Feather>` draws the same glyph, but with inline styles, which are slow in a browser.
   return (
     <Text
       aria-hidden

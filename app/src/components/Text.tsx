@@ -15,7 +15,7 @@ interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
-/** A style sheet, like the colours', made once for each size and weight. */
+/** Made once for each size and weight, since inline styles are slow in a browser. */
 const lookOf = weakMapMemoize((fontSize: number, fontFamily: string) => {
   const lineHeight = Math.round(fontSize * 1.35);
   return StyleSheet.create({ look: { fontSize, lineHeight, fontFamily } }).look;

@@ -4,7 +4,7 @@ import { isMccCode } from '@mcg/core';
 
 import type { Twin } from '~/data/directory/collegeIndex';
 import { byDegree } from '~/data/directory/labels';
-import { useListedCollege } from '~/data/directory/useColleges';
+import { useListedCollege } from '~/data/directory/useCollege';
 import { useDirectory } from '~/data/directory/useDirectory';
 
 import { Caption } from './Text';

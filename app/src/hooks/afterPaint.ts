@@ -5,7 +5,7 @@ export function afterPaint(work: () => void): void {
   requestAnimationFrame(() => setTimeout(work));
 }
 
-/** Turns true once a frame has been shown with `isReady`, when what lies below it can follow. */
+/** Turns true one frame after `isReady` does. A list waits for it to draw its off-screen rows. */
 export function useIsPainted(isReady = true): boolean {
   const [isPainted, setPainted] = useState(false);
   useEffect(() => {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useCandidate, useEntitled } from '~/data/account/useStudent';
 import type { CachedDirectory } from '~/data/directory/directory';
-import { useCollege } from '~/data/directory/useColleges';
+import { useCollege } from '~/data/directory/useCollege';
 import { useStepOf } from '~/data/directory/useTrackRecord';
 import type { StackParams } from '~/navigation/types';
 import { readCandidate } from '~/screens/rankScope/address';

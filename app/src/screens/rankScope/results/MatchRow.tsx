@@ -42,7 +42,7 @@ interface MatchRowProps {
 const seatLine = ({ course, quota, category, round }: Match): string =>
   [...quotaAfterCourse(quota, course.degree), category, roundLabel(round)].join(' · ');
 
-/** The facts wrap as one row, broken by its whole lines. A view for each line is slower to draw. */
+/** These fill one wrapping row, which draws faster than a view for each line. */
 function Facts({ match, rank, step, otherYear }: MatchRowProps) {
   const { college, course, year, closingRank, otherClosingRank } = match;
   const place = placeAfterName(college);

@@ -28,7 +28,7 @@ export function useResults(search: Search, view: ResultsView, directory: CachedD
   const historyQuery = useRankHistory(search);
   const history = historyQuery.data;
   const wellFrom = useMemo(() => findWellFrom(history, search), [history, search]);
-  // By course keeps the first rows of All, which are quick to read.
+  // The "By course" view lists no seats, so it reuses the query of the "All" view.
   const show = view.show === 'courses' ? 'all' : view.show;
   // Only this filter needs the track record, so the others do not wait for it.
   const shown = show === 'well' ? (history ? { show, wellFrom } : null) : { show };

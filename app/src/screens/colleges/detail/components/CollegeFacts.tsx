@@ -10,7 +10,7 @@ import { Tag } from '~/components/Tag';
 import { Caption, Heading, Text } from '~/components/Text';
 import { CodeAndDegrees } from '~/components/TwinNote';
 import { managementLabel, placeLabel } from '~/data/directory/labels';
-import { useListedCollege } from '~/data/directory/useColleges';
+import { useListedCollege } from '~/data/directory/useCollege';
 import { metrics } from '~/styles/theme';
 
 import type { CollegePage } from '../page';

@@ -14,7 +14,7 @@ import { TwinNote } from '~/components/TwinNote';
 import { placeLabel } from '~/data/directory/labels';
 import type { Step } from '~/data/directory/marks';
 import type { Placing } from '~/data/directory/placing';
-import { usePlacing } from '~/data/directory/useColleges';
+import { usePlacing } from '~/data/directory/useCollege';
 import { metrics } from '~/styles/theme';
 
 import type { ShownSeat } from '../page';
